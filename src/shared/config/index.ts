@@ -1,0 +1,2 @@
+export { type AppConfig, parseAppConfig } from './app-config';
+export { publicEnvironment } from './environment';

@@ -1,0 +1,10 @@
+export type * from './date-time-picker';
+export type * from './device-services';
+export { DeviceServicesProvider, useDeviceServices } from './DeviceServicesProvider';
+export type * from './files';
+export * from './links';
+export * from './media';
+export type * from './notifications';
+export type * from './permission';
+export type * from './social-sign-in';
+export type * from './system';

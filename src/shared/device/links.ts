@@ -1,0 +1,66 @@
+export type DevicePlatform = 'ios' | 'android';
+
+export interface Link {
+  url: string;
+  /** Opened when no installed app handles `url`. */
+  fallbackUrl?: string;
+}
+
+export interface Links {
+  openLink(link: Link): Promise<{ kind: 'opened' } | { kind: 'failed' }>;
+  openAppSettings(): Promise<void>;
+}
+
+export type MapApp = 'apple' | 'google' | 'waze';
+
+export type NavigationTarget = { lat: number; lng: number } | { text: string };
+
+/** The first entry is the platform's default. */
+export function listMapApps(platform: DevicePlatform): [MapApp, ...MapApp[]] {
+  return platform === 'ios' ? ['apple', 'google', 'waze'] : ['google', 'waze'];
+}
+
+// encodeURIComponent throws on a lone surrogate, which truncated text can contain.
+function encodeText(text: string): string {
+  return encodeURIComponent(text.replace(/[\uD800-\uDFFF]/gu, '\uFFFD'));
+}
+
+export function buildNavigationLink(
+  mapApp: MapApp,
+  target: NavigationTarget,
+  platform: DevicePlatform,
+): Link {
+  const isAddress = 'text' in target;
+  const destination = isAddress ? encodeText(target.text.trim()) : `${target.lat},${target.lng}`;
+
+  switch (mapApp) {
+    case 'apple':
+      return { url: `https://maps.apple.com/?daddr=${destination}&dirflg=d` };
+    case 'google':
+      return {
+        url:
+          platform === 'ios'
+            ? `comgooglemaps://?daddr=${destination}&directionsmode=driving`
+            : `google.navigation:q=${destination}&mode=d`,
+        fallbackUrl: `https://www.google.com/maps/dir/?api=1&destination=${destination}&travelmode=driving`,
+      };
+    case 'waze': {
+      const query = `${isAddress ? 'q' : 'll'}=${destination}&navigate=yes`;
+      return { url: `waze://?${query}`, fallbackUrl: `https://waze.com/ul?${query}` };
+    }
+  }
+}
+
+function keepDialableCharacters(phone: string): string {
+  return phone.normalize('NFKC').replace(/[^+\d]/g, '');
+}
+
+export function buildCallLink(phone: string): Link {
+  return { url: `tel:${keepDialableCharacters(phone)}` };
+}
+
+export function buildSmsLink(phone: string, body: string, platform: DevicePlatform): Link {
+  const separator = platform === 'ios' ? '&' : '?';
+  const query = body === '' ? '' : `${separator}body=${encodeText(body)}`;
+  return { url: `sms:${keepDialableCharacters(phone)}${query}` };
+}

@@ -1,0 +1,13 @@
+export type SocialProvider = 'google' | 'apple';
+
+export type SocialSignInResult =
+  /** `nonce` equals the `nonce` claim of `idToken`. */
+  | { kind: 'signedIn'; provider: SocialProvider; idToken: string; nonce: string }
+  | { kind: 'cancelled' }
+  | { kind: 'failed' };
+
+export interface SocialSignIn {
+  /** The providers that are configured and work on this device. */
+  listProviders(): Promise<SocialProvider[]>;
+  signIn(provider: SocialProvider): Promise<SocialSignInResult>;
+}

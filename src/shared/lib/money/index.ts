@@ -1,0 +1,3 @@
+export { fromDecimalString, toDecimalString } from './decimal-string';
+export { formatAmount, formatMoney, formatMoneyInput } from './format-money';
+export { parseDecimal, parseMoney } from './parse-money';

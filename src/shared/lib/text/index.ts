@@ -1,0 +1,2 @@
+export { findFoldedRanges, foldText, type TextRange } from './fold-text';
+export { joinParts } from './join-parts';

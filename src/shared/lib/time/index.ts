@@ -1,0 +1,13 @@
+export {
+  addDaysToKey,
+  combineDayAndTime,
+  type DayKey,
+  getDayRange,
+  getDayStart,
+  getMinuteOfDay,
+  listDayKeys,
+  type TimeRange,
+  toDayKey,
+} from './day-key';
+export { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './units';
+export { useNow, useToday } from './useNow';

@@ -10,6 +10,7 @@ import type {
   Sharing,
 } from './media';
 import type { Notifications } from './notifications';
+import type { RecordStore } from './record-store';
 import type { SocialSignIn } from './social-sign-in';
 import type {
   AppLifecycle,
@@ -28,6 +29,7 @@ export interface DeviceServices {
   /** A random UUID. */
   createId(): string;
   getLocale(): DeviceLocale;
+  openRecordStore(accountId: string): Promise<RecordStore>;
   keyValueStore: KeyValueStore;
   secureStore: SecureStore;
   network: Network;

@@ -6,5 +6,6 @@ export * from './links';
 export * from './media';
 export type * from './notifications';
 export type * from './permission';
+export type * from './record-store';
 export type * from './social-sign-in';
 export type * from './system';

@@ -1,0 +1,49 @@
+import type {
+  BaseRecord,
+  Fields,
+  RecordFields,
+  SyncedCollection,
+  SyncedCollectionName,
+  SyncedRecord,
+} from './collection';
+import { isDeepEqual } from './is-deep-equal';
+
+/** An edit of one record, before the store has compared and stamped it. */
+export interface Change {
+  collection: SyncedCollection<BaseRecord>;
+  id: string;
+  fields: Fields;
+}
+
+export interface QueuedChange {
+  collection: SyncedCollectionName;
+  id: string;
+  updatedAt: number;
+  fields: Fields;
+}
+
+/** Describes an edit, or a new record if `id` is unknown. An undefined field is left unchanged. */
+export function createChange<T extends SyncedRecord>(
+  collection: SyncedCollection<T>,
+  id: string,
+  fields: Partial<RecordFields<T>>,
+): Change {
+  const definedEntries = Object.entries(fields).filter(([, value]) => value !== undefined);
+  return { collection, id, fields: Object.fromEntries(definedEntries) };
+}
+
+/** Returns `fieldNames` together with the other members of their field groups. */
+export function expandFieldGroups(
+  { fieldGroups }: SyncedCollection<BaseRecord>,
+  fieldNames: string[],
+): string[] {
+  const touchedGroups = fieldGroups.filter((group) => group.some((name) => fieldNames.includes(name)));
+  return [...new Set([...fieldNames, ...touchedGroups.flat()])];
+}
+
+/** Returns the fields of `change` that differ from `current`, completed to whole field groups. */
+export function pickChangedFields({ collection, fields }: Change, current: Fields): Fields {
+  const changedNames = Object.keys(fields).filter((name) => !isDeepEqual(fields[name], current[name]));
+  const merged = { ...current, ...fields };
+  return Object.fromEntries(expandFieldGroups(collection, changedNames).map((name) => [name, merged[name]]));
+}

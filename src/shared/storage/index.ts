@@ -1,0 +1,25 @@
+export { type Change, createChange, expandFieldGroups, type QueuedChange } from './change';
+export { deleteChangeQueue } from './change-queue';
+export {
+  type BaseRecord,
+  type Collection,
+  defineCollection,
+  type Fields,
+  formatRecordKey,
+  type RecordFields,
+  SYNCED_COLLECTION_NAMES,
+  type SyncedCollectionName,
+  type SyncedRecord,
+} from './collection';
+export { type LocalState, selectRecords } from './local-state';
+export { createLocalStore, type LocalStore, type PulledRecord, UNDO_WINDOW_MS } from './local-store';
+export {
+  LocalStoreContext,
+  useLocalState,
+  useLocalStore,
+  useRecord,
+  useRecords,
+} from './local-store-context';
+export type { AnyRecord, RecordUpdate } from './record-table';
+export { RecordDeletedError } from './stamp-changes';
+export { createStoredValueParser, serializeStoredValue } from './stored-format';

@@ -1,0 +1,29 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+
+import type { BaseRecord, Collection } from './collection';
+import { type LocalState, selectRecords } from './local-state';
+import type { LocalStore } from './local-store';
+
+export const LocalStoreContext = createContext<LocalStore | null>(null);
+
+export function useLocalStore(): LocalStore {
+  const store = useContext(LocalStoreContext);
+  if (!store) throw new Error('useLocalStore requires a LocalStoreContext provider');
+  return store;
+}
+
+export function useLocalState<T>(selector: (state: LocalState) => T): T {
+  return useStore(useLocalStore().state, selector);
+}
+
+export function useRecords<T extends BaseRecord>(collection: Collection<T>): ReadonlyMap<string, T> {
+  return useLocalState((state) => selectRecords(state, collection));
+}
+
+export function useRecord<T extends BaseRecord>(
+  collection: Collection<T>,
+  id: string | null | undefined,
+): T | undefined {
+  return useLocalState((state) => (id ? selectRecords(state, collection).get(id) : undefined));
+}

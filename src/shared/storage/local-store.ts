@@ -1,0 +1,256 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { KeyValueStore, RecordKey, RecordRow, RecordStore } from '@/shared/device';
+
+import type { Change, QueuedChange } from './change';
+import { ChangeQueue, type ChangeRevisions } from './change-queue';
+import type { BaseRecord, Collection, LocalCollection, SyncedCollection } from './collection';
+import { createMutex } from './mutex';
+import { type LocalState, selectRecords } from './local-state';
+import { RecordCache } from './record-cache';
+import type { AnyRecord, RecordUpdate } from './record-table';
+import { getNextUpdatedAt, stampChanges } from './stamp-changes';
+import { createSyncStateRow, INITIAL_SYNC_STATE, readSyncState, type SyncState } from './sync-state';
+
+export const UNDO_WINDOW_MS = 5000;
+/** Covers the toast's entrance and exit, during which Undo can still be tapped. */
+const UNDO_GRACE_MS = 1000;
+const RECENT_PERIOD_MS = 45 * 24 * 60 * 60 * 1000;
+const HISTORY_CHUNK_SIZE = 500;
+
+interface LocalStoreOptions {
+  accountId: string;
+  collections: readonly Collection<BaseRecord>[];
+  recordStore: RecordStore;
+  keyValueStore: KeyValueStore;
+  getCurrentTime?: () => number;
+}
+
+export interface PulledRecord {
+  collection: SyncedCollection<BaseRecord>['name'];
+  record: AnyRecord;
+}
+
+/** One account's records: the last pulled copy with the queued changes applied in order. */
+export class LocalStore {
+  readonly accountId: string;
+  readonly collections: readonly Collection<BaseRecord>[];
+  readonly state: StoreApi<LocalState>;
+  readonly getCurrentTime: () => number;
+  private readonly recordStore: RecordStore;
+  private readonly queue: ChangeQueue;
+  private readonly cache: RecordCache;
+  private readonly recentCutoff: number;
+  private readonly runExclusive = createMutex();
+  private readonly queueListeners = new Set<() => void>();
+  /** Not stored: after a restart the Undo button is gone, so the deletion is pushed at once. */
+  private readonly undoTimers = new Map<QueuedChange, ReturnType<typeof setTimeout>>();
+  private isClosed = false;
+
+  constructor(options: LocalStoreOptions) {
+    this.accountId = options.accountId;
+    this.collections = options.collections;
+    this.recordStore = options.recordStore;
+    this.getCurrentTime = options.getCurrentTime ?? (() => Date.now());
+    this.recentCutoff = this.getCurrentTime() - RECENT_PERIOD_MS;
+    this.queue = new ChangeQueue(options.keyValueStore, options.accountId);
+    this.cache = new RecordCache(options.collections, this.queue, options.recordStore);
+    this.state = createStore<LocalState>(() => ({
+      accountId: options.accountId,
+      records: this.cache.getLiveRecords(),
+      isHistoryLoaded: false,
+      hasCompletedPull: false,
+      queuedEntryCount: 0,
+      syncState: INITIAL_SYNC_STATE,
+    }));
+  }
+
+  getRecords<T extends BaseRecord>(collection: Collection<T>): ReadonlyMap<string, T> {
+    return selectRecords(this.state.getState(), collection);
+  }
+
+  /** Calls `listener` with only the records that changed, right after `state` has been updated. */
+  subscribeToRecords<T extends BaseRecord>(
+    collection: Collection<T>,
+    listener: (updates: RecordUpdate<T>[]) => void,
+  ): () => void {
+    const { listeners } = this.cache.getTable(collection.name);
+    const untypedListener = listener as (updates: RecordUpdate<BaseRecord>[]) => void;
+    listeners.add(untypedListener);
+    return () => listeners.delete(untypedListener);
+  }
+
+  /** Stores one user action durably and atomically. If it rejects, nothing has changed. */
+  commit(changes: Change[]): Promise<void> {
+    return this.runWrite(async () => {
+      await this.ensureLoaded(changes.map(({ collection, id }) => ({ collection: collection.name, id })));
+      const queuedChanges = stampChanges(changes, this.cache, this.getServerTime());
+      if (queuedChanges.length === 0) return;
+      await this.queue.append(queuedChanges);
+      this.publish(queuedChanges);
+      this.notifyQueueListeners();
+    });
+  }
+
+  /** Hides a record at once and returns an undo function, which resolves to false if it is too late. */
+  commitDeletion({ name }: SyncedCollection<BaseRecord>, id: string): Promise<() => Promise<boolean>> {
+    return this.runWrite(async () => {
+      await this.ensureLoaded([{ collection: name, id }]);
+      const record = this.cache.getTable(name).live.get(id);
+      if (!record) return () => Promise.resolve(false);
+
+      const updatedAt = getNextUpdatedAt(record, this.getServerTime());
+      const deletion = { collection: name, id, updatedAt, fields: { deletedAt: updatedAt } };
+      await this.queue.append([deletion]);
+      const timer = setTimeout(() => this.releaseDeletion(deletion), UNDO_WINDOW_MS + UNDO_GRACE_MS);
+      this.undoTimers.set(deletion, timer);
+      this.publish([deletion]);
+      return () => this.undoDeletion(deletion);
+    });
+  }
+
+  put<T extends BaseRecord>({ name }: LocalCollection<T>, record: T): Promise<void> {
+    return this.runWrite(async () => {
+      const rows = [this.cache.getTable(name).createRow(record as AnyRecord)];
+      await this.recordStore.writeRows(rows);
+      this.publish(this.cache.loadRows(rows));
+    });
+  }
+
+  remove({ name }: LocalCollection<BaseRecord>, id: string): Promise<void> {
+    return this.runWrite(async () => {
+      const key = { collection: name, id };
+      await this.recordStore.deleteRow(key);
+      this.cache.getTable(name).stored.delete(id);
+      this.publish([key]);
+    });
+  }
+
+  async loadRecent(): Promise<void> {
+    await this.queue.load();
+    const syncState = await readSyncState(this.recordStore);
+    const recentKeys = this.cache.loadRows(await this.recordStore.readRecentRows(this.recentCutoff));
+    const queuedKeys = this.queue.getChanges();
+    await this.cache.loadMissingRecords(queuedKeys);
+    this.publish([...recentKeys, ...queuedKeys], syncState);
+  }
+
+  /** Loads the remaining records in chunks; each read yields to the UI and to waiting writes. */
+  async loadHistory(): Promise<void> {
+    let lastKey: RecordKey | undefined;
+    while (!this.isClosed && !this.state.getState().isHistoryLoaded) {
+      const rows = await this.runExclusive(() => this.loadHistoryChunk(lastKey));
+      lastKey = rows.at(-1);
+    }
+  }
+
+  /** Calls `listener` whenever a change becomes ready to push. */
+  subscribeToQueue(listener: () => void): () => void {
+    this.queueListeners.add(listener);
+    return () => this.queueListeners.delete(listener);
+  }
+
+  /** Returns the queued changes in order, without deletions that can still be undone. */
+  getPushableChanges(): QueuedChange[] {
+    return this.queue.getChanges().filter((change) => !this.undoTimers.has(change));
+  }
+
+  reviseQueue(revisions: ChangeRevisions): Promise<void> {
+    return this.runWrite(() => this.applyRevisions(revisions));
+  }
+
+  /** Returns the pulled records and tombstones without queued changes. Requires `isHistoryLoaded`. */
+  getPulledRecords({ name }: Pick<SyncedCollection<BaseRecord>, 'name'>): AnyRecord[] {
+    return [...this.cache.getTable(name).stored.values()];
+  }
+
+  /** Stores pulled records and the new sync state in one transaction. */
+  applyPull(records: PulledRecord[], syncStateUpdate: Partial<SyncState>): Promise<void> {
+    return this.runWrite(async () => {
+      const syncState = { ...this.state.getState().syncState, ...syncStateUpdate };
+      const rows = records.map(({ collection, record }) => this.cache.getTable(collection).createRow(record));
+      await this.recordStore.writeRows([...rows, createSyncStateRow(syncState)]);
+      this.publish(this.cache.loadRows(rows), syncState);
+    });
+  }
+
+  /** Waits for pending writes; later ones reject. */
+  close(): Promise<void> {
+    return this.runExclusive(async () => {
+      if (this.isClosed) return;
+      this.isClosed = true;
+      this.undoTimers.forEach(clearTimeout);
+      await this.recordStore.close();
+    });
+  }
+
+  private async loadHistoryChunk(lastKey: RecordKey | undefined): Promise<RecordRow[]> {
+    if (this.isClosed) return [];
+    const rows = await this.recordStore.readHistoryRows(this.recentCutoff, HISTORY_CHUNK_SIZE, lastKey);
+    this.publish(this.cache.loadRows(rows));
+    if (rows.length < HISTORY_CHUNK_SIZE) this.state.setState({ isHistoryLoaded: true });
+    return rows;
+  }
+
+  private async ensureLoaded(keys: RecordKey[]): Promise<void> {
+    if (this.state.getState().isHistoryLoaded) return;
+    this.publish(await this.cache.loadMissingRecords(keys));
+  }
+
+  private releaseDeletion(deletion: QueuedChange): void {
+    this.undoTimers.delete(deletion);
+    this.notifyQueueListeners();
+  }
+
+  private async undoDeletion(deletion: QueuedChange): Promise<boolean> {
+    if (!this.undoTimers.has(deletion)) return false;
+    clearTimeout(this.undoTimers.get(deletion));
+    try {
+      await this.reviseQueue(new Map([[deletion, null]]));
+      return true;
+    } finally {
+      this.releaseDeletion(deletion);
+    }
+  }
+
+  private async applyRevisions(revisions: ChangeRevisions): Promise<void> {
+    try {
+      await this.queue.revise(revisions);
+    } finally {
+      this.publish([...revisions.keys()]);
+    }
+  }
+
+  private runWrite<T>(write: () => Promise<T>): Promise<T> {
+    return this.runExclusive(() => {
+      if (this.isClosed) throw new Error(`The store of account ${this.accountId} is closed`);
+      return write();
+    });
+  }
+
+  private publish(keys: RecordKey[], syncState = this.state.getState().syncState): void {
+    const notifyRecordListeners = this.cache.refreshRecords(keys);
+    this.state.setState({
+      records: this.cache.getLiveRecords(),
+      hasCompletedPull: syncState.lastSyncedAt !== null,
+      queuedEntryCount: this.queue.entryCount,
+      syncState,
+    });
+    notifyRecordListeners();
+  }
+
+  private notifyQueueListeners(): void {
+    this.queueListeners.forEach((listener) => listener());
+  }
+
+  private getServerTime(): number {
+    return this.getCurrentTime() + this.state.getState().syncState.clockOffsetMs;
+  }
+}
+
+/** Resolves once the queue and the recent records are in memory; call `loadHistory` for the rest. */
+export async function createLocalStore(options: LocalStoreOptions): Promise<LocalStore> {
+  const store = new LocalStore(options);
+  await store.loadRecent();
+  return store;
+}

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+
+import type { RecordRow } from '@/shared/device';
+
+import type { QueuedChange } from './change';
+import type { BaseRecord, Collection, Fields } from './collection';
+import { isDeepEqual } from './is-deep-equal';
+import { createStoredValueParser, serializeStoredValue } from './stored-format';
+
+/** A record of any collection. One with `deletedAt` is a tombstone. */
+export type AnyRecord = BaseRecord & Fields & { updatedAt?: number; deletedAt?: number };
+
+export interface RecordUpdate<T> {
+  id: string;
+  previous: T | undefined;
+  next: T | undefined;
+}
+
+const parseRecord = createStoredValueParser(
+  z.looseObject({
+    id: z.string(),
+    updatedAt: z.number().optional(),
+    deletedAt: z.number().optional(),
+  }),
+);
+
+function omitNulls(fields: Fields): Fields {
+  const result: Fields = {};
+  for (const name in fields) {
+    if (fields[name] !== null) result[name] = fields[name];
+  }
+  return result;
+}
+
+/** One collection in memory: the stored records, and the live records that screens show. */
+export class RecordTable {
+  readonly stored = new Map<string, AnyRecord>();
+  readonly listeners = new Set<(updates: RecordUpdate<BaseRecord>[]) => void>();
+  live: ReadonlyMap<string, AnyRecord> = new Map();
+
+  constructor(
+    private readonly collection: Collection<BaseRecord>,
+    private readonly getQueuedChanges: (id: string) => readonly QueuedChange[],
+  ) {}
+
+  /** Returns the stored record with defaults and queued changes applied, even if it is deleted. */
+  resolveRecord(id: string): AnyRecord | undefined {
+    const stored = this.stored.get(id);
+    const changes = this.getQueuedChanges(id);
+    if (!stored && changes.length === 0) return undefined;
+
+    const fields: Fields = { ...stored };
+    for (const change of changes) {
+      const updatedAt = Math.max(Number(fields.updatedAt ?? 0), change.updatedAt);
+      Object.assign(fields, change.fields, { updatedAt });
+    }
+    return { ...this.collection.defaults, ...omitNulls(fields), id };
+  }
+
+  /** Recomputes the live records with these ids. A record whose content is unchanged keeps its identity. */
+  refreshRecords(ids: Iterable<string>): RecordUpdate<AnyRecord>[] {
+    const updates: RecordUpdate<AnyRecord>[] = [];
+    for (const id of new Set(ids)) {
+      const previous = this.live.get(id);
+      const resolved = this.resolveRecord(id);
+      const next = resolved?.deletedAt === undefined ? resolved : undefined;
+      if (!isDeepEqual(previous, next)) updates.push({ id, previous, next });
+    }
+    if (updates.length === 0) return updates;
+
+    const live = new Map(this.live);
+    for (const { id, next } of updates) {
+      if (next) live.set(id, next);
+      else live.delete(id);
+    }
+    this.live = live;
+    return updates;
+  }
+
+  loadRow({ collection, id, json }: RecordRow): void {
+    this.stored.set(id, parseRecord(`${collection}/${id}`, json));
+  }
+
+  createRow(record: AnyRecord): RecordRow {
+    const { name, defaults, getEndTime } = this.collection;
+    const fields = omitNulls(record);
+    const endTime = record.deletedAt ?? getEndTime({ ...defaults, ...fields, id: record.id });
+    return { collection: name, id: record.id, endTime, json: serializeStoredValue(fields) };
+  }
+}

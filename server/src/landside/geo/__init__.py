@@ -1,0 +1,1 @@
+"""Place names, address resolution and route estimates."""

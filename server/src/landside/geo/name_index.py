@@ -1,0 +1,64 @@
+"""Longest-match dictionary lookup of names in a text, in time linear in the text's length."""
+
+import re
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+from itertools import accumulate
+from typing import Generic, TypeVar
+
+from landside.geo.normalization import HAN_PATTERN, TOKEN_PATTERN, build_key, fold_text
+
+Value = TypeVar("Value")
+
+WORD_SEPARATOR_PATTERN = re.compile(r"[ .'’\-/]{0,3}")
+
+
+@dataclass(frozen=True, slots=True)
+class NameMatch(Generic[Value]):
+    start: int
+    end: int
+    values: list[Value]
+
+
+class NameIndex(Generic[Value]):
+    def __init__(self, entries: Iterable[tuple[str, Value]]) -> None:
+        self.values_by_key: dict[str, list[Value]] = {}
+        self._key_prefixes: set[str] = set()
+        for name, value in entries:
+            prefixes = list(accumulate(TOKEN_PATTERN.findall(fold_text(name))))
+            self._key_prefixes.update(prefixes[:-1])
+            values = self.values_by_key.setdefault(prefixes[-1], [])
+            if value not in values:
+                values.append(value)
+
+    def get_values(self, name: str) -> list[Value]:
+        return self.values_by_key.get(build_key(name), [])
+
+    def find_matches(self, folded_text: str) -> Iterator[NameMatch[Value]]:
+        """Yield the leftmost-longest, non-overlapping matches in the result of `fold_text`."""
+        tokens = list(TOKEN_PATTERN.finditer(folded_text))
+        previous_end = 0
+        for index, token in enumerate(tokens):
+            if token.start() >= previous_end and (match := self._match_longest(tokens, index)):
+                previous_end = match.end
+                yield match
+
+    def _match_longest(self, tokens: list[re.Match[str]], start_index: int) -> NameMatch[Value] | None:
+        longest_match = None
+        key = ""
+        for index in range(start_index, len(tokens)):
+            if key and not _are_adjacent(tokens[index - 1], tokens[index]):
+                break
+            key += tokens[index].group()
+            if values := self.values_by_key.get(key):
+                longest_match = NameMatch(tokens[start_index].start(), tokens[index].end(), values)
+            if key not in self._key_prefixes:
+                break
+        return longest_match
+
+
+def _are_adjacent(left: re.Match[str], right: re.Match[str]) -> bool:
+    separator = left.string[left.end() : right.start()]
+    if HAN_PATTERN.match(left.group()):
+        return separator in ("", " ")
+    return WORD_SEPARATOR_PATTERN.fullmatch(separator) is not None

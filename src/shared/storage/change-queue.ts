@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { KeyValueStore } from '@/shared/device';
 
+import { formatAccountKey } from './account-keys';
 import type { QueuedChange } from './change';
 import { type CollectionName, formatRecordKey, SYNCED_COLLECTION_NAMES } from './collection';
 import { createStoredValueParser, serializeStoredValue } from './stored-format';
@@ -20,14 +21,6 @@ const parseEntry = createStoredValueParser(
 /** Maps a queued change to its replacement, or to null to remove it. */
 export type ChangeRevisions = ReadonlyMap<QueuedChange, QueuedChange | null>;
 
-function formatKeyPrefix(accountId: string): string {
-  return `queue/${accountId}/`;
-}
-
-export async function deleteChangeQueue(keyValueStore: KeyValueStore, accountId: string): Promise<void> {
-  await keyValueStore.multiRemove(await keyValueStore.listKeys(formatKeyPrefix(accountId)));
-}
-
 /** The durable queue of unsynced changes: one key per user action, by sequence number. */
 export class ChangeQueue {
   private readonly entries = new Map<number, QueuedChange[]>();
@@ -39,7 +32,7 @@ export class ChangeQueue {
     private readonly keyValueStore: KeyValueStore,
     accountId: string,
   ) {
-    this.keyPrefix = formatKeyPrefix(accountId);
+    this.keyPrefix = formatAccountKey(accountId, 'queue/');
   }
 
   get entryCount(): number {

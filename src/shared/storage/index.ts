@@ -1,5 +1,5 @@
+export { deleteAccountKeys, formatAccountKey } from './account-keys';
 export { type Change, createChange, expandFieldGroups, type QueuedChange } from './change';
-export { deleteChangeQueue } from './change-queue';
 export {
   type BaseRecord,
   type Collection,
@@ -20,6 +20,7 @@ export {
   useRecord,
   useRecords,
 } from './local-store-context';
+export { createMutex } from './mutex';
 export type { AnyRecord, RecordUpdate } from './record-table';
 export { RecordDeletedError } from './stamp-changes';
 export { createStoredValueParser, serializeStoredValue } from './stored-format';

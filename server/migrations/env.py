@@ -1,0 +1,10 @@
+"""Alembic environment. Flask-Migrate runs it inside the app context."""
+
+from alembic import context
+
+from landside.extensions import Base, db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

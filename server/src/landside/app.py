@@ -1,0 +1,83 @@
+"""The application factory."""
+
+from pathlib import Path
+
+from apiflask import APIFlask
+from flask import Response
+from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from landside.auth.routes import blueprint as auth_blueprint
+from landside.config import Config
+from landside.errors import ERROR_SCHEMA, register_error_handlers
+from landside.extensions import db, limiter
+from landside.jobs import REDIS_TIMEOUT_SECONDS, create_celery
+from landside.services import Services
+
+BLUEPRINTS = [
+    auth_blueprint,
+]
+MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+MAX_REQUEST_BYTES = 32 * 1024 * 1024
+DATABASE_TIMEOUT_SECONDS = 5
+SECURITY_HEADERS = {
+    "Strict-Transport-Security": "max-age=63072000; includeSubDomains",
+    "Cache-Control": "no-store",
+    "X-Content-Type-Options": "nosniff",
+}
+
+
+def create_api() -> APIFlask:
+    """Create the routes and error handlers alone, which is enough to describe the API."""
+    app = APIFlask("landside", title="Landside API", version="1.0.0", spec_path=None, docs_path=None)
+    app.config.update(
+        OPENAPI_VERSION="3.1.0",
+        HTTP_ERROR_SCHEMA=ERROR_SCHEMA,
+        VALIDATION_ERROR_SCHEMA=ERROR_SCHEMA,
+        MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES,
+    )
+    register_error_handlers(app)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app
+
+
+def create_app(config: Config, services: Services) -> APIFlask:
+    app = create_api()
+    app.extensions["landside.config"] = config
+    app.extensions["landside.services"] = services
+    app.extensions["celery"] = create_celery(app, config.redis_url)
+    app.after_request(_add_security_headers)
+    _init_database(app, config)
+    _init_limiter(app, config)
+    proxy_count = config.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    return app
+
+
+def _init_database(app: APIFlask, config: Config) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = config.database_url
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "hide_parameters": True,
+        "pool_pre_ping": True,
+        "pool_size": config.database_pool_size,
+        "max_overflow": 0,
+        "pool_timeout": DATABASE_TIMEOUT_SECONDS,
+        "connect_args": {"connect_timeout": DATABASE_TIMEOUT_SECONDS},
+    }
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def _init_limiter(app: APIFlask, config: Config) -> None:
+    app.config["RATELIMIT_STORAGE_URI"] = config.redis_url or "memory://"
+    app.config["RATELIMIT_STORAGE_OPTIONS"] = {
+        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        "socket_timeout": REDIS_TIMEOUT_SECONDS,
+    }
+    limiter.init_app(app)
+
+
+def _add_security_headers(response: Response) -> Response:
+    response.headers.update(SECURITY_HEADERS)
+    return response

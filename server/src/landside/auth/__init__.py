@@ -1,0 +1,1 @@
+"""Sign-in by email code or identity provider, and sessions."""

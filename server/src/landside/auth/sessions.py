@@ -1,0 +1,90 @@
+"""Sessions: a signed token that is valid only while its row exists."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import delete, func, select, update
+
+from landside.account.models import AccountTombstone
+from landside.auth.digest import compute_digest
+from landside.auth.models import AuthSession
+from landside.errors import ApiError
+from landside.extensions import db
+
+SESSION_LIFETIME = timedelta(days=90)
+TOKEN_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class Principal:
+    account_id: UUID
+    session_id: UUID
+
+
+def start_session(account_id: UUID) -> str:
+    """Commit the current transaction with a new session and return its token."""
+    principal = Principal(account_id, session_id=uuid4())
+    expires_at = datetime.now(UTC) + SESSION_LIFETIME
+    db.session.add(AuthSession(id=principal.session_id, account_id=account_id, expires_at=expires_at))
+    db.session.commit()
+    return _encode_token(principal, expires_at)
+
+
+def renew_session(principal: Principal) -> str:
+    """Extend the session and return a new token. The old one stays valid, in case the response is lost."""
+    expires_at = datetime.now(UTC) + SESSION_LIFETIME
+    db.session.execute(
+        update(AuthSession).where(AuthSession.id == principal.session_id).values(expires_at=expires_at)
+    )
+    db.session.commit()
+    return _encode_token(principal, expires_at)
+
+
+def end_session(session_id: UUID) -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.id == session_id))
+    db.session.commit()
+
+
+def list_session_ids(account_id: UUID) -> list[UUID]:
+    is_live = AuthSession.expires_at > func.now()
+    return list(
+        db.session.scalars(select(AuthSession.id).where(AuthSession.account_id == account_id, is_live))
+    )
+
+
+def authenticate_token(token: str) -> Principal:
+    """Return the token's principal, or raise a 401. Holds no database connection afterwards."""
+    principal, expires_at = _decode_token(token)
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        account_id = connection.scalar(
+            select(AuthSession.account_id).where(AuthSession.id == principal.session_id)
+        )
+        if account_id == principal.account_id and expires_at > datetime.now(UTC):
+            return principal
+        if connection.scalar(select(AccountTombstone.id).where(AccountTombstone.id == principal.account_id)):
+            raise build_account_deleted_error()
+    raise ApiError(401, "unauthorized", "The session has ended.")
+
+
+def build_account_deleted_error() -> ApiError:
+    return ApiError(401, "account_deleted", "The account was deleted.")
+
+
+def _load_signing_key() -> jwt.Key:
+    return jwt.Key.load(compute_digest("session-token"), TOKEN_ALGORITHM)
+
+
+def _encode_token(principal: Principal, expires_at: datetime) -> str:
+    claims = {"sub": str(principal.account_id), "sid": str(principal.session_id), "exp": expires_at}
+    return jwt.encode(claims, _load_signing_key(), TOKEN_ALGORITHM)
+
+
+def _decode_token(token: str) -> tuple[Principal, datetime]:
+    try:
+        # The caller checks expiry, because an expired token must still learn of its account's deletion.
+        claims = jwt.decode(token, _load_signing_key(), [TOKEN_ALGORITHM], options={"verify_exp": False})
+    except (jwt.InvalidTokenError, UnicodeError):
+        raise ApiError(401, "unauthorized", "The bearer token is missing or invalid.") from None
+    return Principal(UUID(claims["sub"]), UUID(claims["sid"])), datetime.fromtimestamp(claims["exp"], UTC)

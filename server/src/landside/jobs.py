@@ -1,0 +1,41 @@
+"""The Celery app. Tasks are declared with `celery.shared_task` and run in a Flask app context."""
+
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+
+REDIS_TIMEOUT_SECONDS = 2
+RESULT_TTL_SECONDS = 60
+PURGE_INTERVAL_SECONDS = 3600
+PERIODIC_TASK_NAMES = ("sync.purge_deleted_records", "auth.purge_expired_credentials")
+
+
+def create_celery(app: Flask, redis_url: str | None) -> Celery:
+    """Create the default Celery app. Without `redis_url`, tasks run inline in the caller."""
+
+    class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in the stubs.
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, task_cls=AppContextTask)
+    celery.conf.update(
+        imports=["landside.auth.tasks"],
+        broker_url=redis_url or "memory://",
+        result_backend=redis_url,
+        task_always_eager=redis_url is None,
+        result_expires=RESULT_TTL_SECONDS,
+        # With Redis down, publishing fails at once instead of blocking the request.
+        task_publish_retry=False,
+        broker_transport_options={"max_retries": 0, "socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
+        result_backend_transport_options={"retry_policy": {"max_retries": 0}},
+        redis_socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        broker_connection_max_retries=None,
+        worker_prefetch_multiplier=1,
+        beat_schedule={
+            name: {"task": name, "schedule": PURGE_INTERVAL_SECONDS} for name in PERIODIC_TASK_NAMES
+        },
+    )
+    celery.set_default()
+    return celery

@@ -1,0 +1,32 @@
+"""The collaborators that reach outside the process. Tests and the dev entry pass their own."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import cast
+
+from flask import current_app
+
+from landside.auth.code_generator import generate_random_code
+from landside.auth.identity import IdentityVerifier, OidcIdentityVerifier, build_providers
+from landside.auth.mail import Mailer, SmtpMailer
+from landside.config import Config
+
+
+@dataclass(frozen=True, kw_only=True)
+class Services:
+    mailer: Mailer
+    generate_code: Callable[[str], str]
+    identity_verifier: IdentityVerifier
+
+
+def build_services(config: Config) -> Services:
+    """Build the production services. Nothing here opens a connection."""
+    return Services(
+        mailer=SmtpMailer(config),
+        generate_code=generate_random_code,
+        identity_verifier=OidcIdentityVerifier(build_providers(config)),
+    )
+
+
+def get_services() -> Services:
+    return cast(Services, current_app.extensions["landside.services"])

@@ -1,0 +1,1 @@
+"""Push and pull of a driver's records, and live updates."""

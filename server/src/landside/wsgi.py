@@ -1,0 +1,9 @@
+"""The production entry point for gunicorn, Celery and the `flask` command."""
+
+from landside.app import create_app
+from landside.config import load_config
+from landside.services import build_services
+
+config = load_config()
+app = create_app(config, build_services(config))
+celery = app.extensions["celery"]

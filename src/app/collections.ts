@@ -1,0 +1,6 @@
+import { passengerCollection } from '@/entities/passenger';
+import { settingsCollection } from '@/entities/settings';
+import { sourceCollection } from '@/entities/source';
+import { tripCollection } from '@/entities/trip';
+
+export const collections = [tripCollection, passengerCollection, sourceCollection, settingsCollection];

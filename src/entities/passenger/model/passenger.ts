@@ -1,0 +1,42 @@
+import { resolveMergedRecord } from '@/shared/lib/merge';
+import { defineCollection, selectRecords, useLocalState, useRecords } from '@/shared/storage';
+
+export interface Passenger {
+  id: string;
+  /** Null when an order gave only a phone number. */
+  name: string | null;
+  /** E.164. */
+  phone: string | null;
+  notes: string | null;
+  mergedIntoId: string | null;
+  createdAt: number;
+  updatedAt: number;
+}
+
+export type Passengers = ReadonlyMap<string, Passenger>;
+
+export const passengerCollection = defineCollection<Passenger>('passengers', {
+  name: null,
+  phone: null,
+  notes: null,
+  mergedIntoId: null,
+});
+
+/** A phone number identifies a passenger; a name alone never does. */
+export function findPassengerByPhone(passengers: Passengers, phone: string): Passenger | undefined {
+  for (const passenger of passengers.values()) {
+    if (passenger.phone === phone) return resolveMergedRecord(passengers, passenger.id);
+  }
+  return undefined;
+}
+
+/** Includes merged records, which `resolveMergedRecord` follows. */
+export function usePassengers(): Passengers {
+  return useRecords(passengerCollection);
+}
+
+export function usePassenger(passengerId: string | null): Passenger | undefined {
+  return useLocalState((state) =>
+    resolveMergedRecord(selectRecords(state, passengerCollection), passengerId),
+  );
+}

@@ -1,0 +1,1 @@
+export { resolveMergedRecord } from './resolve-merged-record';

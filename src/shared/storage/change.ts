@@ -1,5 +1,6 @@
 import type {
   BaseRecord,
+  Collection,
   Fields,
   RecordFields,
   SyncedCollection,
@@ -7,6 +8,9 @@ import type {
   SyncedRecord,
 } from './collection';
 import { isDeepEqual } from './is-deep-equal';
+
+/** The type of `fields` excludes these, but a spread record still carries them. */
+const STAMPED_FIELDS = ['id', 'createdAt', 'updatedAt', 'deletedAt'];
 
 /** An edit of one record, before the store has compared and stamped it. */
 export interface Change {
@@ -28,13 +32,15 @@ export function createChange<T extends SyncedRecord>(
   id: string,
   fields: Partial<RecordFields<T>>,
 ): Change {
-  const definedEntries = Object.entries(fields).filter(([, value]) => value !== undefined);
-  return { collection, id, fields: Object.fromEntries(definedEntries) };
+  const entries = Object.entries(fields).filter(
+    ([name, value]) => value !== undefined && !STAMPED_FIELDS.includes(name),
+  );
+  return { collection, id, fields: Object.fromEntries(entries) };
 }
 
 /** Returns `fieldNames` together with the other members of their field groups. */
 export function expandFieldGroups(
-  { fieldGroups }: SyncedCollection<BaseRecord>,
+  fieldGroups: Collection<BaseRecord>['fieldGroups'],
   fieldNames: string[],
 ): string[] {
   const touchedGroups = fieldGroups.filter((group) => group.some((name) => fieldNames.includes(name)));
@@ -45,5 +51,7 @@ export function expandFieldGroups(
 export function pickChangedFields({ collection, fields }: Change, current: Fields): Fields {
   const changedNames = Object.keys(fields).filter((name) => !isDeepEqual(fields[name], current[name]));
   const merged = { ...current, ...fields };
-  return Object.fromEntries(expandFieldGroups(collection, changedNames).map((name) => [name, merged[name]]));
+  return Object.fromEntries(
+    expandFieldGroups(collection.fieldGroups, changedNames).map((name) => [name, merged[name]]),
+  );
 }

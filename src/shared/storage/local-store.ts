@@ -4,11 +4,17 @@ import type { KeyValueStore, RecordKey, RecordRow, RecordStore } from '@/shared/
 
 import type { Change, QueuedChange } from './change';
 import { ChangeQueue, type ChangeRevisions } from './change-queue';
-import type { BaseRecord, Collection, LocalCollection, SyncedCollection } from './collection';
+import type {
+  BaseRecord,
+  Collection,
+  LocalCollection,
+  SyncedCollection,
+  SyncedCollectionName,
+} from './collection';
 import { createMutex } from './mutex';
 import { type LocalState, selectRecords } from './local-state';
 import { RecordCache } from './record-cache';
-import type { AnyRecord, RecordUpdate } from './record-table';
+import { type AnyRecord, parseRecordRow, type RecordUpdate } from './record-table';
 import { getNextUpdatedAt, stampChanges } from './stamp-changes';
 import { createSyncStateRow, INITIAL_SYNC_STATE, readSyncState, type SyncState } from './sync-state';
 
@@ -27,7 +33,7 @@ interface LocalStoreOptions {
 }
 
 export interface PulledRecord {
-  collection: SyncedCollection<BaseRecord>['name'];
+  collection: SyncedCollectionName;
   record: AnyRecord;
 }
 
@@ -82,7 +88,7 @@ export class LocalStore {
 
   /** Stores one user action durably and atomically. If it rejects, nothing has changed. */
   commit(changes: Change[]): Promise<void> {
-    return this.runWrite(async () => {
+    return this.runWhileOpen(async () => {
       await this.ensureLoaded(changes.map(({ collection, id }) => ({ collection: collection.name, id })));
       const queuedChanges = stampChanges(changes, this.cache, this.getServerTime());
       if (queuedChanges.length === 0) return;
@@ -94,7 +100,7 @@ export class LocalStore {
 
   /** Hides a record at once and returns an undo function, which resolves to false if it is too late. */
   commitDeletion({ name }: SyncedCollection<BaseRecord>, id: string): Promise<() => Promise<boolean>> {
-    return this.runWrite(async () => {
+    return this.runWhileOpen(async () => {
       await this.ensureLoaded([{ collection: name, id }]);
       const record = this.cache.getTable(name).live.get(id);
       if (!record) return () => Promise.resolve(false);
@@ -110,7 +116,7 @@ export class LocalStore {
   }
 
   put<T extends BaseRecord>({ name }: LocalCollection<T>, record: T): Promise<void> {
-    return this.runWrite(async () => {
+    return this.runWhileOpen(async () => {
       const rows = [this.cache.getTable(name).createRow(record as AnyRecord)];
       await this.recordStore.writeRows(rows);
       this.publish(this.cache.loadRows(rows));
@@ -118,7 +124,7 @@ export class LocalStore {
   }
 
   remove({ name }: LocalCollection<BaseRecord>, id: string): Promise<void> {
-    return this.runWrite(async () => {
+    return this.runWhileOpen(async () => {
       const key = { collection: name, id };
       await this.recordStore.deleteRow(key);
       this.cache.getTable(name).stored.delete(id);
@@ -156,17 +162,23 @@ export class LocalStore {
   }
 
   reviseQueue(revisions: ChangeRevisions): Promise<void> {
-    return this.runWrite(() => this.applyRevisions(revisions));
+    return this.runWhileOpen(() => this.applyRevisions(revisions));
   }
 
-  /** Returns the pulled records and tombstones without queued changes. Requires `isHistoryLoaded`. */
-  getPulledRecords({ name }: Pick<SyncedCollection<BaseRecord>, 'name'>): AnyRecord[] {
-    return [...this.cache.getTable(name).stored.values()];
+  /** Reads the stored records and tombstones as they were pulled, without queued changes. */
+  async *readPulledRecords(collection: SyncedCollectionName): AsyncGenerator<AnyRecord[]> {
+    await this.loadHistory();
+    const keys = [...this.cache.getTable(collection).stored.keys()].map((id) => ({ collection, id }));
+    for (let start = 0; start < keys.length; start += HISTORY_CHUNK_SIZE) {
+      const chunk = keys.slice(start, start + HISTORY_CHUNK_SIZE);
+      const rows = await this.runWhileOpen(() => this.recordStore.readRows(chunk));
+      yield rows.map(parseRecordRow);
+    }
   }
 
   /** Stores pulled records and the new sync state in one transaction. */
   applyPull(records: PulledRecord[], syncStateUpdate: Partial<SyncState>): Promise<void> {
-    return this.runWrite(async () => {
+    return this.runWhileOpen(async () => {
       const syncState = { ...this.state.getState().syncState, ...syncStateUpdate };
       const rows = records.map(({ collection, record }) => this.cache.getTable(collection).createRow(record));
       await this.recordStore.writeRows([...rows, createSyncStateRow(syncState)]);
@@ -221,10 +233,10 @@ export class LocalStore {
     }
   }
 
-  private runWrite<T>(write: () => Promise<T>): Promise<T> {
+  private runWhileOpen<T>(task: () => Promise<T>): Promise<T> {
     return this.runExclusive(() => {
       if (this.isClosed) throw new Error(`The store of account ${this.accountId} is closed`);
-      return write();
+      return task();
     });
   }
 

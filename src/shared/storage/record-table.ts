@@ -24,6 +24,10 @@ const parseRecord = createStoredValueParser(
   }),
 );
 
+export function parseRecordRow({ collection, id, json }: RecordRow): AnyRecord {
+  return parseRecord(`${collection}/${id}`, json);
+}
+
 function omitNulls(fields: Fields): Fields {
   const result: Fields = {};
   for (const name in fields) {
@@ -77,14 +81,15 @@ export class RecordTable {
     return updates;
   }
 
-  loadRow({ collection, id, json }: RecordRow): void {
-    this.stored.set(id, parseRecord(`${collection}/${id}`, json));
+  /** `fieldTimestamps` stays on disk: only recovery from a server restore needs it. */
+  loadRow(row: RecordRow): void {
+    const { fieldTimestamps, ...record } = parseRecordRow(row);
+    this.stored.set(row.id, record);
   }
 
   createRow(record: AnyRecord): RecordRow {
     const { name, defaults, getEndTime } = this.collection;
-    const fields = omitNulls(record);
-    const endTime = record.deletedAt ?? getEndTime({ ...defaults, ...fields, id: record.id });
-    return { collection: name, id: record.id, endTime, json: serializeStoredValue(fields) };
+    const endTime = record.deletedAt ?? getEndTime({ ...defaults, ...omitNulls(record), id: record.id });
+    return { collection: name, id: record.id, endTime, json: serializeStoredValue(record) };
   }
 }

@@ -19,7 +19,7 @@ function mergeChangesByRecord(changes: Change[]): Change[] {
 /** Defaults are left out, so that they cannot overwrite values that another phone has set. */
 function pickInitialFields({ collection, fields }: Change, createdAt: number): Fields {
   const values = { ...collection.defaults, ...fields };
-  const names = expandFieldGroups(collection, Object.keys(fields));
+  const names = expandFieldGroups(collection.fieldGroups, Object.keys(fields));
   return { ...Object.fromEntries(names.map((name) => [name, values[name]])), createdAt };
 }
 

@@ -8,7 +8,6 @@ const syncStateSchema = z.object({
   cursor: z.string().nullable(),
   clockOffsetMs: z.number(),
   lastSyncedAt: z.number().nullable(),
-  isFullUploadRequired: z.boolean(),
 });
 
 export type SyncState = z.infer<typeof syncStateSchema>;
@@ -17,7 +16,6 @@ export const INITIAL_SYNC_STATE: SyncState = {
   cursor: null,
   clockOffsetMs: 0,
   lastSyncedAt: null,
-  isFullUploadRequired: false,
 };
 
 /** The sync state is a row, so that a pulled page and its cursor are written in one transaction. */

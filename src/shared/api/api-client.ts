@@ -1,0 +1,22 @@
+import { createContext, useContext } from 'react';
+
+import type { ApiError } from './api-error';
+
+export interface ApiCredentials {
+  /** Resolves to null when there is no session; the request then fails with 401 without being sent. */
+  getToken(): Promise<string | null>;
+  onUnauthorized(error: ApiError, token: string | null): Promise<void>;
+}
+
+export interface ApiClient {
+  baseUrl: string;
+  credentials?: ApiCredentials;
+}
+
+export const ApiClientContext = createContext<ApiClient | null>(null);
+
+export function useApiClient(): ApiClient {
+  const client = useContext(ApiClientContext);
+  if (!client) throw new Error('useApiClient requires an ApiClientContext provider');
+  return client;
+}

@@ -1,0 +1,4 @@
+export { type ApiClient, ApiClientContext, type ApiCredentials, useApiClient } from './api-client';
+export { ApiError, isConnectionError } from './api-error';
+export * from './generated/client';
+export type { RequestOptions } from './send-request';

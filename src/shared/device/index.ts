@@ -2,6 +2,7 @@ export type * from './date-time-picker';
 export type * from './device-services';
 export { DeviceServicesProvider, useDeviceServices } from './DeviceServicesProvider';
 export type * from './files';
+export * from './hosted-date-time-picker';
 export * from './links';
 export * from './media';
 export type * from './notifications';

@@ -1,0 +1,87 @@
+import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { z } from 'zod';
+
+import type { Notifications, PermissionStatus, ScheduledNotification, Unsubscribe } from '@/shared/device';
+
+const CHANNEL_ID = 'reminders';
+
+// iOS truncates the trigger to whole seconds and throws unless it is still in the future.
+const MIN_TRIGGER_DELAY_MS = 2000;
+
+// iOS returns a date trigger as an interval without its start, so the time is kept in the data.
+const dataSchema = z.object({ tripId: z.string(), fireAtMs: z.number() });
+
+async function getPermission(): Promise<PermissionStatus> {
+  const { granted, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  // Android 13 reports `denied` before the first prompt. Older versions have no prompt.
+  const hasPrompt = Platform.OS !== 'android' || Platform.Version >= 33;
+  return hasPrompt && canAskAgain ? 'undetermined' : 'denied';
+}
+
+async function listScheduled(): Promise<ScheduledNotification[]> {
+  const requests = await ExpoNotifications.getAllScheduledNotificationsAsync();
+  return requests.flatMap(({ identifier, content }) => {
+    const { data } = dataSchema.safeParse(content.data);
+    return data ? [{ id: identifier, title: content.title ?? '', body: content.body ?? '', ...data }] : [];
+  });
+}
+
+async function schedule({ id, fireAtMs, title, body, tripId }: ScheduledNotification): Promise<void> {
+  await ExpoNotifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { tripId, fireAtMs } },
+    trigger: {
+      type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+      date: Math.max(fireAtMs, Date.now() + MIN_TRIGGER_DELAY_MS),
+      channelId: CHANNEL_ID,
+    },
+  });
+}
+
+function subscribeToTaps(listener: (tripId: string) => void): Unsubscribe {
+  function handleResponse(response: ExpoNotifications.NotificationResponse | null): void {
+    const { data } = dataSchema.safeParse(response?.notification.request.content.data);
+    if (!data) return;
+    ExpoNotifications.clearLastNotificationResponse();
+    listener(data.tripId);
+  }
+
+  handleResponse(ExpoNotifications.getLastNotificationResponse());
+  const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
+  return () => subscription.remove();
+}
+
+export function createNotifications(): Notifications {
+  // Without a handler, a reminder that is due while the app is open is dropped.
+  ExpoNotifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    getPermission,
+    requestPermission: async () =>
+      (await ExpoNotifications.requestPermissionsAsync()).granted ? 'granted' : 'denied',
+    async configureChannel(name) {
+      if (Platform.OS !== 'android') return;
+      await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+        name,
+        importance: ExpoNotifications.AndroidImportance.HIGH,
+      });
+    },
+    listScheduled,
+    schedule,
+    cancel: (id) => ExpoNotifications.cancelScheduledNotificationAsync(id),
+    async clearAll() {
+      await ExpoNotifications.cancelAllScheduledNotificationsAsync();
+      await ExpoNotifications.dismissAllNotificationsAsync();
+    },
+    subscribeToTaps,
+  };
+}

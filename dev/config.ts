@@ -11,10 +11,6 @@ function getMetroHostname(): string {
 }
 
 export function loadDevConfig(): AppConfig {
-  const apiUrl =
-    publicEnvironment.EXPO_PUBLIC_API_URL || `http://${getMetroHostname()}:${DEV_API_PORT}`;
-  return parseAppConfig(
-    { ...publicEnvironment, EXPO_PUBLIC_API_URL: apiUrl },
-    { isRelease: false },
-  );
+  const apiUrl = publicEnvironment.EXPO_PUBLIC_API_URL || `http://${getMetroHostname()}:${DEV_API_PORT}`;
+  return parseAppConfig({ ...publicEnvironment, EXPO_PUBLIC_API_URL: apiUrl }, { isRelease: false });
 }

@@ -11,6 +11,7 @@ import { createLocalStorageStore } from './key-value-store';
 import { createSimulatedNotifications } from './notifications';
 import { createRecordingServices } from './outputs';
 import { createBrowserPermission } from './permissions';
+import { openRecordStore } from './record-store';
 import { createBrowserRecorder } from './recorder';
 import { browserAppLifecycle, browserNetwork, getBrowserLocale } from './system';
 
@@ -46,6 +47,7 @@ export function createBrowserServices(): DeviceServices {
     platform: localStorage.getItem('stand-in:platform') === 'android' ? 'android' : 'ios',
     createId: randomUUID,
     getLocale: getBrowserLocale,
+    openRecordStore,
     keyValueStore: createLocalStorageStore('store:'),
     secureStore: createLocalStorageStore('secure:'),
     network: browserNetwork,

@@ -10,6 +10,7 @@ import { createFakeAudioPlayer, createFakeRecorder } from './audio';
 import { createDeviceState, type FakeDeviceState } from './device-state';
 import { createFakeFiles } from './files';
 import { createFakeKeyValueStore } from './key-value-store';
+import { createFakeOpenRecordStore } from './record-store';
 
 function createPermission(state: FakeDeviceState, name: PermissionName) {
   return createSimulatedPermission(
@@ -63,6 +64,7 @@ export function createFakeServices() {
     platform: 'ios',
     createId: () => randomUUID(),
     getLocale: () => state.locale,
+    openRecordStore: createFakeOpenRecordStore(),
     keyValueStore: createFakeKeyValueStore(),
     secureStore: createFakeKeyValueStore(),
     network: { isOnline: async () => state.isOnline, subscribe: networkChanges.subscribe },
@@ -78,14 +80,18 @@ export function createFakeServices() {
     crashReporting: { captureError: (error) => void state.capturedErrors.push(error) },
   };
 
-  const device = Object.assign(state, { ...reminders.controls, ...microphone.controls }, {
-    receiveShare,
-    setVisibility: visibilityChanges.emit,
-    setOnline(isOnline: boolean) {
-      state.isOnline = isOnline;
-      networkChanges.emit(isOnline);
+  const device = Object.assign(
+    state,
+    { ...reminders.controls, ...microphone.controls },
+    {
+      receiveShare,
+      setVisibility: visibilityChanges.emit,
+      setOnline(isOnline: boolean) {
+        state.isOnline = isOnline;
+        networkChanges.emit(isOnline);
+      },
     },
-  });
+  );
 
   return { ...services, device };
 }

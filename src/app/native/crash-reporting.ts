@@ -44,8 +44,7 @@ export function createCrashReporting(dsn: string | undefined): CrashReporting {
     enableAutoPerformanceTracing: false,
     enableAutoSessionTracking: false,
     enableCaptureFailedRequests: false,
-    // The native SDKs send their own events without calling beforeSend, and a fatal
-    // JavaScript error reaches them with its message. They only queue and send scrubbed events.
+    // Events from the native SDKs bypass beforeSend, and a native exception can quote its arguments.
     enableNativeCrashHandling: false,
     enableNdk: false,
     enableAppHangTracking: false,

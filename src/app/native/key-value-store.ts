@@ -10,10 +10,7 @@ export const keyValueStore: KeyValueStore = {
     const keys = await AsyncStorage.getAllKeys();
     return keys.filter((key) => key.startsWith(prefix)).sort();
   },
-  // AsyncStorage.multiGet reports some read errors as missing values; getItem rejects.
+  // AsyncStorage.multiGet takes quadratic time to remove duplicates from `keys`.
   multiGet: (keys) => Promise.all(keys.map((key) => AsyncStorage.getItem(key))),
-  async multiRemove(keys) {
-    // Android rejects an empty key list.
-    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-  },
+  multiRemove: (keys) => AsyncStorage.multiRemove(keys),
 };

@@ -12,7 +12,8 @@ function tryOpenUrl(url: string): Promise<boolean> {
 
 export const links: Links = {
   async openLink({ url, fallbackUrl }) {
-    const isOpened = (await tryOpenUrl(url)) || (fallbackUrl !== undefined && (await tryOpenUrl(fallbackUrl)));
+    const isOpened =
+      (await tryOpenUrl(url)) || (fallbackUrl !== undefined && (await tryOpenUrl(fallbackUrl)));
     return { kind: isOpened ? 'opened' : 'failed' };
   },
   openAppSettings: () => openSettings(),

@@ -4,7 +4,10 @@ import { z } from 'zod';
 
 import type { Notifications, PermissionStatus, ScheduledNotification, Unsubscribe } from '@/shared/device';
 
+import { keyValueStore } from './key-value-store';
+
 const CHANNEL_ID = 'reminders';
+const HAS_REQUESTED_KEY = 'device/has-requested-notifications';
 
 // iOS truncates the trigger to whole seconds and throws unless it is still in the future.
 const MIN_TRIGGER_DELAY_MS = 2000;
@@ -13,11 +16,16 @@ const MIN_TRIGGER_DELAY_MS = 2000;
 const dataSchema = z.object({ tripId: z.string(), fireAtMs: z.number() });
 
 async function getPermission(): Promise<PermissionStatus> {
-  const { granted, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
-  if (granted) return 'granted';
-  // Android 13 reports `denied` before the first prompt. Older versions have no prompt.
-  const hasPrompt = Platform.OS !== 'android' || Platform.Version >= 33;
-  return hasPrompt && canAskAgain ? 'undetermined' : 'denied';
+  const { status, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
+  if (Platform.OS !== 'android' || status !== 'denied' || !canAskAgain) return status;
+  // Android reports `denied` before the first prompt as well as after a refusal.
+  return (await keyValueStore.get(HAS_REQUESTED_KEY)) === null ? 'undetermined' : 'denied';
+}
+
+async function requestPermission(): Promise<PermissionStatus> {
+  const { status } = await ExpoNotifications.requestPermissionsAsync();
+  await keyValueStore.set(HAS_REQUESTED_KEY, 'true');
+  return status;
 }
 
 async function listScheduled(): Promise<ScheduledNotification[]> {
@@ -66,8 +74,7 @@ export function createNotifications(): Notifications {
 
   return {
     getPermission,
-    requestPermission: async () =>
-      (await ExpoNotifications.requestPermissionsAsync()).granted ? 'granted' : 'denied',
+    requestPermission,
     async configureChannel(name) {
       if (Platform.OS !== 'android') return;
       await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {

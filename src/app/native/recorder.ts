@@ -8,6 +8,7 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { MAX_RECORDING_MS, type Recorder, type RecordingListeners } from '@/shared/device';
 
@@ -17,15 +18,16 @@ import { describeFile } from './files';
 const PROGRESS_INTERVAL_MS = 100;
 const SILENCE_DB = -60;
 
-const RECORDING_OPTIONS: RecordingOptions = {
+const RECORDING_OPTIONS: Partial<RecordingOptions> = {
   extension: '.m4a',
   sampleRate: 44_100,
   numberOfChannels: 1,
   bitRate: 64_000,
   isMeteringEnabled: true,
-  android: { outputFormat: 'mpeg4', audioEncoder: 'aac' },
-  ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
-  web: {},
+  // Unlike useAudioRecorder, the native constructor takes the platform's options at the top level.
+  ...(Platform.OS === 'ios'
+    ? { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH }
+    : { outputFormat: 'mpeg4', audioEncoder: 'aac' }),
 };
 
 function toLevel(decibels = SILENCE_DB): number {
@@ -72,7 +74,9 @@ function monitorRecording(audioRecorder: AudioRecorder, listeners: RecordingList
     subscription.remove();
     releaseRecorder(audioRecorder);
     listeners.onFinish(
-      uri ? { kind: 'recorded', file: describeFile(uri, 'audio/mp4'), durationMs: elapsedMs } : { kind: 'failed' },
+      uri
+        ? { kind: 'recorded', file: describeFile(uri, 'audio/mp4'), durationMs: elapsedMs }
+        : { kind: 'failed' },
     );
   }
 
@@ -89,8 +93,7 @@ export const recorder: Recorder = {
     try {
       await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
       audioRecorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
-      // Only this call applies the `ios` and `android` options; the constructor ignores them.
-      await audioRecorder.prepareToRecordAsync(RECORDING_OPTIONS);
+      await audioRecorder.prepareToRecordAsync();
       audioRecorder.record({ forDuration: MAX_RECORDING_MS / 1000 });
       return { kind: 'started', stop: monitorRecording(audioRecorder, listeners) };
     } catch {

@@ -23,11 +23,16 @@ async function signInWithGoogle(clientId: string, nonce: string): Promise<Social
     extraParams: { nonce },
   });
   const response = await request.promptAsync(discovery);
-  if (response.type === 'error') return { kind: response.params.error === 'access_denied' ? 'cancelled' : 'failed' };
+  if (response.type === 'error')
+    return { kind: response.params.error === 'access_denied' ? 'cancelled' : 'failed' };
   if (response.type !== 'success') return { kind: 'cancelled' };
 
   const { idToken } = await exchangeCodeAsync(
-    { ...client, code: response.params.code ?? '', extraParams: { code_verifier: request.codeVerifier ?? '' } },
+    {
+      ...client,
+      code: response.params.code ?? '',
+      extraParams: { code_verifier: request.codeVerifier ?? '' },
+    },
     discovery,
   );
   return toResult('google', nonce, idToken);

@@ -6,9 +6,7 @@ const emptyAsUndefined = z
   .optional()
   .transform((value) => value || undefined);
 
-const googleClientId = emptyAsUndefined.pipe(
-  z.string().endsWith('.apps.googleusercontent.com').optional(),
-);
+const googleClientId = emptyAsUndefined.pipe(z.string().endsWith('.apps.googleusercontent.com').optional());
 
 function createEnvironmentSchema(isRelease: boolean) {
   const apiUrl = isRelease

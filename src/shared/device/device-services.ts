@@ -1,14 +1,7 @@
 import type { DateTimePicker } from './date-time-picker';
 import type { Files } from './files';
 import type { DevicePlatform, Links } from './links';
-import type {
-  AudioFilePicker,
-  AudioPlayer,
-  Clipboard,
-  ImagePicker,
-  Recorder,
-  Sharing,
-} from './media';
+import type { AudioFilePicker, AudioPlayer, Clipboard, ImagePicker, Recorder, Sharing } from './media';
 import type { Notifications } from './notifications';
 import type { RecordStore } from './record-store';
 import type { SocialSignIn } from './social-sign-in';

@@ -46,7 +46,9 @@ export function createHostedDateTimePicker(Dialog: ComponentType<DateTimeDialogP
         {...props}
         key={id}
         request={request}
-        onConfirm={(selection) => finishPick({ kind: 'picked', value: mergeDateTimeSelection(request, selection) })}
+        onConfirm={(selection) =>
+          finishPick({ kind: 'picked', value: mergeDateTimeSelection(request, selection) })
+        }
         onCancel={() => finishPick({ kind: 'cancelled' })}
       />
     );

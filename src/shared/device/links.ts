@@ -13,8 +13,6 @@ export interface Links {
 
 export type MapApp = 'apple' | 'google' | 'waze';
 
-export type NavigationTarget = { lat: number; lng: number } | { text: string };
-
 /** The first entry is the platform's default. */
 export function listMapApps(platform: DevicePlatform): [MapApp, ...MapApp[]] {
   return platform === 'ios' ? ['apple', 'google', 'waze'] : ['google', 'waze'];
@@ -25,13 +23,9 @@ function encodeText(text: string): string {
   return encodeURIComponent(text.replace(/[\uD800-\uDFFF]/gu, '\uFFFD'));
 }
 
-export function buildNavigationLink(
-  mapApp: MapApp,
-  target: NavigationTarget,
-  platform: DevicePlatform,
-): Link {
-  const isAddress = 'text' in target;
-  const destination = isAddress ? encodeText(target.text.trim()) : `${target.lat},${target.lng}`;
+/** Takes the address text, because a trip's coordinates are often only a district's centre. */
+export function buildNavigationLink(mapApp: MapApp, address: string, platform: DevicePlatform): Link {
+  const destination = encodeText(address.trim());
 
   switch (mapApp) {
     case 'apple':
@@ -45,7 +39,7 @@ export function buildNavigationLink(
         fallbackUrl: `https://www.google.com/maps/dir/?api=1&destination=${destination}&travelmode=driving`,
       };
     case 'waze': {
-      const query = `${isAddress ? 'q' : 'll'}=${destination}&navigate=yes`;
+      const query = `q=${destination}&navigate=yes`;
       return { url: `waze://?${query}`, fallbackUrl: `https://waze.com/ul?${query}` };
     }
   }

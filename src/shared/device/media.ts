@@ -32,9 +32,7 @@ export interface RecordingProgress {
   level: number;
 }
 
-export type RecordingResult =
-  | { kind: 'recorded'; file: LocalFile; durationMs: number }
-  | { kind: 'failed' };
+export type RecordingResult = { kind: 'recorded'; file: LocalFile; durationMs: number } | { kind: 'failed' };
 
 export interface RecordingListeners {
   onProgress(progress: RecordingProgress): void;
@@ -43,9 +41,7 @@ export interface RecordingListeners {
 }
 
 export type RecordingStartResult =
-  | { kind: 'started'; stop(): void }
-  | { kind: 'denied' }
-  | { kind: 'failed' };
+  { kind: 'started'; stop(): void } | { kind: 'denied' } | { kind: 'failed' };
 
 export interface Recorder extends Permission {
   /** Requests the permission if it is needed. */

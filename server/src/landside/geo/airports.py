@@ -1,5 +1,6 @@
 """The world's airports with an IATA code, and the names under which orders mention them."""
 
+import math
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -7,6 +8,8 @@ from enum import Enum, auto
 from functools import cache
 
 import airportsdata
+import numpy as np
+from numpy.typing import NDArray
 
 from landside.geo.data_files import Row, parse_coordinates, read_rows, split_names
 from landside.geo.name_index import NameIndex
@@ -98,6 +101,23 @@ def get_country_code(time_zone: str) -> str | None:
     return _load_country_codes().get(time_zone)
 
 
+def _compute_unit_vector(lat: float, lng: float) -> list[float]:
+    lat, lng = math.radians(lat), math.radians(lng)
+    return [math.cos(lat) * math.cos(lng), math.cos(lat) * math.sin(lng), math.sin(lat)]
+
+
+@cache
+def _load_unit_vectors() -> tuple[list[airportsdata.Airport], NDArray[np.float64]]:
+    records = list(_load_records().values())
+    return records, np.array([_compute_unit_vector(record["lat"], record["lon"]) for record in records])
+
+
+def find_nearest_airport_record(point: Coordinates) -> airportsdata.Airport:
+    """The record's country and time zone approximate those of `point`."""
+    records, unit_vectors = _load_unit_vectors()
+    return records[int(np.argmax(unit_vectors @ _compute_unit_vector(point.lat, point.lng)))]
+
+
 def _build_terminal(row: Row) -> Place:
     airport, terminal = load_airports()[row["airport_code"]], row["terminal"]
     suffix_en = f"Terminal {terminal}" if terminal.isdigit() else f"{terminal} Terminal"
@@ -140,3 +160,24 @@ def load_airport_index() -> NameIndex[AirportAlias]:
         for code, airport in load_airports().items()
         for name, alias_type in _list_aliases(code)
     )
+
+
+def list_airport_names() -> Iterator[tuple[str, Place]]:
+    """Yield every name under which autocomplete offers an airport or a terminal."""
+    names_by_code: dict[str | None, list[str]] = {}
+    for code, airport in load_airports().items():
+        names = names_by_code[code] = [airport.name_en, airport.name_zh]
+        for alias, alias_type in _list_aliases(code):
+            if alias_type in (AliasType.CODE, AliasType.NICKNAME):
+                names.append(alias)
+            if alias_type is not AliasType.CODE:
+                names.append(f"{alias} Airport" if alias.isascii() else f"{alias}機場")
+        yield from ((name, airport) for name in names)
+    for (airport_code, terminal_name), terminal in load_terminals().items():
+        suffixes = [terminal_name, TERMINAL_NAMES_ZH[terminal_name.title()]]
+        if terminal_name.isdigit():
+            suffixes = [f"T{terminal_name}", f"Terminal {terminal_name}", suffixes[1]]
+        yield terminal.name_en, terminal
+        yield from (
+            (f"{name} {suffix}", terminal) for name in names_by_code[airport_code] for suffix in suffixes
+        )

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from itertools import accumulate
 from typing import Generic, TypeVar
 
-from landside.geo.normalization import HAN_PATTERN, TOKEN_PATTERN, build_key, fold_text
+from landside.geo.normalization import HAN_PATTERN, TOKEN_PATTERN, split_tokens
 
 Value = TypeVar("Value")
 
@@ -25,14 +25,11 @@ class NameIndex(Generic[Value]):
         self.values_by_key: dict[str, list[Value]] = {}
         self._key_prefixes: set[str] = set()
         for name, value in entries:
-            prefixes = list(accumulate(TOKEN_PATTERN.findall(fold_text(name))))
+            prefixes = list(accumulate(split_tokens(name)))
             self._key_prefixes.update(prefixes[:-1])
             values = self.values_by_key.setdefault(prefixes[-1], [])
             if value not in values:
                 values.append(value)
-
-    def get_values(self, name: str) -> list[Value]:
-        return self.values_by_key.get(build_key(name), [])
 
     def find_matches(self, folded_text: str) -> Iterator[NameMatch[Value]]:
         """Yield the leftmost-longest, non-overlapping matches in the result of `fold_text`."""

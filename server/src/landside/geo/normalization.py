@@ -31,6 +31,10 @@ def fold_text(text: str) -> str:
     return text.lower() if text.isascii() else "".join(map(_fold_character, text))
 
 
+def split_tokens(text: str) -> list[str]:
+    return TOKEN_PATTERN.findall(fold_text(text))
+
+
 def build_key(name: str) -> str:
     """Return the lookup key of `name`: its folded tokens without separators."""
-    return "".join(TOKEN_PATTERN.findall(fold_text(name)))
+    return "".join(split_tokens(name))

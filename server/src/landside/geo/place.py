@@ -43,8 +43,10 @@ class Coordinates:
         return 2 * EARTH_RADIUS_KM * math.asin(min(1.0, math.sqrt(haversine)))
 
 
-@dataclass(frozen=True, slots=True, kw_only=True)
+@dataclass(frozen=True, slots=True, kw_only=True, eq=False)
 class Place:
+    """Each place is loaded once, so places compare by identity."""
+
     kind: PlaceKind
     name_en: str
     name_zh: str
@@ -56,6 +58,10 @@ class Place:
     county: str | None = None
     # IATA code, for airports and terminals.
     airport_code: str | None = None
+    # Keys of the country and state names that may follow a city's name: "Paris, TX".
+    region_keys: tuple[str, ...] = ()
+    # The venue's and the street's name, for results of the street search.
+    local_names: tuple[str, ...] = ()
 
     def get_name(self, locale: str) -> str:
         return self.name_zh if locale.lower().startswith("zh") else self.name_en

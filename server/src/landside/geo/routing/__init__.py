@@ -1,0 +1,1 @@
+"""Driving distance and time between two points."""

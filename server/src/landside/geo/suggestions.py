@@ -1,0 +1,43 @@
+"""Builds the answer to `/places` from the gazetteer and the optional street search."""
+
+from landside.geo.addresses import resolve_address
+from landside.geo.photon import StreetSearch
+from landside.geo.place import Place, PlaceKind
+from landside.geo.schemas import PlacesQuery, PlaceSuggestion
+from landside.geo.search import RESULT_LIMIT, search_misspelled_places, search_places
+
+MIN_STREET_QUERY_LENGTH = 3
+
+
+def suggest_places(query: PlacesQuery, street_search: StreetSearch | None) -> list[PlaceSuggestion]:
+    text, near = " ".join(query.q.split()), query.coordinates
+    places = search_places(text, near)
+    enclosing_place = None if places else resolve_address(text, near)
+    if not places:
+        places = search_misspelled_places(text, near)
+    if street_search and len(text) >= MIN_STREET_QUERY_LENGTH and len(places) < RESULT_LIMIT:
+        places += street_search.search_streets(text, near, query.locale)
+
+    suggestions = [_build_suggestion(place, query.locale) for place in places]
+    if enclosing_place and enclosing_place not in places:
+        suggestion = _build_address_suggestion(text, enclosing_place, query.locale)
+        suggestions = [*suggestions[: RESULT_LIMIT - 1], suggestion]
+    return suggestions[:RESULT_LIMIT]
+
+
+def _build_suggestion(place: Place, locale: str) -> PlaceSuggestion:
+    return PlaceSuggestion(
+        text=place.get_name(locale),
+        lat=place.coordinates.lat,
+        lng=place.coordinates.lng,
+        kind=place.kind,
+        detail=place.airport_code,
+    )
+
+
+def _build_address_suggestion(text: str, enclosing_place: Place, locale: str) -> PlaceSuggestion:
+    """Keep the typed text, so that choosing the suggestion does not discard the street and number."""
+    suggestion = _build_suggestion(enclosing_place, locale)
+    if enclosing_place.kind is PlaceKind.TERMINAL:
+        return suggestion
+    return suggestion.model_copy(update={"text": text, "detail": suggestion.text})

@@ -10,6 +10,10 @@ from landside.auth.code_generator import generate_random_code
 from landside.auth.identity import IdentityVerifier, OidcIdentityVerifier, build_providers
 from landside.auth.mail import Mailer, SmtpMailer
 from landside.config import Config
+from landside.geo.photon import PhotonStreetSearch, StreetSearch
+from landside.geo.routing.estimator import RouteEstimator
+from landside.geo.routing.route import RouteProvider
+from landside.geo.routing.valhalla import ValhallaRouteProvider
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -17,6 +21,8 @@ class Services:
     mailer: Mailer
     generate_code: Callable[[str], str]
     identity_verifier: IdentityVerifier
+    route_provider: RouteProvider
+    street_search: StreetSearch | None
 
 
 def build_services(config: Config) -> Services:
@@ -25,7 +31,14 @@ def build_services(config: Config) -> Services:
         mailer=SmtpMailer(config),
         generate_code=generate_random_code,
         identity_verifier=OidcIdentityVerifier(build_providers(config)),
+        route_provider=_build_route_provider(config),
+        street_search=PhotonStreetSearch(config.photon_url) if config.photon_url else None,
     )
+
+
+def _build_route_provider(config: Config) -> RouteProvider:
+    estimator = RouteEstimator()
+    return ValhallaRouteProvider(config.valhalla_url, estimator) if config.valhalla_url else estimator
 
 
 def get_services() -> Services:

@@ -10,7 +10,7 @@ from landside.geo.routing.taiwan_network import estimate_taiwan_route
 
 MAX_DRIVING_DISTANCE_KM = 3_000
 # Leaving the kerb and finding the address take time at any distance.
-TERMINAL_TIME = Route(km=0, duration_min=3)
+FIXED_OVERHEAD = Route(km=0, duration_min=5)
 # City streets first, then suburban roads, then motorways.
 GENERIC_SPEED_BANDS: SpeedBands = ((10, 27), (30, 50), (math.inf, 90))
 
@@ -21,5 +21,5 @@ class RouteEstimator:
         if landmass != find_landmass(dest) or origin.compute_distance_km(dest) > MAX_DRIVING_DISTANCE_KM:
             raise NoRoadError
         if landmass == TAIWAN:
-            return estimate_taiwan_route(origin, dest) + TERMINAL_TIME
-        return estimate_drive(origin, dest, GENERIC_SPEED_BANDS) + TERMINAL_TIME
+            return estimate_taiwan_route(origin, dest) + FIXED_OVERHEAD
+        return estimate_drive(origin, dest, GENERIC_SPEED_BANDS) + FIXED_OVERHEAD

@@ -5,6 +5,7 @@ import math
 from dataclasses import dataclass
 from functools import cache
 from itertools import pairwise
+from operator import attrgetter
 
 from landside.geo.data_files import parse_coordinates, read_rows, split_names
 from landside.geo.place import Coordinates
@@ -15,6 +16,8 @@ from landside.geo.routing.speed_bands import SpeedBands, estimate_drive
 # A larger margin would let the access drive cut across mountains.
 ACCESS_MARGIN_KM = 6.0
 MAX_DIRECT_DRIVE_KM = 12.0
+
+get_duration = attrgetter("duration_min")
 
 
 @dataclass(frozen=True, slots=True)
@@ -68,8 +71,8 @@ def estimate_taiwan_route(origin: Coordinates, dest: Coordinates) -> Route:
     shares_junction = not origin_access.keys().isdisjoint(dest_access)
     if shares_junction or origin.compute_distance_km(dest) <= MAX_DIRECT_DRIVE_KM:
         roads = [load_junctions()[next(iter(access))].access_road for access in (origin_access, dest_access)]
-        routes.append(max(roads, key=lambda road: road.circuity).estimate_drive(origin, dest))
-    return min(routes, key=lambda route: route.duration_min)
+        routes.append(max((road.estimate_drive(origin, dest) for road in roads), key=get_duration))
+    return min(routes, key=get_duration)
 
 
 def _list_access_drives(point: Coordinates) -> dict[str, Route]:

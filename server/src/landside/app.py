@@ -11,6 +11,7 @@ from landside.auth.routes import blueprint as auth_blueprint
 from landside.config import Config
 from landside.errors import ERROR_SCHEMA, register_error_handlers
 from landside.extensions import db, limiter
+from landside.extraction.routes import blueprint as extraction_blueprint
 from landside.geo.routes import blueprint as geo_blueprint
 from landside.jobs import REDIS_TIMEOUT_SECONDS, create_celery
 from landside.services import Services
@@ -18,6 +19,7 @@ from landside.services import Services
 BLUEPRINTS = [
     auth_blueprint,
     geo_blueprint,
+    extraction_blueprint,
 ]
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 MAX_REQUEST_BYTES = 32 * 1024 * 1024

@@ -21,9 +21,9 @@ def create_celery(app: Flask, redis_url: str | None) -> Celery:
 
     celery = Celery(app.name, task_cls=AppContextTask)
     celery.conf.update(
-        imports=["landside.auth.tasks"],
+        imports=["landside.auth.tasks", "landside.extraction.tasks"],
         broker_url=redis_url or "memory://",
-        result_backend=redis_url,
+        result_backend=redis_url or "cache+memory://",
         task_always_eager=redis_url is None,
         result_expires=RESULT_TTL_SECONDS,
         # With Redis down, publishing fails at once instead of blocking the request.
@@ -31,6 +31,7 @@ def create_celery(app: Flask, redis_url: str | None) -> Celery:
         broker_transport_options={"max_retries": 0, "socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
         result_backend_transport_options={"retry_policy": {"max_retries": 0}},
         redis_socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        redis_socket_timeout=REDIS_TIMEOUT_SECONDS,
         broker_connection_max_retries=None,
         worker_prefetch_multiplier=1,
         beat_schedule={

@@ -10,6 +10,11 @@ from landside.auth.code_generator import generate_random_code
 from landside.auth.identity import IdentityVerifier, OidcIdentityVerifier, build_providers
 from landside.auth.mail import Mailer, SmtpMailer
 from landside.config import Config
+from landside.extraction.model_server import ModelServer
+from landside.extraction.ocr.recognizer import TesseractRecognizer
+from landside.extraction.recognition import TextRecognizer, Transcriber
+from landside.extraction.speech.remote import RemoteTranscriber
+from landside.extraction.speech.sphinx import SphinxTranscriber
 from landside.geo.photon import PhotonStreetSearch, StreetSearch
 from landside.geo.routing.estimator import RouteEstimator
 from landside.geo.routing.route import RouteProvider
@@ -23,6 +28,8 @@ class Services:
     identity_verifier: IdentityVerifier
     route_provider: RouteProvider
     street_search: StreetSearch | None
+    text_recognizer: TextRecognizer
+    transcriber: Transcriber
 
 
 def build_services(config: Config) -> Services:
@@ -33,6 +40,16 @@ def build_services(config: Config) -> Services:
         identity_verifier=OidcIdentityVerifier(build_providers(config)),
         route_provider=_build_route_provider(config),
         street_search=PhotonStreetSearch(config.photon_url) if config.photon_url else None,
+        text_recognizer=TesseractRecognizer(),
+        transcriber=_build_transcriber(config),
+    )
+
+
+def _build_transcriber(config: Config) -> Transcriber:
+    if not config.transcription_url:
+        return SphinxTranscriber()
+    return RemoteTranscriber(
+        ModelServer(config.transcription_url, config.transcription_model, config.transcription_api_key)
     )
 
 

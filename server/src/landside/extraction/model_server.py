@@ -1,0 +1,54 @@
+"""HTTP access to an operator's own transcription or language model server."""
+
+import time
+from dataclasses import dataclass
+from typing import Any
+
+import httpx
+from pydantic import SecretStr
+
+_CONNECT_TIMEOUT_SECONDS = 3
+_MAX_RESPONSE_BYTES = 2 * 1024 * 1024
+
+
+class ModelServerError(Exception):
+    """The request failed. The message never quotes the request or the response."""
+
+
+@dataclass(frozen=True)
+class ModelServer:
+    url: str
+    """The server's origin, its `/v1` base URL, or the endpoint's full URL."""
+    model_name: str | None
+    api_key: SecretStr | None
+
+    @property
+    def model_field(self) -> dict[str, str]:
+        """Servers that host a single model need no `model` field."""
+        return {"model": self.model_name} if self.model_name else {}
+
+    def post_request(self, path: str, timeout_seconds: float, **body: Any) -> bytes:
+        """Post `body`, given as httpx's keyword arguments, to `/v1/{path}`."""
+        base_url = self.url.rstrip("/").removesuffix(f"/{path}").removesuffix("/v1")
+        headers = {"Authorization": f"Bearer {self.api_key.get_secret_value()}"} if self.api_key else {}
+        timeout = httpx.Timeout(timeout_seconds, connect=_CONNECT_TIMEOUT_SECONDS)
+        deadline = time.monotonic() + timeout_seconds
+        try:
+            with httpx.stream(
+                "POST", f"{base_url}/v1/{path}", headers=headers, timeout=timeout, **body
+            ) as response:
+                return _read_response(response, deadline)
+        except httpx.HTTPError as error:
+            raise ModelServerError(type(error).__name__) from None
+
+
+def _read_response(response: httpx.Response, deadline: float) -> bytes:
+    if not response.is_success:
+        raise ModelServerError(f"status {response.status_code}")
+    content = bytearray()
+    # httpx's timeout applies to each read, so a slow stream needs a deadline of its own.
+    for chunk in response.iter_bytes():
+        content += chunk
+        if len(content) > _MAX_RESPONSE_BYTES or time.monotonic() > deadline:
+            raise ModelServerError("response exceeds the size or time limit")
+    return bytes(content)

@@ -1,0 +1,1 @@
+"""Reads the text of a chat screenshot or a photographed page."""

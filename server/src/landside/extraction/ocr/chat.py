@@ -1,0 +1,86 @@
+"""Drops the parts of a chat app that surround the messages, by position, size and contrast."""
+
+from itertools import groupby
+
+import numpy as np
+
+from landside.extraction.ocr.geometry import Box
+from landside.extraction.ocr.glyphs import Glyph
+from landside.extraction.ocr.lines import Line, group_by_region
+from landside.extraction.ocr.page import Page
+
+# Lengths are shares of the image width, which a long screenshot has in common with a normal one.
+_MAX_BUBBLE_WIDTH = 0.9
+_MAX_BUBBLE_MARGIN = 0.2
+_MIN_BUBBLE_ASYMMETRY = 0.015
+_HEADER_HEIGHT = 0.27
+_MIN_BUBBLE_GLYPH_SHARE = 0.4
+_MAX_MUTED_CONTRAST = 0.78
+
+
+def find_bubble_ids(page: Page, glyphs: list[Glyph]) -> set[int]:
+    """Return the regions that are message bubbles, or none when the image is not a chat."""
+    groups = group_by_region(glyphs)
+    bubble_ids = {region_id for region_id in groups if _is_bubble(page.regions[region_id], page.width)}
+    bubble_glyph_count = sum(len(groups[region_id]) for region_id in bubble_ids)
+    return bubble_ids if bubble_glyph_count >= _MIN_BUBBLE_GLYPH_SHARE * len(glyphs) else set()
+
+
+def _is_bubble(region: Box, page_width: int) -> bool:
+    left_margin, right_margin = region.left / page_width, 1 - region.right / page_width
+    return (
+        region.width <= _MAX_BUBBLE_WIDTH * page_width
+        and min(left_margin, right_margin) <= _MAX_BUBBLE_MARGIN
+        and abs(left_margin - right_margin) >= _MIN_BUBBLE_ASYMMETRY
+    )
+
+
+def drop_bubble_times(page: Page, glyphs: list[Glyph], bubble_ids: set[int], text_height: int) -> list[Glyph]:
+    """Drop the muted time and ticks in a bubble's bottom right corner, which can share the last line."""
+    kept_glyphs = []
+    for region_id, group in group_by_region(glyphs).items():
+        corner = (
+            _find_time_glyphs(page.regions[region_id], group, text_height)
+            if region_id in bubble_ids
+            else set()
+        )
+        kept_glyphs += [glyph for glyph in group if glyph not in corner]
+    return kept_glyphs
+
+
+def _find_time_glyphs(bubble: Box, glyphs: list[Glyph], text_height: int) -> set[Glyph]:
+    muted_contrast = _MAX_MUTED_CONTRAST * max(glyph.contrast for glyph in glyphs)
+    corner = Box(
+        bubble.right - 8 * text_height, int(bubble.bottom - 1.9 * text_height), bubble.right, bubble.bottom
+    )
+    in_corner = [glyph for glyph in glyphs if corner.contains_box(glyph.box)]
+    body = [glyph.box for glyph in in_corner if glyph.contrast > muted_contrast and not glyph.is_colored]
+    time_left = max((box.right for box in body if box.height > text_height / 2), default=0)
+    return {glyph for glyph in in_corner if glyph.box.left >= time_left and glyph.contrast <= muted_contrast}
+
+
+def select_message_lines(page: Page, lines: list[Line], bubble_ids: set[int]) -> list[Line]:
+    """Drop the status bar, header, sender names, times, read marks, date separators and input bar."""
+    bubble_lines = [line for line in lines if line.region_id in bubble_ids]
+    if not bubble_lines:
+        return lines
+    body_contrast = float(np.median([glyph.contrast for line in bubble_lines for glyph in line.glyphs]))
+    body_height = float(np.median([line.box.height for line in bubble_lines]))
+
+    def is_message(line: Line) -> bool:
+        is_muted = line.contrast <= _MAX_MUTED_CONTRAST * body_contrast
+        if line.region_id in bubble_ids:
+            is_input_bar = is_muted and line.box.top > page.height - _HEADER_HEIGHT * page.width
+            return not (is_input_bar and len(line.glyphs) < 12)
+        is_header = line.box.top < min(_HEADER_HEIGHT * page.width, bubble_lines[0].box.top)
+        return not (is_header or is_muted or line.box.height < 0.9 * body_height)
+
+    messages = groupby(filter(is_message, lines), key=lambda line: line.region_id)
+    return [line for _, message in messages for line in _drop_sender_name(list(message))]
+
+
+def _drop_sender_name(message: list[Line]) -> list[Line]:
+    """WhatsApp groups print the sender in colour, and smaller than a link, above the message."""
+    first, *rest = message
+    has_sender = rest and first.is_colored and not all(line.is_colored for line in rest)
+    return rest if has_sender else message

@@ -1,0 +1,55 @@
+"""Separates the ink of a photographed page from its paper, shadows and skew."""
+
+from typing import cast
+
+import cv2
+import numpy as np
+
+from landside.extraction.ocr.page import Page, build_plain_page
+from landside.extraction.recognition import Pixels
+
+_MIN_SCREENSHOT_FLAT_SHARE = 0.3
+_PAPER_KERNEL_SIZE = 41
+_MAX_SKEW_DEGREES = 20
+_SKEW_STEP_DEGREES = 0.2
+_MAX_SKEW_SAMPLE_COUNT = 20_000
+
+
+def is_photo(image: Pixels) -> bool:
+    """Tell a photo from a screenshot, where a few exact colours cover much of the image."""
+    sample = image[::7, ::7].reshape(-1, 3).astype(np.int32)
+    _, counts = np.unique(sample @ np.array([1 << 16, 1 << 8, 1]), return_counts=True)
+    return bool(np.sort(counts)[-3:].sum() < _MIN_SCREENSHOT_FLAT_SHARE * len(sample))
+
+
+def build_photo_page(image: Pixels) -> Page:
+    gray = cv2.GaussianBlur(cv2.cvtColor(image, cv2.COLOR_RGB2GRAY), (0, 0), 0.7)
+    paper = cv2.morphologyEx(gray, cv2.MORPH_CLOSE, np.ones((_PAPER_KERNEL_SIZE,) * 2, np.uint8))
+    # Dividing by the paper's brightness cancels shadows; the floor keeps a dark desk's noise small.
+    ink = cast(Pixels, cv2.divide(cv2.subtract(paper, gray), np.maximum(paper, 90), scale=255))
+    ink = cast(Pixels, cv2.subtract(ink, np.full_like(ink, np.median(ink[::5, ::5]))))
+    return build_plain_page(_rotate_image(ink, _measure_skew(ink)))
+
+
+def _measure_skew(ink: Pixels) -> float:
+    """Return the angle at which the ink falls into the sharpest rows."""
+    rows, columns = np.nonzero(ink > ink.max() / 2)
+    if not len(rows):
+        return 0
+    step = len(rows) // _MAX_SKEW_SAMPLE_COUNT + 1
+    rows, columns = rows[::step], columns[::step]
+
+    def measure_sharpness(degrees: float) -> int:
+        projection = rows * np.cos(np.radians(degrees)) - columns * np.sin(np.radians(degrees))
+        return int(np.square(np.bincount(((projection - projection.min()) / 3).astype(int))).sum())
+
+    angles: list[float] = np.arange(-_MAX_SKEW_DEGREES, _MAX_SKEW_DEGREES, _SKEW_STEP_DEGREES).tolist()
+    return max(angles, key=measure_sharpness)
+
+
+def _rotate_image(ink: Pixels, degrees: float) -> Pixels:
+    padding = int(max(ink.shape) * abs(np.sin(np.radians(degrees))) / 2)
+    padded = np.pad(ink, padding)
+    height, width = padded.shape
+    matrix = cv2.getRotationMatrix2D((width / 2, height / 2), degrees, 1)
+    return cast(Pixels, cv2.warpAffine(padded, matrix, (width, height), flags=cv2.INTER_CUBIC))

@@ -1,0 +1,1 @@
+"""Transcribes a spoken order."""

@@ -1,9 +1,4 @@
-// Expo transpiles only this file, so the import of TypeScript below needs a loader.
-import 'tsx/cjs';
-
 import type { ExpoConfig } from 'expo/config';
-
-import { parseAppConfig } from './src/shared/config/app-config';
 
 const BUNDLE_ID = 'app.landside.driver';
 const BRAND_COLOR = '#1659C9';
@@ -21,10 +16,10 @@ const IOS_PERMISSION_TEXTS = {
   },
 };
 
-// Fails the build instead of the first launch. EAS sets the variable for each build.
-if (process.env.EAS_BUILD_PROFILE) parseAppConfig(process.env, { isRelease: true });
-
 const plugins: ExpoConfig['plugins'] = [
+  './plugins/with-release-environment-check',
+  // Mods run in reverse order, so this precedes expo-notifications to undo its entitlement.
+  './plugins/without-push-entitlement',
   'expo-apple-authentication',
   ['expo-audio', { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
   'expo-image-picker',
@@ -57,7 +52,7 @@ const config: ExpoConfig = {
   // The share extension takes a single scheme; the bundle id, for Google's redirect, is added per platform.
   scheme: 'landside',
   platforms: ['ios', 'android'],
-  // The pick-up sign locks landscape at run time, over the portrait default.
+  // expo-screen-orientation locks portrait on iOS, where the pick-up sign needs landscape declared.
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

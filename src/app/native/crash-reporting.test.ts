@@ -6,6 +6,8 @@ const mockSend = jest.fn(async (_envelope: unknown) => ({}));
 
 // The real SDK builds the event; only its transport and its native side are replaced.
 jest.mock('@sentry/react-native', () => {
+  // The SDK starts an interval on import, which would keep Jest running.
+  jest.useFakeTimers({ advanceTimers: true });
   const sentry = jest.requireActual('@sentry/react-native');
   const transport = () => ({ send: mockSend, flush: async () => true });
   return {
@@ -36,6 +38,7 @@ async function captureTripError(): Promise<string> {
 // React Native sets __DEV__; with it, the SDK asks Metro to symbolicate the stack.
 beforeAll(() => void Object.assign(globalThis, { __DEV__: false }));
 afterEach(() => Sentry.close());
+afterAll(() => void jest.useRealTimers());
 
 it('stays off without a DSN', () => {
   jest.mocked(Sentry.init).mockClear();

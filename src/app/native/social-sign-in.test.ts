@@ -10,7 +10,11 @@ jest.mock('expo-auth-session', () => ({
   ...jest.requireActual('expo-auth-session'),
   exchangeCodeAsync: jest.fn(),
 }));
-jest.mock('expo-crypto', () => ({ ...jest.requireActual('expo-crypto'), randomUUID: () => 'nonce-1' }));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => 'nonce-1',
+  digestStringAsync: async (algorithm: string, text: string) => `${algorithm}(${text})`,
+}));
 
 const CLIENT_ID = '1.apps.googleusercontent.com';
 const promptAsync = jest.spyOn(AuthRequest.prototype, 'promptAsync');
@@ -29,13 +33,13 @@ it('hides Google without a client id', async () => {
   expect(await createSocialSignIn(undefined).listProviders()).toEqual(Platform.OS === 'ios' ? ['apple'] : []);
 });
 
-it('asks Google for a code with PKCE and a nonce', async () => {
+it('asks Google for a code with PKCE and the digest of the nonce', async () => {
   await signInWithGoogle();
   expect(promptAsync.mock.contexts.at(-1)).toMatchObject({
     responseType: 'code',
     usePKCE: true,
     redirectUri: 'app.landside.driver:/oauthredirect',
-    extraParams: { nonce: 'nonce-1' },
+    extraParams: { nonce: 'SHA-256(nonce-1)' },
   });
 });
 
@@ -66,12 +70,12 @@ it('reports a failed code exchange', async () => {
   expect(await signInWithGoogle()).toEqual({ kind: 'failed' });
 });
 
-it('returns the nonce that it gave to Apple', async () => {
+it('gives Apple the digest and returns the nonce', async () => {
   jest
     .mocked(signInAsync)
     .mockImplementation(async (options) => ({ identityToken: `token-for-${options?.nonce}` }) as never);
   expect(await createSocialSignIn(undefined).signIn('apple')).toMatchObject({
-    idToken: 'token-for-nonce-1',
+    idToken: 'token-for-SHA-256(nonce-1)',
     nonce: 'nonce-1',
   });
 });

@@ -2,12 +2,17 @@ import { isRunningInExpoGo } from 'expo';
 import * as AppleAuthentication from 'expo-apple-authentication';
 import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
 import { discovery } from 'expo-auth-session/providers/google';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 
 import type { SocialProvider, SocialSignIn, SocialSignInResult } from '@/shared/device';
 
 // Google redirects an installed app to its bundle id, which app.config.ts registers as a scheme.
 const GOOGLE_REDIRECT_URI = 'app.landside.driver:/oauthredirect';
+
+/** The token holds only the digest, so a leaked token cannot be replayed without `nonce`. */
+function hashNonce(nonce: string): Promise<string> {
+  return digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce);
+}
 
 function toResult(provider: SocialProvider, nonce: string, idToken?: string | null): SocialSignInResult {
   return idToken ? { kind: 'signedIn', provider, idToken, nonce } : { kind: 'failed' };
@@ -20,7 +25,7 @@ async function signInWithGoogle(clientId: string, nonce: string): Promise<Social
     scopes: ['openid', 'email'],
     usePKCE: true,
     prompt: Prompt.SelectAccount,
-    extraParams: { nonce },
+    extraParams: { nonce: await hashNonce(nonce) },
   });
   const response = await request.promptAsync(discovery);
   if (response.type === 'error')
@@ -41,7 +46,7 @@ async function signInWithGoogle(clientId: string, nonce: string): Promise<Social
 async function signInWithApple(nonce: string): Promise<SocialSignInResult> {
   const { identityToken } = await AppleAuthentication.signInAsync({
     requestedScopes: [AppleAuthentication.AppleAuthenticationScope.EMAIL],
-    nonce,
+    nonce: await hashNonce(nonce),
   });
   return toResult('apple', nonce, identityToken);
 }

@@ -1,7 +1,7 @@
 export type SocialProvider = 'google' | 'apple';
 
 export type SocialSignInResult =
-  /** `nonce` equals the `nonce` claim of `idToken`. */
+  /** The `nonce` claim of `idToken` is the hexadecimal SHA-256 digest of `nonce`. */
   | { kind: 'signedIn'; provider: SocialProvider; idToken: string; nonce: string }
   | { kind: 'cancelled' }
   | { kind: 'failed' };

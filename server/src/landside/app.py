@@ -7,19 +7,26 @@ from flask import Response
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from landside.account.routes import blueprint as account_blueprint
 from landside.auth.routes import blueprint as auth_blueprint
 from landside.config import Config
 from landside.errors import ERROR_SCHEMA, register_error_handlers
 from landside.extensions import db, limiter
 from landside.extraction.routes import blueprint as extraction_blueprint
 from landside.geo.routes import blueprint as geo_blueprint
+from landside.health import blueprint as health_blueprint
 from landside.jobs import REDIS_TIMEOUT_SECONDS, create_celery
 from landside.services import Services
+from landside.sync.live_updates import init_live_updates
+from landside.sync.routes import blueprint as sync_blueprint
 
 BLUEPRINTS = [
+    health_blueprint,
     auth_blueprint,
     geo_blueprint,
     extraction_blueprint,
+    account_blueprint,
+    sync_blueprint,
 ]
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 MAX_REQUEST_BYTES = 32 * 1024 * 1024
@@ -54,6 +61,7 @@ def create_app(config: Config, services: Services) -> APIFlask:
     app.after_request(_add_security_headers)
     _init_database(app, config)
     _init_limiter(app, config)
+    init_live_updates(app, config)
     proxy_count = config.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app

@@ -36,6 +36,7 @@ class Config(BaseSettings):
     redis_url: RedisUrl | None = Field(repr=False)
     secret_key: SecretStr
     trusted_proxy_count: int = Field(default=1, ge=0)
+    socket_async_mode: Literal["gevent", "threading"] = "gevent"
 
     smtp_host: str
     smtp_port: int = Field(default=587, ge=1, le=65535)

@@ -11,7 +11,7 @@ PURGE_INTERVAL_SECONDS = 3600
 PERIODIC_TASK_NAMES = ("sync.purge_deleted_records", "auth.purge_expired_credentials")
 
 
-def create_celery(app: Flask, redis_url: str | None) -> Celery:
+def create_celery(app: Flask, redis_url: str | None) -> "Celery[Any]":
     """Create the default Celery app. Without `redis_url`, tasks run inline in the caller."""
 
     class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in the stubs.
@@ -21,7 +21,7 @@ def create_celery(app: Flask, redis_url: str | None) -> Celery:
 
     celery = Celery(app.name, task_cls=AppContextTask)
     celery.conf.update(
-        imports=["landside.auth.tasks", "landside.extraction.tasks"],
+        imports=["landside.auth.tasks", "landside.sync.tasks", "landside.extraction.tasks"],
         broker_url=redis_url or "memory://",
         result_backend=redis_url or "cache+memory://",
         task_always_eager=redis_url is None,

@@ -10,6 +10,7 @@ def build_config(database_url, **overrides):
         "database_url": database_url,
         "redis_url": None,
         "secret_key": SECRET_KEY,
+        "socket_async_mode": "threading",
         "smtp_host": "localhost",
         "mail_from": "Landside <sign-in@example.com>",
         "google_client_ids": [],

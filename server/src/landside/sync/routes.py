@@ -1,0 +1,60 @@
+from datetime import UTC, datetime
+from uuid import uuid4
+
+import click
+from apiflask import APIBlueprint
+from sqlalchemy import update
+
+from landside.account.models import Account
+from landside.auth.guard import auth, get_account_id, get_account_key
+from landside.auth.sessions import list_session_ids
+from landside.config import get_config
+from landside.extensions import db, limiter
+from landside.sync.live_updates import notify_sessions
+from landside.sync.pull import read_page
+from landside.sync.push import apply_push
+from landside.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
+from landside.sync.tasks import start_purge
+from landside.sync.validation import validate_push
+
+blueprint = APIBlueprint("sync", __name__, url_prefix="/sync")
+limit_per_account = limiter.limit(lambda: get_config().sync_limit_per_account, key_func=get_account_key)
+
+
+@blueprint.post("/push")
+@blueprint.auth_required(auth)
+@limit_per_account
+@blueprint.input(PushRequest)
+@blueprint.output(PushResponse)
+@blueprint.doc(operation_id="pushChanges", responses={429: "`rate_limited`", 503: "`service_unavailable`"})
+def push_changes(json_data: PushRequest) -> PushResponse:
+    """Apply queued changes"""
+    account_id = get_account_id()
+    push = validate_push(json_data, account_id)
+    if apply_push(account_id, push):
+        notify_sessions(list_session_ids(account_id))
+    if push.deleted_ids:
+        start_purge()
+    return PushResponse(rejected_changes=push.rejected_changes, server_time=datetime.now(UTC))
+
+
+@blueprint.get("/pull")
+@blueprint.auth_required(auth)
+@limit_per_account
+@blueprint.input(PullQuery, location="query")
+@blueprint.output(PullResponse)
+@blueprint.doc(
+    operation_id="pullChanges",
+    responses={409: "`cursor_reset`", 429: "`rate_limited`", 503: "`service_unavailable`"},
+)
+def pull_changes(query_data: PullQuery) -> PullResponse:
+    """Read up to 500 records and deleted ids that changed after a cursor"""
+    return read_page(get_account_id(), query_data.since)
+
+
+@blueprint.cli.command("reset-epoch")
+def reset_epoch() -> None:
+    """Invalidate every cursor after a restore, so that phones upload what the backup lacks."""
+    db.session.execute(update(Account).values(sync_epoch=uuid4()))
+    db.session.commit()
+    click.echo("Every phone will upload its records at its next sync.")

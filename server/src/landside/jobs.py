@@ -22,7 +22,7 @@ def create_celery(app: Flask, redis_url: str | None) -> "Celery[Any]":
     celery = Celery(app.name, task_cls=AppContextTask)
     celery.conf.update(
         imports=["landside.auth.tasks", "landside.sync.tasks", "landside.extraction.tasks"],
-        broker_url=redis_url or "memory://",
+        broker_url=redis_url or "memory://localhost",
         result_backend=redis_url or "cache+memory://",
         task_always_eager=redis_url is None,
         result_expires=RESULT_TTL_SECONDS,

@@ -1,0 +1,1 @@
+"""Demo accounts with three months of trips."""

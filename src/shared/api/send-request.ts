@@ -28,6 +28,8 @@ async function sendWithToken<T>(
       signal,
       onUploadProgress: onUploadProgress && (({ progress = 0 }) => onUploadProgress(progress)),
     });
+    // A captive portal answers 200 with a web page.
+    if (typeof response.data === 'string' && response.data !== '') throw new ApiError('network');
     return response.data;
   } catch (error) {
     throw isAxiosError(error) ? toApiError(error) : error;

@@ -2,17 +2,23 @@
 
 import re
 
-from landside.geo.airports import find_nearest_airport_record, get_airport, load_terminals
+from landside.geo.airports import find_nearest_airport_record, get_airport, is_major_airport, load_terminals
 from landside.geo.areas import REGION_RADIUS_KM, resolve_area
 from landside.geo.mentions import TERMINAL_PATTERN, AirportMention, find_airport_mentions, find_place_mentions
 from landside.geo.normalization import fold_text
 from landside.geo.place import Coordinates, Place, PlaceKind
+from landside.geo.search import search_misspelled_places
 
 COUNTY_RADIUS_KM = 110.0
+HOTEL_RADIUS_KM = 30.0
+MAX_HOTEL_DISTANCE_KM = 400.0
+MIN_CORRECTED_LENGTH = 8
 TERMINAL_NAMES = {
     **dict(zip("一二三四五八", "123458", strict=True)),
     "国际": "international",
     "国内": "domestic",
+    "北": "north",
+    "南": "south",
 }
 TERMINAL_WORD_PATTERN = re.compile(r" (north|south|domestic)$")
 
@@ -37,12 +43,30 @@ def resolve_address(text: str, near: Coordinates | None = None) -> Place | None:
     points = [mention.places[0] for mention in mentions if not mention.places[0].kind.is_area]
     if airport_mention:
         points.append(_select_terminal(fold_text(text), airport_mention))
-    return next((point for point in points if area is None or _is_inside(point, area)), area)
+    point = next((point for point in points if _is_consistent(point, area, near)), None)
+    return point or area or _correct_typo(text, near)
 
 
-def _is_inside(place: Place, area: Place) -> bool:
-    radius_km = COUNTY_RADIUS_KM if area.kind is PlaceKind.CITY else REGION_RADIUS_KM
-    return place.coordinates.compute_distance_km(area.coordinates) <= radius_km
+def _is_consistent(point: Place, area: Place | None, near: Coordinates | None) -> bool:
+    """Tell whether `point` lies in the address's area. Hotel names repeat, so hotels must be closer."""
+    is_hotel = point.kind is PlaceKind.HOTEL
+    if area is None:
+        return not (is_hotel and near and near.compute_distance_km(point.coordinates) > MAX_HOTEL_DISTANCE_KM)
+    area_radius_km = COUNTY_RADIUS_KM if area.kind is PlaceKind.CITY else REGION_RADIUS_KM
+    distance_km = point.coordinates.compute_distance_km(area.coordinates)
+    return distance_km <= (HOTEL_RADIUS_KM if is_hotel else area_radius_km)
+
+
+def _correct_typo(text: str, near: Coordinates | None) -> Place | None:
+    """Correct only long Latin names of major airports and counties.
+
+    One character separates real Chinese names (基隆車站, 福隆車站) and real short ones (Zhongli, Zhongyi).
+    """
+    if not text.isascii() or len(text) < MIN_CORRECTED_LENGTH:
+        return None
+    places = search_misspelled_places(text, near, max_edit_count=1)
+    is_correctable = len(places) == 1 and (is_major_airport(places[0]) or places[0].is_county)
+    return places[0] if is_correctable else None
 
 
 def _find_airport_mention(text: str, near: Coordinates | None) -> AirportMention | None:

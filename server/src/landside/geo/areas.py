@@ -14,12 +14,17 @@ MIN_RELEVANCE_RATIO = 1.4
 # A small city this far from the driver is more likely the namesake of an unknown place nearby.
 REMOTE_DISTANCE_KM = 1_000.0
 MIN_REMOTE_CITY_POPULATION = 500_000
+METROPOLIS_POPULATION = 1_000_000
 # Bounds the pairwise comparison of mentions.
 MAX_MENTION_COUNT = 8
 # District names that are also common names of schools and companies: 成功大學 is not in 成功鎮.
 GENERIC_NAME_PATTERN = re.compile(
     fold_text("中山|中正|大同|大安|信義|仁愛|和平|成功|光復|復興|三民|太平|新興|安樂|大城|中興|東山|金山")
 )
+
+# Several cities have each of these, and Taipei has an unofficial 東區.
+COMPASS_DISTRICT_PATTERN = re.compile("..市[東西南北中]區")
+COMPASS_DISTRICT_RADIUS_KM = 15.0
 
 # These patterns apply to folded text (lower case, Simplified Chinese).
 DIVISION_SUFFIX_PATTERN = re.compile(r"(?:.[县市区乡镇]|\b(?:county|city|district|dist|township))$")
@@ -30,7 +35,9 @@ COMPONENT_END_PATTERN = re.compile(
     r" ?(?:$|[,.()\d县市区府都]|[a-z]{1,2}\d)| (?:[a-z]{2,3} ?(?:\d|$)|(?:city )?cent(?:re|er)\b)"
     rf"| ?[{HAN_RANGE}]{{2,6}}(?:路|街|大道)"
 )
-VENUE_PATTERN = re.compile(r".{0,10}(?:饭店|酒店|民宿|旅店|旅馆|会馆|温泉|夜市|老街|医院|园区|站)")
+VENUE_PATTERN = re.compile(
+    r".{0,10}(?:[饭酒旅]店|民宿|温泉|夜市|老街|医院|大学|中心|[广农]场|[馆站园庙宫寺])"
+)
 REGION_PATTERN = re.compile(r",? ([a-z ]+)")
 
 
@@ -52,8 +59,16 @@ def resolve_area(folded_text: str, mentions: list[PlaceMention], near: Coordinat
     ]
     candidates = [place for places in candidate_lists for place in places]
     # A county overrides a district that it does not contain, such as 東區 in 台北東區.
-    counties = [place for place in candidates if place.county and place.kind is PlaceKind.CITY]
-    return _choose_place(nested_areas or counties or _remove_remote_places(candidates, near), near)
+    counties = [place for place in candidates if place.is_county]
+    if nested_areas or counties:
+        return _choose_place(nested_areas or counties, near)
+    # Unrelated names ("Richmond, Victoria") suggest that the gazetteer lacks the intended place.
+    if sum(map(bool, candidate_lists)) > 1:
+        candidates = [place for place in candidates if _is_certain_alone(place, near)]
+    plausible_places = [place for place in candidates if _is_plausible(place, near)]
+    # Many of Taiwan's districts share a name with a larger city abroad (中山, 松山).
+    districts = [place for place in plausible_places if place.is_in_taiwan and near is None]
+    return _choose_place(districts or plausible_places, near)
 
 
 def _list_cities_in_named_region(folded_text: str, mention: PlaceMention) -> list[Place]:
@@ -76,11 +91,11 @@ def _list_candidates(
     if starts_component and ends_component:
         return areas
     if DIVISION_SUFFIX_PATTERN.search(name):
-        return [area for area in areas if starts_component or area.county or is_near(area, near)]
+        return [area for area in areas if starts_component or area.is_in_taiwan or is_near(area, near)]
     if GENERIC_NAME_PATTERN.fullmatch(name):
         return []
     is_venue = starts_component and VENUE_PATTERN.match(folded_text, mention.end)
-    return [area for area in areas if (is_venue and area.county) or is_near(area, near)]
+    return [area for area in areas if (is_venue and area.is_in_taiwan) or is_near(area, near)]
 
 
 def _contains_area(outer: Place, inner: Place) -> bool:
@@ -93,17 +108,17 @@ def _contains_area(outer: Place, inner: Place) -> bool:
     return inner.kind is PlaceKind.DISTRICT and inner.county in counties
 
 
-def _remove_remote_places(places: list[Place], near: Coordinates | None) -> list[Place]:
-    if near is None:
-        # Many of Taiwan's districts share a name with a larger city abroad (中山, 松山).
-        return [place for place in places if place.county] or places
-    return [
-        place
-        for place in places
-        if place.county
-        or place.prominence >= MIN_REMOTE_CITY_POPULATION
-        or near.compute_distance_km(place.coordinates) <= REMOTE_DISTANCE_KM
-    ]
+def _is_certain_alone(place: Place, near: Coordinates | None) -> bool:
+    return place.is_in_taiwan or is_near(place, near) or place.prominence >= METROPOLIS_POPULATION
+
+
+def _is_plausible(place: Place, near: Coordinates | None) -> bool:
+    """Tell whether a name with no enclosing area is enough to identify `place`."""
+    distance_km = near.compute_distance_km(place.coordinates) if near else None
+    if COMPASS_DISTRICT_PATTERN.fullmatch(place.name_zh):
+        return distance_km is not None and distance_km <= COMPASS_DISTRICT_RADIUS_KM
+    is_remote = distance_km is not None and distance_km > REMOTE_DISTANCE_KM
+    return not is_remote or place.prominence >= MIN_REMOTE_CITY_POPULATION
 
 
 def _choose_place(candidates: list[Place], near: Coordinates | None) -> Place | None:

@@ -15,7 +15,7 @@ AIRPORT_WORD_PATTERN = re.compile(
 )
 TERMINAL_PATTERN = re.compile(
     r"[ ,(\-]{0,3}(?:(?:t|terminal ?)(\d)(?![\d:a-z])|第?([一二三四五八\d])号?航(?:厦|站楼?)?(?![班空])"
-    r"|(north|south|domestic|international|国际|国内)线? ?(?:terminal|航厦))"
+    r"|(north|south|domestic|international|国际|国内|北|南)线? ?(?:terminal|航厦))"
 )
 STREET_SUFFIX_PATTERN = re.compile(
     r"[东西南北中]?[一二三四五六七八九十]?(?:路(?!线)|街|大道)"

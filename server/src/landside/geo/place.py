@@ -63,6 +63,14 @@ class Place:
     # The venue's and the street's name, for results of the street search.
     local_names: tuple[str, ...] = ()
 
+    @property
+    def is_in_taiwan(self) -> bool:
+        return self.country_code == "TW"
+
+    @property
+    def is_county(self) -> bool:
+        return self.kind is PlaceKind.CITY and self.county is not None
+
     def get_name(self, locale: str) -> str:
         return self.name_zh if locale.lower().startswith("zh") else self.name_en
 

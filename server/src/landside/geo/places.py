@@ -44,19 +44,17 @@ def load_districts() -> list[Place]:
 
 
 def _list_districts() -> Iterator[NamedPlace]:
-    for row, district in zip(read_rows("taiwan_districts.csv"), load_districts(), strict=True):
+    rows = read_rows("taiwan_districts.csv")
+    official_names = {row[column] for row in rows for column in ("county_zh", "name_zh")}
+    for row, district in zip(rows, load_districts(), strict=True):
         stem_zh, stem_en = _remove_division_suffix(row["name_zh"]), _remove_division_suffix(row["name_en"])
-        names = [row["name_zh"], row["name_en"], stem_zh, f"{stem_en} Dist"]
+        names = [row["name_zh"], row["name_en"], f"{stem_en} Dist"]
         # Compass-named districts (東區, East District) have no short form.
         if stem_zh != row["name_zh"]:
-            # Townships that became districts are still written with their former suffix.
-            names += [stem_en, *(stem_zh + suffix for suffix in "區市鄉鎮" if row["name_zh"].endswith("區"))]
-        yield from ((name, district) for name in names if name not in _load_county_names())
-
-
-@cache
-def _load_county_names() -> set[str]:
-    return {row["name_zh"] for row in read_rows("taiwan_counties.csv")}
+            # Townships that were upgraded are still written with their former suffix.
+            former_names = [stem_zh + suffix for suffix in "市鄉鎮"]
+            names += [stem_zh, stem_en, *(name for name in former_names if name not in official_names)]
+        yield from ((name, district) for name in names)
 
 
 def _list_counties() -> Iterator[NamedPlace]:

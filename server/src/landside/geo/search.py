@@ -17,7 +17,7 @@ from landside.geo.places import load_taiwan_index, load_world_index
 
 RESULT_LIMIT = 8
 EXACT_WEIGHT, PREFIX_WEIGHT, SUBSTRING_WEIGHT = 8.0, 1.0, 0.3
-# Corrections are offered only within this distance of the driver's home.
+# Except for major airports, corrections are offered only within this distance of the driver's home.
 MAX_TYPO_DISTANCE_KM = 400.0
 LAST_CODE_POINT = "\U0010ffff"
 
@@ -73,20 +73,22 @@ def _list_matches(query_key: str) -> Iterator[tuple[Place, float]]:
         yield from ((place, weight) for key in keys for place in index.places_by_key.get(key, []))
 
 
-def search_misspelled_places(query: str, near: Coordinates | None) -> list[Place]:
+def search_misspelled_places(query: str, near: Coordinates | None, max_edit_count: int = 2) -> list[Place]:
     """Return the places whose names differ from `query` by a typo, the fewest edits first."""
     query_key = build_key(query)
     if len(query_key) < (5 if query_key.isascii() else 3):
         return []
     index = load_search_index()
-    max_edit_count = 2 if query_key.isascii() and len(query_key) >= 10 else 1
+    cutoff = max_edit_count if query_key.isascii() and len(query_key) >= 10 else 1
     keys = [*index.primary_keys, *index.list_keys_with_prefix(query_key[0])]
-    matches = process.extract(query_key, keys, scorer=OSA.distance, score_cutoff=max_edit_count, limit=None)
+    matches = process.extract(query_key, keys, scorer=OSA.distance, score_cutoff=cutoff, limit=None)
     edit_counts = {
         place: edit_count
         for key, edit_count, _ in reversed(matches)
         for place in index.places_by_key[key]
-        if near is None or near.compute_distance_km(place.coordinates) <= MAX_TYPO_DISTANCE_KM
+        if near is None
+        or is_major_airport(place)
+        or near.compute_distance_km(place.coordinates) <= MAX_TYPO_DISTANCE_KM
     }
     ranked = sorted(edit_counts, key=lambda place: (edit_counts[place], -place.compute_relevance(near)))
     return ranked[:RESULT_LIMIT]

@@ -18,7 +18,10 @@ def suggest_places(query: PlacesQuery, street_search: StreetSearch | None) -> li
     if street_search and len(text) >= MIN_STREET_QUERY_LENGTH and len(places) < RESULT_LIMIT:
         places += street_search.search_streets(text, near, query.locale)
 
-    suggestions = [_build_suggestion(place, query.locale) for place in places]
+    places_by_name: dict[str, Place] = {}
+    for place in places:
+        places_by_name.setdefault(place.get_name(query.locale), place)
+    suggestions = [_build_suggestion(place, query.locale) for place in places_by_name.values()]
     if enclosing_place and enclosing_place not in places:
         suggestion = _build_address_suggestion(text, enclosing_place, query.locale)
         suggestions = [*suggestions[: RESULT_LIMIT - 1], suggestion]
@@ -40,4 +43,6 @@ def _build_address_suggestion(text: str, enclosing_place: Place, locale: str) ->
     suggestion = _build_suggestion(enclosing_place, locale)
     if enclosing_place.kind is PlaceKind.TERMINAL:
         return suggestion
-    return suggestion.model_copy(update={"text": text, "detail": suggestion.text})
+    # The text says more than a landmark's name, so the landmark marks only its surroundings.
+    kind = enclosing_place.kind if enclosing_place.kind.is_area else PlaceKind.DISTRICT
+    return suggestion.model_copy(update={"text": text, "kind": kind, "detail": suggestion.text})

@@ -2,7 +2,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from landside.geo.airports import load_terminals
+from landside.geo.airports import is_major_airport, load_airports, load_terminals
 from landside.geo.gazetteer import Coordinates, resolve_address
 from landside.geo.places import load_districts, load_taiwan_index
 
@@ -97,7 +97,7 @@ def test_a_street_address_resolves_in_each_of_the_368_districts():
 @pytest.mark.parametrize("locale", ["en", "zh-TW"])
 def test_each_display_name_resolves_to_its_own_place(locale):
     places = {place for values in load_taiwan_index().values_by_key.values() for place in values}
-    places.update(load_terminals().values())
+    places.update(load_terminals().values(), filter(is_major_airport, load_airports().values()))
 
     mismatches = [place.name_en for place in places if resolve_address(place.get_name(locale)) is not place]
 

@@ -18,7 +18,7 @@ from landside.geo.place import Coordinates, Place, PlaceKind
 MAJOR_AIRPORT_PROMINENCE = 5_000_000
 INTERNATIONAL_AIRPORT_PROMINENCE = 300_000
 MINOR_AIRPORT_PROMINENCE = 5_000
-GENERIC_WORD_PATTERN = re.compile(r"\b(?:International|Intl|Regional|Municipal|Airport)\b")
+GENERIC_WORD_PATTERN = re.compile(r"\b(?:International|Intl|Regional|Municipal|Airport)\b|(?:國際)?機場$")
 TERMINAL_NAMES_ZH = {
     "1": "第一航廈",
     "2": "第二航廈",
@@ -146,7 +146,7 @@ def _list_aliases(code: str) -> Iterator[tuple[str, AliasType]]:
     if row := _load_major_airport_rows().get(code):
         yield from ((name, AliasType.NICKNAME) for name in split_names(row["nicknames"]))
         yield from ((name, AliasType.PLACE_NAME) for name in split_names(row["place_names"]))
-        stems.append(row["name_en"])
+        stems += [row["name_en"], row["name_zh"]]
     for name in stems:
         stem = " ".join(GENERIC_WORD_PATTERN.sub("", name).split())
         if len(stem) > 2:

@@ -16,6 +16,7 @@ from werkzeug.serving import make_server
 from demo.seed import DEMO_LANGUAGES_BY_EMAIL, seed_demo_accounts
 from landside.app import create_app
 from landside.config import Config
+from landside.geo.gazetteer import preload_gazetteer
 from landside.services import build_services
 from prerequisites import ensure_database, require_tesseract
 from stand_ins import TEST_CODE, ConsoleMailer, generate_dev_code
@@ -60,6 +61,7 @@ def main() -> None:
         upgrade()
         seed_demo_accounts(get_demo_time())
 
+    preload_gazetteer()
     server = make_server(HOST, int(os.environ.get("PORT") or 8000), app, threaded=True)
     print(f"API listening on http://localhost:{server.port}")
     print(f"Sign in as {' or '.join(DEMO_LANGUAGES_BY_EMAIL)} with the code {TEST_CODE}", flush=True)

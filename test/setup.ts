@@ -1,3 +1,5 @@
+import './mocks/ui-libraries';
+
 import fc from 'fast-check';
 
 fc.configureGlobal({ seed: 20270110 });

@@ -1,3 +1,5 @@
+import '../preview.css';
+
 import { randomUUID } from 'expo-crypto';
 
 import type { DeviceServices, ImagePicker, SocialProvider, SocialSignIn } from '@/shared/device';
@@ -9,6 +11,7 @@ import { createBrowserDateTimePicker } from './date-time-picker';
 import { chooseFile, createBrowserFiles, downloadFile, toLocalFile } from './files';
 import { createLocalStorageStore } from './key-value-store';
 import { createSimulatedNotifications } from './notifications';
+import { installTextInputState } from './text-input-state';
 import { createRecordingServices } from './outputs';
 import { createBrowserPermission } from './permissions';
 import { openRecordStore } from './record-store';
@@ -32,6 +35,7 @@ const socialSignIn: SocialSignIn = {
 };
 
 export function createBrowserServices(): DeviceServices {
+  installTextInputState();
   const { links, sharing, screen, outputs, receiveShare } = createRecordingServices();
   const { notifications, controls } = createSimulatedNotifications(createBrowserPermission('notifications'));
 

@@ -40,3 +40,7 @@ export function formatAmount(hundredths: number): string {
 export function formatMoneyInput(hundredths: number | null): string {
   return hundredths === null ? '' : toDecimalString(hundredths).replace(/\.00$/, '');
 }
+
+export function getCurrencySymbol(currency: string): string {
+  return formatMoney(0, currency).replace(/[\d\s]/g, '');
+}

@@ -1,0 +1,106 @@
+import { clsx } from 'clsx';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '../primitives/Icon';
+import { Pressable } from '../primitives/Pressable';
+import { Text } from '../primitives/Text';
+import type { PressHandler } from '../primitives/usePressGuard';
+import { Card } from './Card';
+
+interface ListRowProps {
+  title: ReactNode;
+  subtitle?: ReactNode;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Grey text at the end of the row. */
+  value?: string;
+  /** Content inside the row's pressable area, in place of the chevron. */
+  accessory?: ReactNode;
+  /** A separate control beside the row's pressable area. */
+  trailing?: ReactNode;
+  onPress?: PressHandler;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  /** When given, the row is a radio button with a check mark. */
+  isSelected?: boolean;
+  className?: string;
+}
+
+const ROW_CLASS = 'min-h-[52px] flex-1 flex-row items-center gap-3 py-3';
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  accessory,
+  trailing,
+  onPress,
+  isDestructive,
+  isSelected,
+  hasChevron = Boolean(onPress) && isSelected === undefined && !accessory && !trailing && !isDestructive,
+  className,
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={isDestructive ? 'danger' : 'muted'} /> : leading}
+      <View className="flex-1 gap-0.5">
+        <Text weight="semibold" color={isDestructive ? 'danger' : 'primary'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="footnote" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text color="muted" className="max-w-[50%] text-right">
+          {value}
+        </Text>
+      ) : null}
+      {accessory}
+      {isSelected && <Icon name="checkmark" color="accent" />}
+      {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
+    </>
+  );
+  return (
+    <View className={clsx('flex-row items-center gap-3', className)}>
+      {onPress ? (
+        <Pressable
+          role={isSelected === undefined ? 'button' : 'radio'}
+          aria-checked={isSelected}
+          onPress={onPress}
+          className={ROW_CLASS}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View className={ROW_CLASS}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+export function Divider({ className }: { className?: string }) {
+  return <View className={clsx('h-px bg-hairline', className)} />;
+}
+
+/** An outlined card with a divider between its children. */
+export function ListGroup({ children, className }: { children: ReactNode; className?: string }) {
+  return (
+    <Card variant="outlined" isFlush className={clsx('px-3.5', className)}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child, index) => (
+          <Fragment key={child.key}>
+            {index > 0 && <Divider />}
+            {child}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}

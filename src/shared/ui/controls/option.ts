@@ -1,0 +1,7 @@
+import type { IconName } from '../primitives/Icon';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}

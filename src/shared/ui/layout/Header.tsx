@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useTranslation } from '@/shared/i18n';
+
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../primitives/Text';
+
+interface LargeHeaderProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+}
+
+/** The header of a tab. */
+export function LargeHeader({ title, subtitle, actions }: LargeHeaderProps) {
+  return (
+    <View className="min-h-[66px] flex-row items-center gap-2 px-4 py-2">
+      <View className="flex-1">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="footnote" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+interface StackHeaderProps {
+  title?: string;
+  onBack: () => void;
+  /** `close` shows a cross, for a screen that starts a task. */
+  backKind?: 'back' | 'close';
+  actions?: ReactNode;
+  /** Fills the title's place, for example with a SearchField. */
+  children?: ReactNode;
+}
+
+/** The header of a pushed screen. */
+export function StackHeader({ title, onBack, backKind = 'back', actions, children }: StackHeaderProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-14 flex-row items-center gap-2 py-1.5 pl-0.5 pr-4">
+      <IconButton
+        icon={backKind === 'close' ? 'close' : 'chevron-back'}
+        iconSize={26}
+        variant="plain"
+        label={t(backKind)}
+        onPress={onBack}
+        className="-mr-2"
+      />
+      <View className="flex-1">
+        {title ? (
+          <Text role="heading" variant="subheading" numberOfLines={2}>
+            {title}
+          </Text>
+        ) : (
+          children
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
+import { BackHandler, Keyboard, Platform } from 'react-native';
+
+/** Drives the imperative BottomSheetModal from isOpen, and closes it on Android's back button. */
+export function useSheetPresentation(
+  isOpen: boolean,
+  onClose: () => void,
+): { modalRef: RefObject<BottomSheetModal | null>; handleDismiss: () => void } {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const requestClose = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else if (isPresentedRef.current) {
+      modalRef.current?.dismiss();
+    }
+    isPresentedRef.current = isOpen;
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return { modalRef, handleDismiss };
+}

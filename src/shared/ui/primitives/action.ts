@@ -1,0 +1,6 @@
+import type { PressHandler } from './usePressGuard';
+
+export interface Action {
+  label: string;
+  onPress: PressHandler;
+}

@@ -17,17 +17,16 @@ const CAR = `<text x="50" y="75" font-family="Ionicons" font-size="62" text-anch
 const KERB =
   '<path d="M22 76h14M43 76h14M64 76h14" stroke="white" stroke-width="3.5" stroke-linecap="round" opacity=".6"/>';
 const GRADIENT = `<linearGradient id="fill" x2="0" y2="2.4"><stop stop-color="${accent}"/><stop offset="1" stop-color="${hero}"/></linearGradient>`;
+const BACKGROUND = `${GRADIENT}<rect width="100" height="100" fill="url(#fill)"/>`;
 
-const drawTile = (radius: number) =>
-  `${GRADIENT}<rect width="100" height="100" rx="${radius}" fill="url(#fill)"/>`;
 const scaleAboutCenter = (shape: string, scale: number) =>
   `<g transform="scale(${scale})" transform-origin="50 50">${shape}</g>`;
 
 const IMAGES = [
-  { fileName: 'icon.png', size: 1024, shapes: drawTile(0) + CAR + KERB },
+  { fileName: 'icon.png', size: 1024, shapes: BACKGROUND + CAR + KERB },
   // Android masks everything outside the central 61%.
   { fileName: 'adaptive-icon.png', size: 1024, shapes: scaleAboutCenter(CAR + KERB, 0.66) },
-  { fileName: 'splash-icon.png', size: 512, shapes: drawTile(26) + CAR + KERB },
+  { fileName: 'splash-icon.png', size: 512, shapes: CAR + KERB },
   // Android uses only the alpha channel.
   {
     fileName: 'notification-icon.png',

@@ -12,13 +12,14 @@ export function useSheetPresentation(
   const requestClose = useEffectEvent(onClose);
 
   useEffect(() => {
+    const wasPresented = isPresentedRef.current;
+    isPresentedRef.current = isOpen;
     if (isOpen) {
       Keyboard.dismiss();
       modalRef.current?.present();
-    } else if (isPresentedRef.current) {
+    } else if (wasPresented) {
       modalRef.current?.dismiss();
     }
-    isPresentedRef.current = isOpen;
   }, [isOpen]);
 
   useEffect(() => {

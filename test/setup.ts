@@ -3,3 +3,5 @@ import './mocks/ui-libraries';
 import fc from 'fast-check';
 
 fc.configureGlobal({ seed: 20270110 });
+
+jest.mock('socket.io-client', () => jest.requireActual('./mocks/socket-io'));

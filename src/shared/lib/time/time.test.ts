@@ -1,3 +1,7 @@
+/**
+ * @jest-environment ./test/time-zone-environment.js
+ * @time-zone America/New_York
+ */
 import { act, renderHook } from '@testing-library/react-native';
 import fc from 'fast-check';
 
@@ -6,6 +10,7 @@ import {
   combineDayAndTime,
   getDayRange,
   getMinuteOfDay,
+  HOUR_MS,
   listDayKeys,
   MINUTE_MS,
   toDayKey,
@@ -41,6 +46,11 @@ describe('day keys', () => {
 
   it('lists days across a leap day', () => {
     expect(listDayKeys('2028-02-28', '2028-03-01')).toEqual(['2028-02-28', '2028-02-29', '2028-03-01']);
+  });
+
+  it('gives the day on which daylight saving starts 23 hours', () => {
+    const { start, end } = getDayRange('2027-03-14');
+    expect(end - start).toBe(23 * HOUR_MS);
   });
 
   it('keeps the wall-clock time on a daylight-saving change day', () => {

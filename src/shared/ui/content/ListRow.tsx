@@ -7,6 +7,7 @@ import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
 import type { PressHandler } from '../primitives/usePressGuard';
 import { Card } from './Card';
+import { TitleBlock } from './TitleBlock';
 
 interface ListRowProps {
   title: ReactNode;
@@ -46,16 +47,12 @@ export function ListRow({
   const content = (
     <>
       {icon ? <Icon name={icon} color={isDestructive ? 'danger' : 'muted'} /> : leading}
-      <View className="flex-1 gap-0.5">
-        <Text weight="semibold" color={isDestructive ? 'danger' : 'primary'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="footnote" color="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <TitleBlock
+        title={title}
+        subtitle={subtitle}
+        weight="semibold"
+        color={isDestructive ? 'danger' : 'primary'}
+      />
       {value ? (
         <Text color="muted" className="max-w-[50%] text-right">
           {value}

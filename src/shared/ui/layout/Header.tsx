@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/shared/i18n';
 
+import { TitleBlock } from '../content/TitleBlock';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
 
@@ -16,16 +17,13 @@ interface LargeHeaderProps {
 export function LargeHeader({ title, subtitle, actions }: LargeHeaderProps) {
   return (
     <View className="min-h-[66px] flex-row items-center gap-2 px-4 py-2">
-      <View className="flex-1">
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="footnote" color="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <TitleBlock
+        title={title}
+        subtitle={subtitle}
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={1.4}
+      />
       {actions}
     </View>
   );

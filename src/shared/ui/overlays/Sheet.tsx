@@ -4,9 +4,9 @@ import { type ReactNode, useContext, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TitleBlock } from '../content/TitleBlock';
 import { GAP, useBottomOffsets } from '../layout/metrics';
 import { type IconName, IconTile } from '../primitives/Icon';
-import { Text } from '../primitives/Text';
 import type { Tone } from '../theme/tones';
 import { IsInSheetContext } from './sheet-context';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
@@ -33,16 +33,7 @@ function SheetHeading({ title, subtitle, icon, tone }: SheetHeadingProps) {
   return (
     <View className="flex-row items-center gap-3 pb-1">
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View className="flex-1">
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="footnote" color="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <TitleBlock title={title} subtitle={subtitle} role="heading" variant="heading" />
     </View>
   );
 }

@@ -8,3 +8,7 @@ export * from './model/status';
 export * from './model/trip';
 export * from './model/trip-index';
 export * from './model/trip-store';
+export * from './ui/ConnectionLine';
+export * from './ui/ConnectionList';
+export * from './ui/TripBadges';
+export * from './ui/TripRoute';

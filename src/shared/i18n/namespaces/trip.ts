@@ -46,13 +46,12 @@ export const trip = defineNamespace({
       same_terminal: 'same terminal',
       same_address: 'same place',
       buffer: 'route estimate unavailable',
+      previousDay: 'The day before ends at {{time}}',
+      nextDay: 'The next day starts at {{time}}',
     },
-    verdict: {
-      fits: 'Fits',
-      overlap: 'Overlaps your {{time}} trip by {{duration}}',
-      unchecked: 'No clash',
-      untimed: 'No time to check yet',
-    },
+    newTrip: 'New',
+    thisTrip: 'This trip',
+    untilDay: 'until {{day}}',
   },
   'zh-TW': {
     status: {
@@ -98,12 +97,11 @@ export const trip = defineNamespace({
       same_terminal: '同一航廈',
       same_address: '同一地點',
       buffer: '無法估算車程',
+      previousDay: '前一天 {{time}} 結束',
+      nextDay: '隔天 {{time}} 出發',
     },
-    verdict: {
-      fits: '能接',
-      overlap: '與 {{time}} 的行程重疊 {{duration}}',
-      unchecked: '時間未重疊',
-      untimed: '還沒有時間，無法檢查',
-    },
+    newTrip: '新行程',
+    thisTrip: '這一趟',
+    untilDay: '至 {{day}}',
   },
 });

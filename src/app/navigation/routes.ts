@@ -1,0 +1,53 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { RequiredField, TripInput } from '@/entities/trip';
+import type { DayKey } from '@/shared/lib/time';
+
+export type TabRoutes = {
+  Today: undefined;
+  Calendar: undefined;
+  Earnings: undefined;
+  Customers: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  /** `day` prefills the date of a trip that is entered manually. */
+  Capture: { day?: DayKey };
+
+  OrderReview: { captureId: string };
+
+  TripEditor:
+    | { mode: 'create'; prefill?: Partial<TripInput> }
+    /** `missingFields` are highlighted after a blocked confirmation. */
+    | { mode: 'edit'; tripId: string; missingFields?: RequiredField[] }
+    /** With `isReview`, saving keeps the edits in the capture and returns to the order review. */
+    | { mode: 'order'; captureId: string; orderIndex: number; isReview?: boolean };
+
+  TripDetail: { tripId: string };
+
+  PickupSign: { tripId: string };
+
+  Drafts: undefined;
+
+  Day: { day: DayKey };
+
+  FitCheck: { day?: DayKey; pickupAt?: number };
+
+  Search: undefined;
+
+  PassengerDetail: { passengerId: string };
+
+  SourceDetail: { sourceId: string };
+
+  SyncStatus: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- extends React Navigation's declaration
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,2 @@
+export { fetchRoute } from './api/fetch-route';
+export * from './model/route';

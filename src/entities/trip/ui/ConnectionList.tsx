@@ -1,0 +1,84 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+
+import { useFormatters, useTranslation } from '@/shared/i18n';
+import { toDayKey } from '@/shared/lib/time';
+import { Card, Text } from '@/shared/ui';
+
+import type { Connection } from '../model/connection';
+import { compareByPickup, type TimedTrip } from '../model/interval';
+import { ConnectionLine } from './ConnectionLine';
+import { useEndTimeFormatter, useRouteFormatter } from './TripRoute';
+
+interface TripRowProps {
+  trip: TimedTrip;
+  isOnOtherDay?: boolean;
+  /** Marks the trip that is being checked. */
+  tag?: string;
+}
+
+function TripRow({ trip, isOnOtherDay, tag }: TripRowProps) {
+  const { formatTime, formatShortDay } = useFormatters();
+  const formatEndTime = useEndTimeFormatter();
+  const formatRoute = useRouteFormatter();
+  return (
+    <Card variant={tag ? 'tinted' : 'soft'} isFlush className="flex-row items-center gap-3 p-3">
+      <View>
+        {isOnOtherDay && (
+          <Text variant="caption" color="muted">
+            {formatShortDay(trip.pickupAt)}
+          </Text>
+        )}
+        <Text variant="callout" weight="bold" isTabular>
+          {`${formatTime(trip.pickupAt)}–${formatEndTime(trip)}`}
+        </Text>
+      </View>
+      <Text variant="callout" numberOfLines={2} className="flex-1">
+        {formatRoute(trip)}
+      </Text>
+      {tag && (
+        <Text variant="caption" weight="semibold" color="accent">
+          {tag}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+interface ConnectionListProps {
+  trip: TimedTrip;
+  connections: readonly Connection[];
+  isNew: boolean;
+}
+
+/** `trip` between the trips before and after it, with the verdict of each connection. */
+export function ConnectionList({ trip, connections, isNew }: ConnectionListProps) {
+  const { t } = useTranslation('trip');
+  const incoming = connections
+    .filter(({ later }) => later.id === trip.id)
+    .sort((first, second) => compareByPickup(first.earlier, second.earlier));
+  const outgoing = connections
+    .filter(({ earlier }) => earlier.id === trip.id)
+    .sort((first, second) => compareByPickup(first.later, second.later));
+  const renderNeighbour = (neighbour: TimedTrip) => (
+    <TripRow trip={neighbour} isOnOtherDay={toDayKey(neighbour.pickupAt) !== toDayKey(trip.pickupAt)} />
+  );
+
+  return (
+    <View className="gap-2">
+      {incoming.map((connection) => (
+        <Fragment key={connection.earlier.id}>
+          {renderNeighbour(connection.earlier)}
+          <ConnectionLine connection={connection} variant="verdict" className="px-3.5" />
+        </Fragment>
+      ))}
+      <TripRow trip={trip} tag={t(isNew ? 'newTrip' : 'thisTrip')} />
+      {outgoing.map((connection) => (
+        <Fragment key={connection.later.id}>
+          <ConnectionLine connection={connection} variant="verdict" className="px-3.5" />
+          {renderNeighbour(connection.later)}
+        </Fragment>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './model/route-queries';
+export * from './model/useSchedule';

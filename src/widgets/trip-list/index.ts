@@ -1,0 +1,4 @@
+export type { DayRow } from './model/day-rows';
+export { useDayTrips, type DayTrips } from './model/useDayTrips';
+export { DayRowItem } from './ui/DayRowItem';
+export { TripCard } from './ui/TripCard';

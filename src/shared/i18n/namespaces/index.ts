@@ -5,3 +5,5 @@ export { trip } from './trip';
 export { account } from './account';
 export { signIn } from './sign-in';
 export { sync } from './sync';
+export { tabs } from './tabs';
+export { today } from './today';

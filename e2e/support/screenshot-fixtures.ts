@@ -1,0 +1,39 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { test as baseTest, expect } from './fixtures';
+
+const OUTPUT_DIRECTORY = 'build/screenshots';
+const LAYOUT_DELAY_MS = 400;
+
+// The last variant restores the defaults for the rest of the flow.
+const VARIANTS = [
+  { colorScheme: 'light', width: 360, height: 640 },
+  { colorScheme: 'dark', width: 360, height: 640 },
+  { colorScheme: 'dark', width: 390, height: 844 },
+  { colorScheme: 'light', width: 390, height: 844 },
+] as const;
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    // These apply to web documents; a phone has no page title, language attribute or tab key.
+    .disableRules(['document-title', 'html-has-lang', 'scrollable-region-focusable', 'aria-hidden-focus'])
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`));
+}
+
+export const test = baseTest.extend<{ captureScreen: (name: string) => Promise<void> }>({
+  /** Saves the current screen in both themes and sizes, and checks its accessibility. */
+  captureScreen: ({ page, locale }, provide) =>
+    provide(async (name) => {
+      for (const { colorScheme, width, height } of VARIANTS) {
+        await page.emulateMedia({ colorScheme });
+        await page.setViewportSize({ width, height });
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
+        await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${locale}.${colorScheme}.${width}.png` });
+        if (width === 390) expect.soft(await listSeriousViolations(page), `${name} ${colorScheme}`).toEqual([]);
+      }
+    }),
+});

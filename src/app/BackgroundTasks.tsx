@@ -1,0 +1,12 @@
+import { useScheduleRange } from '@/features/schedule';
+import { DAY_MS, getDayStart, useToday } from '@/shared/lib/time';
+
+const ROUTE_PREFETCH_PERIOD_MS = 30 * DAY_MS;
+
+/** Work that runs for as long as an account is open, whichever screen is shown. */
+export function BackgroundTasks() {
+  const todayStart = getDayStart(useToday());
+  // Caches the routes between upcoming trips, so that their verdicts hold offline.
+  useScheduleRange(todayStart, todayStart + ROUTE_PREFETCH_PERIOD_MS);
+  return null;
+}

@@ -1,0 +1,37 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import { SyncStatusPage } from '@/pages/sync-status';
+import { useThemeColors, useThemeScheme } from '@/shared/ui';
+
+import { BackgroundTasks } from '../BackgroundTasks';
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function useNavigationTheme(): ReactNavigation.Theme {
+  const colorScheme = useThemeScheme();
+  const { canvas } = useThemeColors();
+  return useMemo(() => {
+    const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: canvas } };
+  }, [colorScheme, canvas]);
+}
+
+export function RootNavigator({ initialState }: { initialState?: InitialState }) {
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="SyncStatus" component={SyncStatusPage} />
+      </Stack.Navigator>
+      <BackgroundTasks />
+    </NavigationContainer>
+  );
+}

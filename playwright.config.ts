@@ -1,6 +1,14 @@
 import { defineConfig } from '@playwright/test';
 
-import { API_PORT, API_URL, APP_PORT, APP_URL, createServerEnvironment, findChromium, TIME_ZONE } from './e2e/support/environment';
+import {
+  API_PORT,
+  API_URL,
+  APP_PORT,
+  APP_URL,
+  createServerEnvironment,
+  findChromium,
+  TIME_ZONE,
+} from './e2e/support/environment';
 
 const SCREENSHOT_LOCALES = ['en-GB', 'zh-TW'];
 

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 import { type AppConfig, parseAppConfig, publicEnvironment } from '@/shared/config';
 
@@ -11,6 +12,10 @@ function getMetroHostname(): string {
 }
 
 export function loadDevConfig(): AppConfig {
-  const apiUrl = publicEnvironment.EXPO_PUBLIC_API_URL || `http://${getMetroHostname()}:${DEV_API_PORT}`;
+  const browserOverride = Platform.OS === 'web' && localStorage.getItem('stand-in:api-url');
+  const apiUrl =
+    browserOverride ||
+    publicEnvironment.EXPO_PUBLIC_API_URL ||
+    `http://${getMetroHostname()}:${DEV_API_PORT}`;
   return parseAppConfig({ ...publicEnvironment, EXPO_PUBLIC_API_URL: apiUrl }, { isRelease: false });
 }

@@ -29,7 +29,10 @@ export class TestAccount {
     readonly token: string,
   ) {}
 
-  static async signIn(request: APIRequestContext, email = `${randomUUID()}@example.com`): Promise<TestAccount> {
+  static async signIn(
+    request: APIRequestContext,
+    email = `${randomUUID()}@example.com`,
+  ): Promise<TestAccount> {
     await request.post(`${API_URL}/auth/code/request`, { data: { email }, failOnStatusCode: true });
     const response = await request.post(`${API_URL}/auth/code/verify`, {
       data: { email, code: TEST_CODE },
@@ -79,7 +82,8 @@ export class TestAccount {
         failOnStatusCode: true,
       });
       page = (await response.json()) as PullResponse;
-      for (const name of Object.keys(records) as (keyof Records)[]) (records[name] as unknown[]).push(...page[name]);
+      for (const name of Object.keys(records) as (keyof Records)[])
+        (records[name] as unknown[]).push(...page[name]);
     } while (page.hasMore);
     return records;
   }
@@ -91,7 +95,8 @@ export class TestAccount {
   /** Copies every record of `other`, so that a flow can change the demo data without affecting other flows. */
   async copyRecordsFrom(other: TestAccount): Promise<void> {
     const records = await other.pullRecords();
-    for (const name of ['trips', 'passengers', 'sources'] as const) await this.pushRecords(name, records[name]);
+    for (const name of ['trips', 'passengers', 'sources'] as const)
+      await this.pushRecords(name, records[name]);
     const { fieldTimestamps: _timestamps, updatedAt: _updatedAt, ...settings } = records.settings[0]!;
     await this.updateSettings(settings);
   }

@@ -47,7 +47,8 @@ export async function signIn(page: Page, email: string, t: Translate): Promise<v
   await page.getByRole('textbox', { name: t('signIn:email') }).fill(email);
   await page.getByRole('button', { name: t('signIn:sendCode') }).click();
   const firstPull = page.waitForResponse(
-    async (response) => response.url().includes('/sync/pull') && response.ok() && !(await response.json()).hasMore,
+    async (response) =>
+      response.url().includes('/sync/pull') && response.ok() && !(await response.json()).hasMore,
   );
   await page.getByRole('textbox', { name: t('signIn:code'), exact: true }).fill(TEST_CODE);
   await firstPull;

@@ -21,7 +21,9 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),
+    );
 }
 
 export const test = baseTest.extend<{ captureScreen: (name: string) => Promise<void> }>({
@@ -33,7 +35,8 @@ export const test = baseTest.extend<{ captureScreen: (name: string) => Promise<v
         await page.setViewportSize({ width, height });
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${locale}.${colorScheme}.${width}.png` });
-        if (width === 390) expect.soft(await listSeriousViolations(page), `${name} ${colorScheme}`).toEqual([]);
+        if (width === 390)
+          expect.soft(await listSeriousViolations(page), `${name} ${colorScheme}`).toEqual([]);
       }
     }),
 });

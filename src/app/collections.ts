@@ -1,6 +1,13 @@
 import { passengerCollection } from '@/entities/passenger';
+import { routeCollection } from '@/entities/route';
 import { settingsCollection } from '@/entities/settings';
 import { sourceCollection } from '@/entities/source';
 import { tripCollection } from '@/entities/trip';
 
-export const collections = [tripCollection, passengerCollection, sourceCollection, settingsCollection];
+export const collections = [
+  tripCollection,
+  passengerCollection,
+  sourceCollection,
+  settingsCollection,
+  routeCollection,
+];

@@ -15,7 +15,8 @@ export async function fetchRoute(client: ApiClient, leg: Leg, near: Omit<Waypoin
     );
     return { ...route, estimate: { km, durationMin, isApproximate } };
   } catch (error) {
-    if (error instanceof ApiError && error.status === UNPROCESSABLE_STATUS) return { ...route, estimate: null };
+    if (error instanceof ApiError && error.status === UNPROCESSABLE_STATUS)
+      return { ...route, estimate: null };
     throw error;
   }
 }

@@ -65,7 +65,10 @@ export function useScheduleRange(startAt: number, endAt: number): ScheduleRange 
 }
 
 /** The connections of a stored or unsaved trip; missing routes are fetched in the background. */
-export function useTripConnections(trip: Trip | undefined, otherUnsavedTrips?: readonly Trip[]): Connection[] {
+export function useTripConnections(
+  trip: Trip | undefined,
+  otherUnsavedTrips?: readonly Trip[],
+): Connection[] {
   const schedule = useSchedule();
   const connections = trip ? listTripConnections(schedule, trip, otherUnsavedTrips) : [];
   useRoutePrefetch(listConnectionLegs(connections, schedule.now));
@@ -73,7 +76,10 @@ export function useTripConnections(trip: Trip | undefined, otherUnsavedTrips?: r
 }
 
 /** Returns a function that gives the connections `trip` would have, after a short wait for missing routes. */
-export function useConnectionCheck(): (trip: Trip, otherUnsavedTrips?: readonly Trip[]) => Promise<Connection[]> {
+export function useConnectionCheck(): (
+  trip: Trip,
+  otherUnsavedTrips?: readonly Trip[],
+) => Promise<Connection[]> {
   const store = useLocalStore();
   const loadRoutes = useRouteLoader();
   return async (trip, otherUnsavedTrips) => {

@@ -32,7 +32,11 @@ export function TodayPage() {
                 label={t('fitCheck')}
                 onPress={() => navigation.navigate('FitCheck', {})}
               />
-              <IconButton icon="search-outline" label={t('common:search')} onPress={() => navigation.navigate('Search')} />
+              <IconButton
+                icon="search-outline"
+                label={t('common:search')}
+                onPress={() => navigation.navigate('Search')}
+              />
             </>
           }
         />
@@ -41,7 +45,12 @@ export function TodayPage() {
     >
       <SyncBanner />
       {rows.length === 0 && (
-        <EmptyState icon="car-sport-outline" title={t('emptyTitle')} message={t('emptyMessage')} action={addTrip} />
+        <EmptyState
+          icon="car-sport-outline"
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+          action={addTrip}
+        />
       )}
       {rows.map((row) => (
         <DayRowItem key={row.key} row={row} />

@@ -33,9 +33,12 @@ export function buildDayRows(day: TimeRange, range: ScheduleRange, untimedTrips:
   }
 
   const outgoing = getWorstConnection(
-    range.connections.filter(({ earlier, later }) => later.pickupAt >= day.end && getEndAt(earlier) < day.end + REST_MIN * MINUTE_MS),
+    range.connections.filter(
+      ({ earlier, later }) => later.pickupAt >= day.end && getEndAt(earlier) < day.end + REST_MIN * MINUTE_MS,
+    ),
   );
-  if (isNotable(outgoing)) rows.push({ type: 'connection', key: 'next-day', connection: outgoing, otherDay: 'next' });
+  if (isNotable(outgoing))
+    rows.push({ type: 'connection', key: 'next-day', connection: outgoing, otherDay: 'next' });
 
   for (const trip of untimedTrips) rows.push({ type: 'trip', key: trip.id, trip, conflict: undefined });
   return rows;

@@ -8,7 +8,7 @@ import { Text } from '@/shared/ui';
 import type { DayRow } from '../model/day-rows';
 import { TripCard } from './TripCard';
 
-function ConnectionRow({ connection, otherDay }: Extract<DayRow, { type: 'connection' }>) {
+function ConnectionRow({ row: { connection, otherDay } }: { row: Extract<DayRow, { type: 'connection' }> }) {
   const { t } = useTranslation('trip');
   const { formatTime } = useFormatters();
   const now = useNow();
@@ -29,5 +29,9 @@ function ConnectionRow({ connection, otherDay }: Extract<DayRow, { type: 'connec
 
 /** One row of `useDayTrips`, as a list item. */
 export function DayRowItem({ row }: { row: DayRow }) {
-  return row.type === 'trip' ? <TripCard trip={row.trip} conflict={row.conflict} /> : <ConnectionRow {...row} />;
+  return row.type === 'trip' ? (
+    <TripCard trip={row.trip} conflict={row.conflict} />
+  ) : (
+    <ConnectionRow row={row} />
+  );
 }

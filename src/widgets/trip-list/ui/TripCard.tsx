@@ -40,7 +40,8 @@ export const TripCard = memo(function TripCard({ trip, conflict, isDayShown, not
   const passenger = usePassenger(trip.passengerId);
   const source = useSource(trip.sourceId);
   const day = getPickupDay(trip);
-  const longTripEndAt = isTimed(trip) && getEndAt(trip) - trip.pickupAt > LONG_TRIP_MS && getEndAt(trip);
+  const longTripEndAt =
+    isTimed(trip) && getEndAt(trip) - trip.pickupAt > LONG_TRIP_MS ? getEndAt(trip) : null;
 
   const summary = joinParts([
     trip.flightNo,
@@ -52,10 +53,17 @@ export const TripCard = memo(function TripCard({ trip, conflict, isDayShown, not
   ]);
 
   return (
-    <Card testID="trip-card" onPress={() => navigation.push('TripDetail', { tripId: trip.id })} className="gap-2">
-      {day !== null && (isDayShown || longTripEndAt) ? (
+    <Card
+      testID="trip-card"
+      onPress={() => navigation.push('TripDetail', { tripId: trip.id })}
+      className="gap-2"
+    >
+      {day !== null && (isDayShown || longTripEndAt !== null) ? (
         <Text variant="label" color="muted">
-          {joinParts([formatDay(day), longTripEndAt && t('untilDay', { day: formatDay(longTripEndAt) })])}
+          {joinParts([
+            formatDay(day),
+            longTripEndAt !== null && t('untilDay', { day: formatDay(longTripEndAt) }),
+          ])}
         </Text>
       ) : null}
       <TripRoute trip={trip} />

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, render, screen } from '@testing-library/react-native';
+
+import { AccountGate } from '@/app/AccountGate';
+import { AccountProvider } from '@/app/AccountProvider';
+import { collections } from '@/app/collections';
+import { RootNavigator } from '@/app/navigation/RootNavigator';
+import type { StackRoutes, TabRoutes } from '@/app/navigation/routes';
+import { passengerCollection, type Passenger } from '@/entities/passenger';
+import { Session } from '@/entities/session';
+import { createSettingsChange, type Settings } from '@/entities/settings';
+import { sourceCollection, type Source } from '@/entities/source';
+import { createTripChange, type Trip } from '@/entities/trip';
+import { DeviceServicesProvider } from '@/shared/device';
+import { createChange, createLocalStore, useLocalStore, type LocalStore } from '@/shared/storage';
+import { UiProvider } from '@/shared/ui';
+
+import { createFakeServices, type FakeServices } from './fakes';
+
+type StackRoute = {
+  [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] };
+}[keyof StackRoutes];
+
+interface ScreenSetup {
+  trips?: Trip[];
+  passengers?: (Partial<Passenger> & { id: string })[];
+  sources?: (Partial<Source> & { id: string })[];
+  settings?: Partial<Settings>;
+  /** Runs before the first render, for phone-only records such as captures and routes. */
+  prepareStore?: (store: LocalStore) => Promise<void>;
+  services?: FakeServices;
+}
+
+async function seedAccount(services: FakeServices, setup: ScreenSetup): Promise<void> {
+  const accountId = randomUUID();
+  await new Session(services).signIn({ token: 'test-token', accountId, email: 'test@example.com' });
+  const recordStore = await services.openRecordStore(accountId);
+  const store = await createLocalStore({
+    accountId,
+    collections,
+    recordStore,
+    keyValueStore: services.keyValueStore,
+  });
+  await store.commit([
+    createSettingsChange(accountId, { currency: 'TWD', ...setup.settings }),
+    ...(setup.trips ?? []).map(({ id, createdAt, updatedAt, ...fields }) => createTripChange(id, fields)),
+    ...(setup.passengers ?? []).map(({ id, ...fields }) => createChange(passengerCollection, id, fields)),
+    ...(setup.sources ?? []).map(({ id, ...fields }) => createChange(sourceCollection, id, fields)),
+  ]);
+  await setup.prepareStore?.(store);
+  await store.close();
+}
+
+/**
+ * Renders a tab or a pushed screen in the real navigator of a signed-in account. The API is offline unless
+ * the test calls `mockApi`.
+ */
+export async function renderScreen(route: keyof TabRoutes | StackRoute, setup: ScreenSetup = {}) {
+  const services = setup.services ?? createFakeServices();
+  await seedAccount(services, setup);
+  services.crashReporting.captureError = console.error;
+  const routes =
+    typeof route === 'string' ? [{ name: 'Tabs', params: { screen: route } }] : [{ name: 'Tabs' }, route];
+  const onStoreOpened = jest.fn<void, [LocalStore]>();
+
+  function StoreProbe() {
+    onStoreOpened(useLocalStore());
+    return null;
+  }
+
+  render(
+    <DeviceServicesProvider services={services}>
+      <AccountProvider apiUrl="https://api.example.com">
+        <UiProvider>
+          <AccountGate>
+            <StoreProbe />
+            <RootNavigator initialState={{ routes }} />
+          </AccountGate>
+        </UiProvider>
+      </AccountProvider>
+    </DeviceServicesProvider>,
+  );
+  await screen.findAllByRole('tab', { includeHiddenElements: true });
+  await act(async () => {});
+  return { services, store: onStoreOpened.mock.lastCall![0] };
+}
+
+/** Starts a fake clock at `instant` that advances with real time. */
+export function setCurrentTime(instant: number): void {
+  jest.useFakeTimers({ now: instant, advanceTimers: true });
+}

@@ -6,13 +6,32 @@ import { useSessionState } from '@/entities/session';
 import { SignInPage } from '@/pages/sign-in';
 import { useDeviceServices } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
-import { ErrorState, Spinner } from '@/shared/ui';
+import { ErrorState, Spinner, useConfirm } from '@/shared/ui';
 
 import { useAccountController } from './account/account-controller';
 
+function LoadFailure() {
+  const { t } = useTranslation('account', { keyPrefix: 'loadFailed' });
+  const controller = useAccountController();
+  const confirm = useConfirm();
+
+  async function confirmReset(): Promise<void> {
+    const options = { title: t('resetTitle'), message: t('resetMessage'), confirmLabel: t('reset') };
+    if (await confirm({ ...options, isDestructive: true })) controller.resetRecords();
+  }
+
+  return (
+    <ErrorState
+      title={t('title')}
+      message={t('message')}
+      onRetry={() => controller.start()}
+      secondaryAction={{ label: t('reset'), onPress: confirmReset }}
+    />
+  );
+}
+
 /** Renders `children` only while an account's store is open, and Sign-in otherwise. */
 export function AccountGate({ children }: { children: ReactNode }) {
-  const { t } = useTranslation('account');
   const { screen } = useDeviceServices();
   const controller = useAccountController();
   const { phase, account } = useStore(controller.state);
@@ -31,15 +50,7 @@ export function AccountGate({ children }: { children: ReactNode }) {
   if (phase !== 'ready') {
     return (
       <View className="flex-1 justify-center bg-canvas p-4">
-        {phase === 'loading' ? (
-          <Spinner size="large" />
-        ) : (
-          <ErrorState
-            title={t('loadFailed.title')}
-            message={t('loadFailed.message')}
-            onRetry={() => controller.reload()}
-          />
-        )}
+        {phase === 'loading' ? <Spinner size="large" /> : <LoadFailure />}
       </View>
     );
   }

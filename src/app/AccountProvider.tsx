@@ -30,7 +30,10 @@ export function AccountProvider({ apiUrl, children }: { apiUrl: string; children
   const [controller] = useState(() => createController(apiUrl, services));
   const { account, runtime } = useStore(controller.state);
   const { session, queryClient } = controller.dependencies;
-  useEffect(() => controller.start(), [controller]);
+  useEffect(() => {
+    controller.start();
+    return () => controller.stop();
+  }, [controller]);
 
   return (
     <AccountControllerContext value={controller}>

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { createStore } from 'zustand/vanilla';
 
 import type { Account } from '@/entities/session';
-import { wipeAccountData } from '@/features/account';
+import { clearRecords, wipeAccountData } from '@/features/account';
 import { createMutex } from '@/shared/storage';
 
 import { type AccountRuntime, openAccountRuntime, type RuntimeDependencies } from './account-runtime';
@@ -19,27 +19,39 @@ export class AccountController {
   readonly state = createStore<AccountState>(() => ({ phase: 'loading', account: null, runtime: null }));
   private readonly runExclusive = createMutex();
   private openRuntime: AccountRuntime | null = null;
+  private unsubscribeFromSession?: () => void;
 
   constructor(readonly dependencies: RuntimeDependencies) {}
 
-  /** Returns a stop function. */
-  start(): () => void {
-    const unsubscribe = this.dependencies.session.state.subscribe(({ account }, previous) => {
-      if (account !== previous.account) this.runStep(() => this.followSession());
-    });
-    this.reload();
-    return () => {
-      unsubscribe();
-      this.runStep(() => this.closeAccount());
-    };
-  }
-
-  reload(): void {
+  /** Also starts over after a failure. */
+  start(): void {
+    const { session } = this.dependencies;
+    this.stop();
     this.runStep(async () => {
-      await this.closeAccount();
-      await this.dependencies.session.load();
+      await session.load();
+      this.unsubscribeFromSession = session.state.subscribe(({ account }, previous) => {
+        if (account !== previous.account) this.runStep(() => this.followSession());
+      });
       await this.followSession();
     });
+  }
+
+  stop(): void {
+    this.runStep(() => {
+      this.unsubscribeFromSession?.();
+      return this.closeAccount();
+    });
+  }
+
+  /** Recovers from unreadable records by pulling them again. The queue is stored elsewhere and is kept. */
+  resetRecords(): void {
+    const { services, session } = this.dependencies;
+    this.stop();
+    this.runStep(async () => {
+      const { account } = session.state.getState();
+      if (account) await clearRecords(services, account.accountId);
+    });
+    this.start();
   }
 
   private async followSession(): Promise<void> {

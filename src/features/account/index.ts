@@ -1,3 +1,3 @@
 export { useDeleteAccount } from './model/useDeleteAccount';
 export { useSignOut } from './model/useSignOut';
-export { wipeAccountData } from './model/wipe-account-data';
+export { clearRecords, wipeAccountData } from './model/wipe-account-data';

@@ -73,9 +73,9 @@ export class SyncEngine {
   }
 
   setOnline(isOnline: boolean): void {
-    const wasOnline = this.state.getState().isOnline;
+    const { isOnline: wasOnline, failure } = this.state.getState();
     this.state.setState({ isOnline });
-    if (isOnline && !wasOnline) void this.sync();
+    if (isOnline && (!wasOnline || failure === 'connection')) void this.sync();
   }
 
   /** Aborts the running cycle and resolves once it has ended. */

@@ -25,6 +25,10 @@ export const account = defineNamespace({
     loadFailed: {
       title: 'Couldn’t open your trips',
       message: 'Nothing was deleted. Free up some storage or update Landside, then try again.',
+      reset: 'Download them again',
+      resetTitle: 'Download your trips again?',
+      resetMessage:
+        'Your trips and unsynced changes are kept. The original messages, screenshots and recordings on this phone are not.',
     },
   },
   'zh-TW': {
@@ -48,6 +52,9 @@ export const account = defineNamespace({
     loadFailed: {
       title: '無法開啟你的行程',
       message: '資料都還在。請清出一些儲存空間或更新 Landside，再試一次。',
+      reset: '重新下載',
+      resetTitle: '要重新下載行程嗎？',
+      resetMessage: '行程和尚未同步的變更都會保留，但這支手機上的原始訊息、截圖和錄音不會保留。',
     },
   },
 });

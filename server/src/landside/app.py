@@ -16,6 +16,7 @@ from landside.extraction.routes import blueprint as extraction_blueprint
 from landside.geo.routes import blueprint as geo_blueprint
 from landside.health import blueprint as health_blueprint
 from landside.jobs import REDIS_TIMEOUT_SECONDS, create_celery
+from landside.request_log import init_request_log
 from landside.services import Services
 from landside.sync.live_updates import init_live_updates
 from landside.sync.routes import blueprint as sync_blueprint
@@ -58,6 +59,7 @@ def create_app(config: Config, services: Services) -> APIFlask:
     app.extensions["landside.config"] = config
     app.extensions["landside.services"] = services
     app.extensions["celery"] = create_celery(app, config.redis_url)
+    init_request_log(app)
     app.after_request(_add_security_headers)
     _init_database(app, config)
     _init_limiter(app, config)
@@ -75,7 +77,11 @@ def _init_database(app: APIFlask, config: Config) -> None:
         "pool_size": config.database_pool_size,
         "max_overflow": 0,
         "pool_timeout": DATABASE_TIMEOUT_SECONDS,
-        "connect_args": {"connect_timeout": DATABASE_TIMEOUT_SECONDS},
+        "connect_args": {
+            "connect_timeout": DATABASE_TIMEOUT_SECONDS,
+            # Releases an account's lock if the API's machine disappears in the middle of a push.
+            "options": "-c idle_in_transaction_session_timeout=30s",
+        },
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

@@ -2,9 +2,11 @@
 
 import logging
 from http import HTTPStatus
+from typing import Any
 
 from apiflask import APIFlask, HTTPError
 from flask import Response, jsonify
+from flask.json.provider import DefaultJSONProvider
 from sqlalchemy import exc
 
 logger = logging.getLogger(__name__)
@@ -70,7 +72,17 @@ def _render_database_outage(error: Exception) -> Response:
     )
 
 
+class _JsonProvider(DefaultJSONProvider):
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError:
+            # Flask answers 400 for a ValueError only.
+            raise ValueError("JSON is nested too deeply") from None
+
+
 def register_error_handlers(app: APIFlask) -> None:
+    app.json = _JsonProvider(app)
     app.error_processor(_render_error)
     app.register_error_handler(exc.OperationalError, _render_database_outage)
     app.register_error_handler(exc.TimeoutError, _render_database_outage)

@@ -21,4 +21,7 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata)
-limiter = Limiter(get_remote_address, headers_enabled=True, in_memory_fallback_enabled=True)
+# Without Redis each process counts in memory. Requests that are in flight when it fails are let through.
+limiter = Limiter(
+    get_remote_address, headers_enabled=True, in_memory_fallback_enabled=True, swallow_errors=True
+)

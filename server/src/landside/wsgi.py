@@ -1,9 +1,16 @@
 """The production entry point for gunicorn, Celery and the `flask` command."""
 
+from celery.signals import setup_logging
+
 from landside.app import create_app
 from landside.config import load_config
 from landside.geo.gazetteer import preload_gazetteer
+from landside.logs import configure_logging
 from landside.services import build_services
+
+configure_logging()
+# A receiver of this signal stops Celery from installing its own handlers.
+setup_logging.connect(configure_logging)
 
 config = load_config()
 app = create_app(config, build_services(config))

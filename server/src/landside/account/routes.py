@@ -6,7 +6,7 @@ from apiflask import APIBlueprint, EmptySchema
 from landside.account.deletion import delete_account
 from landside.auth.guard import auth, get_account_id
 
-blueprint = APIBlueprint("account", __name__)
+blueprint = APIBlueprint("account", __name__, cli_group="account")
 
 
 @blueprint.delete("/account")

@@ -32,7 +32,9 @@ def notify_sessions(session_ids: Sequence[UUID]) -> None:
     """Emit `changed` to the sockets of `session_ids`. Call it after the commit."""
     # An empty recipient list would broadcast.
     if session_ids:
-        current_app.extensions["socketio"].emit("changed", to=[str(id_) for id_ in session_ids])
+        socketio = current_app.extensions["socketio"]
+        # In the background, so that an unresponsive Redis cannot delay the response.
+        socketio.start_background_task(socketio.emit, "changed", to=[str(id_) for id_ in session_ids])
 
 
 def _join_session_room(auth: object = None) -> None:

@@ -17,7 +17,7 @@ from landside.sync.schemas import PullQuery, PullResponse, PushRequest, PushResp
 from landside.sync.tasks import start_purge
 from landside.sync.validation import validate_push
 
-blueprint = APIBlueprint("sync", __name__, url_prefix="/sync")
+blueprint = APIBlueprint("sync", __name__, url_prefix="/sync", cli_group="sync")
 limit_per_account = limiter.limit(lambda: get_config().sync_limit_per_account, key_func=get_account_key)
 
 

@@ -1,0 +1,16 @@
+"""Read by `gunicorn` when it is started in this directory."""
+
+import os
+
+from landside.logs import LOGGING_CONFIG
+
+wsgi_app = "landside.wsgi:app"
+bind = f"0.0.0.0:{os.environ.get('PORT') or 8000}"
+workers = int(os.environ.get("WEB_CONCURRENCY") or 2)
+# Each connected phone holds a socket, which would occupy a whole thread of a threaded worker.
+worker_class = "gevent"
+worker_connections = 2000
+# Longer than a proxy's usual idle timeout of 60 s, so that the proxy closes a connection first.
+keepalive = 75
+control_socket_disable = True
+logconfig_dict = LOGGING_CONFIG

@@ -1,0 +1,64 @@
+import pytest
+
+from tests.support.config import build_config
+
+
+@pytest.fixture
+def config(database_url):
+    return build_config(
+        database_url,
+        code_request_limit_per_email="1/hour",
+        sign_in_limit_per_ip="2/hour",
+        sync_limit_per_account="1/hour",
+    )
+
+
+def request_code(client, email, forwarded_for="192.0.2.1"):
+    return client.post(
+        "/auth/code/request", json={"email": email}, headers={"X-Forwarded-For": forwarded_for}
+    )
+
+
+def test_codes_are_limited_per_normalized_address(client):
+    request_code(client, "driver@example.com")
+
+    response = request_code(client, "Driver@example.com", "192.0.2.2")
+
+    assert (response.status_code, response.json["code"]) == (429, "rate_limited")
+    assert int(response.headers["Retry-After"]) > 0
+
+
+def test_limited_request_keeps_the_previous_code_valid(client, mailer):
+    email = "driver@example.com"
+    request_code(client, email)
+    request_code(client, email)
+
+    response = client.post("/auth/code/verify", json={"email": email, "code": mailer.codes_by_email[email]})
+
+    assert response.status_code == 200
+
+
+def test_codes_are_limited_per_ip_address_that_the_proxy_appended(client):
+    statuses = [
+        request_code(client, f"driver{index}@example.com", f"198.51.100.{index}, 192.0.2.1").status_code
+        for index in range(3)
+    ]
+
+    assert statuses == [204, 204, 429]
+
+
+def test_clients_behind_one_proxy_have_separate_limits(client):
+    statuses = {
+        request_code(client, f"driver{index}@example.com", f"192.0.2.{index}").status_code
+        for index in range(3)
+    }
+
+    assert statuses == {204}
+
+
+def test_sync_is_limited_per_account(sign_in):
+    phone, other_phone = sign_in(), sign_in("other@example.com")
+
+    statuses = [client.get("/sync/pull").status_code for client in (phone, phone, other_phone)]
+
+    assert statuses == [200, 429, 200]

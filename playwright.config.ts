@@ -55,7 +55,7 @@ export default defineConfig({
       reuseExistingServer: true,
     },
     {
-      command: `npx expo export --platform web --output-dir dist dev && npx expo serve dev --port ${APP_PORT}`,
+      command: `cd dev && npx expo export --platform web && npx expo serve --port ${APP_PORT}`,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       url: APP_URL,
       timeout: 600_000,

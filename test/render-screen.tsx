@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { act, render, screen } from '@testing-library/react-native';
 
-import { AccountGate } from '@/app/AccountGate';
-import { AccountProvider } from '@/app/AccountProvider';
+import { AppProviders } from '@/app/AppProviders';
 import { collections } from '@/app/collections';
 import { RootNavigator } from '@/app/navigation/RootNavigator';
 import type { StackRoutes, TabRoutes } from '@/app/navigation/routes';
@@ -12,9 +11,7 @@ import { Session } from '@/entities/session';
 import { createSettingsChange, type Settings } from '@/entities/settings';
 import { sourceCollection, type Source } from '@/entities/source';
 import { createTripChange, type Trip } from '@/entities/trip';
-import { DeviceServicesProvider } from '@/shared/device';
 import { createChange, createLocalStore, useLocalStore, type LocalStore } from '@/shared/storage';
-import { UiProvider } from '@/shared/ui';
 
 import { createFakeServices, type FakeServices } from './fakes';
 
@@ -70,16 +67,10 @@ export async function renderScreen(route: keyof TabRoutes | StackRoute, setup: S
   }
 
   render(
-    <DeviceServicesProvider services={services}>
-      <AccountProvider apiUrl="https://api.example.com">
-        <UiProvider>
-          <AccountGate>
-            <StoreProbe />
-            <RootNavigator initialState={{ routes }} />
-          </AccountGate>
-        </UiProvider>
-      </AccountProvider>
-    </DeviceServicesProvider>,
+    <AppProviders services={services} apiUrl="https://api.example.com">
+      <StoreProbe />
+      <RootNavigator initialState={{ routes }} />
+    </AppProviders>,
   );
   await screen.findAllByRole('tab', { includeHiddenElements: true });
   await act(async () => {});

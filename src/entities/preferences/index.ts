@@ -1,0 +1,1 @@
+export { PreferencesProvider, usePreferences } from './model/preferences';

@@ -1,3 +1,4 @@
+import { captureCollection } from '@/entities/capture';
 import { passengerCollection } from '@/entities/passenger';
 import { routeCollection } from '@/entities/route';
 import { settingsCollection } from '@/entities/settings';
@@ -10,4 +11,5 @@ export const collections = [
   sourceCollection,
   settingsCollection,
   routeCollection,
+  captureCollection,
 ];

@@ -7,3 +7,4 @@ export { signIn } from './sign-in';
 export { sync } from './sync';
 export { tabs } from './tabs';
 export { today } from './today';
+export { extraction } from './extraction';

@@ -1,0 +1,1 @@
+export { useTripContact } from './ui/useTripContact';

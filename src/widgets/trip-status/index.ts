@@ -1,0 +1,2 @@
+export { getMainStatusAction, STATUS_ACTION_ICONS } from './model/status-actions';
+export { useStatusActions } from './ui/useStatusActions';

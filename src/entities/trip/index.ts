@@ -1,4 +1,5 @@
 export * from './model/connection';
+export * from './model/delay-tolerance';
 export * from './model/interval';
 export * from './model/missing-info';
 export * from './model/money';
@@ -8,7 +9,10 @@ export * from './model/status';
 export * from './model/trip';
 export * from './model/trip-index';
 export * from './model/trip-store';
+export * from './model/useTripUpdate';
 export * from './ui/ConnectionLine';
 export * from './ui/ConnectionList';
+export * from './ui/DelayToleranceBadge';
 export * from './ui/TripBadges';
 export * from './ui/TripRoute';
+export * from './ui/useTripSheet';

@@ -29,7 +29,11 @@ export function PaymentFields({ trip, isOptional }: PaymentFieldsProps) {
   const passengerPart = getAmountToCollect(trip);
   const amount = parseMoney(amountField.value) ?? 0;
   const presets = [
-    { name: 'passengerPart', amount: passengerPart, isShown: passengerPart > 0 && passengerPart < receivable },
+    {
+      name: 'passengerPart',
+      amount: passengerPart,
+      isShown: passengerPart > 0 && passengerPart < receivable,
+    },
     { name: 'full', amount: receivable, isShown: receivable > 0 },
     { name: 'none', amount: 0, isShown: isOptional },
   ] as const;

@@ -8,3 +8,6 @@ export { sync } from './sync';
 export { tabs } from './tabs';
 export { today } from './today';
 export { extraction } from './extraction';
+export { payment } from './payment';
+export { tripContact } from './trip-contact';
+export { tripStatus } from './trip-status';

@@ -6,7 +6,11 @@ export const payment = defineNamespace({
     title: 'Record a payment',
     amount: 'Amount received',
     method: 'Paid by',
-    preset: { passengerPart: 'Passenger’s part {{amount}}', full: 'In full {{amount}}', none: 'Not paid yet' },
+    preset: {
+      passengerPart: 'Passenger’s part {{amount}}',
+      full: 'In full {{amount}}',
+      none: 'Not paid yet',
+    },
     remainder: {
       none: 'Nothing will be left to pay.',
       any: '{{amount}} will still be due.',

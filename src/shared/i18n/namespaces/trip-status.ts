@@ -34,7 +34,13 @@ export const tripStatus = defineNamespace({
     },
   },
   'zh-TW': {
-    action: { confirm: '確認行程', start: '開始行程', complete: '完成行程', cancel: '取消行程', reopen: '重新開啟' },
+    action: {
+      confirm: '確認行程',
+      start: '開始行程',
+      complete: '完成行程',
+      cancel: '取消行程',
+      reopen: '重新開啟',
+    },
     done: {
       confirm: '行程已確認',
       start: '行程已開始',

@@ -45,7 +45,12 @@ export function CancellationForm({ trip, onClose }: { trip: Trip; onClose: () =>
       />
       <View className="flex-row flex-wrap gap-2 pt-1">
         <Button label={t('cancellation.keepTrip')} variant="secondary" className="grow" onPress={onClose} />
-        <Button label={t('action.cancel')} variant="danger" className="grow" onPress={handleSubmit(cancelTrip)} />
+        <Button
+          label={t('action.cancel')}
+          variant="danger"
+          className="grow"
+          onPress={handleSubmit(cancelTrip)}
+        />
       </View>
     </>
   );

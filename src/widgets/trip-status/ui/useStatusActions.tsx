@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { checkStatusAction, useTripSheet, useTripUpdate, type StatusAction, type Trip } from '@/entities/trip';
+import {
+  checkStatusAction,
+  useTripSheet,
+  useTripUpdate,
+  type StatusAction,
+  type Trip,
+} from '@/entities/trip';
 import { useDeviceServices } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';

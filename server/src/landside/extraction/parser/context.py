@@ -3,6 +3,8 @@ from datetime import date, datetime
 from typing import Literal
 from zoneinfo import ZoneInfo
 
+from landside.geo.gazetteer import get_country_code
+
 InputKind = Literal["text", "image", "speech"]
 
 
@@ -22,3 +24,13 @@ class ParseContext:
     @property
     def today(self) -> date:
         return self.local_now.date()
+
+    @property
+    def locale_region(self) -> str | None:
+        subtags = self.locale.replace("_", "-").split("-")[1:]
+        return next((subtag.upper() for subtag in subtags if len(subtag) == 2), None)
+
+    @property
+    def country_code(self) -> str | None:
+        """The country in which the driver works: that of the time zone, else that of the locale."""
+        return get_country_code(self.time_zone.key) or self.locale_region

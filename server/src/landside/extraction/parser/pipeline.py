@@ -1,12 +1,60 @@
+"""Runs the parser's stages in order."""
+
+from datetime import date, time
+
+from landside.extraction.parser.calendar import convert_to_clock, resolve_date, resolve_time
 from landside.extraction.parser.context import ParseContext
+from landside.extraction.parser.intent import classify_order
+from landside.extraction.parser.labels import recognize_labels
+from landside.extraction.parser.legs import complete_round_trip
+from landside.extraction.parser.message import Message
+from landside.extraction.parser.noise import mask_noise
+from landside.extraction.parser.normalization import normalize_text
+from landside.extraction.parser.output import OrderBuilder
+from landside.extraction.parser.reading import Reading, Readings
+from landside.extraction.parser.recognizers import recognize_tokens
+from landside.extraction.parser.resolvers import resolve_order
+from landside.extraction.parser.roles import assign_roles
+from landside.extraction.parser.splitting import split_orders
+from landside.extraction.parser.tokens import Kind, select_kind
 from landside.extraction.schemas import ExtractedOrder
-
-MAX_ORDER_COUNT = 100
-
-
-class TooManyOrdersError(ValueError):
-    """The text holds more than `MAX_ORDER_COUNT` orders."""
 
 
 def parse_orders(text: str, context: ParseContext) -> list[ExtractedOrder]:
-    return []
+    """Return the orders, changes and cancellations in `text`. Raises `TooManyOrdersError`."""
+    message = tokenize_text(text, context)
+    if not message.tokens:
+        return []
+    assign_roles(message.tokens)
+    orders = split_orders(message.tokens, context.today)
+    readings: list[Readings] = []
+    for order in orders:
+        readings.append(resolve_order(message, order, readings[-1] if readings else {}))
+    complete_round_trip(orders, readings)
+    classified = [classify_order(message, *pair) for pair in zip(orders, readings, strict=True)]
+    builder = OrderBuilder(message)
+    return [builder.build_order(order, len(orders) == 1) for order in classified if order]
+
+
+def tokenize_text(text: str, context: ParseContext) -> Message:
+    message = Message(normalize_text(text), context)
+    mask_noise(message)
+    recognize_labels(message)
+    recognize_tokens(message)
+    return message
+
+
+def parse_date(text: str, context: ParseContext) -> Reading[date] | None:
+    """Resolve the first date in `text`, such as "15/10" or 下週三."""
+    dates = select_kind(tokenize_text(f"date: {text}", context).tokens, Kind.DATE)
+    return resolve_date(dates[0].value, context.today) if dates else None
+
+
+def parse_time(text: str, context: ParseContext) -> Reading[time] | None:
+    """Resolve the first time of day in `text`, such as "9.20am" or 早上五點半."""
+    times = select_kind(tokenize_text(f"time: {text}", context).tokens, Kind.TIME)
+    if not times:
+        return None
+    offset = resolve_time(times[0].value)
+    alternative = None if offset.alternative is None else convert_to_clock(offset.alternative)
+    return Reading(convert_to_clock(offset.value), reason_code=offset.reason_code, alternative=alternative)

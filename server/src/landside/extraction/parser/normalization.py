@@ -1,0 +1,151 @@
+"""Stage 1: folds every spelling of a text to one form, and keeps the way back to the original."""
+
+import re
+import unicodedata
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+from functools import lru_cache
+
+from text_to_num import Token as NumberToken
+from text_to_num import find_numbers
+
+from landside.geo.normalization import HAN_RANGE, fold_text
+
+Replacement = tuple[int, int, str]
+
+# A longer compatibility form (ﷺ has 18 characters) would multiply the text's length.
+MAX_EXPANSION_LENGTH = 2
+INVISIBLE_CATEGORIES = frozenset({"Cf", "Mn", "Me", "Cs", "Cc"})
+LINE_BREAKS = "\n\r\v\f\x85\u2028\u2029"
+CHARACTER_REPLACEMENTS = {
+    **dict.fromkeys(LINE_BREAKS, "\n"),
+    **dict.fromkeys("‐‑‒–—―−─━﹣", "-"),
+    **dict.fromkeys("→➜➔➝➞➡⇒⇨⟶⭢👉⮕", "→"),
+    **dict.fromkeys("“”„「」『』", '"'),
+    **dict.fromkeys("‘’`", "'"),
+    **dict.fromkeys("【〔〖《", "["),
+    **dict.fromkeys("】〕〗》", "]"),
+    **dict.fromkeys("×✕✖╳", "*"),
+    **dict.fromkeys("∶︰꞉", ":"),
+    **dict.fromkeys("│┃丨", "|"),
+    **{circled: f"{index % 9 + 1})" for index, circled in enumerate("①②③④⑤⑥⑦⑧⑨❶❷❸❹❺❻❼❽❾➀➁➂➃➄➅➆➇➈")},
+    "〜": "~",
+    "💲": "$",
+    "➕": "+",
+    "\u20e3": ")",  # The keycap of 1️⃣.
+}
+DIGIT_NAMES = ("zero", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
+
+WORD_PATTERN = re.compile(r"[a-z]+|[^a-z ]+")
+WHITESPACE_REWRITES = (
+    (re.compile(r"  +"), " "),
+    (re.compile(r"(?m)^ | $"), ""),
+)
+SPELLING_REWRITES = (
+    (re.compile(r"\(\$\)"), "$"),
+    (re.compile(r"\(emoji\)"), " "),
+    *((re.compile(rf"\({name}\)"), str(digit)) for digit, name in enumerate(DIGIT_NAMES)),
+    (re.compile(r"\bd/o\b"), "drop off"),
+    (re.compile(r"\ba(?= (?:hundred|thousand)\b)"), "one"),
+    (
+        re.compile(r"(?<=[a-z])-(?=(?:one|two|three|four|five|six|seven|eight|nine|first|second|thir|fif))"),
+        " ",
+    ),
+)
+SPOKEN_ZERO_PATTERN = re.compile(r"(?<=\d )oh?\b(?!'| ?clock)|\boh?(?= (?:oh |double |triple )?\d)")
+REPEATED_DIGIT_PATTERN = re.compile(r"\b(double|triple|treble) (\d|oh?)\b")
+HAN_LINE_BREAK_PATTERN = re.compile(rf"(?<=[{HAN_RANGE}])\s*\n\s*|\s*\n\s*(?=[{HAN_RANGE}])")
+
+
+@dataclass(frozen=True)
+class NormalizedText:
+    """`text[i]` stands for `original[starts[i]:ends[i]]`."""
+
+    original: str
+    text: str
+    starts: list[int]
+    ends: list[int]
+
+    def get_original_range(self, start: int, end: int) -> tuple[int, int]:
+        return self.starts[start], self.ends[end - 1]
+
+    def get_display_text(self, start: int, end: int) -> str:
+        """Return the original words of a range on one line, in half-width form."""
+        original = self.original[slice(*self.get_original_range(start, end))]
+        visible = "".join(char for char in original if char.isspace() or char.isprintable())
+        joined = HAN_LINE_BREAK_PATTERN.sub("", " \n".join(map(_collapse_spaces, visible.splitlines())))
+        return _collapse_spaces(unicodedata.normalize("NFKC", joined))
+
+    def replace_ranges(self, replacements: Iterable[Replacement]) -> "NormalizedText":
+        parts: list[str] = []
+        starts: list[int] = []
+        ends: list[int] = []
+        offset = 0
+        for start, end, replacement in replacements:
+            parts += [self.text[offset:start], replacement]
+            starts += self.starts[offset:start] + [self.starts[start]] * len(replacement)
+            ends += self.ends[offset:start] + [self.ends[end - 1]] * len(replacement)
+            offset = end
+        if not parts:
+            return self
+        text = "".join(parts) + self.text[offset:]
+        return NormalizedText(self.original, text, starts + self.starts[offset:], ends + self.ends[offset:])
+
+    def rewrite_matches(self, pattern: re.Pattern[str], replacement: str) -> "NormalizedText":
+        return self.replace_ranges((*match.span(), replacement) for match in pattern.finditer(self.text))
+
+
+def normalize_text(original: str) -> NormalizedText:
+    """Fold width, case, Han variants, whitespace and English number words."""
+    normalized = _fold_characters(original)
+    for pattern, replacement in (*SPELLING_REWRITES, *WHITESPACE_REWRITES):
+        normalized = normalized.rewrite_matches(pattern, replacement)
+    normalized = normalized.replace_ranges(_find_number_words(normalized.text))
+    normalized = normalized.replace_ranges(_find_repeated_digits(normalized.text))
+    return normalized.rewrite_matches(SPOKEN_ZERO_PATTERN, "0")
+
+
+def _collapse_spaces(text: str) -> str:
+    return " ".join(text.split())
+
+
+@lru_cache(maxsize=65_536)
+def _fold_character(character: str) -> str:
+    if character in CHARACTER_REPLACEMENTS:
+        return CHARACTER_REPLACEMENTS[character]
+    if character.isspace():
+        return " "
+    if unicodedata.category(character) in INVISIBLE_CATEGORIES:
+        return ""
+    folded = fold_text(unicodedata.normalize("NFKC", character))
+    return folded if len(folded) <= MAX_EXPANSION_LENGTH else " "
+
+
+def _fold_characters(original: str) -> NormalizedText:
+    # The replacement keeps the length, so that offsets still index `original`.
+    pieces = [_fold_character(character) for character in original.replace("\r\n", " \n")]
+    starts = [index for index, piece in enumerate(pieces) for _ in piece]
+    return NormalizedText(original, "".join(pieces), starts, [start + 1 for start in starts])
+
+
+class _Word(NumberToken):  # type: ignore[misc]
+    def __init__(self, word: str) -> None:
+        self._word = word
+
+    def text(self) -> str:
+        return self._word
+
+
+def _find_number_words(text: str) -> Iterator[Replacement]:
+    words = list(WORD_PATTERN.finditer(text))
+    for number in find_numbers([_Word(word[0]) for word in words], "en", 0):
+        first_word, last_word = words[number.start], words[number.end - 1]
+        # A lone "o" is a letter more often than a zero: "o'clock", "the O2".
+        if first_word[0] != "o" or first_word is not last_word:
+            yield first_word.start(), last_word.end(), number.text
+
+
+def _find_repeated_digits(text: str) -> Iterator[Replacement]:
+    for match in REPEATED_DIGIT_PATTERN.finditer(text):
+        digit = match[2] if match[2].isdigit() else "0"
+        yield *match.span(), digit * (2 if match[1] == "double" else 3)

@@ -1,0 +1,23 @@
+"""Numbers in digits or Chinese numerals."""
+
+import cn2an
+
+HAN_DIGITS = str.maketrans("零〇洞一幺么二两三四五六七拐八九", "0001112234567789")
+ARTICLES = ("a", "an")
+
+
+def parse_integer(text: str) -> int | None:
+    """Return the value of "12", "十二" or "一千二", or None if `text` is not a number."""
+    if text.isdecimal():
+        return int(text)
+    if text in ARTICLES:
+        return 1
+    try:
+        return int(cn2an.cn2an(text, "smart"))
+    except (ValueError, KeyError, IndexError):
+        return None
+
+
+def read_digits(text: str) -> str:
+    """Return the digits of a number that is said digit by digit: "零九 一二" gives "0912"."""
+    return "".join(filter(str.isdecimal, text.translate(HAN_DIGITS)))

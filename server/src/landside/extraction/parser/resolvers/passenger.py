@@ -1,0 +1,124 @@
+"""The passenger's name and phone, as distinct from those of the booker and the driver."""
+
+from landside.extraction.parser.message import Message
+from landside.extraction.parser.reading import Reading, Readings
+from landside.extraction.parser.splitting import Order
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains_tag, select_kind
+from landside.extraction.parser.vocabulary import compile_pattern
+from landside.extraction.schemas import ReasonCode
+
+NAME_SCORES = {
+    "labeled": 6.0,
+    "cued": 5.0,
+    "titled": 4.0,
+    "beside_phone": 3.0,
+    "weakly_cued": 3.0,
+    "bare": 1.5,
+    "signature": 1.0,
+    "surname_only": 0.5,
+}
+CONFIDENT_NAME_SCORE = 3.0
+MAX_NAME_LENGTH = 80
+DRIVER_NAME_PATTERN = compile_pattern(r".{1,3}{driver_title}")
+
+
+def resolve_passenger(message: Message, order: Order) -> Readings:
+    readings: Readings = {}
+    names = next((names for layer in order.layers if (names := _list_names(layer))), [])
+    name = max(names, key=_score_name, default=None)
+    if name:
+        reason_code: ReasonCode | None = None if _score_name(name) >= CONFIDENT_NAME_SCORE else "inferred"
+        readings["passenger_name"] = Reading(
+            message.get_display_text(name)[:MAX_NAME_LENGTH], name, reason_code
+        )
+    phones = [phone for phone in order.find_tokens(Kind.PHONE) if _may_be_passengers(phone, name)]
+    if phones:
+        phone = max(phones, key=lambda token: _score_phone(token, name))
+        score = _score_phone(phone, name)
+        rival = next(
+            (
+                other.value
+                for other in phones
+                if other.value != phone.value
+                and _score_phone(other, name) >= score
+                and other.line_index != phone.line_index
+            ),
+            None,
+        )
+        reason_code = "conflicting_values" if rival else "inferred" if score < 0 else None
+        readings["passenger_phone"] = Reading(phone.value, phone, reason_code, rival)
+    return readings
+
+
+def _list_names(tokens: list[Token]) -> list[Token]:
+    return [name for name in select_kind(tokens, Kind.NAME) if _score_name(name) > 0]
+
+
+def _is_addressee(name: Token) -> bool:
+    """Match the driver in "Hi Mr. Lin" and 陳大哥你好, but not the customer whom a confirmation greets."""
+    is_greeted = name.follows_tag("greeting") or (
+        name.precedes_tag("greeting_after") and name.previous is None
+    )
+    is_confirmation = name.previous is not None and name.previous.text in ("dear", "亲爱的")
+    is_driver = DRIVER_NAME_PATTERN.fullmatch(name.text) is not None and (
+        name.gap_before >= Gap.LINE or is_greeted
+    )
+    return is_driver or (is_greeted and not is_confirmation) or name.follows_tag("booker")
+
+
+def _score_name(name: Token) -> float:
+    if not name.has_tag("labeled") and _is_addressee(name):
+        return 0.0
+    score = max(NAME_SCORES.get(tag, 0.0) for tag in name.tags)
+    if name.has_label("booker"):
+        return score - 3.5
+    return (
+        score
+        + name.has_label("passenger")
+        + (name.has_tag("titled") and name.follows_tag("name", "fetch", "pickup"))
+    )
+
+
+def _find_owner(phone: Token) -> Token | None:
+    for token in phone.walk_backward(5, Gap.LINE):
+        if token.kind in (Kind.NAME, Kind.PHONE):
+            return token if token.kind is Kind.NAME else None
+    return None
+
+
+def _is_bookers(phone: Token) -> bool:
+    return phone.has_label("booker") or contains_tag(phone.walk_backward(4, Gap.CLAUSE), "booker")
+
+
+def _may_be_passengers(phone: Token, name: Token | None) -> bool:
+    owner = _find_owner(phone)
+    is_others = (
+        name is not None
+        and owner is not None
+        and owner is not name
+        and (
+            owner.has_label("booker")
+            or owner.has_tag("signature")
+            or owner.follows_tag("sign_off", "booker", max_gap=Gap.LINE)
+        )
+    )
+    is_hotline = (
+        _is_bookers(phone)
+        and owner is not name
+        and not any(
+            "me" in token.text.split() or "my" in token.text.split() or "我" in token.text
+            for token in phone.walk_backward(4)
+        )
+    )
+    return not is_others and not (is_hotline and not (name and name.has_label("booker")))
+
+
+def _score_phone(phone: Token, name: Token | None) -> int:
+    is_labeled = phone.has_label("phone", "contact", "passenger", "name")
+    is_beside_name = name is not None and _find_owner(phone) is name
+    return (
+        is_labeled
+        + phone.has_label("passenger")
+        + 2 * is_beside_name
+        - 3 * (_is_bookers(phone) and not is_beside_name)
+    )

@@ -1,0 +1,105 @@
+"""Loads the term lists in `data/` and compiles patterns that refer to them."""
+
+import re
+import tomllib
+from collections.abc import Iterable
+from functools import cache
+from importlib.resources import files
+from typing import Any
+
+from landside.extraction.parser.normalization import normalize_text
+from landside.geo.name_index import NameIndex
+from landside.geo.normalization import HAN_RANGE
+
+PATTERN_FILES = ("terms", "values", "airlines")
+PLACEHOLDER_PATTERN = re.compile(r"\{([a-z_]+)\}")
+FRAGMENTS = {
+    "han": f"[{HAN_RANGE}]",
+    "han_digit": "[零〇洞一幺么二两三四五六七拐八九]",
+    "han_small": "(?:[二三四五]?十[一二三四五六七八九]?|[廿卅][一二三四五六七八九]?|[一二两三四五六七八九])",
+    "han_number": "[零〇一二两三四五六七八九十百千]{1,7}",
+    "number_start": r"(?<![\d:])(?<!\d[.,])",
+    "number_end": r"(?![.,:]?\d)",
+    "small": r"(?:(?<![\d:])(?<!\d\.)\d{1,2}(?![.:]?\d)|{han_small})",
+    "bullet": r"(?:[^\w\n\x00\[(]{0,4}(?:\d{1,2}[.、)] ?)?)",
+}
+
+
+@cache
+def _load_file(file_name: str) -> dict[str, Any]:
+    data_file = files(__package__).joinpath("data", f"{file_name}.toml")
+    return tomllib.loads(data_file.read_text(encoding="utf-8"))
+
+
+def _split_terms(term_list: str) -> list[str]:
+    return [normalize_text(term.strip()).text for term in term_list.split(",") if term.strip()]
+
+
+def _get_entry(name: str) -> Any:
+    return next(_load_file(file_name)[name] for file_name in PATTERN_FILES if name in _load_file(file_name))
+
+
+def _remove_separators(term: str) -> str:
+    return term.replace(" ", "").replace("-", "")
+
+
+@cache
+def load_terms(name: str) -> frozenset[str]:
+    """Return the normalized terms of the list or table `name`."""
+    entry = _get_entry(name)
+    return frozenset(_split_terms(",".join(entry.values()) if isinstance(entry, dict) else entry))
+
+
+@cache
+def _load_table(name: str) -> dict[str, str]:
+    entries = _get_entry(name).items()
+    return {_remove_separators(term): value for value, terms in entries for term in _split_terms(terms)}
+
+
+def list_table_keys(table_name: str) -> list[str]:
+    return list(_get_entry(table_name))
+
+
+def get_term_value(table_name: str, term: str) -> str | None:
+    """Return the key under which the table lists the normalized `term`."""
+    return _load_table(table_name).get(_remove_separators(term))
+
+
+def get_term_number(table_name: str, term: str) -> int:
+    return int(_load_table(table_name)[_remove_separators(term)])
+
+
+@cache
+def load_tag_index(*file_names: str) -> NameIndex[str]:
+    """Return an index from each term of the files to the names of the lists that hold it."""
+    term_lists = [item for file_name in file_names for item in _load_file(file_name).items()]
+    return NameIndex((term, tag) for tag, terms in term_lists for term in _split_terms(terms))
+
+
+def is_keyword(text: str) -> bool:
+    """Tell whether the whole of the normalized `text` is a cue or a stop word."""
+    first_match = next(load_tag_index("cues", "stop_words").find_matches(text), None)
+    return first_match is not None and first_match.end - first_match.start == len(text)
+
+
+def _build_alternation(terms: Iterable[str]) -> str:
+    """Match the longest of `terms`; a Latin term matches whole words, with a space, a hyphen or neither."""
+    ordered_terms = sorted(terms, key=lambda term: (-len(term), term))
+    options = [
+        "[ -]?".join(map(re.escape, re.split("[ -]", term))) + ("(?![a-z])" if "a" <= term[-1] <= "z" else "")
+        for term in ordered_terms
+    ]
+    # Testing the first character rejects most offsets without trying each option.
+    first_characters = re.escape("".join(sorted({term[0] for term in ordered_terms})))
+    return f"(?:(?=[{first_characters}])(?!(?<=[a-z])[a-z])(?:{'|'.join(options)}))"
+
+
+def _expand_placeholder(match: re.Match[str]) -> str:
+    if match[1] in FRAGMENTS:
+        return PLACEHOLDER_PATTERN.sub(_expand_placeholder, FRAGMENTS[match[1]])
+    return _build_alternation(load_terms(match[1]))
+
+
+def compile_pattern(template: str) -> re.Pattern[str]:
+    """Compile a pattern for normalized text. `{name}` stands for a fragment or for any term of a list."""
+    return re.compile(PLACEHOLDER_PATTERN.sub(_expand_placeholder, template), re.MULTILINE)

@@ -4,6 +4,7 @@ export * from './model/interval';
 export * from './model/missing-info';
 export * from './model/money';
 export * from './model/places';
+export * from './model/prefill';
 export * from './model/schedule';
 export * from './model/status';
 export * from './model/trip';

@@ -11,6 +11,7 @@ export {
   type SyncedCollectionName,
   type SyncedRecord,
 } from './collection';
+export { isDeepEqual } from './is-deep-equal';
 export { type LocalState, selectRecords } from './local-state';
 export { createLocalStore, type LocalStore, type PulledRecord, UNDO_WINDOW_MS } from './local-store';
 export {

@@ -34,6 +34,7 @@ export { TabBar, type TabItem } from './layout/TabBar';
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export { useConfirm, useConfirmDiscard } from './overlays/confirm';
 export { Dialog } from './overlays/Dialog';
+export { FullScreenModal } from './overlays/FullScreenModal';
 export { Sheet } from './overlays/Sheet';
 export { showErrorToast, showToast } from './overlays/toast';
 export { useLeaveGuard } from './overlays/useLeaveGuard';

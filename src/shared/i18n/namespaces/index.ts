@@ -11,3 +11,6 @@ export { extraction } from './extraction';
 export { payment } from './payment';
 export { tripContact } from './trip-contact';
 export { tripStatus } from './trip-status';
+export { conflictSheet } from './conflict-sheet';
+export { place } from './place';
+export { sourcePicker } from './source-picker';

@@ -1,0 +1,57 @@
+import type { Direction, TripFields } from './trip';
+
+const RETURN_DIRECTIONS: Record<Direction, Direction> = {
+  to_airport: 'from_airport',
+  from_airport: 'to_airport',
+  charter: 'charter',
+  other: 'other',
+};
+
+/** What carries over to another booking. Times, the flight, payments and the order message do not. */
+const REUSABLE_FIELDS = [
+  'direction',
+  'originText',
+  'originLat',
+  'originLng',
+  'destText',
+  'destLat',
+  'destLng',
+  'stops',
+  'airport',
+  'terminal',
+  'passengerId',
+  'paxCount',
+  'luggageCount',
+  'childSeats',
+  'vehicleType',
+  'specialNeeds',
+  'signText',
+  'notes',
+  'sourceId',
+  'sourceType',
+  'sourceName',
+  'fare',
+  'paymentMethod',
+  'passengerPayableAmount',
+  'commissionAmount',
+] as const satisfies readonly (keyof TripFields)[];
+
+/** The same booking on a day that the driver has yet to choose. */
+export function buildDuplicatePrefill(trip: TripFields): Partial<TripFields> {
+  return Object.fromEntries(REUSABLE_FIELDS.map((field) => [field, trip[field]]));
+}
+
+/** The same booking in the opposite direction. */
+export function buildReturnPrefill(trip: TripFields): Partial<TripFields> {
+  return {
+    ...buildDuplicatePrefill(trip),
+    direction: trip.direction && RETURN_DIRECTIONS[trip.direction],
+    originText: trip.destText,
+    originLat: trip.destLat,
+    originLng: trip.destLng,
+    destText: trip.originText,
+    destLat: trip.originLat,
+    destLng: trip.originLng,
+    stops: [...trip.stops].reverse(),
+  };
+}

@@ -1,0 +1,2 @@
+export type { AirportLocation } from './model/address-option';
+export { AddressField } from './ui/AddressField';

@@ -1,0 +1,92 @@
+import { useRef, useState } from 'react';
+import { View, type TextInput } from 'react-native';
+
+import type { Stop } from '@/entities/trip';
+import { useTranslation } from '@/shared/i18n';
+import {
+  Button,
+  FullScreenModal,
+  IconText,
+  Screen,
+  SearchField,
+  Spinner,
+  StackHeader,
+  Text,
+} from '@/shared/ui';
+
+import type { AirportLocation } from '../model/address-option';
+import { useAddressOptions } from '../model/useAddressOptions';
+import { AddressOptionRow } from './AddressOptionRow';
+
+interface AddressSearchProps {
+  label: string;
+  initialAddress: Stop | null;
+  passengerId: string | null;
+  onDone: (address: Stop | null, airportLocation: AirportLocation | null) => void;
+}
+
+export function AddressSearch({ label, initialAddress, passengerId, onDone }: AddressSearchProps) {
+  const { t } = useTranslation(['place', 'common']);
+  const inputRef = useRef<TextInput>(null);
+  const [text, setText] = useState(initialAddress?.text ?? '');
+  const query = text.trim();
+  const { options, isLoading, isUnavailable } = useAddressOptions(query, passengerId);
+
+  /** Every way out keeps the text. Coordinates belong to the text that they came with. */
+  function keepTypedText(): void {
+    if (query === '') onDone(null, null);
+    else onDone(query === initialAddress?.text ? initialAddress : { text: query, lat: null, lng: null }, null);
+  }
+
+  const header = (
+    <View className="pb-2">
+      <StackHeader
+        title={label}
+        onBack={keepTypedText}
+        actions={<Button variant="text" label={t('common:done')} onPress={keepTypedText} />}
+      />
+      <SearchField
+        ref={inputRef}
+        label={t('placeholder')}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={keepTypedText}
+        enterKeyHint="done"
+        className="mx-4"
+      />
+    </View>
+  );
+
+  return (
+    <FullScreenModal label={label} onClose={keepTypedText} onShow={() => inputRef.current?.focus()}>
+      <Screen header={header}>
+        <View>
+          {options.map((option) => (
+            <AddressOptionRow
+              key={option.address.text}
+              option={option}
+              query={query}
+              onPress={() => onDone(option.address, option.airportLocation)}
+            />
+          ))}
+        </View>
+        {isUnavailable && <IconText icon="cloud-offline-outline" text={t('unavailable')} />}
+        {isLoading && options.length === 0 && <Spinner color="muted" />}
+        {!isLoading && !isUnavailable && options.length === 0 && (
+          <Text variant="footnote" color="muted">
+            {t(query === '' ? 'prompt' : 'noMatches')}
+          </Text>
+        )}
+        {query !== '' && (
+          <Button
+            variant="soft"
+            size="small"
+            icon="create-outline"
+            label={t('useTypedText')}
+            onPress={keepTypedText}
+          />
+        )}
+      </Screen>
+    </FullScreenModal>
+  );
+}

@@ -1,0 +1,2 @@
+export { useConflictCheck } from './model/useConflictCheck';
+export { ConflictSheet } from './ui/ConflictSheet';

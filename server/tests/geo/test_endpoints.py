@@ -30,7 +30,14 @@ def test_places_answers_in_the_requested_language(get_places):
         "lng": pytest.approx(121.23, abs=0.01),
         "kind": "airport",
         "detail": "TPE",
+        "terminal": None,
     }
+
+
+def test_a_terminal_suggestion_names_its_terminal(get_places):
+    response = get_places(q="桃園機場第二航廈", locale="zh-TW")
+
+    assert response.json["places"][0]["terminal"] == "T2"
 
 
 @pytest.mark.parametrize("text", ["", "  ", "\x00", "%", "🚕"])

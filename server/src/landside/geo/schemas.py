@@ -38,6 +38,7 @@ class PlaceSuggestion(ApiModel):
     detail: str | None = Field(
         description="An airport's IATA code, or the known place in which the typed address lies."
     )
+    terminal: str | None = Field(default=None, description="The name of a terminal, such as T2.")
 
 
 class PlacesResponse(ApiModel):

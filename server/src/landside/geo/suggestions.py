@@ -35,6 +35,7 @@ def _build_suggestion(place: Place, locale: str) -> PlaceSuggestion:
         lng=place.coordinates.lng,
         kind=place.kind,
         detail=place.airport_code,
+        terminal=place.terminal,
     )
 
 

@@ -50,7 +50,8 @@ function toAddressOption({ trip, text }: PastAddress, kind: AddressOption['kind'
   const isAirport =
     (trip.direction === 'from_airport' && text === trip.originText) ||
     (trip.direction === 'to_airport' && text === trip.destText);
-  const airportLocation = isAirport && trip.airport ? { airport: trip.airport, terminal: trip.terminal } : null;
+  const airportLocation =
+    isAirport && trip.airport ? { airport: trip.airport, terminal: trip.terminal } : null;
   return { address, kind, detail: airportLocation?.airport ?? null, airportLocation };
 }
 
@@ -64,7 +65,8 @@ export function searchPastAddresses(
   const options: AddressOption[] = [];
   for (const address of addresses) {
     if (options.length === limit) break;
-    if (words.every((word) => address.foldedText.includes(word))) options.push(toAddressOption(address, kind));
+    if (words.every((word) => address.foldedText.includes(word)))
+      options.push(toAddressOption(address, kind));
   }
   return options;
 }

@@ -20,7 +20,7 @@ function useDebouncedValue<Value>(value: Value): Value {
   return debouncedValue;
 }
 
-function toAddressOption({ text, lat, lng, kind, detail, terminal }: PlaceSuggestion): AddressOption {
+function toAddressOption({ text, lat, lng, kind, detail, terminal = null }: PlaceSuggestion): AddressOption {
   const isAirport = kind === 'airport' || kind === 'terminal';
   const airportLocation = isAirport && detail ? { airport: detail, terminal } : null;
   return { address: { text, lat, lng }, kind, detail, airportLocation };

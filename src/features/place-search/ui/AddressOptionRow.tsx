@@ -26,7 +26,11 @@ interface AddressOptionRowProps {
   onPress: () => void;
 }
 
-export function AddressOptionRow({ option: { address, kind, detail }, query, onPress }: AddressOptionRowProps) {
+export function AddressOptionRow({
+  option: { address, kind, detail },
+  query,
+  onPress,
+}: AddressOptionRowProps) {
   const { t } = useTranslation('place');
   const isOwnAddress = kind === 'passenger' || kind === 'past' || kind === 'home';
   return (

@@ -35,7 +35,8 @@ export function AddressSearch({ label, initialAddress, passengerId, onDone }: Ad
   /** Every way out keeps the text. Coordinates belong to the text that they came with. */
   function keepTypedText(): void {
     if (query === '') onDone(null, null);
-    else onDone(query === initialAddress?.text ? initialAddress : { text: query, lat: null, lng: null }, null);
+    else
+      onDone(query === initialAddress?.text ? initialAddress : { text: query, lat: null, lng: null }, null);
   }
 
   const header = (

@@ -20,13 +20,9 @@ export function findOrCreateSource(fields: Partial<TripFields>, context: SaveCon
   const linkedSource = resolveMergedRecord(context.sources, fields.sourceId ?? null);
   const name = fields.sourceName?.trim();
   if (linkedSource || !name) return linkedSource;
+  const type = fields.sourceType ?? 'other';
   return (
-    findSourceByName(context.sources, name) ?? {
-      ...sourceCollection.defaults,
-      id: context.createId(),
-      name,
-      type: fields.sourceType ?? 'other',
-      updatedAt: 0,
-    }
-  ) as Source;
+    findSourceByName(context.sources, name) ??
+    ({ ...sourceCollection.defaults, id: context.createId(), name, type } as Source)
+  );
 }

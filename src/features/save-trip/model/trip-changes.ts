@@ -22,7 +22,14 @@ interface Batch extends SaveContext {
   changes: Change[];
 }
 
-const NEW_PASSENGER = { name: null, phone: null, notes: null, mergedIntoId: null, createdAt: 0, updatedAt: 0 };
+const NEW_PASSENGER = {
+  name: null,
+  phone: null,
+  notes: null,
+  mergedIntoId: null,
+  createdAt: 0,
+  updatedAt: 0,
+};
 
 function addPassenger({ tripId, fields }: TripEdit, stored: TripFields, batch: Batch): Partial<TripFields> {
   const { passengerId, passengerFields, unusedName } = linkPassenger(tripId, fields, batch);

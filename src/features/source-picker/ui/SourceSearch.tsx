@@ -47,7 +47,10 @@ export function SourceSearch({ label, sources, selectedSource, onSelect, onClose
               <ListRow
                 key={source.id}
                 title={source.name}
-                subtitle={joinParts([t(`trip:sourceType.${source.type}`), source.isArchived && t('archived')])}
+                subtitle={joinParts([
+                  t(`trip:sourceType.${source.type}`),
+                  source.isArchived && t('archived'),
+                ])}
                 isSelected={source === selectedSource}
                 onPress={() => onSelect(source)}
               />

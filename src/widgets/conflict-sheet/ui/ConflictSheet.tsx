@@ -18,7 +18,12 @@ export function ConflictSheet({ isOpen, report, onSaveAnyway, onEdit }: Conflict
       {...CONFLICT_STYLES[getWorstConnection(conflicts)?.kind ?? 'overlap']}
       footer={
         <>
-          <Button variant="secondary" label={t('saveAnyway')} onPress={onSaveAnyway} className="grow basis-32" />
+          <Button
+            variant="secondary"
+            label={t('saveAnyway')}
+            onPress={onSaveAnyway}
+            className="grow basis-32"
+          />
           <Button label={t('common:edit')} onPress={onEdit} className="grow basis-32" />
         </>
       }

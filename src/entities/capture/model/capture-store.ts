@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useDeviceServices, type LocalFile } from '@/shared/device';
+import { useDeviceServices, type Files, type LocalFile } from '@/shared/device';
 import {
   createMutex,
   defineCollection,
@@ -38,7 +38,7 @@ export function updateCapture(
   });
 }
 
-function updateOrders(
+export function updateOrders(
   store: LocalStore,
   captureId: string,
   getUpdate: (order: Order, orderIndex: number) => Partial<Order> | null,
@@ -79,6 +79,30 @@ export function addTouchedFields(
   return updateCapture(store, captureId, ({ touchedFields }) => ({
     touchedFields: [...new Set([...touchedFields, ...fields])],
   }));
+}
+
+/** Stores `capture` with a durable copy of `file`. If it rejects, neither is stored. */
+export async function addCapture(
+  store: LocalStore,
+  files: Files,
+  capture: Capture,
+  file: LocalFile | null,
+): Promise<void> {
+  const fileName = file && (await files.persist(store.accountId, file));
+  try {
+    await store.put(captureCollection, { ...capture, fileName });
+  } catch (error) {
+    if (fileName) await files.remove(store.accountId, fileName);
+    throw error;
+  }
+}
+
+/** The file goes first, so that a failure leaves a capture to remove later and never an orphaned file. */
+export function removeCapture(store: LocalStore, files: Files, { id, fileName }: Capture): Promise<void> {
+  return runExclusive(async () => {
+    if (fileName) await files.remove(store.accountId, fileName);
+    await store.remove(captureCollection, id);
+  });
 }
 
 export function useCaptures(): ReadonlyMap<string, Capture> {

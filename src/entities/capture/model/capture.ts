@@ -49,9 +49,9 @@ export type CaptureSource = Pick<OrderFields, 'sourceName' | 'sourceType'> & { s
 export interface Capture {
   id: string;
   kind: CaptureKind;
-  /** The typed or pasted message; null for an image or a recording. */
+  /** The typed, pasted or dictated message. When there is also a file, the text is what gets extracted. */
   text: string | null;
-  /** The name that `Files.persist` returned; null for text. */
+  /** The name that `Files.persist` returned for the image or the recording. */
   fileName: string | null;
   /** Relative dates resolve against this instant and zone, however late the extraction runs. */
   capturedAt: number;
@@ -105,4 +105,16 @@ export function getOpenHints({ hints, edits }: Order): Order['hints'] {
 
 export function findOrderByTripId(capture: Capture | undefined, tripId: string): Order | undefined {
   return capture?.orders.find((order) => order.tripId === tripId);
+}
+
+export interface IndexedOrder {
+  order: Order;
+  orderIndex: number;
+}
+
+/** An order whose trip exists was saved, even if the app exited before it stored that outcome. */
+export function listWaitingOrders(capture: Capture, trips: ReadonlyMap<string, unknown>): IndexedOrder[] {
+  return capture.orders
+    .map((order, orderIndex) => ({ order, orderIndex }))
+    .filter(({ order }) => order.outcome === 'waiting' && !trips.has(order.tripId));
 }

@@ -14,3 +14,4 @@ export { tripStatus } from './trip-status';
 export { conflictSheet } from './conflict-sheet';
 export { place } from './place';
 export { sourcePicker } from './source-picker';
+export { playback } from './playback';

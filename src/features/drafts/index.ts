@@ -1,0 +1,1 @@
+export { type DraftItem, useDraftCount, useDraftItems } from './model/draft-items';

@@ -1,0 +1,51 @@
+import type { ParsedOrder } from '@/entities/capture';
+import type { Passengers } from '@/entities/passenger';
+import type { Trip } from '@/entities/trip';
+import { DAY_MS } from '@/shared/lib/time';
+
+import { compareIdentity, compareValues, getOrderDay, listTripsOnDay, type MatchContext } from './identity';
+
+type MatchFields = ParsedOrder['matchFields'];
+
+const SEARCH_PERIOD_MS = 400 * DAY_MS;
+
+export interface TargetTrips {
+  /** The open trips that the message can refer to, the likeliest first. */
+  candidates: Trip[];
+  /** Set when one candidate agrees with the message better than every other. */
+  match: Trip | undefined;
+}
+
+/** The number of values that agree, or null if one contradicts the trip. */
+function countAgreements(matchFields: MatchFields, trip: Trip, passengers: Passengers): number | null {
+  const { phone, passenger, flight } = compareIdentity(matchFields, trip, passengers);
+  const direction = compareValues(matchFields.direction, trip.direction);
+  if ([passenger, flight, direction].includes('different')) return null;
+  const isSameTime = [trip.pickupAt, trip.flightAt].some((instant) => instant === matchFields.pickupAt);
+  return [phone, passenger, flight].filter((comparison) => comparison === 'same').length + Number(isSameTime);
+}
+
+/** Finds the trip that a change or a cancellation, received at `capturedAt`, refers to. */
+export function findTargetTrips(
+  matchFields: MatchFields,
+  capturedAt: number,
+  { index, passengers }: MatchContext,
+): TargetTrips {
+  const day = getOrderDay(matchFields);
+  const trips = day
+    ? listTripsOnDay(index, day)
+    : [...index.listBetween(capturedAt - DAY_MS, capturedAt + SEARCH_PERIOD_MS), ...index.listUntimed()];
+  const ranking = trips
+    .filter(({ status }) => status !== 'completed' && status !== 'cancelled')
+    .flatMap((trip) => {
+      const agreementCount = countAgreements(matchFields, trip, passengers);
+      return agreementCount === null || (agreementCount === 0 && !day) ? [] : [{ trip, agreementCount }];
+    })
+    .sort((first, second) => second.agreementCount - first.agreementCount);
+
+  const [best, runnerUp] = ranking;
+  const { passengerName, passengerPhone, flightNo, pickupAt } = matchFields;
+  const isDayOnly = [passengerName, passengerPhone, flightNo, pickupAt].every((value) => value === undefined);
+  const isCertain = best && (isDayOnly ? !runnerUp : best.agreementCount > (runnerUp?.agreementCount ?? 0));
+  return { candidates: ranking.map(({ trip }) => trip), match: isCertain ? best.trip : undefined };
+}

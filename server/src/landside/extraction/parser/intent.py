@@ -5,8 +5,8 @@ from dataclasses import dataclass, replace
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.reading import Readings
 from landside.extraction.parser.resolvers import resolve_order
-from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Kind, Token, contains_tag, select_kind
+from landside.extraction.parser.splitting import MAX_ORDER_COUNT, Order
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains_tag, select_kind
 from landside.extraction.schemas import Intent
 
 EVIDENCE_BY_FIELD = {
@@ -48,7 +48,64 @@ class ClassifiedOrder:
     old_readings: Readings
 
 
-def classify_order(message: Message, order: Order, readings: Readings) -> ClassifiedOrder | None:
+def classify_orders(message: Message, orders: list[Order], readings: list[Readings]) -> list[ClassifiedOrder]:
+    classified = [_classify_order(message, *pair) for pair in zip(orders, readings, strict=True)]
+    for cue in message.tokens:
+        index = _find_cancelled_index(cue, len(orders))
+        if index is not None:
+            classified[index] = ClassifiedOrder("cancel", orders[index].tokens, {}, readings[index])
+    return _drop_replaced_orders(list(filter(None, classified)))
+
+
+def _find_cancelled_index(cue: Token, order_count: int) -> int | None:
+    """Read 第2趟取消 and "job 2 is cancelled"."""
+    neighbors = (
+        [*cue.walk_backward(4), *cue.walk_forward(3)] if cue.has_tag("cancel") and order_count > 1 else []
+    )
+    return next(
+        (
+            token.value - 1
+            for token in neighbors
+            if token.kind is Kind.ITEM and 0 < token.value <= order_count
+        ),
+        None,
+    )
+
+
+def _get_identity(readings: Readings, *field_names: str) -> list[object]:
+    return [readings[name].value if name in readings else None for name in field_names]
+
+
+def _drop_replaced_orders(orders: list[ClassifiedOrder]) -> list[ClassifiedOrder]:
+    """Drop an order that the message repeats, resends with changes or cancels further down."""
+    return [
+        order
+        for index, order in enumerate(orders)
+        if not any(_replaces(later, order) for later in orders[index + 1 :])
+    ]
+
+
+def _replaces(later: ClassifiedOrder, order: ClassifiedOrder) -> bool:
+    if later.intent == "cancel":
+        names = [
+            name
+            for name in ("pickup_at", "origin_text", "dest_text", "flight_no")
+            if name in later.old_readings
+        ]
+        return "pickup_at" in names and _get_identity(later.old_readings, *names) == _get_identity(
+            order.readings, *names
+        )
+    is_resent = later.intent == "update" and bool(
+        later.readings.keys() & {"passenger_name", "passenger_phone"}
+    )
+    names = ["direction", "passenger_name", "passenger_phone"]
+    names += [] if is_resent else ["pickup_at", "pickup_date", "origin_text", "dest_text", "flight_no"]
+    return order.intent != "cancel" and _get_identity(later.readings, *names) == _get_identity(
+        order.readings, *names
+    )
+
+
+def _classify_order(message: Message, order: Order, readings: Readings) -> ClassifiedOrder | None:
     """Return None if the text is not about a trip to drive."""
     chatter_count = len(
         {token.text for token in order.tokens if token.has_tag("chatter") and not token.label}
@@ -76,7 +133,10 @@ def _is_cancelled(order: Order, change: Token | None) -> bool:
     cues = [
         token
         for token in order.tokens
-        if token.has_tag("cancel") and not token.has_label("notes") and not _is_negated(token)
+        if token.has_tag("cancel")
+        and not token.has_label("notes")
+        and not _is_negated(token)
+        and (len(order.layers) == 1 or _find_cancelled_index(token, MAX_ORDER_COUNT) is None)
     ]
     if not cues:
         return False
@@ -148,16 +208,24 @@ def _has_enough_evidence(order: Order, readings: Readings, chatter_count: int) -
 
 
 def _resolve_old_values(message: Message, order: Order) -> Readings:
-    """Resolve the order as it was: with the superseded values, and without those that follow the change cue."""
-    first_cue = next(token for token in order.tokens if token.has_tag("change"))
-    new_tokens = (
-        {token for token in first_cue.walk_forward(6) if token.kind in (Kind.TIME, Kind.DATE, Kind.FLIGHT)}
-        if first_cue.previous
-        else set()
-    )
+    """Resolve the order as it was: with the superseded values, and without the new ones."""
+    new_tokens = {token for token in order.tokens if token.has_tag("corrected")}
+    for cue in order.tokens:
+        if cue.has_tag("change") and (cue.previous or cue.gap_after < Gap.CLAUSE):
+            new_tokens.update(_list_new_schedule(cue))
     old_tokens = [
         replace(token, is_superseded=False)
         for token in order.tokens
-        if token.is_superseded or not (token.has_tag("corrected") or token in new_tokens)
+        if token.is_superseded or token not in new_tokens
     ]
     return resolve_order(message, Order(old_tokens, [old_tokens]), {})
+
+
+def _list_new_schedule(cue: Token) -> list[Token]:
+    """Return the values of "change to 3 May 06:00", but not the date of "change the pick-up on 3 May"."""
+    values = select_kind(cue.walk_forward(8), Kind.TIME, Kind.DATE, Kind.FLIGHT)
+    return [
+        token
+        for token in values
+        if not (token.previous and token.previous.text in ("on", "for", "my", "the"))
+    ]

@@ -143,6 +143,8 @@ def _find_label_end(message: Message, phrase: _Phrase) -> int | None:
 
 def _is_bare_label(text: str, phrase: _Phrase, starts_line: bool) -> bool:
     is_plain_noun = not phrase.tags <= CUE_TAGS | HEADING_TAGS | {"neutral"}
+    if phrase.tags <= {"driver", "ignore", "booker", "neutral"} and phrase.word_count == 1:
+        return False
     if HAN_PATTERN.match(text, phrase.start):
         stands_alone = starts_line or text[phrase.start - 1] == " "
         is_compound = phrase.word_count > 1 and "neutral" not in phrase.tags

@@ -33,9 +33,6 @@ POLICY_PATTERN = compile_pattern(
     r"(?:(?:夜间|深夜)? ?\(?\d\d:?\d\d ?[-~至到] ?\d\d:?\d\d\)? ?)?{policy}"
     r"(?:(?<={han})(?:[^\s,。;!()]|(?<=\d),(?=\d)| (?=[\d$])){0,30}|(?:[^\n,.;!()]|[.,](?=\d)){0,80})"
 )
-REFERENCE_PATTERN = compile_pattern(
-    r"(?:{reference_word} ?[#:]? ?|#)(?=[a-z-]{0,4}\d[a-z\d-]{4})(?!\d{4}(?:-\d\d-|hrs)|\d+[ap]m)[a-z\d-]{6,24}"
-)
 LOG_DATE_PATTERN = compile_pattern(
     r"^(?:{weekday},? )?(?:\d{4}[/.]\d\d?[/.]\d\d?|\d\d?/\d\d?/\d{4}) ?\(?(?:{week_word}?{weekday_numeral}|{weekday})?\)?$"
 )
@@ -51,7 +48,6 @@ def mask_noise(message: Message) -> None:
     message.mask_ranges(match.span("after" if match["after"] else "before") for match in mail_dates)
     for pattern in NOISE_PATTERNS:
         message.mask_ranges(match.span() for match in message.find_matches(pattern))
-    message.claim_matches(REFERENCE_PATTERN, lambda match: Token(Kind.REMARK, *match.span()))
     message.claim_matches(POLICY_PATTERN, _read_policy)
 
 

@@ -5,6 +5,7 @@ import unicodedata
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from functools import lru_cache
+from itertools import pairwise
 
 from text_to_num import Token as NumberToken
 from text_to_num import find_numbers
@@ -35,6 +36,7 @@ CHARACTER_REPLACEMENTS = {
     "\u20e3": ")",  # The keycap of 1️⃣.
 }
 DIGIT_NAMES = ("zero", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
+COUNT_NOUNS = frozenset({"people", "passengers", "pax", "adults", "bags", "suitcases", "cases"})
 
 WORD_PATTERN = re.compile(r"[a-z]+|[^a-z ]+")
 WHITESPACE_REWRITES = (
@@ -129,16 +131,23 @@ def _fold_characters(original: str) -> NormalizedText:
 
 
 class _Word(NumberToken):  # type: ignore[misc]
-    def __init__(self, word: str) -> None:
+    def __init__(self, word: str, next_word: str) -> None:
         self._word = word
+        self._next_word = next_word
 
     def text(self) -> str:
         return self._word
 
+    def nt_separated(self, previous: "_Word") -> bool:
+        """Read "one hundred three people" as the end of one number and a count."""
+        is_count = self._word in DIGIT_NAMES and self._next_word in COUNT_NOUNS
+        return is_count and previous.text() != "twenty"
+
 
 def _find_number_words(text: str) -> Iterator[Replacement]:
     words = list(WORD_PATTERN.finditer(text))
-    for number in find_numbers([_Word(word[0]) for word in words], "en", 0):
+    tokens = [_Word(*pair) for pair in pairwise([*(word[0] for word in words), ""])]
+    for number in find_numbers(tokens, "en", 0):
         first_word, last_word = words[number.start], words[number.end - 1]
         # A lone "o" is a letter more often than a zero: "o'clock", "the O2".
         if first_word[0] != "o" or first_word is not last_word:

@@ -4,7 +4,7 @@ from datetime import date, time
 
 from landside.extraction.parser.calendar import convert_to_clock, resolve_date, resolve_time
 from landside.extraction.parser.context import ParseContext
-from landside.extraction.parser.intent import classify_order
+from landside.extraction.parser.intent import classify_orders
 from landside.extraction.parser.labels import recognize_labels
 from landside.extraction.parser.legs import complete_round_trip
 from landside.extraction.parser.message import Message
@@ -31,9 +31,9 @@ def parse_orders(text: str, context: ParseContext) -> list[ExtractedOrder]:
     for order in orders:
         readings.append(resolve_order(message, order, readings[-1] if readings else {}))
     complete_round_trip(orders, readings)
-    classified = [classify_order(message, *pair) for pair in zip(orders, readings, strict=True)]
+    classified = classify_orders(message, orders, readings)
     builder = OrderBuilder(message)
-    return [builder.build_order(order, len(orders) == 1) for order in classified if order]
+    return [builder.build_order(order, len(orders) == 1) for order in classified]
 
 
 def tokenize_text(text: str, context: ParseContext) -> Message:

@@ -29,6 +29,7 @@ class Kind(Enum):
     AMOUNT = auto()  # value: Decimal
     SIGN = auto()
     SOURCE = auto()  # value: SourceType or None
+    ITEM = auto()  # value: position in the message's list of orders
     REMARK = auto()
     NUMBER = auto()  # value: Decimal
     TEXT = auto()

@@ -12,6 +12,7 @@ from landside.extraction.parser.recognizers.keywords import recognize_keywords, 
 from landside.extraction.parser.recognizers.names import recognize_labeled_names, recognize_names
 from landside.extraction.parser.recognizers.phones import recognize_phones
 from landside.extraction.parser.recognizers.places import assemble_places
+from landside.extraction.parser.recognizers.references import recognize_references
 from landside.extraction.parser.recognizers.signs import recognize_signs, recognize_unquoted_signs
 from landside.extraction.parser.recognizers.sources import recognize_sources
 from landside.extraction.parser.recognizers.times import recognize_times
@@ -21,6 +22,7 @@ from landside.extraction.parser.recognizers.vehicles import recognize_vehicles
 TEXT_RECOGNIZERS = (
     recognize_signs,
     recognize_sources,
+    recognize_references,
     recognize_airports,
     recognize_address_numbers,
     recognize_dates,

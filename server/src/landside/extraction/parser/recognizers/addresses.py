@@ -6,7 +6,7 @@ from landside.extraction.parser.labels import PLACE_LABELS
 from landside.extraction.parser.message import MASK, Message
 from landside.extraction.parser.tokens import Kind, Token
 from landside.extraction.parser.vocabulary import compile_pattern, is_keyword, load_terms
-from landside.geo.gazetteer import PlaceKind, PlaceMention, find_airport_mentions, find_place_mentions
+from landside.geo.gazetteer import PlaceKind, find_airport_mentions, find_place_mentions
 
 ADDRESS_NUMBER = r"(?:\d{1,4}(?:[-之]\d{1,3})?|{han_number}(?:之{han_small})?)"
 HOUSE_NUMBER_PATTERNS = (
@@ -16,6 +16,7 @@ HOUSE_NUMBER_PATTERNS = (
     compile_pattern(
         rf"{{number_start}}{ADDRESS_NUMBER} ?(?:[巷弄楼室]|丁目(?:[\d-]{{1,7}})?|号(?:出口|门|馆|楼))"
     ),
+    compile_pattern(r"(?<![\d/])\d\d?/(?:3[2-9]|[4-9]\d|[1-9]\d\d)(?= [a-z]{3})(?! (?:cash|net|pax))"),
     compile_pattern(r"(?<![月\d])(?<={han})\d{3,4}号|(?<={han})\d{1,2}-\d{1,2}-\d{1,2}(?!\d)"),
     compile_pattern(
         r"\b(?:no|sec|section|lane|alley|blk|block|flat|apt|unit|suite)\.? ?#?\d{1,4}[a-z]?\b(?=[, ])"
@@ -32,6 +33,12 @@ POSTCODE_PATTERNS = {
 LABELED_NUMBER_PATTERN = compile_pattern(
     rf"(?<![月\d]){ADDRESS_NUMBER}号|(?<![\d/-])\d{{1,3}}(?:[/-]\d{{1,3}}){{1,2}}(?= [a-z]{{3}})"
 )
+LANDMARK_TAGS = frozenset({"landmark"})
+TAGS_BY_PLACE_KIND = {
+    PlaceKind.CITY: frozenset({"known_area", "city"}),
+    PlaceKind.DISTRICT: frozenset({"known_area"}),
+    PlaceKind.HOTEL: frozenset({"hotel_brand"}),
+}
 
 
 def recognize_address_numbers(message: Message) -> None:
@@ -64,27 +71,26 @@ def _build_part(match: re.Match[str], tag: str) -> Token:
 def recognize_known_places(message: Message) -> None:
     """Claim the gazetteer's districts, cities and landmarks, noting those that may stand for an airport."""
     country_code = message.context.country_code
-    airports = {
-        mention.end: mention
+    airports = [
+        mention
         for mention in find_airport_mentions(message.unclaimed, country_code)
         if mention.airport.country_code == country_code
         and message.text[mention.start : mention.end] not in load_terms("multi_airport_city")
-    }
+    ]
+    airport_offsets = {offset for mention in airports for offset in range(mention.start, mention.end)}
     message.claim_tokens(
-        Token(Kind.KEYWORD, mention.start, mention.end, tags=_list_tags(mention))
+        Token(
+            Kind.KEYWORD,
+            mention.start,
+            mention.end,
+            tags=TAGS_BY_PLACE_KIND.get(mention.places[0].kind, LANDMARK_TAGS),
+        )
         for mention in find_place_mentions(message.unclaimed, country_code)
         if not is_keyword(message.text[mention.start : mention.end])
-        and not (mention.end in airports and airports[mention.end].start <= mention.start)
+        and not airport_offsets.issuperset((mention.start, mention.end - 1))
     )
     message.claim_tokens(
-        Token(Kind.KEYWORD, mention.start, mention.end, mention.airport, frozenset({"known_area", "city"}))
-        for mention in airports.values()
+        Token(Kind.KEYWORD, mention.start, mention.end, mention.airport, TAGS_BY_PLACE_KIND[PlaceKind.CITY])
+        for mention in airports
         if MASK not in message.unclaimed[mention.start : mention.end]
     )
-
-
-def _list_tags(mention: PlaceMention) -> frozenset[str]:
-    kind = mention.places[0].kind
-    if kind is PlaceKind.CITY:
-        return frozenset({"known_area", "city"})
-    return frozenset({"known_area" if kind.is_area else "landmark"})

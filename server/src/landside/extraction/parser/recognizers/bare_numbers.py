@@ -2,6 +2,7 @@
 
 from landside.extraction.parser.labels import PLACE_LABELS
 from landside.extraction.parser.message import Message
+from landside.extraction.parser.recognizers.places import has_place_label
 from landside.extraction.parser.recognizers.times import WrittenTime
 from landside.extraction.parser.tokens import Gap, Kind, Token, group_tokens
 
@@ -141,6 +142,8 @@ def _is_time_position(token: Token, leads_route: bool, message_has_time: bool) -
         return True
     if token.has_label("time", "date", "arrival", "departure") or token.follows_kind(Kind.PERIOD):
         return True
+    if has_place_label(token) and not token.follows_kind(Kind.DATE):
+        return False
     if token.has_label(*MONEY_TAGS) or token.follows_tag("fare", "total", "payout", "collect", "commission"):
         return False
     if token.follows_kind(Kind.DATE) or (leads_route and not token.follows_kind(Kind.VEHICLE)):

@@ -23,6 +23,10 @@ NAME_PATTERN = compile_pattern(
 AIRLINE_PATTERN = compile_pattern(r"{airline}(?: airlines?| airways|航空)?(?=[ 的]?\x00|[ ,]*$)")
 CUE_PATTERN = compile_pattern(r"(?:{flight_word}|{airline}|\bon)(?:是| is)?[ #:]{0,2}\Z")
 AIRLINE_CODES = load_terms("airline_code") | {code.lower() for code in list_table_keys("airline")}
+BARE_NUMBER_PATTERN = compile_pattern(rf"(?<![a-z\d]){DIGITS}")
+NUMBER_CUE_PATTERN = compile_pattern(r"(?:航班|班机|flight|flt)(?: number| no|号)?(?:是| is)?[ #:.]{0,3}\Z")
+AIRLINE_NAME_PATTERN = compile_pattern(r"{airline}")
+MAX_AIRLINE_DISTANCE = 60
 MAX_DIGIT_COUNT = 4
 
 
@@ -32,7 +36,19 @@ def recognize_flights(message: Message) -> None:
     message.claim_matches(
         NAME_PATTERN, lambda match: _build_flight(match, get_term_value("airline", match["name"]))
     )
+    message.claim_matches(BARE_NUMBER_PATTERN, partial(_read_bare_number, message))
     message.claim_matches(AIRLINE_PATTERN, partial(_read_airline, message))
+
+
+def _read_bare_number(message: Message, match: re.Match[str]) -> Token | None:
+    """Read "Flt# 2214", whose airline is named earlier."""
+    has_label = message.has_label(match.start(), "flight") and not message.has_label(match.start(), "time")
+    is_first_value = has_label and not message.has_label(match.start() - 1, "flight")
+    if not (is_first_value or message.is_preceded_by(match.start(), NUMBER_CUE_PATTERN)):
+        return None
+    window = message.unclaimed[max(0, match.start() - MAX_AIRLINE_DISTANCE) : match.start()]
+    names = AIRLINE_NAME_PATTERN.findall(window)
+    return _build_flight(match, get_term_value("airline", names[-1])) if names else None
 
 
 def _read_airline(message: Message, match: re.Match[str]) -> Token | None:

@@ -22,6 +22,7 @@ SYMBOL_PATTERNS = (
         ("arrow",),
         compile_pattern(r"(?<!^)(?:[-=]{0,2}[>→]{1,3}|~|(?<![a-z\d-])-{1,2}(?!-)|(?<!-)-(?![a-z\d-]))"),
     ),
+    (("arrow",), compile_pattern(r"(?<=\d{4})-(?=\d{4})")),
     (("and",), compile_pattern(r"[+、]")),
     (("title_before",), compile_pattern(r"{title_before}(?:\.| and mrs\.?| ?& ?mrs\.?)?(?= ?[a-z])")),
 )

@@ -13,7 +13,7 @@ COMPATIBLE_LABELS = frozenset({"phone", "emoji", "outbound_leg", "return_leg", "
 PLACE_WORD_TAGS = ("street", "venue", "hotel", "area")
 
 LABELED_VALUE_PATTERN = compile_pattern(
-    r"{han}{2,5}?(?: ?{title_after})?(?:等(?=\x00)|(?!{han}))|[a-z][a-z.'/ -]{0,38}[a-z](?![a-z\d])|[\u3040-\u30ff\uac00-\ud7af ]{2,12}"
+    r"{han}{2,5}?(?: ?{title_after})?(?:等(?=\x00)|(?!{han}))|(?:[a-z]+, ?)?[a-z][a-z.'/ -]{0,38}[a-z](?![a-z\d])|[\u3040-\u30ff\uac00-\ud7af ]{2,12}"
 )
 NAME_END_PATTERN = compile_pattern(
     r" (?:-|/|x|and|with|plus|on|tel|mob|mobile|phone|party|from|to|at|is|will|for)(?: |$)|等$"

@@ -74,7 +74,15 @@ def has_place_label(token: Token) -> bool:
 
 
 def _is_part(token: Token) -> bool:
-    return token.kind is Kind.TEXT or (token.kind is Kind.KEYWORD and not token.tags.isdisjoint(PART_TAGS))
+    if token.kind is not Kind.KEYWORD:
+        return token.kind is Kind.TEXT
+    # Streets are named after common words: 成功路, "Meeting Street".
+    is_street_name = (
+        len(token.text) > 1
+        and token.precedes_tag("street", max_gap=Gap.NONE)
+        and not token.has_tag(*DIVIDER_TAGS, "located", "from_airport", "to_airport")
+    )
+    return is_street_name or not token.tags.isdisjoint(PART_TAGS)
 
 
 def _may_start_place(token: Token) -> bool:
@@ -149,13 +157,14 @@ def _continues_after_comma(run: list[Token], token: Token) -> bool:
     """Join "91 Sandy Lane, Cheam" and "The Savoy, Strand, WC2R 0EZ", but not a list of sights."""
     if token.has_tag("postcode") or (run[-1].has_tag("house_number") and token.text.isascii()):
         return True
-    if not contains_tag(run, "street", "hotel", "hotel_brand", "house_number") or not token.text.isascii():
+    if not contains_tag(run, *SPECIFIC_TAGS) or not token.text.isascii():
         return False
     if token.has_tag("leading"):
         return not contains_tag(run, "street")
     following = next((word for word in token.walk_forward(3, Gap.CLAUSE) if word.kind is not Kind.TEXT), None)
     is_locality = following is not None and following.has_tag("to", "arrow", "postcode", "area", "street")
-    return token.has_tag("known_area", "house_number") or (_is_part(token) and is_locality)
+    is_address = contains_tag(run, "street", "hotel", "hotel_brand", "house_number")
+    return (is_address and token.has_tag("known_area", "house_number")) or (_is_part(token) and is_locality)
 
 
 def _build_tokens(message: Message, run: list[Token]) -> list[Token]:
@@ -177,13 +186,7 @@ def _build_tokens(message: Message, run: list[Token]) -> list[Token]:
     end = parts[-1].end
     if message.text.count("(", parts[0].start, end) > message.text.count(")", parts[0].start, end):
         end += message.text.startswith(")", end)
-    is_area_name = all(part.has_tag("known_area") for part in parts)
-    airport = (
-        parts[-1].value
-        if (is_area_name and len(parts) <= 2 and parts[0].text.isascii())
-        or (len(parts) == 1 and is_area_name)
-        else None
-    )
+    airport = parts[0].value if len(parts) == 1 else None
     return [Token(Kind.PLACE, parts[0].start, end, airport, tags), *run[length:]]
 
 

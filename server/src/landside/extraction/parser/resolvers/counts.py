@@ -7,6 +7,7 @@ from landside.extraction.parser.tokens import Kind, Token
 MAX_PASSENGER_COUNT = 60
 MAX_LUGGAGE_COUNT = 99
 MAX_CHILD_SEAT_COUNT = 9
+COUNT_LABELS = ("count", "passenger", "adult", "child", "luggage", "child_seat")
 
 
 def resolve_counts(order: Order) -> Readings:
@@ -27,16 +28,9 @@ def _sum_counts(tokens: list[Token]) -> Reading[int] | None:
 
 
 def _select_first_statement(tokens: list[Token]) -> list[Token]:
-    """Drop later repetitions: keep the first line of each label, and labeled lines over unlabeled ones."""
-    labeled = [
-        token for token in tokens if token.label and not token.has_label("notes", "service", "vehicle")
-    ]
-    first_lines: dict[frozenset[str], int] = {}
-    return [
-        token
-        for token in labeled or tokens
-        if first_lines.setdefault(token.label, token.line_index) == token.line_index
-    ]
+    """Drop repetitions: keep the labeled counts if there are any, and else those of the first line."""
+    labeled = [token for token in tokens if token.has_label(*COUNT_LABELS)]
+    return labeled or [token for token in tokens if token.line_index == tokens[0].line_index]
 
 
 def _total_passengers(tokens: list[Token]) -> Reading[int] | None:

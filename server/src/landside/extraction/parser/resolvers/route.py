@@ -139,7 +139,9 @@ def _read_itinerary(
             alternative = message.get_display_text(itinerary.rival)[:MAX_PLACE_LENGTH]
             readings[field_name] = Reading(text, place, "conflicting_values", alternative)
         else:
-            is_certain = is_direction_certain and score_place(place) >= CONFIDENT_SCORE
+            is_certain = is_direction_certain and (
+                score_place(place) >= CONFIDENT_SCORE or (places == [place] and place.has_tag("known_area"))
+            )
             readings[field_name] = Reading(text, place, None if is_certain else "inferred")
     if stops := itinerary.stops[:MAX_STOP_COUNT]:
         texts = [message.get_display_text(stop)[:MAX_PLACE_LENGTH] for stop in stops]

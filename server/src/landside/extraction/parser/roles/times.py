@@ -56,6 +56,8 @@ def _get_adjacent_role(time: Token) -> str | None:
             "end" if any(token.has_tag("end", "dropoff") for token in time.walk_backward(5)) else "deadline"
         )
     following = time.get_next()
+    if following and following.text == "的" and following.precedes_kind(Kind.FLIGHT):
+        return "flight"
     if following and following.has_tag("reach"):
         is_fetched = any(token.has_tag("pickup", "fetch") for token in following.walk_forward(3, Gap.NONE))
         return "pickup" if is_fetched else "reach"

@@ -15,6 +15,7 @@ from speech_model.pronunciation import list_pronunciations
 
 _SENTENCE_COUNT = 40_000
 _GENERAL_PHRASE_LENGTH = 5
+_LANGUAGE_WEIGHT = 6
 
 
 def sample_sentences(english: GeneralEnglish) -> Iterator[list[str]]:
@@ -41,14 +42,22 @@ def write_language_model(sentences: list[list[str]]) -> None:
     model.write(str(MODEL_DIRECTORY / "orders.lm.bin"), NGramModel.str_to_type("bin"))
 
 
+def format_class(name: str, weights: Weights) -> list[str]:
+    """pocketsphinx applies its language weight to n-grams but not to class members, so it is applied here.
+
+    It also rescales a class whose probabilities do not sum to 1. The last member, which has no
+    pronunciation and is never recognised, takes the remainder.
+    """
+    total = sum(weights.values())
+    members = [
+        f"{format_class_word(member, name)} {max((weights[member] / total) ** _LANGUAGE_WEIGHT, 1e-35):.1g}"
+        for member in sorted(weights)
+    ]
+    return [f"LMCLASS [{name}]", *members, f"{format_class_word('<remainder>', name)} 1", f"END [{name}]"]
+
+
 def write_classes(classes: dict[str, Weights]) -> None:
-    lines = []
-    for name, weights in classes.items():
-        total = sum(weights.values())
-        members = [
-            f"{format_class_word(member, name)} {weights[member] / total:.2g}" for member in sorted(weights)
-        ]
-        lines += [f"LMCLASS [{name}]", *members, f"END [{name}]"]
+    lines = [line for name, weights in classes.items() for line in format_class(name, weights)]
     write_lines("orders.classes", lines)
     class_tags = " ".join(f"[{name}]" for name in classes)
     write_lines("orders.lmctl", ["{ orders.classes }", f"orders.lm.bin orders {{ {class_tags} }}"])

@@ -1,6 +1,5 @@
 """Builds images and recordings for extraction tests."""
 
-import subprocess
 from io import BytesIO
 
 import av
@@ -36,11 +35,6 @@ def encode_audio(samples, container_format="wav", codec="pcm_s16le", sample_rate
         frame.sample_rate = sample_rate
         container.mux([*stream.encode(frame), *stream.encode(None)])
     return buffer.getvalue()
-
-
-def synthesize_speech(text, voice="rms"):
-    command = ["flite", "-voice", voice, "-t", text, "-o", "/dev/stdout"]
-    return subprocess.run(command, capture_output=True, check=True).stdout
 
 
 class FixedRecognizer:

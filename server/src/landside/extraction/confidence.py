@@ -19,11 +19,7 @@ def flag_fields(order: ExtractedOrder, fields: Iterable[str], reason_code: Reaso
 
 
 def flag_misread_fields(orders: list[ExtractedOrder], recognized: RecognizedText) -> None:
-    doubtful_offsets = {
-        count_utf16_units(recognized.text[:index])
-        for indexes in recognized.doubtful_ranges
-        for index in indexes
-    }
+    doubtful_offsets = {count_utf16_units(recognized.text[:index]) for index in recognized.doubtful_indexes}
 
     def is_doubtful(order: ExtractedOrder, field: str) -> bool:
         spans = (order.spans[key] for key in _SPAN_KEYS.get(field, (field,)) if key in order.spans)

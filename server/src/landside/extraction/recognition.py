@@ -18,8 +18,8 @@ SAMPLE_RATE = 16_000
 @dataclass(frozen=True)
 class RecognizedText:
     text: str
-    doubtful_ranges: tuple[range, ...] = ()
-    """Code point ranges of `text` that may have been misread."""
+    doubtful_indexes: frozenset[int] = frozenset()
+    """Indexes of the characters of `text` that may have been misread."""
 
 
 class TextRecognizer(Protocol):

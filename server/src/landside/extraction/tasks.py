@@ -21,7 +21,7 @@ from redis import RedisError
 from landside.extraction import limits
 from landside.extraction.errors import ErrorCode, ExtractionError
 from landside.extraction.parser import InputKind, ParseContext
-from landside.extraction.pipeline import extract_orders
+from landside.extraction.pipeline import Extractor
 from landside.extraction.schemas import ExtractResponse
 from landside.services import get_services
 
@@ -85,7 +85,7 @@ def extract(job_id: str, input_kind: InputKind, time_zone: str, locale: str, cap
 def _compute_result(content: bytes, context: ParseContext) -> ExtractResponse | ErrorCode:
     services = get_services()
     try:
-        return extract_orders(content, context, services.text_recognizer, services.transcriber)
+        return Extractor(services.text_recognizer, services.transcriber).extract_orders(content, context)
     except ExtractionError as error:
         return error.code
     except SoftTimeLimitExceeded:

@@ -16,6 +16,7 @@ _MIN_BUBBLE_ASYMMETRY = 0.015
 _HEADER_HEIGHT = 0.27
 _MIN_BUBBLE_GLYPH_SHARE = 0.4
 _MAX_MUTED_CONTRAST = 0.78
+_MIN_UNBUBBLED_GLYPH_COUNT = 30
 
 
 def find_bubble_ids(page: Page, glyphs: list[Glyph]) -> set[int]:
@@ -38,18 +39,19 @@ def _is_bubble(region: Box, page_width: int) -> bool:
 def drop_bubble_times(page: Page, glyphs: list[Glyph], bubble_ids: set[int], text_height: int) -> list[Glyph]:
     """Drop the muted time and ticks in a bubble's bottom right corner, which can share the last line."""
     kept_glyphs = []
+    body_contrast = float(np.median([glyph.contrast for glyph in glyphs])) if glyphs else 0
     for region_id, group in group_by_region(glyphs).items():
-        corner = (
-            _find_time_glyphs(page.regions[region_id], group, text_height)
-            if region_id in bubble_ids
-            else set()
-        )
-        kept_glyphs += [glyph for glyph in group if glyph not in corner]
+        time_glyphs = set()
+        if region_id in bubble_ids:
+            # A bubble that is scrolled under the header may show nothing but its time.
+            contrast = max(0.85 * body_contrast, *(glyph.contrast for glyph in group))
+            time_glyphs = _find_time_glyphs(page.regions[region_id], group, contrast, text_height)
+        kept_glyphs += [glyph for glyph in group if glyph not in time_glyphs]
     return kept_glyphs
 
 
-def _find_time_glyphs(bubble: Box, glyphs: list[Glyph], text_height: int) -> set[Glyph]:
-    muted_contrast = _MAX_MUTED_CONTRAST * max(glyph.contrast for glyph in glyphs)
+def _find_time_glyphs(bubble: Box, glyphs: list[Glyph], body_contrast: float, text_height: int) -> set[Glyph]:
+    muted_contrast = _MAX_MUTED_CONTRAST * body_contrast
     corner = Box(
         bubble.right - 8 * text_height, int(bubble.bottom - 1.9 * text_height), bubble.right, bubble.bottom
     )
@@ -70,17 +72,25 @@ def select_message_lines(page: Page, lines: list[Line], bubble_ids: set[int]) ->
     def is_message(line: Line) -> bool:
         is_muted = line.contrast <= _MAX_MUTED_CONTRAST * body_contrast
         if line.region_id in bubble_ids:
-            is_input_bar = is_muted and line.box.top > page.height - _HEADER_HEIGHT * page.width
-            return not (is_input_bar and len(line.glyphs) < 12)
+            is_caption = is_muted and not line.is_colored and line.box.height < body_height
+            return not (is_caption or _is_input_bar(page, line))
         is_header = line.box.top < min(_HEADER_HEIGHT * page.width, bubble_lines[0].box.top)
-        return not (is_header or is_muted or line.box.height < 0.9 * body_height)
+        is_small = len(line.glyphs) < _MIN_UNBUBBLED_GLYPH_COUNT or line.box.height < 0.9 * body_height
+        return not (is_header or is_muted or is_small)
 
     messages = groupby(filter(is_message, lines), key=lambda line: line.region_id)
     return [line for _, message in messages for line in _drop_sender_name(list(message))]
 
 
+def _is_input_bar(page: Page, line: Line) -> bool:
+    """A bubble fits its text, while the input bar is much wider than its placeholder."""
+    region = page.regions[line.region_id]
+    is_at_bottom = region.top > page.height - _HEADER_HEIGHT * page.width
+    return is_at_bottom and region.height < 5 * line.box.height and line.box.width < region.width / 2
+
+
 def _drop_sender_name(message: list[Line]) -> list[Line]:
-    """WhatsApp groups print the sender in colour, and smaller than a link, above the message."""
+    """WhatsApp groups print the sender in colour above the message."""
     first, *rest = message
     has_sender = rest and first.is_colored and not all(line.is_colored for line in rest)
     return rest if has_sender else message

@@ -1,27 +1,38 @@
-"""Corrects what Tesseract misreads systematically, and recognises an app's own text."""
+"""Corrects the look-alike characters that Tesseract confuses, where their context decides."""
 
 import re
 
-_WORD_CORRECTIONS = (
-    (re.compile(r"^\|(?='|$)"), "I"),
-    # A zero after an airline code: JLO97.
-    (re.compile(r"(?<=\b[A-Z]{2})[O0]+(?=\d{1,3}\b)"), "0"),
-)
-_STATUS_BAR = re.compile(r"\b\d{1,2}[:.]\d\d\b")
-_STATUS_BAR_HEIGHT = 0.08
-_DELIVERY_MARK = re.compile(
-    r"(已[讀读] ?\d*|已[傳传]送|已送[達达]|read|delivered|seen) ?([上下]午 ?)?(\d{1,2}:\d\d ?([ap]m)?)?",
-    re.IGNORECASE,
-)
+_START = r"(?<![A-Za-z0-9])"
+_END = r"(?![A-Za-z0-9])"
+_FLIGHT_DIGITS = rf"(?= ?\d{{2,4}}{_END})"
+_HAN = "[一-鿿]"
+
+# Each replacement has the length of its match, so offsets stay valid.
+_CORRECTIONS = [
+    (re.compile(pattern), replacement)
+    for pattern, replacement in (
+        # Airline codes that hold an I or an O.
+        (rf"{_START}C[1l|]{_FLIGHT_DIGITS}", "CI"),
+        (rf"{_START}[1l|]T(?=\d{{3}}{_END})", "IT"),
+        (rf"{_START}U0(?=\d{{3}}{_END})", "UO"),
+        (rf"{_START}0Z{_FLIGHT_DIGITS}", "OZ"),
+        # Digits in a flight number, a time or a terminal: JLO97, 1O:30, Tl.
+        (rf"(?<={_START}[A-Z]{{2}})O(?=[O\d]?\d{{1,2}}{_END})", "0"),
+        (r"(?<=\d)[Oo](?=[\d:])|(?<=\d:)[Oo](?=\d)", "0"),
+        (rf"(?<=\d)[lI](?=\d)|(?<={_START}T)[lI|]{_END}", "1"),
+        (rf"{_START}[l|](?= ?(pax|bag|adult|child|[人位件]))", "1"),
+        # The pronoun, the column separator, and a full-width dash in a phone number.
+        (r"(?<![^ ])\|(?='| [a-z]{2})", "I"),
+        (rf"(?:(?<={_HAN})|(?<={_HAN} ))I(?= ?(?:{_HAN}|\d|[A-Z]{{2}})|$)", "|"),
+        (r"(?<=\d{3})一(?=\d{3})", "-"),
+        # Place names that are misread as non-words.
+        ("桃轅", "桃園"),
+        ("中靂", "中壢"),
+    )
+]
 
 
-def correct_word(word: str) -> str:
-    for pattern, replacement in _WORD_CORRECTIONS:
-        word = pattern.sub(replacement, word)
-    return word
-
-
-def is_interface_text(text: str, relative_top: float) -> bool:
-    """`relative_top` is the line's distance from the top of the image, in image widths."""
-    is_status_bar = relative_top < _STATUS_BAR_HEIGHT and _STATUS_BAR.search(text[:12]) and len(text) < 24
-    return bool(is_status_bar or _DELIVERY_MARK.fullmatch(text))
+def correct_text(text: str) -> str:
+    for pattern, replacement in _CORRECTIONS:
+        text = pattern.sub(replacement, text)
+    return text

@@ -41,6 +41,9 @@ class Box(NamedTuple):
     def slices(self) -> tuple[slice, slice]:
         return slice(self.top, self.bottom), slice(self.left, self.right)
 
+    def shift_by(self, x_offset: int, y_offset: int) -> "Box":
+        return Box(self.left + x_offset, self.top + y_offset, self.right + x_offset, self.bottom + y_offset)
+
     def contains_box(self, other: "Box") -> bool:
         return (
             self.left <= other.left

@@ -27,9 +27,10 @@ def find_glyphs(page: Page) -> list[Glyph]:
     boxes = _find_boxes(mask)
     text_height = measure_text_height(boxes)
     _erase_rules(mask, page, text_height)
-    _erase_pictures(mask, text_height)
+    if page.is_screenshot:
+        _erase_pictures(mask, text_height)
     glyphs = (_describe_glyph(page, box) for box in _find_boxes(mask) if box.height <= 3 * text_height)
-    # A bubble's antialiased outline lies just outside the bubble's own region.
+    # A photo wallpaper has no region of its own, so its details lie outside the nearest one.
     return [glyph for glyph in glyphs if _is_inside_region(page, glyph)]
 
 
@@ -67,7 +68,7 @@ def _erase_pictures(mask: cv2.typing.MatLike, text_height: int) -> None:
         x, y = contour[0, 0].tolist()
         if mask[y, x]:
             _, _, _, (left, top, width, height) = cv2.floodFill(mask, None, (x, y), (0,), flags=8)
-            if height <= 2 * text_height:
+            if height <= 5 * text_height:
                 mask[top : top + height, left : left + width] = 0
 
 

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from dataclasses import dataclass
 from functools import cached_property
+from itertools import pairwise
 from statistics import median
 
 from landside.extraction.ocr.geometry import Box
@@ -20,6 +21,11 @@ class Line:
     @cached_property
     def contrast(self) -> float:
         return median(glyph.contrast for glyph in self.glyphs)
+
+    @property
+    def widest_gap(self) -> int:
+        boxes = sorted(glyph.box for glyph in self.glyphs)
+        return max((right.left - left.right for left, right in pairwise(boxes)), default=0)
 
     @property
     def region_id(self) -> int:

@@ -2,57 +2,36 @@
 
 import os
 import subprocess
-from dataclasses import dataclass
+from io import BytesIO
+from typing import NamedTuple
 
-import cv2
-import numpy as np
+from PIL import Image, ImageOps
 
 from landside.extraction.errors import ExtractionError
 from landside.extraction.limits import TASK_SOFT_TIMEOUT_SECONDS
 from landside.extraction.recognition import Pixels
 
-_MARGIN = 14
+_MARGIN = 6
 # Tesseract refuses an image of more than 32,767 pixels a side.
-_MAX_SHEET_SIDE = 32_000
-_OPTIONS = ("--psm", "6", "-c", "preserve_interword_spaces=1", "-c", "tessedit_do_invert=0", "tsv", "txt")
+_MAX_STRIP_WIDTH = 32_000
+# Each line is its own page in raw line mode, because Tesseract's layout analysis drops short lines.
+_OPTIONS = ("--psm", "13", "-c", "preserve_interword_spaces=1", "-c", "tessedit_do_invert=0", "tsv", "txt")
 _TSV_COLUMN_COUNT = 12
 _WORD_LEVEL = "5"
 
 
-@dataclass(frozen=True)
-class Word:
-    text: str
+class Character(NamedTuple):
+    value: str
     confidence: float
-    """From 0 to 100."""
-    has_space_before: bool
+    """Tesseract's confidence in the character's word, from 0 to 100."""
 
 
-def read_strips(strips: list[Pixels], model: str) -> list[list[Word]]:
-    """Return the words of each strip, which is an image of one line in black on white."""
-    strip_height = max(strip.shape[0] for strip in strips) + 2 * _MARGIN
-    batch_size = _MAX_SHEET_SIDE // strip_height
-    words: list[list[Word]] = [[] for _ in strips]
-    for start in range(0, len(strips), batch_size):
-        output = _run_tesseract(_stack_strips(strips[start : start + batch_size], strip_height), model)
-        for center_y, word in _parse_output(output):
-            words[start + center_y // strip_height].append(word)
-    return words
-
-
-def _stack_strips(strips: list[Pixels], strip_height: int) -> Pixels:
-    width = min(max(strip.shape[1] for strip in strips), _MAX_SHEET_SIDE)
-    sheet = np.full((strip_height * len(strips), width + 2 * _MARGIN), 255, np.uint8)
-    for index, strip in enumerate(strips):
-        top = index * strip_height + (strip_height - strip.shape[0]) // 2
-        sheet[top : top + strip.shape[0], _MARGIN : _MARGIN + min(strip.shape[1], width)] = strip[:, :width]
-    return sheet
-
-
-def _run_tesseract(sheet: Pixels, model: str) -> str:
+def read_strips(strips: list[Pixels], model: str) -> list[list[Character]]:
+    """Return the text of each strip, which is an image of one line in black on white."""
     try:
         process = subprocess.run(
             ["tesseract", "stdin", "stdout", "-l", model, *_OPTIONS],
-            input=cv2.imencode(".pgm", sheet)[1].tobytes(),
+            input=_encode_pages(strips),
             capture_output=True,
             check=True,
             timeout=TASK_SOFT_TIMEOUT_SECONDS,
@@ -61,22 +40,29 @@ def _run_tesseract(sheet: Pixels, model: str) -> str:
         )
     except subprocess.TimeoutExpired:
         raise ExtractionError("extraction_timeout") from None
-    return process.stdout.decode()
+    return _parse_output(process.stdout.decode(), len(strips))
 
 
-def _parse_output(output: str) -> list[tuple[int, Word]]:
-    """Return each word with its vertical centre.
+def _encode_pages(strips: list[Pixels]) -> bytes:
+    first, *rest = (
+        ImageOps.expand(Image.fromarray(strip[:, :_MAX_STRIP_WIDTH]), _MARGIN, 255) for strip in strips
+    )
+    buffer = BytesIO()
+    first.save(buffer, "TIFF", save_all=True, append_images=rest, dpi=(300, 300))
+    return buffer.getvalue()
 
-    The TSV output has positions and confidences but splits Chinese at every word. Only the plain text,
-    which follows it, shows where the image had a space.
-    """
-    rows = [row.split("\t") for row in output.split("\n")]
+
+def _parse_output(output: str, page_count: int) -> list[list[Character]]:
+    """The TSV rows have confidences but split Chinese at every word; only the plain text shows real spaces."""
+    rows = [row.split("\t") for row in output.replace("\f", "\n").split("\n")]
     plain_text = "\n".join(row[0] for row in rows if len(row) < _TSV_COLUMN_COUNT)
-    words = []
+    lines: list[list[Character]] = [[] for _ in range(page_count)]
     offset = 0
-    for level, *_, top, _, height, confidence, text in (row for row in rows if len(row) == _TSV_COLUMN_COUNT):
-        if level == _WORD_LEVEL and text.strip():
-            start = plain_text.index(text, offset)
-            words.append((int(top) + int(height) // 2, Word(text, float(confidence), start > offset)))
-            offset = start + len(text)
-    return words
+    for level, page_number, *_, confidence, text in (row for row in rows if len(row) == _TSV_COLUMN_COUNT):
+        if level == _WORD_LEVEL and (word := text.strip()):
+            line = lines[int(page_number) - 1]
+            start = plain_text.index(word, offset)
+            spaced_word = f" {word}" if line and start > offset else word
+            line += [Character(value, float(confidence)) for value in spaced_word]
+            offset = start + len(word)
+    return lines

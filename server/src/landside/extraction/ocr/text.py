@@ -1,47 +1,48 @@
-"""Joins recognised words into the message's text."""
+"""Joins recognised lines into the message's text."""
 
-from collections.abc import Iterator
+import re
 
-from landside.extraction.ocr.corrections import correct_word, is_interface_text
+from landside.extraction.ocr.geometry import Box
 from landside.extraction.ocr.lines import Line
-from landside.extraction.ocr.tesseract import Word
-from landside.extraction.ocr.wrapping import PlacedText, get_separator
+from landside.extraction.ocr.tesseract import Character
+from landside.extraction.ocr.voting import join_characters
+from landside.extraction.ocr.wrapping import PlacedText, list_separators
 from landside.extraction.recognition import RecognizedText
 
-_MIN_CERTAIN_CONFIDENCE = 70
+_MIN_CERTAIN_CONFIDENCE = 60
 _MIN_LEGIBLE_CONFIDENCE = 35
+_STATUS_BAR_HEIGHT = 0.08
+_STATUS_BAR = re.compile(r".{0,8}?\b\d{1,2}:\d\d\b.{0,16}")
+_READ_MARK = re.compile(
+    r"(已[讀读] ?\d*|已[傳传]送|已送[達达]|read|delivered|seen) ?([上下]午 ?)?(\d{1,2}:\d\d ?([ap]m)?)?",
+    re.IGNORECASE,
+)
 
 
-def assemble_text(lines: list[Line], line_words: list[list[Word]], page_width: int) -> RecognizedText:
-    rows = list(_select_rows(lines, line_words, page_width))
-    wrap_width = max((placed.box.width for placed, _ in rows), default=0)
-    text = ""
-    doubtful_ranges = []
-    for index, (placed, ranges) in enumerate(rows):
-        if index:
-            text += get_separator(rows[index - 1][0], placed, wrap_width, page_width)
-        doubtful_ranges += [range(len(text) + each.start, len(text) + each.stop) for each in ranges]
-        text += placed.text
-    return RecognizedText(text, tuple(doubtful_ranges))
+def assemble_text(
+    lines: list[Line], readings: list[list[Character]], bubbles: dict[int, Box], page_width: int
+) -> RecognizedText:
+    rows = [row for row in zip(lines, readings, strict=True) if _is_message_text(*row, page_width)]
+    placed = [PlacedText(join_characters(reading), line.box, line.region_id) for line, reading in rows]
+    separators = ["", *list_separators(placed, bubbles, page_width)]
+
+    characters: list[Character] = []
+    for separator, (_, reading) in zip(separators, rows, strict=False):
+        characters += [*(Character(value, 100) for value in separator), *reading]
+    doubtful_indexes = frozenset(
+        index
+        for index, (value, confidence) in enumerate(characters)
+        if confidence < _MIN_CERTAIN_CONFIDENCE and value.isalnum()
+    )
+    return RecognizedText(join_characters(characters), doubtful_indexes)
 
 
-def _select_rows(
-    lines: list[Line], line_words: list[list[Word]], page_width: int
-) -> Iterator[tuple[PlacedText, list[range]]]:
-    for line, words in zip(lines, line_words, strict=True):
-        text, doubtful_ranges = _join_words(words)
-        is_legible = any(word.confidence >= _MIN_LEGIBLE_CONFIDENCE for word in words)
-        if is_legible and not is_interface_text(text, line.box.top / page_width):
-            yield PlacedText(text, line.box, line.region_id), doubtful_ranges
-
-
-def _join_words(words: list[Word]) -> tuple[str, list[range]]:
-    text = ""
-    doubtful_ranges = []
-    for word in words:
-        text += " " if text and word.has_space_before else ""
-        corrected = correct_word(word.text)
-        if word.confidence < _MIN_CERTAIN_CONFIDENCE:
-            doubtful_ranges.append(range(len(text), len(text) + len(corrected)))
-        text += corrected
-    return text, doubtful_ranges
+def _is_message_text(line: Line, reading: list[Character], page_width: int) -> bool:
+    """Catch what the chat layout did not: noise, and a status bar or read mark outside a chat."""
+    text = join_characters(reading)
+    is_legible = any(
+        confidence >= _MIN_LEGIBLE_CONFIDENCE and value.isalnum() for value, confidence in reading
+    )
+    spans_top_edge = line.box.top < _STATUS_BAR_HEIGHT * page_width and line.box.width > 0.75 * page_width
+    is_status_bar = spans_top_edge and line.widest_gap > page_width / 4 and _STATUS_BAR.fullmatch(text)
+    return is_legible and not is_status_bar and not _READ_MARK.fullmatch(text)

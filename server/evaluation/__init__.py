@@ -1,0 +1,1 @@
+"""Measures extraction on labelled messages, as text, screenshots and speech."""

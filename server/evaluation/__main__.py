@@ -52,9 +52,8 @@ def evaluate_samples(samples: list[Sample], input_kind: InputKind, show_errors: 
     for category in sorted(totals, key=lambda name: (name == "all", name)):
         print(format_row(category, totals[category]))
     refusal_count = sum("code" in response for response in responses.values())
-    print(
-        f"inputs={len(samples)}  refused={refusal_count}  {format_median_time(samples, durations, input_kind)}"
-    )
+    median_time = format_median_time(samples, durations, input_kind)
+    print(f"inputs={len(samples)}  refused={refusal_count}  {median_time}")
 
 
 def print_errors(case: Fields, response: Fields) -> None:

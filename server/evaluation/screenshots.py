@@ -64,8 +64,10 @@ def _build_chat(text: str, style: str, labels: dict[str, str], random: Random) -
     # Scrolling leaves the first bubble partly under the header.
     scroll_offset = random.choice((0, 30, 40))
     return (
-        f"<header><div><span>20:41</span><span>5G 82%</span></div><div>‹ {labels['title']}<span>☰</span></div>"
-        f"</header><main style='margin-top: -{scroll_offset}px'>{''.join(rows)}</main><footer><div>Aa</div></footer>"
+        "<header><div><span>20:41</span><span>5G 82%</span></div>"
+        f"<div>‹ {labels['title']}<span>☰</span></div>"
+        f"</header><main style='margin-top: -{scroll_offset}px'>{''.join(rows)}</main>"
+        "<footer><div>Aa</div></footer>"
     )
 
 
@@ -92,10 +94,11 @@ def _capture_page(
     width, height = size
     # Chromium's window has a minimum width and its own frame, so the page is a fixed box in a larger window.
     box_style = f"{font_style}; width: {width}px; height: {height}px; contain: strict"
-    document = f'<meta charset=utf-8><style>html {{ background: #fff }} {_STYLESHEET}</style><body class={style} style="{box_style}">{body}'
+    head = f"<!doctype html><meta charset=utf-8><style>html {{ background: #fff }} {_STYLESHEET}</style>"
+    document = f'{head}<body class={style} style="{box_style}">{body}'
     with TemporaryDirectory() as directory:
         page_path, image_path = Path(directory, "page.html"), Path(directory, "page.png")
-        page_path.write_text(f"<!doctype html>{document}", encoding="utf-8")
+        page_path.write_text(document, encoding="utf-8")
         options = [
             f"--user-data-dir={directory}",
             f"--window-size={width + 200},{height + 200}",

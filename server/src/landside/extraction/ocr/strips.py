@@ -4,6 +4,7 @@ from typing import cast
 
 import cv2
 import numpy as np
+from numpy.typing import NDArray
 
 from landside.extraction.ocr.geometry import Box
 from landside.extraction.ocr.lines import Line
@@ -41,7 +42,7 @@ def _expand_box(box: Box, page: Page) -> Box:
     )
 
 
-def _is_arrow(mask: cv2.typing.MatLike, text_height: int) -> bool:
+def _is_arrow(mask: NDArray[np.bool_], text_height: int) -> bool:
     """A thin, centred shaft on the left and a head on the right. Tesseract reads → as 一 or 2."""
     height, width = mask.shape
     if width < max(0.55 * text_height, 1.2 * height) or height < 0.2 * text_height:

@@ -53,7 +53,7 @@ def _encode_pages(strips: list[Pixels]) -> bytes:
 
 
 def _parse_output(output: str, page_count: int) -> list[list[Character]]:
-    """The TSV rows have confidences but split Chinese at every word; only the plain text shows real spaces."""
+    """TSV rows have confidences but split Chinese at every word; only the plain text shows real spaces."""
     rows = [row.split("\t") for row in output.replace("\f", "\n").split("\n")]
     plain_text = "\n".join(row[0] for row in rows if len(row) < _TSV_COLUMN_COUNT)
     lines: list[list[Character]] = [[] for _ in range(page_count)]

@@ -36,8 +36,8 @@ class Passenger(NamedTuple):
     notes: Label | None = None
 
 
-TERMINAL_1 = Place(Label("Taoyuan Airport T1", "桃園機場第一航廈"), 25.0815, 121.2378, terminal="T1")
-TERMINAL_2 = Place(Label("Taoyuan Airport T2", "桃園機場第二航廈"), 25.0772, 121.2323, terminal="T2")
+TERMINAL_1 = Place(Label("Taoyuan Airport T1", "桃園機場第一航廈"), 25.0815, 121.2378, terminal="1")
+TERMINAL_2 = Place(Label("Taoyuan Airport T2", "桃園機場第二航廈"), 25.0772, 121.2323, terminal="2")
 XINYI = Place(Label("88 Songren Rd, Xinyi", "信義區松仁路 88 號"), 25.0378, 121.5683, 47, 50, 1200)
 GRAND_HYATT = Place(Label("Grand Hyatt Taipei", "台北君悅酒店"), 25.0354, 121.5626, 46, 50, 1300)
 TAMSUI = Place(Label("Tamsui, New Taipei", "新北市淡水區"), 25.1697, 121.4440, 42, 50, 1100)

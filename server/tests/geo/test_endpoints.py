@@ -37,7 +37,7 @@ def test_places_answers_in_the_requested_language(get_places):
 def test_a_terminal_suggestion_names_its_terminal(get_places):
     response = get_places(q="桃園機場第二航廈", locale="zh-TW")
 
-    assert response.json["places"][0]["terminal"] == "T2"
+    assert response.json["places"][0]["terminal"] == "2"
 
 
 @pytest.mark.parametrize("text", ["", "  ", "\x00", "%", "🚕"])

@@ -129,7 +129,7 @@ def _build_terminal(row: Row) -> Place:
         country_code=airport.country_code,
         prominence=airport.prominence // 2,
         airport_code=airport.airport_code,
-        terminal=f"T{terminal}" if terminal.isdigit() else terminal,
+        terminal=terminal[0] if terminal in ("North", "South") else terminal,
     )
 
 

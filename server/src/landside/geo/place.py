@@ -58,7 +58,7 @@ class Place:
     county: str | None = None
     # IATA code, for airports and terminals.
     airport_code: str | None = None
-    # As stored on a trip: "T2" or "Domestic".
+    # As stored on a trip: "2", "N" or "Domestic".
     terminal: str | None = None
     # Keys of the country and state names that may follow a city's name: "Paris, TX".
     region_keys: tuple[str, ...] = ()

@@ -38,7 +38,7 @@ class PlaceSuggestion(ApiModel):
     detail: str | None = Field(
         description="An airport's IATA code, or the known place in which the typed address lies."
     )
-    terminal: str | None = Field(default=None, description="The name of a terminal, such as T2.")
+    terminal: str | None = Field(default=None, description="A terminal as stored on a trip, such as 2.")
 
 
 class PlacesResponse(ApiModel):

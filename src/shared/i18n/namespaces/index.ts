@@ -15,3 +15,4 @@ export { conflictSheet } from './conflict-sheet';
 export { place } from './place';
 export { sourcePicker } from './source-picker';
 export { playback } from './playback';
+export { orderSource } from './order-source';

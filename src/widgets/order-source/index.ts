@@ -1,0 +1,1 @@
+export { OrderSource } from './ui/OrderSource';

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import { useTranslation } from '@/shared/i18n';
+import { Button, HighlightedText } from '@/shared/ui';
+
+import type { MarkedMessage } from '../model/marked-message';
+
+const PREVIEW_LINE_COUNT = 6;
+const PREVIEW_LENGTH = 200;
+
+/** A long message starts as a preview, so that it does not push the form off the screen. */
+export function MessageText({ text, ranges }: MarkedMessage) {
+  const { t } = useTranslation('orderSource');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isLong = text.length > PREVIEW_LENGTH || text.split('\n').length > PREVIEW_LINE_COUNT;
+  return (
+    <>
+      <HighlightedText
+        testID="order-message"
+        text={text}
+        ranges={ranges}
+        variant="callout"
+        color="secondary"
+        numberOfLines={isLong && !isExpanded ? PREVIEW_LINE_COUNT : undefined}
+        selectable={!isLong || isExpanded}
+      />
+      {isLong && (
+        <Button
+          variant="text"
+          label={t(isExpanded ? 'showLess' : 'showAll')}
+          trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          onPress={() => setIsExpanded(!isExpanded)}
+          className="-my-2.5 self-start"
+        />
+      )}
+    </>
+  );
+}

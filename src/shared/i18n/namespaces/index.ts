@@ -16,3 +16,5 @@ export { place } from './place';
 export { sourcePicker } from './source-picker';
 export { playback } from './playback';
 export { orderSource } from './order-source';
+export { reminders } from './reminders';
+export { settings } from './settings';

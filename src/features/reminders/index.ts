@@ -1,0 +1,1 @@
+export { useReminderPermission, useReminders } from './model/useReminders';

@@ -1,0 +1,2 @@
+export { HomeAndCostPage } from './ui/HomeAndCostPage';
+export { SettingsPage } from './ui/SettingsPage';

@@ -16,6 +16,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   toDayKey,
+  type DayKey,
 } from '@/shared/lib/time';
 
 const MINIMUM_REST_MS = 6 * HOUR_MS;
@@ -49,7 +50,7 @@ export function listOverdueTrips(index: TripIndex, now: number, featuredTrip: Ti
 }
 
 /** The trips that start before 09:00, or else the first one if `includeFirst` is set. */
-export function listEarlyTrips(trips: readonly TimedTrip[], day: string, includeFirst: boolean): TimedTrip[] {
+export function listEarlyTrips(trips: readonly TimedTrip[], day: DayKey, includeFirst: boolean): TimedTrip[] {
   const dayTrips = trips.filter((trip) => isScheduled(trip) && toDayKey(trip.pickupAt) === day);
   const earlyTrips = dayTrips.filter((trip) => trip.pickupAt < combineDayAndTime(day, EARLY_END_MINUTE));
   return earlyTrips.length === 0 && includeFirst ? dayTrips.slice(0, 1) : earlyTrips;

@@ -1,60 +1,79 @@
-import { SyncBanner } from '@/features/sync';
-import { useFormatters, useTranslation } from '@/shared/i18n';
-import { joinParts } from '@/shared/lib/text';
-import { useToday } from '@/shared/lib/time';
+import { useMemo } from 'react';
+
+import { useTripIndex } from '@/entities/trip';
+import { useDraftCount } from '@/features/drafts';
+import { SyncBanner, useSyncStatus } from '@/features/sync';
+import { useTranslation } from '@/shared/i18n';
+import { useNow, useToday } from '@/shared/lib/time';
 import { useAppNavigation } from '@/shared/navigation';
-import { Button, EmptyState, FloatingButton, IconButton, LargeHeader, Screen } from '@/shared/ui';
+import { useLocalState } from '@/shared/storage';
+import { Banner, EmptyState, FloatingButton, Screen, SkeletonList } from '@/shared/ui';
 import { DayRowItem, useDayTrips } from '@/widgets/trip-list';
+import { useStatusActions } from '@/widgets/trip-status';
+
+import { findFeaturedTrip, listOverdueTrips } from '../model/day-plan';
+import { useFirstRun } from '../model/useFirstRun';
+import { FeaturedTripCard } from './FeaturedTripCard';
+import { OverdueCard } from './OverdueCard';
+import { TodayHeader } from './TodayHeader';
+import { TomorrowSection } from './TomorrowSection';
+
+function DraftsBanner() {
+  const { t } = useTranslation('today');
+  const navigation = useAppNavigation();
+  const count = useDraftCount();
+  if (count === 0) return null;
+  return <Banner icon="file-tray-outline" title={t('draftCount', { count })} onPress={() => navigation.navigate('Drafts')} />;
+}
+
+function EmptyDay({ onAdd }: { onAdd: () => void }) {
+  const { t } = useTranslation('today');
+  const hasCompletedPull = useLocalState((state) => state.hasCompletedPull);
+  const isFirstDownload = useSyncStatus().kind === 'syncing' && !hasCompletedPull;
+  if (isFirstDownload) return <SkeletonList />;
+  return (
+    <EmptyState
+      icon="car-sport-outline"
+      title={t('emptyTitle')}
+      message={t('emptyMessage')}
+      action={{ label: t('addTrip'), onPress: onAdd }}
+    />
+  );
+}
 
 export function TodayPage() {
-  const { t } = useTranslation(['today', 'common']);
-  const { formatDay } = useFormatters();
+  const { t } = useTranslation('today');
   const navigation = useAppNavigation();
-  const today = useToday();
-  const { rows, activeTrips } = useDayTrips(today);
-  const addTrip = { label: t('addTrip'), onPress: () => navigation.navigate('Capture', {}) };
+  const index = useTripIndex();
+  const now = useNow();
+  const { rows, activeTrips } = useDayTrips(useToday());
+  const { runStatusAction, statusSheets } = useStatusActions();
+  const featuredTrip = useMemo(() => findFeaturedTrip(index, now), [index, now]);
+  const overdueTrips = useMemo(() => listOverdueTrips(index, now, featuredTrip), [index, now, featuredTrip]);
+  const openCapture = () => navigation.navigate('Capture', {});
+  useFirstRun();
 
   return (
     <Screen
-      header={
-        <LargeHeader
-          title={t('common:today')}
-          subtitle={joinParts([
-            formatDay(today),
-            activeTrips.length > 0 && t('common:tripCount', { count: activeTrips.length }),
-          ])}
-          actions={
-            <>
-              <Button
-                variant="soft"
-                size="pill"
-                icon="checkmark-circle-outline"
-                label={t('fitCheck')}
-                onPress={() => navigation.navigate('FitCheck', {})}
-              />
-              <IconButton
-                icon="search-outline"
-                label={t('common:search')}
-                onPress={() => navigation.navigate('Search')}
-              />
-            </>
-          }
-        />
-      }
-      floatingButton={rows.length > 0 && <FloatingButton {...addTrip} />}
+      header={<TodayHeader tripCount={activeTrips.length} />}
+      floatingButton={rows.length > 0 && <FloatingButton label={t('addTrip')} onPress={openCapture} />}
     >
       <SyncBanner />
-      {rows.length === 0 && (
-        <EmptyState
-          icon="car-sport-outline"
-          title={t('emptyTitle')}
-          message={t('emptyMessage')}
-          action={addTrip}
+      {featuredTrip && (
+        <FeaturedTripCard
+          trip={featuredTrip}
+          dayTrips={activeTrips}
+          onComplete={() => runStatusAction(featuredTrip, 'complete')}
         />
       )}
+      <OverdueCard trips={overdueTrips} onAction={runStatusAction} />
+      <DraftsBanner />
+      {rows.length === 0 && <EmptyDay onAdd={openCapture} />}
       {rows.map((row) => (
         <DayRowItem key={row.key} row={row} />
       ))}
+      <TomorrowSection isTodayDone={!featuredTrip} />
+      {statusSheets}
     </Screen>
   );
 }

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import { useRouteFormatter, type StatusAction, type TimedTrip } from '@/entities/trip';
+import { useFormatters, useTranslation } from '@/shared/i18n';
+import { useAppNavigation } from '@/shared/navigation';
+import { Badge, Button, Card, IconText, Pressable, Text } from '@/shared/ui';
+
+interface OverdueCardProps {
+  trips: readonly TimedTrip[];
+  onAction: (trip: TimedTrip, action: StatusAction) => Promise<void>;
+}
+
+/** Asks about one overdue trip at a time. */
+export function OverdueCard({ trips, onAction }: OverdueCardProps) {
+  const { t } = useTranslation('today');
+  const { formatDayTime } = useFormatters();
+  const formatRoute = useRouteFormatter();
+  const navigation = useAppNavigation();
+  const [trip, ...otherTrips] = trips;
+  if (!trip) return null;
+
+  return (
+    <Card variant="outlined" className="gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <IconText icon="help-circle" tone="warning" text={t('overdueTitle')} />
+        {otherTrips.length > 0 && <Badge label={t('overdueOthers', { count: otherTrips.length })} />}
+      </View>
+      <Pressable onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })} className="min-h-11 gap-0.5">
+        <Text weight="semibold">{formatDayTime(trip.pickupAt)}</Text>
+        <Text color="secondary" numberOfLines={2}>
+          {formatRoute(trip)}
+        </Text>
+      </Pressable>
+      <View className="flex-row flex-wrap gap-2">
+        <Button variant="secondary" size="small" label={t('overdueCancel')} onPress={() => onAction(trip, 'cancel')} className="grow" />
+        <Button size="small" label={t('overdueComplete')} onPress={() => onAction(trip, 'complete')} className="grow" />
+      </View>
+    </Card>
+  );
+}

@@ -1,6 +1,10 @@
 import { expect, getTripCards, getVisibleText, test, toInstant } from './support/fixtures';
 
-test('acceptance check 10: a trip confirmed 61 minutes ahead reminds a minute later', async ({ page, account, openApp }) => {
+test('acceptance check 10: a trip confirmed 61 minutes ahead reminds a minute later', async ({
+  page,
+  account,
+  openApp,
+}) => {
   await account.addTrip({ status: 'pending', pickupAt: toInstant('09:01') });
   await openApp();
   await page.clock.setSystemTime(toInstant('08:00'));

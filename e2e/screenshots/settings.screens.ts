@@ -10,7 +10,9 @@ test('Settings', async ({ page, t, addDemoData, openApp, captureScreen }) => {
   await expect(getVisibleText(page, t('settings:remindersOff'))).toBeVisible();
   await captureScreen('settings');
 
-  await page.getByRole('button', { name: t('settings:deleteAccount') }).evaluate((row) => row.scrollIntoView());
+  await page
+    .getByRole('button', { name: t('settings:deleteAccount') })
+    .evaluate((row) => row.scrollIntoView());
   await captureScreen('settings-end');
 
   await page.getByRole('button', { name: t('settings:currency') }).click();

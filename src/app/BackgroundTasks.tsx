@@ -1,3 +1,4 @@
+import { useReminders, useReminderTaps } from '@/features/reminders';
 import { useScheduleRange } from '@/features/schedule';
 import { DAY_MS, getDayStart, useToday } from '@/shared/lib/time';
 
@@ -8,5 +9,7 @@ export function BackgroundTasks() {
   const todayStart = getDayStart(useToday());
   // Caches the routes between upcoming trips, so that their verdicts hold offline.
   useScheduleRange(todayStart, todayStart + ROUTE_PREFETCH_PERIOD_MS);
+  useReminders();
+  useReminderTaps();
   return null;
 }

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type InitialState } from 
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
+import { HomeAndCostPage } from '@/pages/settings';
 import { SyncStatusPage } from '@/pages/sync-status';
 import { useThemeColors, useThemeScheme } from '@/shared/ui';
 
@@ -29,6 +30,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="HomeAndCost" component={HomeAndCostPage} />
         <Stack.Screen name="SyncStatus" component={SyncStatusPage} />
       </Stack.Navigator>
       <BackgroundTasks />

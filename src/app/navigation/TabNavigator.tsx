@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
+import { SettingsPage } from '@/pages/settings';
 import { TodayPage } from '@/pages/today';
 import { useTranslation } from '@/shared/i18n';
 import { TabBar, type TabItem } from '@/shared/ui';
@@ -35,6 +36,7 @@ export function TabNavigator() {
       tabBar={(props) => <AppTabBar {...props} />}
     >
       <Tab.Screen name="Today" component={TodayPage} />
+      <Tab.Screen name="Settings" component={SettingsPage} />
     </Tab.Navigator>
   );
 }

@@ -42,6 +42,8 @@ export type StackRoutes = {
 
   SourceDetail: { sourceId: string };
 
+  HomeAndCost: { isFirstRun: boolean };
+
   SyncStatus: undefined;
 };
 

@@ -1,1 +1,1 @@
-export { useReminderPermission, useReminders } from './model/useReminders';
+export { useReminderPermission, useReminders, useReminderTaps } from './model/useReminders';

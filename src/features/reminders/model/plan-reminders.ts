@@ -30,6 +30,8 @@ export function planReminders(index: TripIndex, options: ReminderOptions): Sched
   const trips = index
     .listBetween(options.now, Infinity)
     .filter((trip) => trip.status === 'confirmed' && trip.pickupAt > options.now);
-  const dueCount = trips.filter((trip) => trip.pickupAt - options.reminderMin * MINUTE_MS <= options.now).length;
+  const dueCount = trips.filter(
+    (trip) => trip.pickupAt - options.reminderMin * MINUTE_MS <= options.now,
+  ).length;
   return trips.slice(0, dueCount + MAX_SCHEDULED_COUNT).map((trip) => createReminder(trip, options));
 }

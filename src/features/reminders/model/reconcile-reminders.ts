@@ -11,7 +11,9 @@ export async function reconcileReminders(
   now: number,
 ): Promise<void> {
   const plannedById = new Map(planned.map((reminder) => [reminder.id, reminder]));
-  const scheduledById = new Map((await notifications.listScheduled()).map((reminder) => [reminder.id, reminder]));
+  const scheduledById = new Map(
+    (await notifications.listScheduled()).map((reminder) => [reminder.id, reminder]),
+  );
 
   for (const [id, scheduled] of scheduledById) {
     if (!isSameReminder(scheduled, plannedById.get(id))) await notifications.cancel(id);

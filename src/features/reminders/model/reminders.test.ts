@@ -17,7 +17,9 @@ async function startApp(trips: Trip[], services = createFakeServices()) {
   const listScheduled = () => services.notifications.listScheduled();
   const expectFireTimes = (times: string[]) =>
     waitFor(async () =>
-      expect((await listScheduled()).map(({ fireAtMs }) => fireAtMs)).toEqual(times.map((time) => toInstant(time))),
+      expect((await listScheduled()).map(({ fireAtMs }) => fireAtMs)).toEqual(
+        times.map((time) => toInstant(time)),
+      ),
     );
   return { store, services, listScheduled, expectFireTimes };
 }
@@ -25,7 +27,11 @@ async function startApp(trips: Trip[], services = createFakeServices()) {
 it('reminds the driver an hour before a confirmed trip', async () => {
   const { listScheduled } = await startApp([trip]);
   expect(await listScheduled()).toMatchObject([
-    { fireAtMs: toInstant('09:00'), title: 'Pick-up at 10:00, in 1 h', body: 'Banqiao → Taoyuan Airport · BR198' },
+    {
+      fireAtMs: toInstant('09:00'),
+      title: 'Pick-up at 10:00, in 1 h',
+      body: 'Banqiao → Taoyuan Airport · BR198',
+    },
   ]);
 });
 
@@ -74,7 +80,9 @@ it('schedules nothing when notifications are denied', async () => {
 });
 
 it('schedules the nearest 60 of 200 confirmed trips', async () => {
-  const trips = Array.from({ length: 200 }, (_, index) => buildTrip({ pickupAt: toInstant('10:00') + index * 6 * HOUR_MS }));
+  const trips = Array.from({ length: 200 }, (_, index) =>
+    buildTrip({ pickupAt: toInstant('10:00') + index * 6 * HOUR_MS }),
+  );
   const { listScheduled } = await startApp([...trips].reverse());
   expect((await listScheduled()).map(({ tripId }) => tripId)).toEqual(trips.slice(0, 60).map(({ id }) => id));
 });

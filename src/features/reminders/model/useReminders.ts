@@ -4,6 +4,7 @@ import { selectSettings, settingsCollection } from '@/entities/settings';
 import { getTripIndex, tripCollection } from '@/entities/trip';
 import { useDeviceServices, type DeviceServices, type PermissionStatus } from '@/shared/device';
 import { i18n, useLanguage, type Language } from '@/shared/i18n';
+import { useAppNavigation } from '@/shared/navigation';
 import { createMutex, useLocalStore, type LocalStore } from '@/shared/storage';
 
 import { planReminders } from './plan-reminders';
@@ -62,6 +63,16 @@ export function useReminders(): void {
   const store = useLocalStore();
   const language = useLanguage();
   useEffect(() => startReminders(services, store, language), [services, store, language]);
+}
+
+/** Opens the trip of a tapped reminder, including the tap that launched the app. */
+export function useReminderTaps(): void {
+  const { notifications } = useDeviceServices();
+  const navigation = useAppNavigation();
+  useEffect(
+    () => notifications.subscribeToTaps((tripId) => navigation.navigate('TripDetail', { tripId })),
+    [notifications, navigation],
+  );
 }
 
 /** Read again when the app returns from the system's prompt or Settings, and when `isActive` turns true. */

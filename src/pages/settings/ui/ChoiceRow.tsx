@@ -10,7 +10,13 @@ interface ChoiceRowProps<Value extends string> {
   onChange: (value: Value) => Promise<void>;
 }
 
-export function ChoiceRow<Value extends string>({ title, icon, options, value, onChange }: ChoiceRowProps<Value>) {
+export function ChoiceRow<Value extends string>({
+  title,
+  icon,
+  options,
+  value,
+  onChange,
+}: ChoiceRowProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -35,7 +35,13 @@ export function CurrencyRow() {
         subtitle={t('currencyHint')}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        footer={<Button label={t('common:save')} onPress={() => saveCurrency(typedCode || currency)} className="grow" />}
+        footer={
+          <Button
+            label={t('common:save')}
+            onPress={() => saveCurrency(typedCode || currency)}
+            className="grow"
+          />
+        }
       >
         <ChipRow isWrapping>
           {[...new Set([currency, ...COMMON_CURRENCIES])].map((code) => (

@@ -63,7 +63,11 @@ export function HomeAndCostPage() {
 
   const submitForm = handleSubmit(({ home, costPerKm }) =>
     saveAndLeave({
-      ...(dirtyFields.home && { homeText: home?.text ?? null, homeLat: home?.lat ?? null, homeLng: home?.lng ?? null }),
+      ...(dirtyFields.home && {
+        homeText: home?.text ?? null,
+        homeLat: home?.lat ?? null,
+        homeLng: home?.lng ?? null,
+      }),
       ...(dirtyFields.costPerKm && { costPerKm: parseMoney(costPerKm) }),
     }),
   );
@@ -74,9 +78,18 @@ export function HomeAndCostPage() {
       footer={
         <>
           {isFirstRun && (
-            <Button variant="secondary" label={t('common:skip')} onPress={() => saveAndLeave({})} className="grow" />
+            <Button
+              variant="secondary"
+              label={t('common:skip')}
+              onPress={() => saveAndLeave({})}
+              className="grow"
+            />
           )}
-          <Button label={t(isFirstRun ? 'common:continue' : 'common:save')} onPress={() => submitForm()} className="grow-[2]" />
+          <Button
+            label={t(isFirstRun ? 'common:continue' : 'common:save')}
+            onPress={() => submitForm()}
+            className="grow-[2]"
+          />
         </>
       }
     >
@@ -85,7 +98,12 @@ export function HomeAndCostPage() {
         control={control}
         name="home"
         render={({ field }) => (
-          <AddressField label={t('homeBase')} hint={t('homeBaseHint')} value={field.value} onChange={(home) => field.onChange(home)} />
+          <AddressField
+            label={t('homeBase')}
+            hint={t('homeBaseHint')}
+            value={field.value}
+            onChange={(home) => field.onChange(home)}
+          />
         )}
       />
       <Controller

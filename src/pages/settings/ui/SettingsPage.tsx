@@ -39,7 +39,12 @@ function DrivingSection() {
     <>
       <SectionTitle title={t('section.driving')} />
       <ListGroup>
-        <ListRow title={t('homeBase')} icon="home-outline" value={homeText ?? t('common:notSet')} onPress={openForm} />
+        <ListRow
+          title={t('homeBase')}
+          icon="home-outline"
+          value={homeText ?? t('common:notSet')}
+          onPress={openForm}
+        />
         <ListRow
           title={t('costPerKm')}
           icon="speedometer-outline"

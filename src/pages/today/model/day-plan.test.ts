@@ -14,7 +14,9 @@ function buildTripAt(time: string, fields: Partial<TripFields> = {}, day?: strin
 describe('findFeaturedTrip', () => {
   it('prefers the trip in progress to the next one', () => {
     const inProgress = buildTripAt('06:00', { status: 'in_progress' });
-    expect(findFeaturedTrip(createTripIndex([inProgress, buildTripAt('09:00')]), toInstant('08:00'))).toBe(inProgress);
+    expect(findFeaturedTrip(createTripIndex([inProgress, buildTripAt('09:00')]), toInstant('08:00'))).toBe(
+      inProgress,
+    );
   });
 
   it('keeps a trip whose pick-up time has just passed', () => {
@@ -30,7 +32,11 @@ describe('findFeaturedTrip', () => {
 
 it('lists only open trips that should have ended as overdue', () => {
   const overdue = buildTripAt('05:00');
-  const index = createTripIndex([overdue, buildTripAt('04:00', { status: 'completed' }), buildTripAt('07:30')]);
+  const index = createTripIndex([
+    overdue,
+    buildTripAt('04:00', { status: 'completed' }),
+    buildTripAt('07:30'),
+  ]);
   expect(listOverdueTrips(index, toInstant('08:00'), undefined)).toEqual([overdue]);
 });
 

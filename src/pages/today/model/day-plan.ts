@@ -35,13 +35,19 @@ export function findFeaturedTrip(index: TripIndex, now: number): TimedTrip | und
     trips.filter((trip) => trip.status === 'in_progress').at(-1) ??
     trips.find(
       (trip) =>
-        (trip.status === 'confirmed' || trip.status === 'pending') && getEndAt(trip) > now && trip.pickupAt < horizon,
+        (trip.status === 'confirmed' || trip.status === 'pending') &&
+        getEndAt(trip) > now &&
+        trip.pickupAt < horizon,
     )
   );
 }
 
 /** The trips that should have ended and are still open, the latest first. */
-export function listOverdueTrips(index: TripIndex, now: number, featuredTrip: TimedTrip | undefined): TimedTrip[] {
+export function listOverdueTrips(
+  index: TripIndex,
+  now: number,
+  featuredTrip: TimedTrip | undefined,
+): TimedTrip[] {
   return index
     .listBetween(now - OVERDUE_PERIOD_MS, now)
     .filter((trip) => trip.status === 'confirmed' || trip.status === 'in_progress')
@@ -60,7 +66,9 @@ export function listEarlyTrips(trips: readonly TimedTrip[], day: DayKey, include
 export function findShortRest(index: TripIndex, now: number): { startAt: number; endAt: number } | null {
   const thisMorningAt = combineDayAndTime(toDayKey(now), MORNING_START_MINUTE);
   const morningAt =
-    now < thisMorningAt ? thisMorningAt : combineDayAndTime(addDaysToKey(toDayKey(now), 1), MORNING_START_MINUTE);
+    now < thisMorningAt
+      ? thisMorningAt
+      : combineDayAndTime(addDaysToKey(toDayKey(now), 1), MORNING_START_MINUTE);
   const trips = index.listBetween(morningAt - DAY_MS / 2, morningAt + DAY_MS / 2).filter(isScheduled);
   const nightEnds = trips.filter((trip) => trip.pickupAt < morningAt).map(getEndAt);
   const firstMorningTrip = trips.find((trip) => trip.pickupAt >= morningAt);
@@ -79,7 +87,11 @@ export interface Approach {
 }
 
 /** The empty drive to the pick-up of `trip`: from the last drop-off, or from home after a long break. */
-export function findApproach(trip: TimedTrip, connections: readonly Connection[], home: Stop | null): Approach | null {
+export function findApproach(
+  trip: TimedTrip,
+  connections: readonly Connection[],
+  home: Stop | null,
+): Approach | null {
   const previous = connections
     .filter(({ later, gapMin }) => later.id === trip.id && gapMin < RETURN_HOME_GAP_MIN)
     .sort((first, second) => first.gapMin - second.gapMin)[0]?.earlier;
@@ -90,7 +102,12 @@ export function findApproach(trip: TimedTrip, connections: readonly Connection[]
 }
 
 /** Includes the buffer, as far as the previous trip leaves time for it. */
-export function getLeaveByAt(trip: TimedTrip, approach: Approach, driveMin: number, bufferMin: number): number {
+export function getLeaveByAt(
+  trip: TimedTrip,
+  approach: Approach,
+  driveMin: number,
+  bufferMin: number,
+): number {
   const latestAt = trip.pickupAt - driveMin * MINUTE_MS;
   return Math.min(latestAt, Math.max(latestAt - bufferMin * MINUTE_MS, approach.freeAt ?? -Infinity));
 }

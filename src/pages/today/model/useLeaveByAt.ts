@@ -11,5 +11,7 @@ export function useLeaveByAt(trip: TimedTrip): number | null {
   const connections = useTripConnections(trip);
   const approach = trip.status === 'in_progress' ? null : findApproach(trip, connections, home);
   const { estimate } = useRouteEstimate(approach ? [approach.origin, approach.destination] : []);
-  return approach && estimate?.durationMin ? getLeaveByAt(trip, approach, estimate.durationMin, bufferMin) : null;
+  return approach && estimate?.durationMin
+    ? getLeaveByAt(trip, approach, estimate.durationMin, bufferMin)
+    : null;
 }

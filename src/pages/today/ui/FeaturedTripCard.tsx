@@ -102,7 +102,9 @@ export function FeaturedTripCard({ trip, dayTrips, onComplete }: FeaturedTripPro
           onPress={contact.startNavigation}
           className="grow"
         />
-        {contact.hasPhone && <Button {...secondary} icon="call" label={t('call')} onPress={contact.callPassenger} />}
+        {contact.hasPhone && (
+          <Button {...secondary} icon="call" label={t('call')} onPress={contact.callPassenger} />
+        )}
         {trip.status === 'in_progress' ? (
           <Button {...secondary} icon="flag" label={t('complete')} onPress={onComplete} />
         ) : (

@@ -25,15 +25,29 @@ export function OverdueCard({ trips, onAction }: OverdueCardProps) {
         <IconText icon="help-circle" tone="warning" text={t('overdueTitle')} />
         {otherTrips.length > 0 && <Badge label={t('overdueOthers', { count: otherTrips.length })} />}
       </View>
-      <Pressable onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })} className="min-h-11 gap-0.5">
+      <Pressable
+        onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+        className="min-h-11 gap-0.5"
+      >
         <Text weight="semibold">{formatDayTime(trip.pickupAt)}</Text>
         <Text color="secondary" numberOfLines={2}>
           {formatRoute(trip)}
         </Text>
       </Pressable>
       <View className="flex-row flex-wrap gap-2">
-        <Button variant="secondary" size="small" label={t('overdueCancel')} onPress={() => onAction(trip, 'cancel')} className="grow" />
-        <Button size="small" label={t('overdueComplete')} onPress={() => onAction(trip, 'complete')} className="grow" />
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('overdueCancel')}
+          onPress={() => onAction(trip, 'cancel')}
+          className="grow"
+        />
+        <Button
+          size="small"
+          label={t('overdueComplete')}
+          onPress={() => onAction(trip, 'complete')}
+          className="grow"
+        />
       </View>
     </Card>
   );

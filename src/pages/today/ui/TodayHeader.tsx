@@ -11,7 +11,10 @@ export function TodayHeader({ tripCount }: { tripCount: number }) {
   return (
     <LargeHeader
       title={t('common:today')}
-      subtitle={joinParts([formatDay(useToday()), tripCount > 0 && t('common:tripCount', { count: tripCount })])}
+      subtitle={joinParts([
+        formatDay(useToday()),
+        tripCount > 0 && t('common:tripCount', { count: tripCount }),
+      ])}
       actions={
         <>
           <Button
@@ -21,7 +24,11 @@ export function TodayHeader({ tripCount }: { tripCount: number }) {
             label={t('fitCheck')}
             onPress={() => navigation.navigate('FitCheck', {})}
           />
-          <IconButton icon="search-outline" label={t('common:search')} onPress={() => navigation.navigate('Search')} />
+          <IconButton
+            icon="search-outline"
+            label={t('common:search')}
+            onPress={() => navigation.navigate('Search')}
+          />
         </>
       }
     />

@@ -68,7 +68,10 @@ it("shows tomorrow's early trips and not its later ones", async () => {
 });
 
 it('warns about a short night', async () => {
-  const trips = [buildTrip({ pickupAt: toInstant('22:30') }), buildTrip({ pickupAt: toInstant('04:50', TOMORROW) })];
+  const trips = [
+    buildTrip({ pickupAt: toInstant('22:30') }),
+    buildTrip({ pickupAt: toInstant('04:50', TOMORROW) }),
+  ];
   await renderScreen('Today', { trips });
   expect(screen.getByText('Short night: 5 h 20 min between trips')).toBeOnTheScreen();
 });

@@ -23,7 +23,13 @@ function DraftsBanner() {
   const navigation = useAppNavigation();
   const count = useDraftCount();
   if (count === 0) return null;
-  return <Banner icon="file-tray-outline" title={t('draftCount', { count })} onPress={() => navigation.navigate('Drafts')} />;
+  return (
+    <Banner
+      icon="file-tray-outline"
+      title={t('draftCount', { count })}
+      onPress={() => navigation.navigate('Drafts')}
+    />
+  );
 }
 
 function EmptyDay({ onAdd }: { onAdd: () => void }) {

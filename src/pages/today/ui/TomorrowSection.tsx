@@ -18,7 +18,10 @@ function ShortRestBanner() {
       tone="warning"
       icon="moon"
       title={t('shortRestTitle', { duration: formatDuration((rest.endAt - rest.startAt) / MINUTE_MS) })}
-      message={t('shortRestMessage', { endTime: formatTime(rest.startAt), startTime: formatTime(rest.endAt) })}
+      message={t('shortRestMessage', {
+        endTime: formatTime(rest.startAt),
+        startTime: formatTime(rest.endAt),
+      })}
     />
   );
 }

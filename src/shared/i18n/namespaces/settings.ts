@@ -31,7 +31,8 @@ export const settings = defineNamespace({
     remindersOff: 'Reminders are off',
     remindersOffMessage: 'Allow notifications to be reminded before each trip.',
     welcomeTitle: 'Welcome to Landside',
-    welcomeMessage: 'Two details make your leave-by times and cost estimates right. You can change them later.',
+    welcomeMessage:
+      'Two details make your leave-by times and cost estimates right. You can change them later.',
   },
   'zh-TW': {
     title: '設定',

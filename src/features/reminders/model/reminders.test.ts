@@ -35,9 +35,14 @@ it('reminds the driver an hour before a confirmed trip', async () => {
   ]);
 });
 
-it('does not ask for permission for a pending trip', async () => {
-  const { services } = await startApp([{ ...trip, status: 'pending' }]);
-  expect(await services.notifications.getPermission()).toBe('undetermined');
+it.each([
+  ['pending', 'undetermined'],
+  ['confirmed', 'granted'],
+] as const)('asks for permission only when it matters: a %s trip leaves it %s', async (status, expected) => {
+  const services = createFakeServices();
+  services.device.permissions.notifications = 'undetermined';
+  await startApp([{ ...trip, status }], services);
+  expect(await services.notifications.getPermission()).toBe(expected);
 });
 
 it('moves the reminder with the pick-up time', async () => {

@@ -87,7 +87,7 @@ def _drop_replaced_orders(orders: list[ClassifiedOrder]) -> list[ClassifiedOrder
 
 def _replaces(later: ClassifiedOrder, order: ClassifiedOrder) -> bool:
     if later.intent == "cancel":
-        names = [
+        names: list[str] = [
             name
             for name in ("pickup_at", "origin_text", "dest_text", "flight_no")
             if name in later.old_readings
@@ -108,7 +108,17 @@ def _replaces(later: ClassifiedOrder, order: ClassifiedOrder) -> bool:
 def _classify_order(message: Message, order: Order, readings: Readings) -> ClassifiedOrder | None:
     """Return None if the text is not about a trip to drive."""
     chatter_count = len(
-        {token.text for token in order.tokens if token.has_tag("chatter") and not token.label}
+        {
+            token.text
+            for layer in order.layers
+            for token in layer
+            if token.has_tag("chatter") and not token.label
+        }
+    )
+    chatter_count += (
+        bool(chatter_count)
+        and "pickup_date" in readings
+        and readings["pickup_date"].reason_code == "date_rolled_over"
     )
     change = _find_change_cue(order)
     if _is_cancelled(order, change):
@@ -121,8 +131,22 @@ def _classify_order(message: Message, order: Order, readings: Readings) -> Class
         and (is_order or (not chatter_count and _states_new_value(change)))
         and readings.keys() & CHANGEABLE_FIELDS
     ):
-        return ClassifiedOrder("update", order.tokens, readings, _resolve_old_values(message, order))
+        return ClassifiedOrder(
+            "update", order.tokens, _drop_defaults(readings), _resolve_old_values(message, order)
+        )
     return ClassifiedOrder("create", order.tokens, readings, {}) if is_order else None
+
+
+def _drop_defaults(readings: Readings) -> Readings:
+    """A change without a route must not replace the trip's direction and airport with guesses."""
+    if readings.keys() & {"origin_text", "dest_text"}:
+        return readings
+    guesses = {
+        name
+        for name in ("direction", "airport")
+        if name in readings and readings[name].reason_code and not readings[name].token
+    }
+    return {name: reading for name, reading in readings.items() if name not in guesses}
 
 
 def _is_negated(cue: Token) -> bool:

@@ -28,7 +28,9 @@ HEADING_TAGS = frozenset(
     }
 )
 # The last word of a value is often one of these: "Grand Hotel Date: 1/15".
-VALUE_WORD_TAGS = frozenset({"address", "airport", "terminal", "vehicle", "luggage", "adult", "child"})
+VALUE_WORD_TAGS = frozenset(
+    {"address", "airport", "terminal", "vehicle", "luggage", "adult", "child", "neutral", "via", "passenger"}
+)
 
 WORD_GAP_PATTERN = compile_pattern(r"(?:\(s\))?[ /&.#'、+-]{0,3}")
 BULLET_PATTERN = compile_pattern(r"{bullet}[\[(]?")
@@ -79,7 +81,7 @@ def _find_phrases(message: Message) -> list[_Phrase]:
     phrases: list[_Phrase] = []
     for word in message.find_terms("labels"):
         tags = frozenset(word.values)
-        if phrases and _continues_phrase(message, phrases[-1], word.start):
+        if phrases and _continues_phrase(message, phrases[-1], word.start, tags):
             phrase = phrases[-1]
             phrase.end, phrase.tags, phrase.word_count = word.end, phrase.tags | tags, phrase.word_count + 1
         else:
@@ -87,17 +89,22 @@ def _find_phrases(message: Message) -> list[_Phrase]:
     return phrases
 
 
-def _continues_phrase(message: Message, phrase: _Phrase, word_start: int) -> bool:
+def _continues_phrase(message: Message, phrase: _Phrase, word_start: int, word_tags: Tags) -> bool:
     text = message.unclaimed
     if not WORD_GAP_PATTERN.fullmatch(text, phrase.end, word_start):
         return False
-    if _starts_line(text, phrase.start):
-        is_han_pair = HAN_PATTERN.match(text, phrase.end - 1) and HAN_PATTERN.match(text, word_start)
-        return not (is_han_pair and text[phrase.end : word_start] == " ")
-    return phrase.end == word_start or not (
-        phrase.tags <= VALUE_WORD_TAGS | {"neutral", "via", "passenger"}
-        or HAN_PATTERN.match(text, word_start)
+    if text[phrase.end : word_start] != " ":
+        return (
+            text[phrase.end] != "." or text.endswith("no", 0, phrase.end) or _starts_line(text, phrase.start)
+        )
+    is_after_han, is_han = (
+        HAN_PATTERN.match(text, offset) is not None for offset in (phrase.end - 1, word_start)
     )
+    if is_after_han and is_han:
+        return False
+    is_translation = is_after_han != is_han and bool(phrase.tags & word_tags)
+    may_end_value = phrase.tags <= VALUE_WORD_TAGS or is_after_han != is_han
+    return _starts_line(text, phrase.start) or is_translation or not may_end_value
 
 
 def _starts_line(text: str, offset: int) -> bool:
@@ -147,7 +154,10 @@ def _is_bare_label(text: str, phrase: _Phrase, starts_line: bool) -> bool:
         return False
     if HAN_PATTERN.match(text, phrase.start):
         stands_alone = starts_line or text[phrase.start - 1] == " "
-        is_compound = phrase.word_count > 1 and "neutral" not in phrase.tags
+        is_compound = (
+            phrase.word_count > 1
+            and not phrase.tags <= {"neutral", "pickup", "arrival", "departure"} | HEADING_TAGS
+        )
         is_long = phrase.end - phrase.start > 1
         return (
             stands_alone

@@ -48,6 +48,7 @@ SPELLING_REWRITES = (
     (re.compile(r"\(emoji\)"), " "),
     *((re.compile(rf"\({name}\)"), str(digit)) for digit, name in enumerate(DIGIT_NAMES)),
     (re.compile(r"\bd/o\b"), "drop off"),
+    (re.compile(r"\bo(?=\d:[\do]{2})|(?<=\d:\d)o\b|(?<=\b\d)o(?=:\d\d)"), "0"),  # OCR reads 05:30 as O5:3O.
     (re.compile(r"\ba(?= (?:hundred|thousand)\b)"), "one"),
     (
         re.compile(r"(?<=[a-z])-(?=(?:one|two|three|four|five|six|seven|eight|nine|first|second|thir|fif))"),

@@ -63,7 +63,7 @@ def get_slot(token: Token, today: date) -> tuple[str, Hashable] | None:
     if token.kind is Kind.TIME:
         slot = SLOTS_BY_TIME_ROLE.get(token.role)
         return (slot, (token.value.hour, token.value.minute)) if slot else None
-    if token.kind is Kind.DATE:
+    if token.kind is Kind.DATE and token.role is None:
         day = resolve_date(token.value, today)
         return ("date", day.value) if day else None
     if token.kind is Kind.FLIGHT:

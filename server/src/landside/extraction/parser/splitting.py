@@ -118,7 +118,7 @@ def _have_separate_schedules(first: Segment, second: Segment) -> bool:
 
 
 def _has_route(segment: Segment) -> bool:
-    details = segment.traits & (ROUTE_TRAITS | {"flight", "amount", "person", "count"})
+    details = segment.traits & (ROUTE_TRAITS | {"flight", "flight_time", "amount", "person", "count"})
     first = segment.tokens[0]
     is_list_item = first.gap_before >= Gap.LINE and first.kind is not Kind.LABEL
     if "place" in segment.traits:

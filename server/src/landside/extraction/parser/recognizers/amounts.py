@@ -10,7 +10,11 @@ from landside.extraction.parser.vocabulary import compile_pattern
 
 DECIMAL = r"(?:\d{1,3}(?:,\d{3}){1,2}|\d{1,7})(?:\.\d\d?)?(?!\d)"
 HAN_AMOUNT = r"(?:[一二两三四五六七八九十]{1,2}|\d)[百千万](?:[零一二两三四五六七八九十百千]{1,6}|\d(?!\d))?"
+SCALES: dict[str | None, int] = {"k": 1_000, "万": 10_000}
 AMOUNT_PATTERNS = (
+    compile_pattern(
+        r"(?:{currency_prefix} ?)?(?<![\w.])(?P<decimal>\d\d?\.\d\d?)(?P<scale>[万k])(?![a-z])(?:{currency_suffix})?"
+    ),
     compile_pattern(rf"{{currency_prefix}} ?\$?(?P<decimal>{DECIMAL})(?:{{currency_suffix}})?"),
     # "one twenty dollars" is 120.
     compile_pattern(r"(?<!\d )(?<![\w:.,])(?P<spoken>[1-9] [1-9]\d) {currency_suffix}"),
@@ -30,4 +34,4 @@ def _read_amount(match: re.Match[str]) -> Token | None:
         value = parse_integer(han_amount)
         return Token(Kind.AMOUNT, *match.span(), Decimal(value)) if value else None
     digits = re.sub("[, ]", "", groups.get("decimal") or groups["spoken"])
-    return Token(Kind.AMOUNT, *match.span(), Decimal(digits))
+    return Token(Kind.AMOUNT, *match.span(), Decimal(digits) * SCALES.get(groups.get("scale"), 1))

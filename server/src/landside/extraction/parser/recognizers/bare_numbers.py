@@ -158,7 +158,12 @@ def _is_time_position(token: Token, leads_route: bool, message_has_time: bool) -
     )
     is_round_amount = token.text.endswith(("00", "50"))
     is_beside_flight = token.follows_kind(Kind.FLIGHT, max_gap=Gap.CLAUSE) and token.gap_after < Gap.LINE
-    is_only_time = not message_has_time and not token.follows_kind(Kind.VEHICLE) and token.next is not None
+    is_only_time = (
+        not message_has_time
+        and not token.follows_kind(Kind.VEHICLE)
+        and (token.gap_after < Gap.LINE or token.gap_before >= Gap.LINE)
+        and token.next is not None
+    )
     is_cued = (
         has_time_cue
         or is_range_end

@@ -60,7 +60,9 @@ PASSENGER_PATTERNS = (
     ("child", compile_pattern(rf"{{child_word}}{TRAILING_COUNT}")),
     (
         "party",
-        compile_pattern(rf"{COUNT}(?<![an]) ?(?:[x*] ?)?{{passenger_unit}}(?![房份座]|(?<!s) (?:is|name)\b)"),
+        compile_pattern(
+            rf"{COUNT}(?<![an]) ?(?:[x*] ?)?{{passenger_unit}}(?![房份座]|(?<!s) (?:is|name)\b|(?<=\d\d passenger)(?!s| van))"
+        ),
     ),
     ("party", compile_pattern(r"{party_word} ?[*x:]? ?(?P<count>{small})(?! ?[点号月千百万])口?")),
     ("party", compile_pattern(r"(?<={han})\*(?P<count>\d)(?!\d)|(?<![a-z\d])(?P<other>\d)p\b")),

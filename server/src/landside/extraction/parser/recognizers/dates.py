@@ -63,6 +63,7 @@ COMPACT_PATTERN = compile_pattern(
 DATE_CONTEXT_PATTERN = compile_pattern(
     r"(?<=[日号])| ?(?:\(?{week_word}|\({weekday_numeral}\)|{period}|\d\d?[:点]|\d{4}\b)"
 )
+FOLLOWING_TIME_PATTERN = compile_pattern(r" (?:\d\d?:\d\d|0\d{3}|\d{4}(?= ?{han}))")
 HOLIDAY_PATTERN = compile_pattern(r"{holiday}")
 DAY_OF_MONTH_PATTERN = compile_pattern(
     r"(?P<offset>{month_offset})?(?<![\d第])(?P<day>\d\d?|{han_small})[号日](?![游包线车道公航])"
@@ -160,7 +161,15 @@ def _read_compact(message: Message, match: re.Match[str]) -> Token | None:
         is_date = message.has_label(match.start(), "date") and not message.has_label(
             match.start() - 2, "date"
         )
-    return _read_month_day(message, match) if is_date else None
+    return _read_month_day(message, match) if is_date or _is_date_before_time(message, match) else None
+
+
+def _is_date_before_time(message: Message, match: re.Match[str]) -> bool:
+    """Match the first number of "0115 0530 蘆洲送"."""
+    is_near = (int(match["month"]) - message.context.today.month) % 12 <= 1
+    return (
+        is_near and not match["year"] and FOLLOWING_TIME_PATTERN.match(message.text, match.end()) is not None
+    )
 
 
 def _read_holiday(message: Message, match: re.Match[str]) -> Token | None:

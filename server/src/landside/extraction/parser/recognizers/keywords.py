@@ -28,6 +28,8 @@ SYMBOL_PATTERNS = (
 )
 HAN_TITLE_PATTERN = compile_pattern(r"(?:(?<={han})|(?<={han} )){title_after}")
 SHORT_TITLE_PATTERN = compile_pattern(r"{surname}(?P<title>{short_title})(?![共计价部站路街医院平])")
+HYPHEN_PATTERN = compile_pattern(r"(?<!^)(?<!-)-{1,2}(?!-)")
+COMPOUND_WORD_PATTERN = compile_pattern(r"(?<=[a-z\d])-[a-z\d](?<!\d{4}-\d)")
 REMAINDER_PATTERN = compile_pattern(
     rf"(?P<number>(?<![a-z\d]){DECIMAL}(?![a-z]))|{{han}}+|(?:(?!{{han}})[^\W_]|(?<=[a-z])['-](?=[a-z]))+"
 )
@@ -36,12 +38,25 @@ REMAINDER_PATTERN = compile_pattern(
 def recognize_keywords(message: Message) -> None:
     for tags, pattern in SYMBOL_PATTERNS:
         message.claim_tokens(_build_keyword(match.span(), *tags) for match in message.find_matches(pattern))
+    message.claim_tokens(_find_route_hyphens(message))
     message.claim_matches(HAN_TITLE_PATTERN, lambda match: _build_keyword(match.span(), "title_after"))
     message.claim_matches(
         SHORT_TITLE_PATTERN, lambda match: _build_keyword(match.span("title"), "title_after")
     )
     terms = message.find_terms("cues", "stop_words", "places")
     message.claim_tokens(_build_keyword((term.start, term.end), *term.values) for term in terms)
+
+
+def _find_route_hyphens(message: Message) -> list[Token]:
+    """A hyphen is an arrow, unless it lies inside a name such as Royal-Nikko."""
+    values = [token for token in message.tokens if token.kind is not Kind.KEYWORD]
+    value_edges = {offset for token in values for offset in (token.start, token.end)}
+    return [
+        _build_keyword(match.span(), "arrow")
+        for match in message.find_matches(HYPHEN_PATTERN)
+        if value_edges.intersection(match.span())
+        or not COMPOUND_WORD_PATTERN.match(message.text, match.start())
+    ]
 
 
 def _build_keyword(span: tuple[int, int], *tags: str) -> Token:

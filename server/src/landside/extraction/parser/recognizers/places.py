@@ -96,7 +96,12 @@ def _may_start_place(token: Token) -> bool:
 
 
 def _may_be_part(token: Token) -> bool:
-    if _is_part(token) or token.has_tag("connector"):
+    is_inner_number = (
+        token.kind is Kind.NUMBER
+        and token.gap_before is Gap.NONE
+        and token.precedes_tag(*SUFFIX_TAGS, max_gap=Gap.NONE)
+    )
+    if _is_part(token) or token.has_tag("connector") or is_inner_number:
         return True
     is_word = token.kind is Kind.NUMBER or (token.kind is Kind.KEYWORD and not token.has_tag(*DIVIDER_TAGS))
     return has_place_label(token) and is_word
@@ -109,7 +114,7 @@ def _continues_run(message: Message, run: list[Token], token: Token) -> bool:
     separator = message.get_text_between(previous, token)
     if has_place_label(token):
         return _continues_labeled_run(run, token, separator)
-    if token.gap_before is Gap.NONE:
+    if token.gap_before is Gap.NONE or separator in ("-", "·", "'"):
         return not _ends_han_address(previous, token)
     if token.gap_before is Gap.SPACE or (separator == ". " and previous.text in ("st", "mt", "no")):
         return _continues_after_space(run, token)

@@ -20,7 +20,8 @@ def recognize_sources(message: Message) -> None:
     values = [LABELED_VALUE_PATTERN.search(message.unclaimed, *label.value) for label in labels]
     sources = [Token(Kind.SOURCE, *value.span()) for value in values if value]
     sources += [
-        Token(Kind.SOURCE, *match.span(), "agency") for match in PLATFORM_PATTERN.finditer(message.text)
+        Token(Kind.SOURCE, *match.span(), "agency", frozenset({"platform"}))
+        for match in PLATFORM_PATTERN.finditer(message.text)
     ]
     sources += [
         _read_company(match)

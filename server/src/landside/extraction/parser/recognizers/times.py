@@ -26,7 +26,7 @@ class WrittenTime:
 MERIDIEM = r"(?: ?(?P<meridiem>[ap])(?:\.? ?m\b\.?|\b(?<=\d[ap])))"
 DIGITAL_PATTERNS = (
     compile_pattern(
-        rf"(?<![\d:])(?P<hour>[0-2]?\d)(?::| : |: (?=[0-5]\d\b))(?P<minute>[0-5]\d)(?::[0-5]\d)?(?:(?!\d)|(?=\d[人位])){MERIDIEM}?(?: ?hrs?\b)?"
+        rf"(?<!\d)(?<!\d:)(?P<hour>[0-2]?\d)(?::| : |: (?=[0-5]\d\b))(?P<minute>[0-5]\d)(?::[0-5]\d)?(?:(?!\d)|(?=\d[人位])){MERIDIEM}?(?: ?hrs?\b)?"
     ),
     compile_pattern(
         r"{number_start}(?P<hour>[0-2]\d)[h.]?(?P<minute>[0-5]\d) ?(?:hrs?|h|hours)\b|\b(?P<other_hour>[0-2]?\d)h(?P<other_minute>[0-5]\d)\b"
@@ -48,8 +48,17 @@ SPOKEN_PATTERNS = (
         rf"{{number_start}}(?P<hour>1?\d)(?:[. ]{SPOKEN_MINUTE})?(?: ?o'? ?clock|(?= (?:in the|at night|tonight|this (?:morning|afternoon|evening))))"
     ),
 )
-CUED_PATTERN = compile_pattern(
-    rf"(?:(?<=\bat )|(?<=\bfor )|(?<=\baround )|(?<=\babout )|(?<=\bby )|(?<=\x00 ))(?:0 )?(?P<hour>[012]?\d) {SPOKEN_MINUTE}\b(?! \d\d?\b(?! [a-z])| {{currency_suffix}})"
+# Two numbers, as in "six forty", are a time only beside one of the cues below.
+NUMBER_PAIR_PATTERN = compile_pattern(
+    rf"(?<![\d.])(?:0 )?(?P<hour>[012]?\d) {SPOKEN_MINUTE}\b(?! \d\d?\b(?! [a-z])| {{currency_suffix}})"
+)
+CUE_BEFORE_PATTERN = compile_pattern(
+    r"(?:{time_preposition}|{period}|{weekday}|{day_offset}|\d{ordinal_suffix}|{month}|{month} \d\d?),? \Z"
+)
+CUE_AFTER_PATTERN = compile_pattern(r" (?:pick|collect|from|sharp|on |{day_offset}|{weekday})")
+FLIGHT_PREFIX_PATTERN = compile_pattern(r"(?:{airline}|flight|\b[a-z] [a-z]|\b(?!at|by|to|up|is)[a-z]{2}) \Z")
+STREET_NAME_PATTERN = compile_pattern(
+    r" (?!from|at|in|on|pick|to)(?:\w+ ){1,2}(?:street|avenue|road|boulevard|drive|lane)\b"
 )
 NAMED_HOUR_PATTERN = compile_pattern(r"(?:12 ?)?(?P<name>{named_hour})|中午(?![\x00\d ])")
 PERIOD_BEFORE_PATTERN = compile_pattern(
@@ -74,7 +83,7 @@ def recognize_times(message: Message) -> None:
     for pattern in SPOKEN_PATTERNS:
         message.claim_matches(pattern, partial(_read_time, message))
     message.claim_matches(DOTTED_PATTERN, partial(_read_dotted_time, message))
-    message.claim_matches(CUED_PATTERN, partial(_read_time, message))
+    message.claim_matches(NUMBER_PAIR_PATTERN, partial(_read_number_pair, message))
     message.claim_matches(NAMED_HOUR_PATTERN, _read_named_hour)
     message.claim_matches(
         PERIOD_PATTERN, lambda match: Token(Kind.PERIOD, *match.span(), get_term_value("period", match[0]))
@@ -119,6 +128,15 @@ def _read_time(message: Message, match: re.Match[str], is_digital: bool = False)
 def _read_dotted_time(message: Message, match: re.Match[str]) -> Token | None:
     is_amount = message.has_label(match.start(), "fare", "total", "payout", "surcharge")
     return None if is_amount else _read_time(message, match, is_digital=True)
+
+
+def _read_number_pair(message: Message, match: re.Match[str]) -> Token | None:
+    is_cued = message.is_preceded_by(match.start(), CUE_BEFORE_PATTERN) or CUE_AFTER_PATTERN.match(
+        message.text, match.end()
+    )
+    is_flight = message.is_preceded_by(match.start(), FLIGHT_PREFIX_PATTERN)
+    is_house_number = STREET_NAME_PATTERN.match(message.text, match.end())
+    return _read_time(message, match) if is_cued and not is_flight and not is_house_number else None
 
 
 def _read_named_hour(match: re.Match[str]) -> Token:

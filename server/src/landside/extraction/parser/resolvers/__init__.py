@@ -20,6 +20,8 @@ def resolve_order(message: Message, order: Order, previous: Readings) -> Reading
         **resolve_schedule(message.context, order, direction, previous),
         **resolve_passenger(message, order),
         **resolve_counts(order),
-        **resolve_money(order),
+        **resolve_money(
+            order, is_from_platform=any(source.has_tag("platform") for source in message.sources)
+        ),
         **resolve_details(message, order),
     }

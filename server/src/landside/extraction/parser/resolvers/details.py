@@ -66,7 +66,9 @@ def _list_note_ranges(order: Order) -> list[Range]:
             ranges.append((token.start, token.end))
         elif token.kind is Kind.AMOUNT and token.role in NOTED_AMOUNT_ROLES:
             cue = token.get_previous()
-            ranges.append((cue.start if cue else token.start, _find_clause(token)[1]))
+            ranges.append(
+                (cue.start if cue and cue.kind is Kind.KEYWORD else token.start, _find_clause(token)[1])
+            )
     return ranges
 
 

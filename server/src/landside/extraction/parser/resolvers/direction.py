@@ -75,9 +75,16 @@ def _is_charter(order: Order, airport: Token | None) -> bool:
 def _is_shorthand_verb(token: Token) -> bool:
     """Match the verbs of 接板橋 and 板橋送, which imply the airport."""
     if token.has_tag("fetch"):
-        return token.precedes_kind(Kind.PLACE) and not token.follows_kind(Kind.PLACE, max_gap=Gap.NONE)
-    return token.text == "送" and (
-        token.follows_kind(Kind.PLACE, Kind.PASSENGERS, Kind.CHILD_SEATS) or token.follows_kind(Kind.TIME)
+        is_before_route = token.precedes_kind(Kind.PLACE, Kind.FLIGHT, Kind.TIME) or token.follows_kind(
+            Kind.TIME, Kind.FLIGHT
+        )
+        return (
+            is_before_route
+            and not token.follows_kind(Kind.PLACE, max_gap=Gap.NONE)
+            and not token.precedes_kind(Kind.NAME)
+        )
+    return token.text == "送" and token.follows_kind(
+        Kind.PLACE, Kind.PASSENGERS, Kind.CHILD_SEATS, Kind.TIME, Kind.DATE
     )
 
 
@@ -122,10 +129,13 @@ def _list_weights(
         yield -RETURN_LEG_WEIGHT * SIGNS_BY_DIRECTION.get(previous_direction, 0)
     elif not direction_sign and (heading := order.find_tag(*SIGNS_BY_DIRECTION)) and heading not in tokens:
         yield ROUTE_CUE_WEIGHT * _compare_tags([heading], "from_airport", "to_airport")
-    yield _weigh_flight_cues(tokens)
+    yield (flight_weight := _weigh_flight_cues(tokens))
+    verbs = {token.text for token in tokens if _is_shorthand_verb(token)}
     if airport:
         yield _weigh_airport(airport, places)
-    if places:
+    if len(verbs) == 1 and not (airport or flight_weight):
+        yield FLIGHT_CUE_WEIGHT * (-1 if "送" in verbs else 1)
+    elif places:
         best = max(places, key=score_place)
         weight = DIRECTION_WORD_WEIGHT / 2 if has_place_label(best) else ROUTE_CUE_WEIGHT
         yield weight * PLACE_SIGNS_BY_ROLE.get(best.role or "", 0.0)
@@ -174,14 +184,13 @@ def _weigh_airport(airport: Token, places: list[Token]) -> float:
 def _list_circumstantial_weights(tokens: list[Token]) -> Iterator[float]:
     yield WEAK_WEIGHT * (contains_tag(tokens, "sign") or bool(select_kind(tokens, Kind.SIGN)))
     yield FLIGHT_CUE_WEIGHT * contains_tag(tokens, "after_landing")
-    for verb in [token for token in tokens if _is_shorthand_verb(token)][:1]:
-        yield WEAK_WEIGHT * (1 if verb.has_tag("fetch") else -1)
     for far_end in [
         token for token in tokens if token.has_tag("abroad") and token.role in ("origin", "dest")
     ][:1]:
         yield ROUTE_CUE_WEIGHT * (1 if far_end.role == "origin" else -1)
-    roles = [time.role for time in select_kind(tokens, Kind.TIME)]
-    if roles in (["pickup", "flight"], [None, "beside_flight"], ["pickup", "beside_flight"]):
-        pickup, flight = (time.value for time in select_kind(tokens, Kind.TIME))
-        yield -FLIGHT_CUE_WEIGHT * (2 <= flight.hour - pickup.hour <= 6)
-    yield 2 * WEAK_WEIGHT * (roles == ["reach"])
+    times = select_kind(tokens, Kind.TIME)
+    pickups = [time.value for time in times if time.role in ("pickup", None)]
+    flights = [time.value for time in times if time.role in ("flight", "beside_flight")]
+    if pickups and flights:
+        yield -FLIGHT_CUE_WEIGHT * (2 <= (flights[0].hour - pickups[0].hour) % 12 <= 6)
+    yield 2 * WEAK_WEIGHT * ([time.role for time in times] == ["reach"])

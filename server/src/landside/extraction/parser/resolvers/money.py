@@ -11,16 +11,16 @@ FARE_ROLES = ("payout", "total", "fare", None)
 PAYMENT_METHODS = ("platform", "cash", "transfer", "card")
 
 
-def resolve_money(order: Order) -> Readings:
-    amounts = next(
-        (amounts for layer in order.layers if (amounts := _group_by_role(layer)).keys() - {"surcharge"}), {}
-    )
+def resolve_money(order: Order, is_from_platform: bool) -> Readings:
+    layers = map(_group_by_role, order.layers)
+    amounts = next((amounts for amounts in layers if amounts.keys() - {"surcharge"}), {})
     readings = _read_shares(amounts)
-    if "fare" in readings:
-        readings |= _read_amount_paid(order, amounts, readings["fare"])
-    if method := _read_payment_method(order):
+    paid = order.find_tag("paid")
+    if paid and is_from_platform and not order.find_tag("cash"):
+        readings["payment_method"] = Reading("platform", paid)
+    elif method := _read_payment_method(order):
         readings["payment_method"] = method
-    return readings
+    return readings | _read_amount_paid(readings, amounts, paid)
 
 
 def _group_by_role(tokens: list[Token]) -> dict[str | None, list[Token]]:
@@ -71,18 +71,19 @@ def _add_installments(amounts: dict[str | None, list[Token]]) -> Reading[Decimal
 
 
 def _read_amount_paid(
-    order: Order, amounts: dict[str | None, list[Token]], fare: Reading[Decimal]
+    readings: Readings, amounts: dict[str | None, list[Token]], paid: Token | None
 ) -> Readings:
-    deposit = _read_amount(amounts.get("deposit", []))
-    if deposit and deposit.value <= fare.value:
-        return {"amount_paid": replace(deposit, reason_code="inferred")}
-    paid = order.find_tag("paid")
-    if paid is None:
-        return {}
     # A passenger who paid the platform owes nothing, but the platform still owes the driver.
-    if order.find_tag("platform"):
-        return {"passenger_payable_amount": Reading(Decimal(0), paid)}
-    return {"amount_paid": Reading(fare.value, paid, "inferred")}
+    if "payment_method" in readings and readings["payment_method"].value == "platform":
+        return {
+            "passenger_payable_amount": readings.get("passenger_payable_amount") or Reading(Decimal(0), paid)
+        }
+    if "fare" not in readings:
+        return {}
+    deposit = _read_amount(amounts.get("deposit", []))
+    if deposit and deposit.value <= readings["fare"].value:
+        return {"amount_paid": replace(deposit, reason_code="inferred")}
+    return {"amount_paid": Reading(readings["fare"].value, paid, "inferred")} if paid else {}
 
 
 def _read_payment_method(order: Order) -> Reading[str] | None:

@@ -7,8 +7,9 @@ from landside.extraction.parser.tokens import Gap, Kind, Token, select_kind
 
 MIN_SCORE = 2.0
 CONFIDENT_SCORE = 4.0
+VIA_ADJUSTMENT = -7.0
 SCORES_BY_TAG = {
-    "house_number": 4.0,
+    "house_number": 7.0,
     "postcode": 4.0,
     "street": 3.5,
     "hotel": 3.5,
@@ -86,7 +87,7 @@ def _rank_for_role(place: Token, role: str) -> float:
         role: 2.0,
         "fetched": 1.0,
         opposite_role: -8.0 if has_place_label(place) else -2.0,
-        "via": -4.0,
+        "via": VIA_ADJUSTMENT,
     }
     return score_place(place) + adjustments.get(place.role or "", 0.0)
 
@@ -116,7 +117,14 @@ def find_chain(places: list[Token], member: Token) -> list[Token]:
 
 def _find_rival(places: list[Token], chosen: list[Token], best: Token, role: str) -> Token | None:
     min_rank = _rank_for_role(best, role) - 1.5
-    others = (place for place in places if place not in chosen and place.text not in best.text)
+    is_address = best.has_tag("house_number")
+    others = (
+        place
+        for place in places
+        if place not in chosen
+        and place.text not in best.text
+        and (place.has_tag("house_number") or not is_address)
+    )
     return next((place for place in others if _rank_for_role(place, role) > min_rank), None)
 
 
@@ -125,7 +133,7 @@ def plan_transfer(places: list[Token], role: str) -> Itinerary:
     if not places:
         return Itinerary()
     best = max(places, key=lambda place: _rank_for_role(place, role))
-    if _rank_for_role(best, role) < score_place(best) - 4:
+    if _rank_for_role(best, role) < score_place(best) + VIA_ADJUSTMENT:
         return Itinerary()
     chain = find_chain(places, best)
     chosen = [place for place in places if place in chain or _is_stop(place)]

@@ -161,18 +161,21 @@ class _Schedule:
 
 
 def _measure_date_distance(date_token: Token, time: Token | None) -> tuple[int, ...]:
-    is_in_notes = date_token.has_label("notes")
+    is_last_day = date_token.role == "range_end"
+    is_unrelated = date_token.has_label("notes") or is_last_day != (
+        time is not None and time.role in ("end", "range_end")
+    )
     is_unlabeled = not date_token.has_label("date", "time", "pickup")
     is_today = date_token.value.day_offset == 0
     if time is None:
-        return is_in_notes, is_unlabeled, is_today
+        return is_unrelated, is_unlabeled, is_today
     is_elsewhere = date_token.sentence_index != time.sentence_index
     is_other_field = date_token.has_label(*FLIGHT_LABELS) != time.has_label(*FLIGHT_LABELS)
     distance = (
         time.start - date_token.end if date_token.start < time.start else 3 * (date_token.start - time.end)
     )
     return (
-        is_in_notes,
+        is_unrelated,
         is_elsewhere,
         is_elsewhere and is_unlabeled,
         is_elsewhere and (is_other_field or is_today),

@@ -136,7 +136,7 @@ def _select_local_times(times: list[Token], has_flight: bool) -> TripTimes:
     )
     if not pickups:
         return TripTimes()
-    pickup = min(pickups[:1] + _select_role(times, None)[:1], key=lambda time: time.start)
+    pickup = min(pickups[:1] + _select_role(times, None)[:1], key=_get_minutes)
     ends = _select_role(times, "end", "range_end")
     last = times[-1]
     is_final_leg = last is not pickup and any(

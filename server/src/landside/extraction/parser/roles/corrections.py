@@ -66,7 +66,8 @@ def _list_new_values(cue: Token) -> Iterator[Token]:
     ):
         return
     first = scope[first_index] if scope else None
-    if first and (first.kind in SCHEDULE_KINDS or first_index <= 1):
+    is_unknown_word = first is not None and first.kind is Kind.PLACE and not first.tags
+    if first and not is_unknown_word and (first.kind in SCHEDULE_KINDS or first_index <= 1):
         yield first
     for token in scope[first_index + 1 :]:
         if token.has_tag("change", "old_value", "return_leg") or (

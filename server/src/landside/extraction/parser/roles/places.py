@@ -93,7 +93,9 @@ def _find_verb_of_preposition(preposition: Token) -> Token:
     """Return "drop" for "drop them at", "to" for "to our hotel in", and else the preposition."""
     for token in preposition.walk_backward(MAX_SKIPPED_TOKEN_COUNT):
         is_to_lodging = token.has_tag("to", "from") and preposition.follows_tag("same_place")
-        if token.kind is Kind.KEYWORD and (token.has_tag("pickup", "dropoff", "via") or is_to_lodging):
+        if token.kind is Kind.KEYWORD and (
+            token.has_tag("pickup", "dropoff", "via", "then") or is_to_lodging
+        ):
             return token
         if not _is_transparent(token) and not token.has_tag("located"):
             break

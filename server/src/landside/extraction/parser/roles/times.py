@@ -30,6 +30,8 @@ CueLink = tuple[float, int, Token, Token]
 
 
 def assign_time_roles(tokens: list[Token]) -> None:
+    for day in select_kind(tokens, Kind.DATE):
+        day.role = "range_end" if _ends_range(day) else None
     times = select_kind(tokens, Kind.TIME)
     for time in times:
         time.role = _get_adjacent_role(time)
@@ -40,13 +42,22 @@ def assign_time_roles(tokens: list[Token]) -> None:
             time.role = label_role
         elif time.role in (None, "reach") and _follows_flight(time):
             time.role = time.role or "beside_flight"
-        elif time.role is None and time.has_label("time"):
+        elif (
+            time.role in (None, "flight")
+            and time.has_label("time")
+            and time.follows_kind(Kind.LABEL, Kind.DATE)
+        ):
             time.role = "pickup"
+
+
+def _ends_range(token: Token) -> bool:
+    link = token.get_previous()
+    return link is not None and link.has_tag("arrow", "to", "end") and link.follows_kind(token.kind)
 
 
 def _get_adjacent_role(time: Token) -> str | None:
     link = time.get_previous()
-    if link and link.has_tag("arrow", "to", "end") and link.follows_kind(Kind.TIME):
+    if _ends_range(time):
         return "range_end"
     if link and link.has_tag("end") and link.text.isascii():
         return "end"

@@ -3,7 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
 import { HomeAndCostPage } from '@/pages/settings';
+import { PickupSignPage } from '@/pages/pickup-sign';
 import { SyncStatusPage } from '@/pages/sync-status';
+import { TripDetailPage } from '@/pages/trip-detail';
 import { useThemeColors, useThemeScheme } from '@/shared/ui';
 
 import { BackgroundTasks } from '../BackgroundTasks';
@@ -31,6 +33,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="HomeAndCost" component={HomeAndCostPage} />
+        <Stack.Screen name="TripDetail" component={TripDetailPage} />
+        <Stack.Screen name="PickupSign" component={PickupSignPage} options={{ animation: 'fade' }} />
         <Stack.Screen name="SyncStatus" component={SyncStatusPage} />
       </Stack.Navigator>
       <BackgroundTasks />

@@ -17,3 +17,4 @@ export * from './ui/DelayToleranceBadge';
 export * from './ui/TripBadges';
 export * from './ui/TripRoute';
 export * from './ui/useTripSheet';
+export * from './ui/UnavailableTripScreen';

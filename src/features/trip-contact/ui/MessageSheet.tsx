@@ -35,7 +35,7 @@ function formatMessage(template: Template, trip: Trip, language: Language): stri
   return i18n.getFixedT(language, 'tripContact')(`template.${template}.body`, {
     day: trip.pickupAt === null ? '' : formatDay(trip.pickupAt),
     time: trip.pickupAt === null ? '' : formatTime(trip.pickupAt),
-    origin: trip.originText,
+    origin: trip.originText ?? '',
   });
 }
 

@@ -18,3 +18,4 @@ export { playback } from './playback';
 export { orderSource } from './order-source';
 export { reminders } from './reminders';
 export { settings } from './settings';
+export { tripDetail } from './trip-detail';

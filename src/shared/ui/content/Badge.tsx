@@ -14,11 +14,12 @@ interface BadgeProps {
   label: string;
   tone?: BadgeTone;
   icon?: IconName;
+  numberOfLines?: number;
   /** In a column, pass `self-start` to keep the badge as wide as its label. */
   className?: string;
 }
 
-export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon, numberOfLines, className }: BadgeProps) {
   return (
     <View
       className={clsx(
@@ -28,7 +29,13 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps) 
       )}
     >
       {icon && <Icon name={icon} size={13} color={COLORS[tone]} />}
-      <Text variant="caption" weight="semibold" color={COLORS[tone]} className="shrink">
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={COLORS[tone]}
+        numberOfLines={numberOfLines}
+        className="shrink"
+      >
         {label}
       </Text>
     </View>

@@ -4,7 +4,14 @@ import { Button, Sheet } from '@/shared/ui';
 
 import type { ConflictSheetProps } from '../model/useConflictCheck';
 
-export function ConflictSheet({ isOpen, report, onSaveAnyway, onEdit }: ConflictSheetProps) {
+/** `editLabel` replaces "Edit" where there is no form to return to. */
+export function ConflictSheet({
+  isOpen,
+  report,
+  onSaveAnyway,
+  onEdit,
+  editLabel,
+}: ConflictSheetProps & { editLabel?: string }) {
   const { t } = useTranslation(['conflictSheet', 'common']);
   const { formatDay } = useFormatters();
   if (!report) return null;
@@ -24,7 +31,7 @@ export function ConflictSheet({ isOpen, report, onSaveAnyway, onEdit }: Conflict
             onPress={onSaveAnyway}
             className="grow basis-32"
           />
-          <Button label={t('common:edit')} onPress={onEdit} className="grow basis-32" />
+          <Button label={editLabel ?? t('common:edit')} onPress={onEdit} className="grow basis-32" />
         </>
       }
     >

@@ -1,0 +1,26 @@
+import { useTranslation } from '@/shared/i18n';
+import { useAppNavigation } from '@/shared/navigation';
+import { useLocalState } from '@/shared/storage';
+import { EmptyState, Screen, SkeletonList, StackHeader } from '@/shared/ui';
+
+/** Replaces a page whose trip is still loading with the history, or has been deleted. */
+export function UnavailableTripScreen() {
+  const { t } = useTranslation('tripDetail');
+  const { goBack } = useAppNavigation();
+  const isHistoryLoaded = useLocalState((state) => state.isHistoryLoaded);
+  return (
+    <Screen header={<StackHeader onBack={goBack} />}>
+      {isHistoryLoaded ? (
+        <EmptyState
+          icon="trash-outline"
+          tone="neutral"
+          title={t('gone.title')}
+          message={t('gone.message')}
+          action={{ label: t('gone.action'), onPress: goBack }}
+        />
+      ) : (
+        <SkeletonList />
+      )}
+    </Screen>
+  );
+}

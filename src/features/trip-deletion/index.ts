@@ -1,0 +1,1 @@
+export { useTripDeletion } from './model/useTripDeletion';

@@ -1,0 +1,1 @@
+export { PickupSignPage } from './ui/PickupSignPage';

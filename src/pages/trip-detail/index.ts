@@ -1,0 +1,1 @@
+export { TripDetailPage } from './ui/TripDetailPage';

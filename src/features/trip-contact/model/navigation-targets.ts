@@ -11,9 +11,9 @@ const TERMINAL_MENTION = /terminal|\bT\d|航[廈厦站]/i;
 /** Without its terminal, a map app leads to an arbitrary part of the airport. */
 function appendTerminal(address: string, terminal: string | null): string {
   if (!terminal || TERMINAL_MENTION.test(address.normalize('NFKC'))) return address;
-  const terminalNumber = /^T?(\d+)$/i.exec(terminal)?.[1];
-  if (!terminalNumber) return `${address} ${terminal}`;
-  return `${address} ${containsChinese(address) ? `第${terminalNumber}航廈` : `Terminal ${terminalNumber}`}`;
+  const terminalName = terminal.replace(/^T(?=\d)/i, '');
+  const isChineseName = containsChinese(address) && /^\d+$/.test(terminalName);
+  return isChineseName ? `${address} 第${terminalName}航廈` : `${address} Terminal ${terminalName}`;
 }
 
 function listTargets(kind: NavigationTarget['kind'], address: string | null, terminal: string | null) {

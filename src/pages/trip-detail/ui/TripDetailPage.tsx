@@ -18,6 +18,7 @@ import { useTranslation } from '@/shared/i18n';
 import { useNow } from '@/shared/lib/time';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
 import { Card, IconButton, Screen, StackHeader, Text, type ScreenScrollRef } from '@/shared/ui';
+import { OrderSource } from '@/widgets/order-source';
 import { useStatusActions } from '@/widgets/trip-status';
 
 import { useEditorLink } from '../model/useEditorLink';
@@ -65,6 +66,7 @@ function TripSections({ trip, isConfirmBlocked }: { trip: Trip; isConfirmBlocked
       ) : null}
       {isTimed(trip) && whenCard}
       <SourceCard trip={trip} />
+      <OrderSource captureId={trip.captureId} tripId={trip.id} orderText={trip.orderText} isCollapsible />
     </>
   );
 }

@@ -1,5 +1,7 @@
 """The production entry point for gunicorn, Celery and the `flask` command."""
 
+import gc
+
 from celery.signals import setup_logging
 
 from landside.app import create_app
@@ -16,3 +18,5 @@ config = load_config()
 app = create_app(config, build_services(config))
 celery = app.extensions["celery"]
 preload_gazetteer()
+# Full garbage collections would otherwise scan the gazetteer and pause requests.
+gc.freeze()

@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 
 from landside.account.models import AccountTombstone
 from landside.auth.digest import compute_digest
@@ -15,6 +15,12 @@ from landside.extensions import db
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+
+# Built once, because they run on every request or push.
+_SELECT_ACCOUNT_ID = select(AuthSession.account_id).where(AuthSession.id == bindparam("session_id"))
+_SELECT_SESSION_IDS = select(AuthSession.id).where(
+    AuthSession.account_id == bindparam("account_id"), AuthSession.expires_at > func.now()
+)
 
 
 @dataclass(frozen=True)
@@ -48,19 +54,14 @@ def end_session(session_id: UUID) -> None:
 
 
 def list_session_ids(account_id: UUID) -> list[UUID]:
-    is_live = AuthSession.expires_at > func.now()
-    return list(
-        db.session.scalars(select(AuthSession.id).where(AuthSession.account_id == account_id, is_live))
-    )
+    return list(db.session.connection().scalars(_SELECT_SESSION_IDS, {"account_id": account_id}))
 
 
 def authenticate_token(token: str) -> Principal:
     """Return the token's principal, or raise a 401. Holds no database connection afterwards."""
     principal, expires_at = _decode_token(token)
     with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        account_id = connection.scalar(
-            select(AuthSession.account_id).where(AuthSession.id == principal.session_id)
-        )
+        account_id = connection.scalar(_SELECT_ACCOUNT_ID, {"session_id": principal.session_id})
         if account_id == principal.account_id and expires_at > datetime.now(UTC):
             return principal
         if connection.scalar(select(AccountTombstone.id).where(AccountTombstone.id == principal.account_id)):

@@ -1,9 +1,10 @@
-"""The four kinds of synced record."""
+"""The four kinds of synced record, and the statements that read and write each."""
 
 from dataclasses import dataclass
 from functools import cached_property
 
-from sqlalchemy import Table
+from sqlalchemy import Executable, Table, bindparam, select
+from sqlalchemy.dialects.postgresql import insert
 
 from landside.extensions import Base
 from landside.sync.fields import PassengerFields, RecordFields, SettingsFields, SourceFields, TripFields
@@ -26,6 +27,31 @@ class Collection:
     @cached_property
     def field_names(self) -> frozenset[str]:
         return frozenset(self.fields_model.model_fields)
+
+    @cached_property
+    def select_by_ids(self) -> Executable:
+        columns = self.table.c
+        return select(self.table).where(
+            columns.owner_id == bindparam("account_id"), columns.id.in_(bindparam("ids"))
+        )
+
+    @cached_property
+    def select_by_versions(self) -> Executable:
+        columns = self.table.c
+        return select(self.table).where(
+            columns.owner_id == bindparam("account_id"),
+            columns.version > bindparam("since"),
+            columns.version <= bindparam("until"),
+            columns.deleted_at.is_(None),
+        )
+
+    @cached_property
+    def upsert(self) -> Executable:
+        statement = insert(self.table)
+        new_values = {
+            column.name: statement.excluded[column.name] for column in self.table.c if not column.primary_key
+        }
+        return statement.on_conflict_do_update(constraint=self.table.primary_key, set_=new_values)
 
 
 DELETABLE_COLLECTIONS = (

@@ -21,6 +21,7 @@ _ROW_MODELS: dict[str, type[VersionedRow]] = {
     **{item.name: item.row_model for item in COLLECTIONS},
 }
 
+_ACCOUNT_QUERY = select(Account.sync_epoch, Account.sync_version).where(Account.id == bindparam("account_id"))
 # Lists the next changed rows of all tables in version order, reading at most one page of each index.
 _PAGE_INDEX_QUERY = (
     union_all(
@@ -38,16 +39,14 @@ _PAGE_INDEX_QUERY = (
 
 
 def read_page(account_id: UUID, cursor: str) -> PullResponse:
-    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    account = db.session.execute(
-        select(Account.sync_epoch, Account.sync_version).where(Account.id == account_id)
-    ).one_or_none()
+    connection = db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    account = connection.execute(_ACCOUNT_QUERY, {"account_id": account_id}).one_or_none()
     if account is None:
         raise build_account_deleted_error()
     since = parse_cursor(cursor, account.sync_epoch, account.sync_version)
 
     parameters = {"account_id": account_id, "since": since}
-    entries = db.session.execute(_PAGE_INDEX_QUERY, parameters).all() if since < account.sync_version else []
+    entries = connection.execute(_PAGE_INDEX_QUERY, parameters).all() if since < account.sync_version else []
     until = entries[-1].version if len(entries) == PAGE_SIZE else account.sync_version
     changed_names = {entry.name for entry in entries}
     records = {
@@ -67,13 +66,7 @@ def read_page(account_id: UUID, cursor: str) -> PullResponse:
 
 
 def _read_records(account_id: UUID, collection: Collection, since: int, until: int) -> list[dict[str, Any]]:
-    table = collection.table
-    result = db.session.execute(
-        select(table).where(
-            table.c.owner_id == account_id,
-            table.c.version.between(since + 1, until),
-            table.c.deleted_at.is_(None),
-        )
-    )
+    parameters = {"account_id": account_id, "since": since, "until": until}
+    result = db.session.connection().execute(collection.select_by_versions, parameters)
     column_names = list(result.keys())
-    return [dict(zip(column_names, row, strict=True)) for row in result]
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]

@@ -7,10 +7,8 @@ from sqlalchemy import update
 
 from landside.account.models import Account
 from landside.auth.guard import auth, get_account_id, get_account_key
-from landside.auth.sessions import list_session_ids
 from landside.config import get_config
 from landside.extensions import db, limiter
-from landside.sync.live_updates import notify_sessions
 from landside.sync.pull import read_page
 from landside.sync.push import apply_push
 from landside.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
@@ -31,8 +29,7 @@ def push_changes(json_data: PushRequest) -> PushResponse:
     """Apply queued changes"""
     account_id = get_account_id()
     push = validate_push(json_data, account_id)
-    if apply_push(account_id, push):
-        notify_sessions(list_session_ids(account_id))
+    apply_push(account_id, push)
     if push.deleted_ids:
         start_purge()
     return PushResponse(rejected_changes=push.rejected_changes, server_time=datetime.now(UTC))

@@ -64,6 +64,8 @@ def main() -> None:
     preload_gazetteer()
     server = make_server(HOST, int(os.environ.get("PORT") or 8000), app, threaded=True)
     print(f"API listening on http://localhost:{server.port}")
+    if config.redis_url:
+        print("REDIS_URL is set, so extraction needs a Celery worker (see docs/deployment.md)")
     print(f"Sign in as {' or '.join(DEMO_LANGUAGES_BY_EMAIL)} with the code {TEST_CODE}", flush=True)
     server.serve_forever()
 

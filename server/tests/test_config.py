@@ -1,6 +1,11 @@
+import subprocess
+import sys
+
 import pytest
 
-from landside.config import load_config
+from landside.config import ConfigError, load_config
+from tests.support.deployment import SERVER_DIRECTORY
+from tests.support.processes import find_free_port
 
 ENVIRONMENT = {
     "DATABASE_URL": "postgres://landside:database-password@database/landside",
@@ -25,7 +30,7 @@ def test_database_url_selects_psycopg():
 def test_empty_required_variable_stops_the_start(monkeypatch, name):
     monkeypatch.setenv(name, "")
 
-    with pytest.raises(SystemExit, match=f"{name}: Field required"):
+    with pytest.raises(ConfigError, match=f"{name}: Field required"):
         load_config()
 
 
@@ -46,14 +51,26 @@ def test_empty_required_variable_stops_the_start(monkeypatch, name):
 def test_weak_or_invalid_variable_stops_the_start(monkeypatch, name, value):
     monkeypatch.setenv(name, value)
 
-    with pytest.raises(SystemExit, match=name):
+    with pytest.raises(ConfigError, match=name):
         load_config()
 
 
 def test_error_does_not_print_the_secret(monkeypatch):
     monkeypatch.setenv("SECRET_KEY", "short-secret")
 
-    with pytest.raises(SystemExit) as error:
+    with pytest.raises(ConfigError) as error:
         load_config()
 
     assert "short-secret" not in str(error.value)
+
+
+def test_gunicorn_exits_on_a_weak_secret(monkeypatch):
+    monkeypatch.setenv("SECRET_KEY", "short-secret")
+    command = [sys.executable, "-m", "gunicorn", "--workers", "1", "--bind", f"127.0.0.1:{find_free_port()}"]
+
+    result = subprocess.run(
+        command, cwd=SERVER_DIRECTORY, capture_output=True, text=True, timeout=60, check=False
+    )
+
+    assert result.returncode != 0
+    assert "SECRET_KEY" in result.stderr

@@ -92,13 +92,17 @@ class Config(BaseSettings):
         return self
 
 
+class ConfigError(Exception):
+    """Stops gunicorn when raised in a booting worker. After a SystemExit it would start another."""
+
+
 def load_config() -> Config:
-    """Read the environment, or exit with one line for each missing or invalid variable."""
+    """Read the environment, or raise `ConfigError` with one line for each missing or invalid variable."""
     try:
         return Config()
     except ValidationError as error:
         lines = [" ".join([*map(str, item["loc"])]).upper() + f": {item['msg']}" for item in error.errors()]
-        raise SystemExit("\n  ".join(["Invalid configuration:", *lines])) from None
+        raise ConfigError("\n  ".join(["Invalid configuration:", *lines])) from None
 
 
 def get_config() -> Config:

@@ -1,0 +1,34 @@
+import { expect, getVisibleText } from '../support/fixtures';
+import { test } from '../support/screenshot-fixtures';
+import { blockApi, relaunchWithQueuedTrip } from '../support/sync';
+
+test('Sync while offline, and once it is up to date', async ({
+  page,
+  account,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp();
+  const unblockApi = await blockApi(page);
+  await relaunchWithQueuedTrip(page, account);
+  const banner = page.getByRole('button', { name: t('sync:status.offline') });
+  await expect(banner).toBeVisible();
+  await captureScreen('today-offline');
+
+  await banner.click();
+  await captureScreen('sync-offline');
+
+  await unblockApi();
+  await page.getByRole('button', { name: t('sync:syncNow') }).click();
+  await expect(getVisibleText(page, t('sync:status.synced'))).toBeVisible();
+  await captureScreen('sync-up-to-date');
+});
+
+test('Sync with a rejected change', async ({ page, account, t, openApp, captureScreen }) => {
+  await openApp();
+  await relaunchWithQueuedTrip(page, account, { paxCount: 99 });
+  await page.getByRole('button', { name: t('sync:rejectedCount', { count: 1 }) }).click();
+  await expect(page.getByText(t('sync:rejection.heading'))).toBeVisible();
+  await captureScreen('sync-rejected');
+});

@@ -55,7 +55,8 @@ export default defineConfig({
       reuseExistingServer: true,
     },
     {
-      command: `cd dev && npx expo export --platform web && npx expo serve --port ${APP_PORT}`,
+      // NativeWind finds the Tailwind config only in the working directory, so the export runs from the root.
+      command: `npx expo export --platform web dev && cd dev && npx expo serve --port ${APP_PORT}`,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       url: APP_URL,
       timeout: 600_000,

@@ -215,6 +215,14 @@ def _find_change_cue(order: Order) -> Token | None:
     return next((cue for cue in cues if _states_new_value(cue)), cues[0])
 
 
+def _is_stray_word(token: Token | None) -> bool:
+    return (
+        token is not None
+        and token.kind is Kind.PLACE
+        and not (token.tags - {"beside_direction"} or token.label or token.role)
+    )
+
+
 def _has_enough_evidence(order: Order, readings: Readings, chatter_count: int) -> bool:
     has_time = "pickup_at" in readings or "flight_at" in readings
     direction = readings.get("direction")
@@ -222,7 +230,13 @@ def _has_enough_evidence(order: Order, readings: Readings, chatter_count: int) -
     if direction is None:
         return False
     evidence = (
-        sum(weight for name, weight in EVIDENCE_BY_FIELD.items() if name in readings) + has_time + has_service
+        sum(
+            weight
+            for name, weight in EVIDENCE_BY_FIELD.items()
+            if name in readings and not _is_stray_word(readings[name].token)
+        )
+        + has_time
+        + has_service
     )
     evidence += len(select_kind(order.tokens, Kind.LABEL)) > 3
     is_scheduled = has_time or "pickup_date" in readings

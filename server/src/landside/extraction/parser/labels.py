@@ -34,7 +34,9 @@ VALUE_WORD_TAGS = frozenset(
 
 WORD_GAP_PATTERN = compile_pattern(r"(?:\(s\))?[ /&.#'、+-]{0,3}")
 BULLET_PATTERN = compile_pattern(r"{bullet}[\[(]?")
-SEPARATOR_PATTERN = compile_pattern(r"(?:\([^()\n]{1,20}\))?[ .#?*\]]{0,3}[:|=] ?")
+SEPARATOR_PATTERN = compile_pattern(
+    r"(?: ?\([^()\n]{1,30}\))?[ .#?*\]]{0,3}(?:[:|=]|(?<={han})[/>→](?!{han}{1,4}:)) ?"
+)
 UNKNOWN_WORDS_PATTERN = compile_pattern(r"(?:{han}{1,5}|(?:[ /][a-z]{1,12}){1,2})(?= ?:)")
 LINE_END_PATTERN = compile_pattern(r"(?:\(s\))?[ .#?*\]]{0,3}$")
 BARE_SEPARATOR_PATTERN = compile_pattern(r" ?- ?| |(?<={han})(?=[\d+$])")
@@ -43,6 +45,7 @@ EMOJI_PATTERN = compile_pattern(r"{label_emoji}")
 ADDRESS_LINE_PATTERN = compile_pattern(
     r"\n(?:\d[.、)](?!\d)|[^\n\x00:/]{0,30}(?:[路街巷弄号楼]|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}\b)|\([^\n]*\)$)"
 )
+COLON_AHEAD_PATTERN = compile_pattern(r"[^\n\d]{1,12}?(?:[:| ]|$)")
 HAN_PATTERN = compile_pattern(r"{han}")
 
 
@@ -93,6 +96,12 @@ def _continues_phrase(message: Message, phrase: _Phrase, word_start: int, word_t
     text = message.unclaimed
     if not WORD_GAP_PATTERN.fullmatch(text, phrase.end, word_start):
         return False
+    if (
+        text[phrase.end : word_start] == "/"
+        and HAN_PATTERN.match(text, word_start)
+        and not COLON_AHEAD_PATTERN.match(text, word_start)
+    ):
+        return False
     if text[phrase.end : word_start] != " ":
         return (
             text[phrase.end] != "." or text.endswith("no", 0, phrase.end) or _starts_line(text, phrase.start)
@@ -121,9 +130,18 @@ def _find_word_labels(message: Message) -> Iterator[Token]:
             tags = (phrase.tags | next_phrase.tags if next_phrase and has_second_part else phrase.tags) - {
                 "neutral"
             }
-            if tags - HEADING_TAGS:
+            tags = _resolve_choice(tags)
+            if tags - HEADING_TAGS and "not_label" not in tags:
                 previous_end = end
                 yield Token(Kind.LABEL, _include_bullet(message, phrase.start), end, tags=tags)
+
+
+def _resolve_choice(tags: Tags) -> Tags:
+    """A label such as "Arrival or departure" names no direction; its value does."""
+    for choices in ({"arrival", "departure"}, {"from_airport", "to_airport"}):
+        if choices <= tags:
+            return (tags - choices) | {"flight" if "time" in tags else "service"}
+    return tags
 
 
 def _include_bullet(message: Message, offset: int) -> int:
@@ -138,7 +156,7 @@ def _find_label_end(message: Message, phrase: _Phrase) -> int | None:
     starts_line = _starts_line(text, phrase.start)
     unknown_words = UNKNOWN_WORDS_PATTERN.match(text, phrase.end) if starts_line else None
     separator = SEPARATOR_PATTERN.match(text, unknown_words.end() if unknown_words else phrase.end)
-    if separator and (starts_line or "|" not in separator[0]):
+    if separator and (starts_line or ":" in separator[0]):
         return separator.end()
     if text[phrase.start - 1 : phrase.start] == "[" and text[phrase.end : phrase.end + 1] == "]":
         return phrase.end + 1

@@ -2,7 +2,8 @@
 
 from dataclasses import replace
 
-from landside.extraction.parser.reading import Readings
+from landside.extraction.parser.reading import Reading, Readings
+from landside.extraction.parser.recognizers.places import SPECIFIC_TAGS
 from landside.extraction.parser.splitting import Order
 from landside.extraction.parser.tokens import Token, contains_tag
 
@@ -58,6 +59,8 @@ def _list_missing_places(leg: Readings) -> list[str]:
 
 
 def _is_round_trip(orders: list[Order], outbound: Readings, inbound: Readings) -> bool:
+    if "charter" in (_get_value(outbound, "direction"), _get_value(inbound, "direction")):
+        return False
     if any(contains_tag(order.tokens, "round_trip", "outbound_leg", "return_leg") for order in orders):
         return True
     names = {_get_value(leg, "passenger_name") for leg in (outbound, inbound)} - {None}
@@ -78,15 +81,21 @@ def _is_round_trip(orders: list[Order], outbound: Readings, inbound: Readings) -
 def _complete_route(leg: Readings, other_leg: Readings) -> None:
     for name in PLACE_FIELDS_BY_DIRECTION.get(str(_get_value(leg, "direction")), ()):
         own, other = leg.get(name), other_leg.get(OPPOSITE_FIELDS[name])
-        # The return leg often shortens the address to its district, or has only a stray word.
-        is_weaker = (
-            own
-            and other
-            and (own.value in other.value or (own.token and not own.token.tags and not own.token.label))
-        )
-        if other and (own is None or is_weaker):
+        if other and (own is None or _is_vaguer(own, other)):
             leg[name] = other
     airport, other_airport = leg.get("airport"), other_leg.get("airport")
     is_implied = airport is None or (airport.reason_code and not (airport.token and airport.token.value))
     if other_airport and is_implied and _get_value(leg, "direction") in ("to_airport", "from_airport"):
         leg["airport"] = replace(other_airport, reason_code="inferred")
+
+
+def _is_vaguer(place: Reading[str], other: Reading[str]) -> bool:
+    """One leg often shortens the address to its district, or has only a stray word in its place."""
+    if place.value in other.value or not (place.token and other.token):
+        return place.value in other.value
+    is_stray = not place.token.tags and not place.token.label
+    return is_stray or (
+        other.token.has_tag(*SPECIFIC_TAGS)
+        and place.token.has_tag("city")
+        and not place.token.has_tag(*SPECIFIC_TAGS)
+    )

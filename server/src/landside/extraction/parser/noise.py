@@ -37,7 +37,7 @@ LOG_DATE_PATTERN = compile_pattern(
     r"^(?:{weekday},? )?(?:\d{4}[/.]\d\d?[/.]\d\d?|\d\d?/\d\d?/\d{4}) ?\(?(?:{week_word}?{weekday_numeral}|{weekday})?\)?$"
 )
 LOG_LINE_PATTERN = compile_pattern(
-    r"^(?P<period>[上下]午)? ?(?P<hour>\d\d?):(?P<minute>\d\d)(?: ?(?P<suffix>[ap])m)? (?P<sender>[^\s\d]\S{0,19})(?= (?P<body>.+))"
+    r"^(?P<period>[上下]午)? ?(?P<hour>\d\d?):(?P<minute>\d\d)(?: ?(?P<suffix>[ap])m)? (?P<sender>[^\s\d~>→-]\S{0,19})(?= (?P<body>.+))"
 )
 SCHEDULE_PATTERN = compile_pattern(r"\d[/:点月]\d|\d{4}|{day_offset}")
 

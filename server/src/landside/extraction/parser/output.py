@@ -1,43 +1,25 @@
-"""Stage 10: scores confidence, adds coordinates and builds the response models."""
+"""Stage 10: builds the response models."""
 
 from bisect import bisect_left
-from dataclasses import replace
 from datetime import date, datetime
 from decimal import Decimal
-from typing import Any
 
 from pydantic.alias_generators import to_camel
 
-from landside.extraction.parser.context import InputKind
+from landside.extraction.parser.confidence import apply_order_doubts, get_confidence, is_incomplete
 from landside.extraction.parser.geocoding import add_airport_end, add_coordinates
 from landside.extraction.parser.intent import ClassifiedOrder
 from landside.extraction.parser.message import Message
-from landside.extraction.parser.reading import Reading, Readings
+from landside.extraction.parser.reading import Readings
 from landside.extraction.schemas import (
     ExtractedFields,
     ExtractedOrder,
     Hint,
     MatchFields,
-    ReasonCode,
     TextSpan,
 )
 from landside.schemas import format_instant
 
-READ_CONFIDENCE = 0.95
-CONFIDENCE_BY_REASON: dict[ReasonCode, float] = {
-    "text_recognition": 0.75,
-    "inferred": 0.7,
-    "speech_recognition": 0.65,
-    "half_day_guessed": 0.6,
-    "date_order_guessed": 0.6,
-    "conflicting_values": 0.55,
-    "weekday_mismatch": 0.5,
-    "date_rolled_over": 0.4,
-}
-# In these fields a misread character still gives a well-formed value.
-OCR_SENSITIVE_FIELDS = frozenset(
-    {"origin_text", "dest_text", "stops", "passenger_name", "passenger_phone", "flight_no", "sign_text"}
-)
 JSON_KEYS = {name: to_camel(name) for name in ExtractedFields.model_fields}
 
 
@@ -57,14 +39,12 @@ class OrderBuilder:
             for name, reading in readings.items()
             if reading.token
         }
-        readings = {
-            name: _doubt_input(name, reading, context.input_kind)
-            for name, reading in _drop_date_of_instant(readings).items()
-        }
+        is_split_doubtful = not is_whole_message and is_incomplete(readings)
+        readings = apply_order_doubts(_drop_date_of_instant(readings), context.input_kind, is_split_doubtful)
         values = add_coordinates({name: reading.value for name, reading in readings.items()})
         return ExtractedOrder(
             extracted=ExtractedFields(**values, order_text=self._get_order_text(order, is_whole_message)),
-            confidence={JSON_KEYS[name]: _get_confidence(reading) for name, reading in readings.items()},
+            confidence={JSON_KEYS[name]: get_confidence(reading) for name, reading in readings.items()},
             intent=order.intent,
             match_fields=_build_match_fields(order.old_readings),
             spans=spans,
@@ -104,18 +84,6 @@ def _drop_date_of_instant(readings: Readings) -> Readings:
         for name, reading in readings.items()
         if name != "pickup_date" or "pickup_at" not in readings
     }
-
-
-def _doubt_input(field_name: str, reading: Reading[Any], input_kind: InputKind) -> Reading[Any]:
-    if reading.reason_code is None and input_kind == "speech":
-        return replace(reading, reason_code="speech_recognition")
-    if reading.reason_code is None and input_kind == "image" and field_name in OCR_SENSITIVE_FIELDS:
-        return replace(reading, reason_code="text_recognition")
-    return reading
-
-
-def _get_confidence(reading: Reading[Any]) -> float:
-    return CONFIDENCE_BY_REASON[reading.reason_code] if reading.reason_code else READ_CONFIDENCE
 
 
 def _format_value(value: object) -> str | None:

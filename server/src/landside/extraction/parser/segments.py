@@ -33,11 +33,14 @@ TRAITS_BY_KIND = {
 TRAITS_BY_TAG = {
     "charter": "charter",
     "cancel": "cancel",
+    "same_place": "same_place",
     "fetch": "airport",
     "deliver": "airport",
     "point_to_point": "airport",
 }
 MAX_HEADING_LINE_COUNT = 12
+# A date and a time may precede the word that marks their leg: 下午4:00原車回.
+MAX_LEG_PREFIX_LENGTH = 2
 
 
 @dataclass
@@ -130,7 +133,8 @@ def _find_conflict(
         if value != earlier_value or repeats_label:
             return earlier_index
     if slot == ("leg", "return_leg") and name not in filled and filled:
-        return min(entry[0] for entry in filled.values())
+        first_index = min(entry[0] for entry in filled.values())
+        return first_index if index - first_index > MAX_LEG_PREFIX_LENGTH else None
     for other_name in ("time", "flight_time") if name in ("time", "flight_time") else ():
         if other_name in filled:
             lines = {token.line_index, tokens[filled[other_name][0]].line_index}

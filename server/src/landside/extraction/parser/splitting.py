@@ -12,6 +12,7 @@ TIME_TRAITS = frozenset({"time", "flight_time"})
 SCHEDULE_TRAITS = TIME_TRAITS | {"date"}
 ROUTE_TRAITS = frozenset({"place", "airport", "direction", "charter"})
 SHARED_HEADING_COUNT = 6
+MAX_RETURN_LEG_LENGTH = 40
 
 
 class TooManyOrdersError(ValueError):
@@ -90,7 +91,24 @@ def _are_distinct(first: Segment, second: Segment) -> bool:
         or _differ(first, second, "direction")
     ):
         return True
+    has_own_line_or_date = second.tokens[0].gap_before >= Gap.LINE or "date" in second.traits
+    if not has_own_line_or_date and not (_is_whole_trip(first) and _is_whole_trip(second)):
+        return False
     return _have_separate_schedules(first, second) and _has_route(first) and _has_route(second)
+
+
+def _is_whole_trip(segment: Segment) -> bool:
+    """Prose that gives a second time on the same day is usually still about one trip."""
+    end_count = segment.place_count + bool(segment.traits & {"airport", "direction"})
+    return "time" in segment.traits and (end_count >= 2 or _returns_to_start(segment))
+
+
+def _returns_to_start(segment: Segment) -> bool:
+    return (
+        "same_place" in segment.traits
+        and "airport" not in segment.traits
+        and contains_tag(segment.tokens[:MAX_RETURN_LEG_LENGTH], "from", "pickup")
+    )
 
 
 def _is_new_after_charter(charter: Segment, second: Segment) -> bool:
@@ -125,7 +143,7 @@ def _has_route(segment: Segment) -> bool:
         return len(details) + segment.place_count > 2 or (
             is_list_item and not first.label and first.kind in (Kind.TIME, Kind.DATE)
         )
-    has_same_place = contains_tag(segment.tokens[-40:], "same_place")
+    has_same_place = "same_place" in segment.traits
     is_dated = "date" in segment.traits and bool(segment.traits & TIME_TRAITS)
     return has_same_place or (
         bool(details & (ROUTE_TRAITS | {"flight"})) and (is_dated or (is_list_item and len(details) > 1))

@@ -15,6 +15,7 @@ PATTERN_FILES = ("terms", "values", "airlines")
 PLACEHOLDER_PATTERN = re.compile(r"\{([a-z_]+)\}")
 FRAGMENTS = {
     "han": f"[{HAN_RANGE}]",
+    "han_range": HAN_RANGE,
     "han_digit": "[零〇洞一幺么二两三四五六七拐八九]",
     "han_small": "(?:[二三四五]?十[一二三四五六七八九]?|[廿卅][一二三四五六七八九]?|[一二两三四五六七八九])",
     "han_number": "[零〇一二两三四五六七八九十百千]{1,7}",

@@ -33,6 +33,10 @@ POSTCODE_PATTERNS = {
 LABELED_NUMBER_PATTERN = compile_pattern(
     rf"(?<![月\d]){ADDRESS_NUMBER}号|(?<![\d/-])\d{{1,3}}(?:[/-]\d{{1,3}}){{1,2}}(?= [a-z]{{3}})"
 )
+# Streets are named after common words, as 自由路 and 成功路 are, but not after the route cues.
+STREET_PATTERN = compile_pattern(
+    r"(?:(?![到去在从接送往至住的是和跟搭坐机]){han}){2}[东西南北中]?[一二三四五六七八九十]?(?:路|街|大道)(?![线上况程费])"
+)
 LANDMARK_TAGS = frozenset({"landmark"})
 TAGS_BY_PLACE_KIND = {
     PlaceKind.CITY: frozenset({"known_area", "city"}),
@@ -64,8 +68,8 @@ def _is_in_address(message: Message, match: re.Match[str]) -> bool:
     return has_place_label and ("address" in label or match[0].endswith("号"))
 
 
-def _build_part(match: re.Match[str], tag: str) -> Token:
-    return Token(Kind.KEYWORD, *match.span(), tags=frozenset({tag}))
+def _build_part(match: re.Match[str], *tags: str) -> Token:
+    return Token(Kind.KEYWORD, *match.span(), tags=frozenset(tags))
 
 
 def recognize_known_places(message: Message) -> None:
@@ -93,4 +97,8 @@ def recognize_known_places(message: Message) -> None:
         Token(Kind.KEYWORD, mention.start, mention.end, mention.airport, TAGS_BY_PLACE_KIND[PlaceKind.CITY])
         for mention in airports
         if MASK not in message.unclaimed[mention.start : mention.end]
+    )
+    message.claim_matches(
+        STREET_PATTERN,
+        lambda match: None if is_keyword(match[0][-2:]) else _build_part(match, "street", "street_name"),
     )

@@ -19,14 +19,15 @@ TERMINAL_PATTERNS = (
     ),
     compile_pattern(r"第? ?(?<!\d)(?P<name>[1-5一二三四五]) ?{terminal_word}(?![班空])"),
     compile_pattern(r"(?:航厦|航站楼) ?(?P<name>[1-5])(?![\d:/人位])"),
-    compile_pattern(r"\bterminal (?P<name>[a-h])\b"),
+    compile_pattern(r"\bterm(?:inal|\.)? (?P<name>[a-h])\b"),
     compile_pattern(
         r"(?P<name>{named_terminal}) ?(?:terminal|航厦|航站楼)|terminal (?P<other>{named_terminal})"
     ),
 )
 TRAILING_TERMINAL_PATTERN = compile_pattern(
-    r"(?:(?<=桃)|(?<=桃机))[一二12](?![\d位人大件:/点月])| \(?(?:north|south|[ns])\b"
+    r"(?:(?<=桃)|(?<=桃机))[一二12](?![\d位人大件:/点月])|(?<=[a-z])[1-8]\b(?![:/])| \(?(?:north|south|[ns])\b"
 )
+VEHICLE_MAKE_PATTERN = compile_pattern(r"(?:福斯|大众|vw|volkswagen|车[型款]:?) ?\Z")
 LABELED_TERMINAL_PATTERN = compile_pattern(r"(?<![\w/:])(?P<name>[1-8a-h一二三]|{named_terminal})(?![\w/:])")
 
 
@@ -39,7 +40,12 @@ def recognize_airports(message: Message) -> None:
     ]
     message.claim_tokens(airports)
     for pattern in TERMINAL_PATTERNS:
-        message.claim_matches(pattern, _read_terminal)
+        message.claim_matches(
+            pattern,
+            lambda match: (
+                None if message.is_preceded_by(match.start(), VEHICLE_MAKE_PATTERN) else _read_terminal(match)
+            ),
+        )
     message.claim_tokens(_read_trailing_terminal(message, airport) for airport in airports)
     message.claim_matches(
         LABELED_TERMINAL_PATTERN,

@@ -63,6 +63,12 @@ def _is_route_word(token: Token) -> bool:
 def _classify_number(token: Token, leads_route: bool, message_has_time: bool) -> None:
     if _is_house_number(token):
         token.kind, token.tags = Kind.KEYWORD, frozenset({"house_number", "leading"})
+    elif (
+        token.follows_tag("street")
+        and token.value < MIN_UNMARKED_AMOUNT
+        and token.precedes_tag("arrow", "to")
+    ):
+        token.kind, token.tags = Kind.KEYWORD, frozenset({"house_number"})
     elif _classify_count(token):
         return
     elif clock := _read_clock(token, leads_route, message_has_time):

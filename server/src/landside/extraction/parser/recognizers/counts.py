@@ -37,7 +37,9 @@ LUGGAGE_PATTERNS = (
     compile_pattern(
         rf"(?:{SIZE}?{{luggage_word}}|{SIZE}) ?[*x] ?(?P<count>{{small}}){{measure_word}}?(?! ?{{luggage_word}})"
     ),
-    compile_pattern(rf"(?:{SIZE}?(?={{han}}){{luggage_word}}|{SIZE}){TRAILING_COUNT} ?[个件只咖组]"),
+    compile_pattern(
+        rf"(?<![个件咖大小中])(?:{SIZE}?(?={{han}}){{luggage_word}}|{SIZE}){TRAILING_COUNT} ?[个件只咖组]"
+    ),
     compile_pattern(
         rf"{COUNT} ?(?:[x*] ?|{{measure_word}} ?)?(?:{SIZE}?(?:{{luggage_size}} ?){{0,2}}{{luggage_word}}|{SIZE}(?<! ))"
     ),
@@ -65,8 +67,22 @@ PASSENGER_PATTERNS = (
         ),
     ),
     ("party", compile_pattern(r"{party_word} ?[*x:]? ?(?P<count>{small})(?! ?[点号月千百万])口?")),
-    ("party", compile_pattern(r"(?<={han})\*(?P<count>\d)(?!\d)|(?<![a-z\d])(?P<other>\d)p\b")),
+    (
+        "party",
+        compile_pattern(
+            r"(?:(?<={han}) ?[*x]|(?<=[a-z]{2}) x ?)(?P<count>\d)(?![\d:/])|(?<![a-z\d])(?P<other>\d)p\b"
+        ),
+    ),
     ("adult", compile_pattern(r"(?P<count>{small})大(?!{han})")),
+    (
+        "party",
+        compile_pattern(
+            r"(?:我们|他们|我[跟和]{han}{1,4}?|客人)(?:一?共|总共|有)?(?P<count>{small})个(?!{han})"
+        ),
+    ),
+)
+COMPANION_PATTERN = compile_pattern(
+    r"(?:\bme|myself|我)(?: and (?:my )?| plus | ?\+ ?|[跟和加])(?P<count>{small}) ?[个位]?{companion_word}"
 )
 IMPLIED_PARTY_PATTERN = compile_pattern(
     r"(?P<couple>{couple_phrase})|{solo_phrase}(?![们和跟\x00]| and (?:my|the|\d [^bsc]))"
@@ -82,6 +98,7 @@ def recognize_counts(message: Message) -> None:
     for pattern in LUGGAGE_PATTERNS[:-1]:
         message.claim_matches(pattern, partial(_read_count, Kind.LUGGAGE, "luggage"))
     message.claim_matches(SIZED_LUGGAGE_PATTERN, partial(_read_sized_luggage, message))
+    message.claim_matches(COMPANION_PATTERN, _read_companions)
     for tag, pattern in PASSENGER_PATTERNS:
         message.claim_matches(pattern, partial(_read_count, Kind.PASSENGERS, tag))
     message.claim_matches(LUGGAGE_PATTERNS[-1], partial(_read_count, Kind.LUGGAGE, "luggage"))
@@ -127,6 +144,12 @@ def _read_sized_luggage(message: Message, match: re.Match[str]) -> Token | None:
         match[0].isascii() and match["count"].isdecimal()
     )
     return _read_count(Kind.LUGGAGE, "luggage", match) if is_luggage else None
+
+
+def _read_companions(match: re.Match[str]) -> Token:
+    return Token(
+        Kind.PASSENGERS, *match.span(), (parse_integer(match["count"]) or 0) + 1, frozenset({"party_count"})
+    )
 
 
 def _read_implied_party(match: re.Match[str]) -> Token:

@@ -4,7 +4,6 @@ import re
 from dataclasses import dataclass, replace
 from functools import partial
 
-from landside.extraction.parser.context import ParseContext
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.numerals import parse_integer
 from landside.extraction.parser.tokens import Kind, Token
@@ -12,6 +11,7 @@ from landside.extraction.parser.vocabulary import compile_pattern, get_term_numb
 
 ROC_YEAR_OFFSET = 1911
 MONTH_FIRST_REGIONS = frozenset({"US", "TW", "CN", "JP", "KR", "PH", "CA"})
+MAX_HINT_DISTANCE = 30
 MAX_DAYS_BY_MONTH = (31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31)
 
 
@@ -64,6 +64,7 @@ DATE_CONTEXT_PATTERN = compile_pattern(
     r"(?<=[日号])| ?(?:\(?{week_word}|\({weekday_numeral}\)|{period}|\d\d?[:点]|\d{4}\b)"
 )
 FOLLOWING_TIME_PATTERN = compile_pattern(r" (?:\d\d?:\d\d|0\d{3}|\d{4}(?= ?{han}))")
+ORDER_HINT_PATTERN = compile_pattern(r"dd[/.-]mm|mm[/.-]dd")
 HOLIDAY_PATTERN = compile_pattern(r"{holiday}")
 DAY_OF_MONTH_PATTERN = compile_pattern(
     r"(?P<offset>{month_offset})?(?<![\d第])(?P<day>\d\d?|{han_small})[号日](?![游包线车道公航])"
@@ -129,7 +130,10 @@ def _read_month_day(message: Message, match: re.Match[str]) -> Token | None:
     return _build_month_day(message, match, [(month or 0, parse_integer(match["day"]) or 0)])
 
 
-def _is_month_first(context: ParseContext, has_year: bool) -> bool:
+def _is_month_first(message: Message, offset: int, has_year: bool) -> bool:
+    if hint := ORDER_HINT_PATTERN.search(message.text, max(0, offset - MAX_HINT_DISTANCE), offset):
+        return hint[0].startswith("m")
+    context = message.context
     if context.locale.lower().startswith(("zh", "ja", "ko")):
         return not has_year
     return (context.locale_region or context.country_code) in MONTH_FIRST_REGIONS
@@ -139,7 +143,7 @@ def _read_numeric(message: Message, match: re.Match[str]) -> Token | None:
     if message.has_label(match.start(), "count", "luggage"):
         return None
     first, second = int(match["first"]), int(match["second"])
-    is_month_first = _is_month_first(message.context, has_year=bool(match.groupdict().get("year")))
+    is_month_first = _is_month_first(message, match.start(), has_year=bool(match.groupdict().get("year")))
     readings = [(first, second), (second, first)]
     return _build_month_day(message, match, readings if is_month_first else readings[::-1])
 

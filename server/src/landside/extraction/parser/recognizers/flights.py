@@ -20,7 +20,9 @@ SPELLED_CODE_PATTERN = compile_pattern(
 NAME_PATTERN = compile_pattern(
     rf"(?P<name>{{airline}})(?: airlines?| airways|航空)?(?:的| )?(?:{{flight_word}} ?#?)?{DIGITS}"
 )
-AIRLINE_PATTERN = compile_pattern(r"{airline}(?: airlines?| airways|航空)?(?=[ 的]?\x00|[ ,]*$)")
+AIRLINE_PATTERN = compile_pattern(
+    r"{airline}(?:(?: airlines?| air lines| airways|航空)|(?=[ 的]?\x00|[ ,]*$))|(?:(?<=flying )|(?<=[搭坐])){airline}"
+)
 CUE_PATTERN = compile_pattern(r"(?:{flight_word}|{airline}|\bon)(?:是| is)?[ #:]{0,2}\Z")
 AIRLINE_CODES = load_terms("airline_code") | {code.lower() for code in list_table_keys("airline")}
 BARE_NUMBER_PATTERN = compile_pattern(rf"(?<![a-z\d]){DIGITS}")

@@ -23,7 +23,7 @@ SYMBOL_PATTERNS = (
         compile_pattern(r"(?<!^)(?:[-=]{0,2}[>→]{1,3}|~|(?<![a-z\d-])-{1,2}(?!-)|(?<!-)-(?![a-z\d-]))"),
     ),
     (("arrow",), compile_pattern(r"(?<=\d{4})-(?=\d{4})")),
-    (("and",), compile_pattern(r"[+、]")),
+    (("and",), compile_pattern(r"[+、]|(?<=[\x00{han_range}])/(?=[\x00{han_range}])")),
     (("title_before",), compile_pattern(r"{title_before}(?:\.| and mrs\.?| ?& ?mrs\.?)?(?= ?[a-z])")),
 )
 HAN_TITLE_PATTERN = compile_pattern(r"(?:(?<={han})|(?<={han} )){title_after}")

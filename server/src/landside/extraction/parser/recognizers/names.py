@@ -3,8 +3,9 @@
 from itertools import takewhile
 
 from landside.extraction.parser.message import Message
+from landside.extraction.parser.recognizers.places import has_place_label
 from landside.extraction.parser.tokens import Gap, Kind, Token
-from landside.extraction.parser.vocabulary import compile_pattern, load_tag_index
+from landside.extraction.parser.vocabulary import compile_pattern, load_tag_index, load_terms
 
 MAX_WORD_COUNT = 3
 NAME_LABELS = frozenset({"name", "passenger", "contact", "booker"})
@@ -151,22 +152,30 @@ def _read_han_name(token: Token) -> Token | None:
 
 
 def _read_latin_name(token: Token) -> Token | None:
+    is_given_name = token.text in load_terms("given_name") and token.kind in (Kind.TEXT, Kind.KEYWORD)
     follows_cue = token.follows_tag("name") and not token.follows_tag("weak_name")
-    if not (_is_latin_word(token) or (follows_cue and token.has_tag("known_area") and token.text.isascii())):
+    if not (_is_latin_word(token) or is_given_name or (follows_cue and token.has_tag("known_area"))):
         return None
-    if token.follows_kind(Kind.TEXT) and token.previous and _is_latin_word(token.previous):
+    previous = token.get_previous()
+    if previous and _is_latin_word(previous) and not is_given_name:
         return None
     words = _list_name_words(token)
+    if has_place_label(token) or token.follows_kind(Kind.NUMBER) or words[-1].precedes_tag(*PLACE_WORD_TAGS):
+        return None
     tag = _find_name_tag(token, words[-1])
-    is_route_end = token.follows_tag("to", "from", "located") or token.follows_kind(Kind.NUMBER)
+    if is_given_name and len(words) > 1 and tag in (None, "signature"):
+        is_route_end = token.follows_tag("to", "from", "located", "street")
+        return None if is_route_end else _build_name(token.start, words[-1].end, tag or "full_name")
     if (
         tag is None
         and len(words) == 2
         and all(map(_is_latin_word, words))
-        and not words[-1].precedes_tag(*PLACE_WORD_TAGS)
+        and _is_object_of_pickup(token, words[-1])
     ):
-        tag = "bare" if _is_object_of_pickup(token, words[-1]) else None
-    is_place = tag == "beside_phone" and (is_route_end or token.has_label("pickup", "dropoff", "address"))
+        tag = "bare"
+    is_place = (
+        tag == "beside_phone" and not is_given_name and token.follows_tag("to", "from", "located", "arrow")
+    )
     return _build_name(token.start, words[-1].end, tag) if tag and not is_place else None
 
 

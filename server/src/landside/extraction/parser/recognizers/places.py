@@ -5,7 +5,7 @@ from landside.extraction.parser.message import Message
 from landside.extraction.parser.tokens import Gap, Kind, Token, contains_tag
 
 SUFFIX_TAGS = frozenset({"street", "hotel", "venue", "area"})
-NAME_TAGS = frozenset({"known_area", "landmark", "hotel_brand", "postcode", "abroad"})
+NAME_TAGS = frozenset({"known_area", "landmark", "hotel_brand", "postcode", "abroad", "street_name"})
 PART_TAGS = SUFFIX_TAGS | NAME_TAGS | {"house_number", "city"}
 SPECIFIC_TAGS = ("street", "hotel", "venue", "hotel_brand", "house_number", "landmark")
 # Keywords that divide a labeled value into several places, or end it.
@@ -74,15 +74,7 @@ def has_place_label(token: Token) -> bool:
 
 
 def _is_part(token: Token) -> bool:
-    if token.kind is not Kind.KEYWORD:
-        return token.kind is Kind.TEXT
-    # Streets are named after common words: 成功路, "Meeting Street".
-    is_street_name = (
-        len(token.text) > 1
-        and token.precedes_tag("street", max_gap=Gap.NONE)
-        and not token.has_tag(*DIVIDER_TAGS, "located", "from_airport", "to_airport")
-    )
-    return is_street_name or not token.tags.isdisjoint(PART_TAGS)
+    return token.kind is Kind.TEXT or (token.kind is Kind.KEYWORD and not token.tags.isdisjoint(PART_TAGS))
 
 
 def _may_start_place(token: Token) -> bool:
@@ -103,8 +95,15 @@ def _may_be_part(token: Token) -> bool:
     )
     if _is_part(token) or token.has_tag("connector") or is_inner_number:
         return True
-    is_word = token.kind is Kind.NUMBER or (token.kind is Kind.KEYWORD and not token.has_tag(*DIVIDER_TAGS))
-    return has_place_label(token) and is_word
+    if not has_place_label(token) or token.kind not in (Kind.NUMBER, Kind.KEYWORD):
+        return False
+    is_inside_name = token.text in ("and", "plus") or (
+        token.text.isalpha()
+        and len(token.text) == 1
+        and token.gap_before is Gap.NONE
+        and token.precedes_kind(Kind.TEXT, max_gap=Gap.NONE)
+    )
+    return not token.has_tag(*DIVIDER_TAGS) or (is_inside_name and not token.has_label("route", "via"))
 
 
 def _continues_run(message: Message, run: list[Token], token: Token) -> bool:
@@ -142,12 +141,14 @@ def _continues_after_space(run: list[Token], token: Token) -> bool:
     if previous.text.isascii() and token.text.isascii():
         starts_new_address = token.has_tag("leading") and contains_tag(run, "street")
         is_locative = token.text in ("in", "on", "by") and not contains_tag(run, *SPECIFIC_TAGS)
-        return not starts_new_address and not (is_locative and not token.precedes_kind(Kind.TEXT))
+        return not starts_new_address and not (
+            is_locative and not (token.precedes_kind(Kind.TEXT) or token.precedes_tag("hotel_brand"))
+        )
     if previous.text.isascii() != token.text.isascii():
         return contains_tag(run, *NAME_TAGS, "hotel") and (token.text.isascii() or token.has_tag(*PART_TAGS))
     # Chinese places are separated by spaces, except an area and the street or venue in it.
     is_area = previous.has_tag("known_area", "area") and not contains_tag(run, *SPECIFIC_TAGS)
-    is_specific = token.has_tag("hotel_brand") or (
+    is_specific = token.has_tag("hotel_brand", "street_name") or (
         token.kind is Kind.TEXT and token.precedes_tag(*SUFFIX_TAGS, max_gap=Gap.NONE)
     )
     is_district = previous.text.endswith(("市", "县")) and token.text.endswith(("区", "乡", "镇"))

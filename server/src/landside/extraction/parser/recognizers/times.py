@@ -23,7 +23,7 @@ class WrittenTime:
     is_24_hour: bool = False
 
 
-MERIDIEM = r"(?: ?(?P<meridiem>[ap])(?:\.? ?m\b\.?|\b(?<=\d[ap])))"
+MERIDIEM = r"(?: ?(?P<meridiem>[ap])(?:\.m\b\.?| ?m\b|\b(?<=\d[ap])))"
 DIGITAL_PATTERNS = (
     compile_pattern(
         rf"(?<!\d)(?<!\d:)(?P<hour>[0-2]?\d)(?::| : |: (?=[0-5]\d\b))(?P<minute>[0-5]\d)(?::[0-5]\d)?(?:(?!\d)|(?=\d[人位])){MERIDIEM}?(?: ?hrs?\b)?"
@@ -70,6 +70,9 @@ PERIOD_AFTER_PATTERN = compile_pattern(
 PERIOD_PATTERN = compile_pattern(
     r"(?<!good )(?<!^)(?<![.!] ){period}(?! (?:market|view|tour|club))|(?={han}){period}"
 )
+# After a time, 兩點送 means two pick-up points.
+STOP_COUNT_PATTERN = compile_pattern(r"[两二三2-4]点(?:[送接上下]|$| \d{3})")
+EARLIER_TIME_PATTERN = compile_pattern(r"\d:?\d\d(?!\d).*(?<![上午晨晚改成到为])\Z")
 IDIOM_PATTERN = compile_pattern(r"(?:[早晚快慢多少好大小这那有差]|便宜)\Z")
 DURATION_PATTERN = compile_pattern(
     r"(?P<count>{small}|(?<![\d.])\d\.5|\ban?\b)(?:(?P<half>个半| and a half)? ?-?{hour_unit}| ?(?P<minutes>{minute_unit}))"
@@ -105,6 +108,10 @@ def _read_time(message: Message, match: re.Match[str], is_digital: bool = False)
     groups = match.groupdict()
     clock = _parse_clock(groups)
     if clock is None or (match[0] == "一点" and message.is_preceded_by(match.start(), IDIOM_PATTERN)):
+        return None
+    if STOP_COUNT_PATTERN.match(message.text, match.start()) and message.is_preceded_by(
+        match.start(), EARLIER_TIME_PATTERN
+    ):
         return None
     start, end = match.span()
     period = MERIDIEM_PERIODS.get(groups.get("meridiem") or "")

@@ -8,9 +8,11 @@ from landside.extraction.parser.message import Message
 from landside.extraction.parser.tokens import Kind, Token
 from landside.extraction.parser.vocabulary import compile_pattern
 
-SIZE = r"(?:(?<!\d)(?:[4-9]|[1-4]\d)|[五六七八九十]) ?(?:人座车?|座(?![椅位])|-? ?seaters?|-? ?str\b)"
+SIZE = r"(?:(?<!\d)(?:[4-9]|[1-4]\d)|[五六七八九十]) ?(?:人座车?|人车|座(?![椅位])|-? ?seaters?|-? ?str\b)"
 FLEET_CLASS = r"(?<![最提增])[经高假正][五七九](?![十百千点月人位])"
-PART = rf"(?:{SIZE}|{FLEET_CLASS}|{{vehicle_model}})"
+PART = (
+    rf"(?:{SIZE}|{FLEET_CLASS}|{{vehicle_model}}|{{vehicle_make}}(?: ?[a-z]\d{{0,3}}(?![a-z\d])(?! class))?)"
+)
 VEHICLE_PATTERN = compile_pattern(
     rf"(?:{{vehicle_class}} ?)?{PART}(?: ?(?:{{vehicle_class}} ?)?{PART}){{0,2}}(?! (?:station|road|rd|street|st|assistant|director|lounge)\b)"
 )

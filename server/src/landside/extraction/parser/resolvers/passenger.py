@@ -13,12 +13,14 @@ NAME_SCORES = {
     "titled": 4.0,
     "beside_phone": 3.0,
     "weakly_cued": 3.0,
+    "full_name": 3.5,
     "bare": 1.5,
     "signature": 1.0,
     "surname_only": 0.5,
 }
 CONFIDENT_NAME_SCORE = 3.0
 MAX_NAME_LENGTH = 80
+PERSONAL_NAME_PATTERN = compile_pattern(r"{surname}")
 DRIVER_NAME_PATTERN = compile_pattern(r".{1,3}{driver_title}")
 
 
@@ -70,7 +72,9 @@ def _score_name(name: Token) -> float:
     if not name.has_tag("labeled") and _is_addressee(name):
         return 0.0
     score = max(NAME_SCORES.get(tag, 0.0) for tag in name.tags)
-    if name.has_label("booker"):
+    if not name.text.isascii() and not PERSONAL_NAME_PATTERN.match(name.text):
+        score -= 2.0
+    if name.has_label("booker") or name.follows_tag("greeting"):
         return score - 3.5
     return (
         score

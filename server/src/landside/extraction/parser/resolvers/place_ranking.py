@@ -199,6 +199,7 @@ def plan_charter(places: list[Token]) -> Itinerary:
             or place.precedes_tag("and")
             or place.has_label("route")
             or place.follows_kind(Kind.TIME)
+            or (origin is not None and place.start > origin.start and place.has_tag("landmark", "venue"))
         )
         and not any(place.text in text for text in end_texts)
     }

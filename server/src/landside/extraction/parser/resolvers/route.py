@@ -122,6 +122,22 @@ def _find_companion(place: Token, places: list[Token]) -> Token | None:
     return None
 
 
+def _may_be_fragment(place: Token) -> bool:
+    """Tell whether a stray number, or a short keyword inside a longer name, may have cut `place` short."""
+    if place.follows_kind(Kind.NUMBER, Kind.PLACE) or place.precedes_kind(Kind.NUMBER, Kind.PLACE):
+        return True
+    joints = [(joint, joint.previous) for joint in place.walk_backward(1, Gap.NONE)]
+    joints += [(joint, joint.next) for joint in place.walk_forward(1, Gap.NONE)]
+    return any(
+        len(joint.text) == 1
+        and joint.has_tag("filler", "connector", "and", "from")
+        and joint.text.isalpha()
+        and other is not None
+        and other.kind is Kind.PLACE
+        for joint, other in joints
+    )
+
+
 def _read_itinerary(
     message: Message, itinerary: Itinerary, places: list[Token], is_direction_certain: bool
 ) -> Readings:
@@ -142,7 +158,9 @@ def _read_itinerary(
             is_certain = is_direction_certain and (
                 score_place(place) >= CONFIDENT_SCORE or (places == [place] and place.has_tag("known_area"))
             )
-            readings[field_name] = Reading(text, place, None if is_certain else "inferred")
+            readings[field_name] = Reading(
+                text, place, None if is_certain and not _may_be_fragment(place) else "inferred"
+            )
     if stops := itinerary.stops[:MAX_STOP_COUNT]:
         texts = [message.get_display_text(stop)[:MAX_PLACE_LENGTH] for stop in stops]
         is_certain = all(score_place(stop) >= CONFIDENT_SCORE for stop in stops)

@@ -49,7 +49,9 @@ def _build_times(pickups: list[Token], flight: Token | None) -> TripTimes:
         return TripTimes(flight=flight)
     pickup = pickups[0]
     rivals = (
-        time for time in pickups if time.role == pickup.role and _get_minutes(time) != _get_minutes(pickup)
+        time
+        for time in pickups
+        if time.role in (pickup.role, None) and _get_minutes(time) != _get_minutes(pickup)
     )
     return TripTimes(pickup, flight, rival=next(rivals, None))
 
@@ -105,8 +107,12 @@ def _select_departure_times(times: list[Token], has_flight: bool) -> TripTimes:
         return TripTimes(
             earlier, later, is_pickup_guessed=earlier.role is None and earlier.start > later.start
         )
-    if not pickups and not flights:
-        return TripTimes(next(iter(_select_role(times, "reach")), None), is_pickup_guessed=True)
+    if (
+        not pickups
+        and (reach_times := _select_role(times, "reach"))
+        and not reach_times[0].follows_tag("deadline")
+    ):
+        return TripTimes(reach_times[0], next(iter(flights), None), is_pickup_guessed=True)
     return _build_times(pickups, next(iter(flights), None))
 
 

@@ -111,27 +111,40 @@ def _find_cue_after(place: Token) -> Token | None:
     return None
 
 
-def _is_postfix(cue: Token | None, *tags: str) -> bool:
-    """Chinese verbs follow their place: 板橋上車."""
-    return cue is not None and cue.has_tag(*tags) and not cue.text.isascii()
-
-
 def _get_cue_role(place: Token, before: Token | None, after: Token | None) -> str | None:
     role = next((role for tag, role in ROLES_BY_PRECEDING_CUE if before and before.has_tag(tag)), None)
-    is_attached = after is not None and after.gap_before is Gap.NONE
-    if _is_postfix(after, "pickup", "fetch") and role != "via" and (is_attached or role in (None, "located")):
-        is_next_stop = before is not None and before.has_tag("then", "arrow")
-        return None if is_next_stop else "origin"
+    if (
+        after
+        and after.has_tag("pickup", "fetch")
+        and role != "via"
+        and _describes_previous_place(after, before)
+    ):
+        return None if before and before.has_tag("then", "arrow") else "origin"
     if role in (None, "located", "fetched") and after:
         if (
-            _is_postfix(after, "dropoff")
-            and is_attached
-            and not after.precedes_kind(Kind.PLACE, max_gap=Gap.NONE)
+            after.has_tag("dropoff")
+            and _describes_previous_place(after, before)
+            and not after.precedes_kind(Kind.PLACE)
         ):
             return "dest"
-        if after.has_tag("to", "arrow", "deliver", "to_airport") and not has_place_label(place):
+        if (after.has_tag("deliver", "to_airport") or _leads_to_place(after)) and not has_place_label(place):
             return "origin"
     return None if role == "located" and has_place_label(place) else role
+
+
+def _describes_previous_place(verb: Token, before: Token | None) -> bool:
+    """Chinese verbs follow their place, as in 板橋上車 and 到板橋 pick up."""
+    if verb.text.isascii():
+        return before is not None and before.text in ("到", "在", "去", "来")
+    return verb.gap_before is Gap.NONE or before is None or before.has_tag("located")
+
+
+def _leads_to_place(cue: Token) -> bool:
+    following = cue.walk_forward(3, Gap.LINE)
+    return cue.has_tag("to", "arrow") and any(
+        token.kind in (Kind.PLACE, Kind.AIRPORT, Kind.TERMINAL) and not token.has_tag("abroad")
+        for token in following
+    )
 
 
 def _is_final(place: Token, before: Token | None, after: Token | None) -> bool:
@@ -139,4 +152,13 @@ def _is_final(place: Token, before: Token | None, after: Token | None) -> bool:
         before.has_tag("dropoff") or before.text.startswith(("送", "回", "返"))
     )
     is_labeled = place.has_label("dropoff") and not place.has_label("pickup")
-    return is_returned_to or is_labeled or (place.role == "dest" and _is_postfix(after, "dropoff"))
+    return (
+        is_returned_to
+        or is_labeled
+        or (
+            place.role == "dest"
+            and after is not None
+            and after.has_tag("dropoff")
+            and not after.text.isascii()
+        )
+    )

@@ -52,7 +52,7 @@ def assign_time_roles(tokens: list[Token]) -> None:
 
 def _ends_range(token: Token) -> bool:
     link = token.get_previous()
-    return link is not None and link.has_tag("arrow", "to", "end") and link.follows_kind(token.kind)
+    return link is not None and link.has_tag("arrow", "range") and link.follows_kind(token.kind)
 
 
 def _get_adjacent_role(time: Token) -> str | None:
@@ -70,9 +70,24 @@ def _get_adjacent_role(time: Token) -> str | None:
     if following and following.text == "的" and following.precedes_kind(Kind.FLIGHT):
         return "flight"
     if following and following.has_tag("reach"):
-        is_fetched = any(token.has_tag("pickup", "fetch") for token in following.walk_forward(3, Gap.NONE))
-        return "pickup" if is_fetched else "reach"
-    return None
+        return "pickup" if _is_fetched_at(following.get_next()) else "reach"
+    lands_later = any(
+        token.has_tag("reach") and token.follows_kind(Kind.FLIGHT) for token in time.walk_forward(4)
+    )
+    return "reach" if lands_later and not time.precedes_tag("fetch", "pickup") else None
+
+
+def _is_fetched_at(place: Token | None) -> bool:
+    """Match the place of 六點到板橋接, which the driver reaches rather than the flight."""
+    if (
+        place is None
+        or place.value is not None
+        or not (place.kind is Kind.PLACE or place.has_tag("same_place", "filler"))
+    ):
+        return False
+    return any(token.has_tag("pickup", "fetch") for token in place.walk_forward(2)) and (
+        place.kind is Kind.PLACE or place.gap_before is Gap.NONE
+    )
 
 
 def _follows_flight(time: Token) -> bool:
@@ -85,7 +100,7 @@ def _follows_flight(time: Token) -> bool:
 
 
 def _get_cue_role(token: Token) -> str | None:
-    if token.kind is not Kind.KEYWORD or (token.has_tag("connector") and token.text in ("上", "等")):
+    if token.kind is not Kind.KEYWORD or (token.text in ("上", "等") and not token.follows_kind(Kind.PLACE)):
         return None
     return next((role for tag, role in ROLES_BY_CUE if tag in token.tags), None)
 
@@ -95,8 +110,10 @@ def _link_cues(times: list[Token]) -> None:
     links = [link for time in times for link in _list_cue_links(time)]
     used_cues = set()
     for cost, _, time, cue in sorted(links, key=lambda link: link[:2]):
-        if time.role is None and cue not in used_cues:
-            time.role = _get_cue_role(cue)
+        role = _get_cue_role(cue)
+        is_refinement = time.role == "flight" and role in ("arrival", "departure")
+        if (time.role is None or is_refinement) and cue not in used_cues:
+            time.role = role
             used_cues.add(cue)
             if cost < 1 and time.role != "flight":
                 time.add_tags("closely_cued")
@@ -132,5 +149,7 @@ def _may_describe(role: str, cue: Token, is_before: bool, cost: float) -> bool:
     if is_before or role == "pickup":
         return not (role == "flight" and cost > 3)
     if role == "flight":
-        return cost < 0.2 and not cue.precedes_kind(Kind.FLIGHT)
+        return (cost < 0.1 and cue.text not in ("搭", "搭乘")) or (
+            cost < 0.2 and not cue.precedes_kind(Kind.FLIGHT, Kind.TIME)
+        )
     return cost < (1.5 if cue.text.isascii() else 2.5)

@@ -10,7 +10,7 @@ export { expect };
 export { getDay, toInstant, TODAY } from './environment';
 
 /** Takes keys with their namespace, such as `t('today:addTrip')`. */
-type Translate = TFunction<['common', ...(keyof typeof namespaces)[]]>;
+export type Translate = TFunction<['common', ...(keyof typeof namespaces)[]]>;
 
 interface Fixtures {
   /** A new account with settings and no trips. Add records before `openApp`, or later as a second phone. */

@@ -4,6 +4,8 @@ import { useMemo } from 'react';
 
 import { HomeAndCostPage } from '@/pages/settings';
 import { PickupSignPage } from '@/pages/pickup-sign';
+import { DayPage } from '@/pages/day';
+import { FitCheckPage } from '@/pages/fit-check';
 import { SyncStatusPage } from '@/pages/sync-status';
 import { TripDetailPage } from '@/pages/trip-detail';
 import { useThemeColors, useThemeScheme } from '@/shared/ui';
@@ -35,6 +37,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen name="HomeAndCost" component={HomeAndCostPage} />
         <Stack.Screen name="TripDetail" component={TripDetailPage} />
         <Stack.Screen name="PickupSign" component={PickupSignPage} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Day" component={DayPage} />
+        <Stack.Screen name="FitCheck" component={FitCheckPage} />
         <Stack.Screen name="SyncStatus" component={SyncStatusPage} />
       </Stack.Navigator>
       <BackgroundTasks />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
 import { SettingsPage } from '@/pages/settings';
+import { CalendarPage } from '@/pages/calendar';
 import { TodayPage } from '@/pages/today';
 import { useTranslation } from '@/shared/i18n';
 import { TabBar, type TabItem } from '@/shared/ui';
@@ -36,6 +37,7 @@ export function TabNavigator() {
       tabBar={(props) => <AppTabBar {...props} />}
     >
       <Tab.Screen name="Today" component={TodayPage} />
+      <Tab.Screen name="Calendar" component={CalendarPage} />
       <Tab.Screen name="Settings" component={SettingsPage} />
     </Tab.Navigator>
   );

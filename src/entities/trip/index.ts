@@ -1,5 +1,6 @@
 export * from './model/connection';
 export * from './model/delay-tolerance';
+export { CONFLICT_WINDOW_MS } from './model/find-connections';
 export * from './model/interval';
 export * from './model/missing-info';
 export * from './model/money';

@@ -17,6 +17,12 @@ export function useLocalState<T>(selector: (state: LocalState) => T): T {
   return useStore(useLocalStore().state, selector);
 }
 
+/** Whether every record that ends at or after `instant` is in memory. */
+export function useIsLoadedSince(instant: number): boolean {
+  const { recentCutoff } = useLocalStore();
+  return useLocalState((state) => state.isHistoryLoaded || instant >= recentCutoff);
+}
+
 export function useRecords<T extends BaseRecord>(collection: Collection<T>): ReadonlyMap<string, T> {
   return useLocalState((state) => selectRecords(state, collection));
 }

@@ -46,7 +46,8 @@ export class LocalStore {
   private readonly recordStore: RecordStore;
   private readonly queue: ChangeQueue;
   private readonly cache: RecordCache;
-  private readonly recentCutoff: number;
+  /** Records that ended before this instant are loaded by `loadHistory`. */
+  readonly recentCutoff: number;
   private readonly runExclusive = createMutex();
   private readonly queueListeners = new Set<() => void>();
   /** Not stored: after a restart the Undo button is gone, so the deletion is pushed at once. */

@@ -1,6 +1,7 @@
 export { Badge, type BadgeTone } from './content/Badge';
 export { Banner } from './content/Banner';
 export { Card, HeroCard } from './content/Card';
+export { DayNumber } from './content/DayNumber';
 export { HighlightedText, type HighlightRange } from './content/HighlightedText';
 export { IconText } from './content/IconText';
 export { LabelledValue, StatRow } from './content/LabelledValue';
@@ -30,6 +31,7 @@ export { TextInput } from './fields/TextInput';
 export { FloatingButton } from './layout/FloatingButton';
 export { LargeHeader, StackHeader } from './layout/Header';
 export { ListScreen, Screen, type ScreenScrollRef } from './layout/Screen';
+export { SwipeArea } from './layout/SwipeArea';
 export { TabBar, type TabItem } from './layout/TabBar';
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export { useConfirm, useConfirmDiscard } from './overlays/confirm';

@@ -19,3 +19,5 @@ export { orderSource } from './order-source';
 export { reminders } from './reminders';
 export { settings } from './settings';
 export { tripDetail } from './trip-detail';
+export { calendar } from './calendar';
+export { fitCheck } from './fit-check';

@@ -9,5 +9,6 @@ export {
   type TimeRange,
   toDayKey,
 } from './day-key';
+export { addMonthsToKey, getMonthEnd, getMonthStart, listWeekDays } from './periods';
 export { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './units';
 export { useNow, useToday } from './useNow';

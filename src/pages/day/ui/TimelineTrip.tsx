@@ -1,0 +1,96 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import { usePassenger } from '@/entities/passenger';
+import {
+  CONFLICT_STYLES,
+  getEndAt,
+  isTripOver,
+  listMissingFields,
+  useEndTimeFormatter,
+  useRouteFormatter,
+  useToleranceFormatter,
+  type ConflictKind,
+  type DelayTolerance,
+} from '@/entities/trip';
+import { useFormatters, useTranslation } from '@/shared/i18n';
+import { joinParts } from '@/shared/lib/text';
+import { HOUR_MS, toDayKey, useNow } from '@/shared/lib/time';
+import { useAppNavigation } from '@/shared/navigation';
+import { Icon, Pressable, Text, TONE_BACKGROUNDS, TONE_COLORS, type Tone } from '@/shared/ui';
+
+import type { TripBlock } from '../model/timeline-blocks';
+
+/** From this length a block has room for wrapped lines, and its end may be off screen. */
+const TALL_BLOCK_MS = 1.5 * HOUR_MS;
+
+interface TimelineTripProps {
+  block: TripBlock;
+  conflict: ConflictKind | undefined;
+  tolerance: DelayTolerance | null;
+}
+
+function useBlockText({ block: { trip, start, end }, conflict, tolerance }: TimelineTripProps) {
+  const { t } = useTranslation(['calendar', 'trip']);
+  const { formatTime, formatShortDay, formatDayTime } = useFormatters();
+  const formatRoute = useRouteFormatter();
+  const formatEndTime = useEndTimeFormatter();
+  const formatTolerance = useToleranceFormatter();
+  const passenger = usePassenger(trip.passengerId);
+  const [missingField] = listMissingFields(trip, passenger?.phone ?? null);
+  const isContinued = trip.pickupAt < start;
+  const endsOnOtherDay = toDayKey(getEndAt(trip)) !== toDayKey(start);
+  const isEndShown = isContinued || endsOnOtherDay || end - start >= TALL_BLOCK_MS;
+  const route = joinParts([trip.direction === 'charter' && t('trip:direction.charter'), formatRoute(trip)]);
+
+  return {
+    title: isContinued
+      ? joinParts([t('day.since', { day: formatShortDay(trip.pickupAt) }), route])
+      : `${formatTime(trip.pickupAt)} ${route}`,
+    detail: joinParts([
+      conflict && t(`trip:conflict.${conflict}`),
+      trip.status === 'pending' && t('trip:status.pending'),
+      trip.flightNo ?? passenger?.name,
+      tolerance && tolerance.toleranceMin >= 0 && formatTolerance(tolerance),
+      missingField && t(`trip:missing.${missingField}`),
+      !tolerance && trip.paxCount !== null && t('trip:paxCount', { count: trip.paxCount }),
+      isEndShown &&
+        t('day.until', { time: endsOnOtherDay ? formatDayTime(getEndAt(trip)) : formatEndTime(trip) }),
+    ]),
+  };
+}
+
+export function TimelineTrip(props: TimelineTripProps) {
+  const { block, conflict } = props;
+  const navigation = useAppNavigation();
+  const { title, detail } = useBlockText(props);
+  const restingTone: Tone = isTripOver(block.trip, useNow()) ? 'neutral' : 'accent';
+  const tone = conflict ? CONFLICT_STYLES[conflict].tone : restingTone;
+  const lineCount = block.end - block.start >= TALL_BLOCK_MS ? 2 : 1;
+
+  return (
+    <Pressable
+      testID="timeline-trip"
+      onPress={() => navigation.push('TripDetail', { tripId: block.trip.id })}
+      className={clsx(
+        'flex-1 overflow-hidden rounded-[10px] border border-canvas px-2.5 py-1',
+        TONE_BACKGROUNDS[tone],
+      )}
+    >
+      <View className="flex-row gap-1">
+        <Text
+          variant="label"
+          color={tone === 'neutral' ? 'secondary' : TONE_COLORS[tone]}
+          numberOfLines={lineCount}
+          className="flex-1"
+        >
+          {title}
+        </Text>
+        {conflict && <Icon name={CONFLICT_STYLES[conflict].icon} size={15} color={TONE_COLORS[tone]} />}
+      </View>
+      <Text variant="caption" color="secondary" numberOfLines={lineCount}>
+        {detail}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,1 @@
+export { FitCheckPage } from './ui/FitCheckPage';

@@ -1,0 +1,145 @@
+import { buildTrip, toInstant } from '@test/builders/trip';
+import { enterAddress } from '@test/enter-address';
+import { mockApi, respondWithError } from '@test/mocks/api';
+import { renderScreen, setCurrentTime } from '@test/render-screen';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+type Setup = Parameters<typeof renderScreen>[1];
+
+const ROUTE = { km: 40, durationMin: 30, isApproximate: false };
+const trips = [buildTrip({ pickupAt: toInstant('08:00') }), buildTrip({ pickupAt: toInstant('14:00') })];
+let api: ReturnType<typeof mockApi>;
+
+async function checkTrip(time: string, setup: Setup = {}) {
+  await renderScreen(
+    { name: 'FitCheck', params: { pickupAt: toInstant(time) } },
+    { trips, settings: { costPerKm: 500 }, ...setup },
+  );
+  enterAddress('Pick-up', 'Neihu');
+  enterAddress('Drop-off', 'Beitou');
+}
+
+function buildOrder(extracted: object, overrides: object = {}) {
+  const fields = {
+    pickupAt: new Date(toInstant('11:00')).toISOString(),
+    originText: 'Neihu',
+    destText: 'Beitou',
+  };
+  return {
+    intent: 'create',
+    extracted: { ...fields, ...extracted },
+    confidence: {},
+    matchFields: {},
+    spans: {},
+    hints: {},
+    ...overrides,
+  };
+}
+
+async function pasteOrders(order: object, ...additionalOrders: object[]) {
+  api.routes['POST /extract'] = () => ({ ...order, additionalOrders, text: 'message' });
+  const { services } = await renderScreen(
+    { name: 'FitCheck', params: {} },
+    { trips, settings: { costPerKm: 500 } },
+  );
+  services.device.clipboardText = 'message';
+  fireEvent.press(screen.getByRole('button', { name: 'Paste order' }));
+}
+
+beforeEach(() => {
+  setCurrentTime(toInstant('07:00'));
+  api = mockApi({ 'POST /route': () => ROUTE });
+});
+
+describe('verdict', () => {
+  it('gives the range of pick-up times of a trip that fits', async () => {
+    await checkTrip('11:00');
+    expect(await screen.findByText('Any pick-up from 09:50 to 12:40 works')).toBeOnTheScreen();
+  });
+
+  it('moves an overlapping trip to the nearest time that fits', async () => {
+    await checkTrip('08:45');
+    fireEvent.press(await screen.findByRole('button', { name: 'Try 09:50' }));
+    expect(await screen.findByText('This trip fits')).toBeOnTheScreen();
+  });
+
+  it('is not green when a place has no route', async () => {
+    api.routes['POST /route'] = respondWithError(422, 'place_not_found');
+    await checkTrip('11:00', { trips: [] });
+    expect(await screen.findByText('No clash found')).toBeOnTheScreen();
+  });
+
+  it('is not green when only the drive to the next trip is unknown', async () => {
+    api.routes['POST /route'] = (request) =>
+      request.body.dest.text === 'Banqiao' ? respondWithError(422, 'no_road')(request) : ROUTE;
+    await checkTrip('11:00');
+    expect(await screen.findByText('No clash found')).toBeOnTheScreen();
+  });
+
+  it('is not green for a charter without an end', async () => {
+    await pasteOrders(buildOrder({ direction: 'charter' }));
+    expect(await screen.findByText(/end time is unknown/)).toBeOnTheScreen();
+  });
+});
+
+describe('money', () => {
+  it('adds the tolls to the cost of the distance', async () => {
+    await checkTrip('11:00');
+    fireEvent.changeText(screen.getByLabelText('Tolls'), '４０');
+    expect(await screen.findByText('NT$240')).toBeOnTheScreen();
+  });
+
+  it('shows no cost while the tolls are not an amount', async () => {
+    await checkTrip('11:00');
+    await screen.findByText('NT$200');
+    fireEvent.changeText(screen.getByLabelText('Tolls'), '4o');
+    expect(await screen.findByRole('alert')).toBeOnTheScreen();
+    expect(screen.queryByText('NT$200')).toBeNull();
+  });
+
+  it('takes a cost per km when none is set', async () => {
+    await checkTrip('11:00', { settings: {} });
+    fireEvent.press(screen.getByText('Set cost per km'));
+    fireEvent.changeText(screen.getAllByLabelText('Cost per km').at(-1)!, '4.5');
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    expect(await screen.findByText('NT$180')).toBeOnTheScreen();
+  });
+
+  it('deducts the cost, the empty drive and the commission from the fare', async () => {
+    await pasteOrders(buildOrder({ fare: '1300.00', commissionAmount: '150.00' }));
+    expect(await screen.findByText('NT$750')).toBeOnTheScreen();
+  });
+
+  it('starts the empty drive at home when no trip comes before', async () => {
+    await checkTrip('11:00', { trips: [], settings: { costPerKm: 500, homeText: 'Linkou' } });
+    fireEvent.changeText(screen.getByLabelText('Fare'), '1000');
+    expect(await screen.findByText('Empty drive from home · 40 km')).toBeOnTheScreen();
+  });
+});
+
+describe('Paste order', () => {
+  it('steps through a message with several orders', async () => {
+    await pasteOrders(buildOrder({}), buildOrder({ originText: 'Tamsui' }));
+    await screen.findByText('This message holds 2 orders');
+    fireEvent.press(screen.getByRole('button', { name: 'Next order' }));
+    expect(await screen.findByRole('button', { name: 'Pick-up' })).toHaveTextContent('Tamsui');
+  });
+
+  it('does not check a cancellation as a new order', async () => {
+    await pasteOrders(buildOrder({}, { intent: 'cancel' }));
+    expect(await screen.findByText('This isn’t a new order')).toBeOnTheScreen();
+  });
+
+  it('points out a time that was read with low confidence', async () => {
+    await pasteOrders(
+      buildOrder({}, { hints: { pickupAt: { reasonCode: 'inferred' } }, confidence: { pickupAt: 0.5 } }),
+    );
+    expect(await screen.findByText('Check this against the message')).toBeOnTheScreen();
+  });
+
+  it('says so when the clipboard is empty', async () => {
+    await renderScreen({ name: 'FitCheck', params: {} });
+    fireEvent.press(screen.getByRole('button', { name: 'Paste order' }));
+    expect(await screen.findByText('Nothing to paste')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,105 @@
+import { useState } from 'react';
+
+import type { ParsedOrder } from '@/entities/capture';
+import { useSettings } from '@/entities/settings';
+import { ConnectionList, estimateCost, listWaypoints } from '@/entities/trip';
+import { useTranslation } from '@/shared/i18n';
+import { formatMoneyInput } from '@/shared/lib/money';
+import { useToday } from '@/shared/lib/time';
+import { useAppNavigation, useRouteParams } from '@/shared/navigation';
+import { Button, Screen, StackHeader, useLeaveGuard } from '@/shared/ui';
+
+import { useAmountsForm } from '../model/amounts-form';
+import { buildPrefill, changePickupAt, createCandidate } from '../model/candidate';
+import { useFitResult } from '../model/useFitResult';
+import { usePastedOrders } from '../model/usePastedOrders';
+import { CostCard } from './CostCard';
+import { PasteBanner } from './PasteBanner';
+import { PickupFields } from './PickupFields';
+import { ProfitCard } from './ProfitCard';
+import { RouteFields } from './RouteFields';
+import { VerdictBanner } from './VerdictBanner';
+
+export function FitCheckPage() {
+  const { t } = useTranslation('fitCheck');
+  const navigation = useAppNavigation();
+  const params = useRouteParams<'FitCheck'>();
+  const today = useToday();
+  const { costPerKm } = useSettings();
+  const [candidate, setCandidate] = useState(() =>
+    createCandidate(params.pickupAt ? { pickupAt: params.pickupAt } : { pickupDate: params.day ?? today }),
+  );
+  const { form, amounts } = useAmountsForm();
+  const { state: pasteState, pasteOrders, showNextOrder } = usePastedOrders(showOrder);
+  const result = useFitResult(candidate);
+  const { allowLeave } = useLeaveGuard(candidate.originText !== null || candidate.destText !== null);
+
+  const { estimate, trip, connections } = result;
+  const fare = amounts?.fare ?? null;
+  const cost =
+    estimate && amounts && costPerKm !== null
+      ? estimateCost(estimate.km, costPerKm, amounts.tolls ?? 0)
+      : null;
+  const pastedOrder = pasteState.kind === 'pasted' ? pasteState.orders[pasteState.index] : undefined;
+
+  function showOrder({ fields }: ParsedOrder): void {
+    setCandidate(createCandidate(fields));
+    form.reset({ tolls: '', fare: formatMoneyInput(fields.fare ?? null) });
+  }
+
+  /** Warns while one of `fields` still holds a value that was read with low confidence. */
+  function getDoubtWarning(...fields: ('pickupDate' | 'pickupAt' | 'originText' | 'destText' | 'fare')[]) {
+    const values = { ...candidate, fare };
+    const isDoubtful = fields.some(
+      (field) => pastedOrder?.hints[field] && (pastedOrder.fields[field] ?? null) === values[field],
+    );
+    return isDoubtful ? t('doubtful') : undefined;
+  }
+
+  const createTrip = form.handleSubmit((values) => {
+    allowLeave();
+    const prefill = buildPrefill({ ...candidate, fare: values.fare, costs: values.tolls });
+    navigation.replace('TripEditor', { mode: 'create', prefill });
+  });
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={t('title')}
+          onBack={navigation.goBack}
+          actions={<Button variant="text" label={t('paste.action')} onPress={pasteOrders} />}
+        />
+      }
+      footer={<Button label={t('createTrip')} onPress={() => createTrip()} className="grow" />}
+    >
+      <PasteBanner state={pasteState} onNextOrder={showNextOrder} />
+      <PickupFields
+        candidate={candidate}
+        onChange={setCandidate}
+        warning={getDoubtWarning('pickupDate', 'pickupAt')}
+      />
+      <RouteFields
+        candidate={candidate}
+        onChange={setCandidate}
+        warning={getDoubtWarning('originText', 'destText')}
+      />
+      <VerdictBanner
+        result={result}
+        onTryTime={(pickupAt) => setCandidate(changePickupAt(candidate, pickupAt))}
+      />
+      {listWaypoints(candidate).length > 0 && (
+        <>
+          <CostCard estimate={estimate} cost={cost} control={form.control} />
+          {trip && <ConnectionList trip={trip} connections={connections} isNew />}
+          <ProfitCard
+            trip={candidate}
+            {...{ connections, fare, cost }}
+            control={form.control}
+            fareWarning={getDoubtWarning('fare')}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

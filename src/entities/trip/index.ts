@@ -8,6 +8,7 @@ export * from './model/places';
 export * from './model/prefill';
 export * from './model/schedule';
 export * from './model/status';
+export * from './model/totals';
 export * from './model/trip';
 export * from './model/trip-index';
 export * from './model/trip-store';

@@ -5,6 +5,7 @@ export { DayNumber } from './content/DayNumber';
 export { HighlightedText, type HighlightRange } from './content/HighlightedText';
 export { IconText } from './content/IconText';
 export { LabelledValue, StatRow } from './content/LabelledValue';
+export { ListGroupItem } from './content/ListGroupItem';
 export { Divider, ListGroup, ListRow } from './content/ListRow';
 export { ProgressBar } from './content/ProgressBar';
 export { SectionTitle } from './content/SectionTitle';

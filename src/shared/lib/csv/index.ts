@@ -1,0 +1,1 @@
+export { type CsvCell, formatCsv, toCsvAmount } from './format-csv';

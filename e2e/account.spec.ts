@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { TEST_CODE, TestAccount } from './support/account';
 import { API_URL } from './support/environment';
 import { expect, getTripCards, test, toInstant } from './support/fixtures';
-import { blockApi, enterCode, relaunchWithQueuedTrip, requestCode, revokeSession } from './support/sync';
+import { blockApi, confirmOnlyTrip, enterCode, requestCode } from './support/sync';
 
 /** Returns the stored keys and the number of stored records that belong to the account. */
 function readAccountData(page: Page, accountId: string) {
@@ -17,6 +17,23 @@ function readAccountData(page: Page, accountId: string) {
     };
   }, accountId);
 }
+
+test('deleting the account removes its data from the server and the phone', async ({
+  page,
+  request,
+  account,
+  openApp,
+}) => {
+  await account.addTrip({ pickupAt: toInstant('11:00') });
+  await openApp();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Delete account and all data' }).click();
+  await page.getByRole('button', { name: 'Delete everything' }).click();
+
+  await expect(page.getByText('Your account and its data were deleted.')).toBeVisible();
+  expect(await readAccountData(page, account.accountId)).toEqual({ keys: [], recordCount: 0 });
+  expect(await (await TestAccount.signIn(request, account.email)).pullTrips()).toEqual([]);
+});
 
 test('a phone is wiped when its account is deleted on another phone', async ({
   page,
@@ -33,7 +50,7 @@ test('a phone is wiped when its account is deleted on another phone', async ({
   expect(await readAccountData(page, account.accountId)).toEqual({ keys: [], recordCount: 0 });
 });
 
-test('another account on the same phone sees and uploads nothing of the first', async ({
+test('after a sign-out with unsynced changes, another account sees and uploads none of them', async ({
   page,
   request,
   account,
@@ -42,10 +59,14 @@ test('another account on the same phone sees and uploads nothing of the first', 
   const otherAccount = await TestAccount.signIn(request);
   await otherAccount.updateSettings({ currency: 'TWD' });
   await otherAccount.addTrip({ pickupAt: toInstant('15:00'), destText: 'Keelung' });
+  await account.addTrip({ status: 'pending', pickupAt: toInstant('11:00') });
   await openApp();
   const unblockApi = await blockApi(page);
-  await relaunchWithQueuedTrip(page, account);
-  await revokeSession(page);
+  await confirmOnlyTrip(page);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign out anyway' }).click();
+  await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
   await unblockApi();
 
   await requestCode(page, otherAccount.email);

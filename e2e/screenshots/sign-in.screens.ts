@@ -1,6 +1,6 @@
 import { expect } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';
-import { revokeSession } from '../support/sync';
+import { reconnectNetwork, revokeSession } from '../support/sync';
 
 test('Sign-in', async ({ page, account, t, captureScreen }) => {
   await page.addInitScript(() => localStorage.setItem('stand-in:social-providers', 'apple,google'));
@@ -18,7 +18,7 @@ test('Sign-in', async ({ page, account, t, captureScreen }) => {
 test('Sign-in after the session ended', async ({ page, t, openApp, captureScreen }) => {
   await openApp();
   await revokeSession(page);
-  await page.reload();
+  await reconnectNetwork(page);
   await expect(page.getByText(t('signIn:expiredTitle'))).toBeVisible();
   await captureScreen('sign-in-expired');
 

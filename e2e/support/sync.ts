@@ -8,6 +8,7 @@ import { serializeStoredValue } from '@/shared/storage/stored-format';
 
 import type { TestAccount } from './account';
 import { API_URL, toInstant } from './environment';
+import { expect, getTripCards, getVisibleText } from './fixtures';
 
 /** Unlike `context.setOffline`, this still lets the page itself reload. Returns a function that unblocks. */
 export async function blockApi(page: Page): Promise<() => Promise<void>> {
@@ -47,6 +48,12 @@ export async function revokeSession(page: Page): Promise<void> {
   await page.request.post(`${API_URL}/auth/sign-out`, { headers, failOnStatusCode: true });
 }
 
+/** Makes the app sync now instead of at its next retry. */
+export async function reconnectNetwork(page: Page): Promise<void> {
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+}
+
 export async function requestCode(page: Page, email: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('button', { name: 'Send me a code' }).click();
@@ -54,4 +61,12 @@ export async function requestCode(page: Page, email: string): Promise<void> {
 
 export function enterCode(page: Page, code: string): Promise<void> {
   return page.getByRole('textbox', { name: 'Code' }).fill(code);
+}
+
+/** Confirms the only trip on Today, and returns to Today. */
+export async function confirmOnlyTrip(page: Page): Promise<void> {
+  await getTripCards(page).click();
+  await page.getByRole('button', { name: 'Confirm trip' }).click();
+  await expect(getVisibleText(page, 'Trip confirmed').first()).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
 }

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { RequiredField, TripInput } from '@/entities/trip';
+import type { IncomingShare } from '@/shared/device';
 import type { DayKey } from '@/shared/lib/time';
 
 export type TabRoutes = {
@@ -14,8 +15,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
-  /** `day` prefills the date of a trip that is entered manually. */
-  Capture: { day?: DayKey };
+  /** `day` prefills the date of a trip that is entered manually; `share` is input from another app. */
+  Capture: { day?: DayKey; share?: IncomingShare };
 
   OrderReview: { captureId: string };
 

@@ -13,7 +13,7 @@ export type ExtractionResult =
   | { kind: 'failed'; failure: ExtractionFailure }
   | { kind: 'cancelled' };
 
-export interface CaptureTime {
+interface CaptureTime {
   capturedAt: number;
   timeZone: string;
 }

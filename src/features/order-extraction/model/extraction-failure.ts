@@ -2,7 +2,7 @@ import type { ApiError } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 
 /** Sending the same input again later can succeed. */
-const TRANSIENT_FAILURES = ['offline', 'timeout', 'busy', 'signed_out'] as const;
+const RETRYABLE_FAILURES = ['offline', 'timeout', 'busy', 'signed_out', 'extraction_failed'] as const;
 
 const PERMANENT_FAILURES = [
   'no_order',
@@ -21,19 +21,18 @@ const PERMANENT_FAILURES = [
   'audio_language_unsupported',
   'payload_too_large',
   'file_missing',
-  'extraction_failed',
 ] as const;
 
-export type ExtractionFailure = (typeof TRANSIENT_FAILURES)[number] | (typeof PERMANENT_FAILURES)[number];
+export type ExtractionFailure = (typeof RETRYABLE_FAILURES)[number] | (typeof PERMANENT_FAILURES)[number];
 
-export function isTransientFailure(failure: ExtractionFailure): boolean {
-  return TRANSIENT_FAILURES.some((code) => code === failure);
+export function isRetryableFailure(failure: ExtractionFailure): boolean {
+  return RETRYABLE_FAILURES.some((code) => code === failure);
 }
 
 /** An unknown code, such as one of a newer server, reads as a general failure. */
 export function parseFailureCode(code: string | null): ExtractionFailure {
   return (
-    [...TRANSIENT_FAILURES, ...PERMANENT_FAILURES].find((known) => known === code) ?? 'extraction_failed'
+    [...RETRYABLE_FAILURES, ...PERMANENT_FAILURES].find((known) => known === code) ?? 'extraction_failed'
   );
 }
 

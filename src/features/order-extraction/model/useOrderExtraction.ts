@@ -3,14 +3,14 @@ import { useEffect, useRef, useState } from 'react';
 import { useApiClient } from '@/shared/api';
 import { useDeviceServices } from '@/shared/device';
 
-import { requestExtraction, type CaptureTime, type ExtractionResult } from '../api/request-extraction';
+import { requestExtraction, type ExtractionResult } from '../api/request-extraction';
 import type { ExtractionInput } from './extraction-input';
 
 interface OrderExtraction {
   /** The uploaded share from 0 to 1, which stays 1 while the server reads; null when idle. */
   progress: number | null;
-  /** Cancels an earlier request. `captureTime` defaults to now. Never rejects. */
-  extract(input: ExtractionInput, captureTime?: CaptureTime): Promise<ExtractionResult>;
+  /** Cancels an earlier request. Never rejects. */
+  extract(input: ExtractionInput): Promise<ExtractionResult>;
   cancel(): void;
 }
 
@@ -22,10 +22,8 @@ export function useOrderExtraction(): OrderExtraction {
   const [progress, setProgress] = useState<number | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function extract(
-    input: ExtractionInput,
-    captureTime = { capturedAt: Date.now(), timeZone: services.getLocale().timeZone },
-  ): Promise<ExtractionResult> {
+  async function extract(input: ExtractionInput): Promise<ExtractionResult> {
+    const captureTime = { capturedAt: Date.now(), timeZone: services.getLocale().timeZone };
     controllerRef.current?.abort();
     const controller = new AbortController();
     controllerRef.current = controller;

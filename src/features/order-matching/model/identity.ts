@@ -16,6 +16,8 @@ type Identity = Partial<Pick<TripInput, 'passengerName' | 'passengerPhone' | 'fl
 
 const ENGLISH_TITLE = /^(mr|mrs|ms|miss|mister|missus|dr|doctor)\b\.?/;
 const CHINESE_TITLE = /(先生|小姐|女士|太太|經理|老師|醫師|董事長|總經理|董|總|姐|哥)$/;
+const MALE_TITLE = /^\s*(mr|mister)\b|先生\s*$/i;
+const FEMALE_TITLE = /^\s*(mrs|ms|miss|missus)\b|(小姐|女士|太太)\s*$/i;
 const HAN_CHARACTER = /[\u3400-\u9FFF]/;
 
 function listNameWords(name: string): string[] {
@@ -25,6 +27,8 @@ function listNameWords(name: string): string[] {
 
 /** A title with a surname ("Ms Wang", "王小姐") agrees with any full name that has that surname. */
 export function isSameName(firstName: string, secondName: string): boolean {
+  const names = [firstName, secondName];
+  if ([MALE_TITLE, FEMALE_TITLE].every((title) => names.some((name) => title.test(name)))) return false;
   const [firstWords, secondWords] = [listNameWords(firstName), listNameWords(secondName)];
   if (firstWords.length === 0 || secondWords.length === 0) return foldText(firstName) === foldText(secondName);
   if (HAN_CHARACTER.test(firstName) && HAN_CHARACTER.test(secondName)) {

@@ -21,3 +21,4 @@ export { settings } from './settings';
 export { tripDetail } from './trip-detail';
 export { calendar } from './calendar';
 export { fitCheck } from './fit-check';
+export { capture } from './capture';

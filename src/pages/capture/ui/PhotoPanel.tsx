@@ -1,0 +1,78 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+
+import { useDeviceServices, type ImageSource, type LocalFile } from '@/shared/device';
+import { useTranslation } from '@/shared/i18n';
+import { ActionTile, Banner, Button, Card, EmptyState, IconButton, showErrorToast } from '@/shared/ui';
+
+import { usePermissionDenial } from '../model/usePermissionDenial';
+
+const PREVIEW_STYLE = { width: '100%', height: 300 } as const;
+const IMAGE_SOURCES = ['gallery', 'camera'] as const;
+
+interface PhotoPanelProps {
+  image: LocalFile | null;
+  onChange: (image: LocalFile | null) => void;
+}
+
+export function PhotoPanel({ image, onChange }: PhotoPanelProps) {
+  const { t } = useTranslation(['capture', 'common']);
+  const { imagePicker, clipboard, links } = useDeviceServices();
+  const denials = { camera: usePermissionDenial('camera'), gallery: usePermissionDenial('gallery') };
+
+  async function pickImage(source: ImageSource): Promise<void> {
+    const result = await imagePicker.pickImage(source);
+    if (result.kind === 'picked') onChange(result.file);
+    if (result.kind === 'denied') denials[source].markDenied();
+    if (result.kind === 'failed') showErrorToast(t(source === 'camera' ? 'photo.cameraFailed' : 'fileUnreadable'));
+  }
+
+  async function pasteImage(): Promise<void> {
+    const file = await clipboard.readImage();
+    if (file) onChange(file);
+    else showErrorToast(t('photo.nothingToPaste'));
+  }
+
+  return (
+    <>
+      {IMAGE_SOURCES.filter((source) => denials[source].isDenied).map((source) => (
+        <Banner
+          key={source}
+          tone="warning"
+          icon="lock-closed"
+          title={t(`denied.${source}.title`)}
+          message={t(`denied.${source}.message`)}
+          action={{ label: t('common:openSettings'), onPress: links.openSettings }}
+        />
+      ))}
+      {image ? (
+        <>
+          <Card variant="soft" isFlush className="overflow-hidden p-3">
+            <Image source={{ uri: image.uri }} alt={t('photo.preview')} contentFit="contain" style={PREVIEW_STYLE} />
+            <IconButton
+              icon="trash-outline"
+              label={t('photo.remove')}
+              onPress={() => onChange(null)}
+              className="absolute right-2 top-2"
+            />
+          </Card>
+          <View className="flex-row gap-2">
+            <ActionTile icon="images-outline" label={t('photo.replace')} onPress={() => pickImage('gallery')} />
+            <ActionTile icon="camera-outline" label={t('photo.camera')} onPress={() => pickImage('camera')} />
+          </View>
+        </>
+      ) : (
+        <>
+          <EmptyState
+            icon="image-outline"
+            title={t('photo.emptyTitle')}
+            message={t('photo.emptyMessage')}
+            action={{ label: t('photo.gallery'), onPress: () => pickImage('gallery') }}
+            secondaryAction={{ label: t('photo.paste'), onPress: pasteImage }}
+          />
+          <Button variant="secondary" icon="camera-outline" label={t('photo.camera')} onPress={() => pickImage('camera')} />
+        </>
+      )}
+    </>
+  );
+}

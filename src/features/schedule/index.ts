@@ -1,2 +1,3 @@
 export * from './model/route-queries';
 export * from './model/useSchedule';
+export * from './model/trip-route';

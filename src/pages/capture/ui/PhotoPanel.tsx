@@ -42,7 +42,7 @@ export function PhotoPanel({ image, onChange }: PhotoPanelProps) {
           icon="lock-closed"
           title={t(`denied.${source}.title`)}
           message={t(`denied.${source}.message`)}
-          action={{ label: t('common:openSettings'), onPress: links.openSettings }}
+          action={{ label: t('common:openSettings'), onPress: links.openAppSettings }}
         />
       ))}
       {image ? (

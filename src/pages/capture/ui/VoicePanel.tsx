@@ -91,7 +91,7 @@ export function VoicePanel({ clip, recording, onChange }: VoicePanelProps) {
         tone="warning"
         title={t('denied.microphone.title')}
         message={t('denied.microphone.message')}
-        action={{ label: t('common:openSettings'), onPress: links.openSettings }}
+        action={{ label: t('common:openSettings'), onPress: links.openAppSettings }}
       />
     );
   }

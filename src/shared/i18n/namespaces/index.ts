@@ -22,3 +22,5 @@ export { tripDetail } from './trip-detail';
 export { calendar } from './calendar';
 export { fitCheck } from './fit-check';
 export { capture } from './capture';
+export { drafts } from './drafts';
+export { orderReview } from './order-review';

@@ -1,0 +1,18 @@
+import { listLegs, sumRouteEstimates, type Leg, type Routes } from '@/entities/route';
+import { estimateDurationMin, listWaypoints, type TripFields } from '@/entities/trip';
+
+export function listTripLegs(trip: TripFields): Leg[] {
+  return listLegs(listWaypoints(trip));
+}
+
+/** The estimates that the cached routes give. A charter lasts as long as it is booked, not as its drive. */
+export function getRouteFields(
+  trip: TripFields,
+  routes: Routes,
+  airportWaitMin: number,
+): Partial<Pick<TripFields, 'estKm' | 'estDurationMin'>> {
+  const estimate = sumRouteEstimates(routes, listTripLegs(trip));
+  if (!estimate) return {};
+  if (trip.direction === 'charter') return { estKm: estimate.km };
+  return { estKm: estimate.km, estDurationMin: estimateDurationMin(trip, estimate.durationMin, airportWaitMin) };
+}

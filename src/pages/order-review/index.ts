@@ -1,0 +1,1 @@
+export { OrderReviewPage } from './ui/OrderReviewPage';

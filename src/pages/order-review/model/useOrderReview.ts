@@ -1,0 +1,62 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import { listWaitingOrders, useCapture } from '@/entities/capture';
+import { usePassengers } from '@/entities/passenger';
+import { useRoutes } from '@/entities/route';
+import { useSettings } from '@/entities/settings';
+import { useTripIndex, useTrips, type Trip } from '@/entities/trip';
+import { listTripLegs, useRoutePrefetch } from '@/features/schedule';
+
+import { createReviewItem, isAlreadySaved, isSelectable, type ReviewItem } from './review-items';
+import { planEdit } from './review-plan';
+
+export interface ReviewRow {
+  item: ReviewItem;
+  /** The trip as it would be saved. */
+  trip: Trip | undefined;
+  isTicked: boolean;
+}
+
+/** The capture's waiting orders, each against the calendar as it is now. */
+export function useOrderReview(captureId: string) {
+  const capture = useCapture(captureId);
+  const trips = useTrips();
+  const index = useTripIndex();
+  const passengers = usePassengers();
+  const routes = useRoutes();
+  const { airportWaitMin } = useSettings();
+  const [tickByOrderIndex, setTickByOrderIndex] = useState<Record<number, boolean>>({});
+  const [tripIdByOrderIndex, setTripIdByOrderIndex] = useState<Record<number, string>>({});
+
+  const items = useMemo(() => {
+    if (!capture) return [];
+    return listWaitingOrders(capture, trips).map((entry) =>
+      createReviewItem(capture, entry, tripIdByOrderIndex[entry.orderIndex], { index, passengers }),
+    );
+  }, [capture, trips, index, passengers, tripIdByOrderIndex]);
+
+  const plannedTrips = useMemo(
+    () => items.map((item) => planEdit(item, { routes, airportWaitMin })?.trip),
+    [items, routes, airportWaitMin],
+  );
+  useRoutePrefetch(plannedTrips.flatMap((trip) => (trip && trip.status !== 'cancelled' ? listTripLegs(trip) : [])));
+
+  const rows = items.map(
+    (item, itemIndex): ReviewRow => ({
+      item,
+      trip: plannedTrips[itemIndex],
+      isTicked: isSelectable(item) && (tickByOrderIndex[item.orderIndex] ?? !isAlreadySaved(item)),
+    }),
+  );
+
+  const setTicked = useCallback((orderIndexes: readonly number[], isTicked: boolean) => {
+    const updates = Object.fromEntries(orderIndexes.map((orderIndex) => [orderIndex, isTicked]));
+    setTickByOrderIndex((current) => ({ ...current, ...updates }));
+  }, []);
+
+  function chooseTrip(orderIndex: number, tripId: string): void {
+    setTripIdByOrderIndex((current) => ({ ...current, [orderIndex]: tripId }));
+  }
+
+  return { capture, rows, setTicked, chooseTrip };
+}

@@ -1,0 +1,83 @@
+import { useMoneyFormatter } from '@/entities/settings';
+import type { TripFields, TripInput } from '@/entities/trip';
+import { useDeviceServices } from '@/shared/device';
+import { useFormatters, useTranslation } from '@/shared/i18n';
+import { formatPhone } from '@/shared/lib/phone';
+import { toDayKey } from '@/shared/lib/time';
+
+const SHOWN_FIELDS = [
+  'flightAt',
+  'dropoffAt',
+  'originText',
+  'destText',
+  'stops',
+  'direction',
+  'flightNo',
+  'airport',
+  'terminal',
+  'passengerName',
+  'passengerPhone',
+  'paxCount',
+  'luggageCount',
+  'childSeats',
+  'vehicleType',
+  'specialNeeds',
+  'signText',
+  'fare',
+  'passengerPayableAmount',
+  'commissionAmount',
+  'amountPaid',
+  'paymentMethod',
+  'notes',
+] as const;
+
+type ShownField = (typeof SHOWN_FIELDS)[number];
+
+export interface ValueChange {
+  field: ShownField | 'pickupAt';
+  oldText: string | null;
+  newText: string;
+}
+
+export function useValueFormatters() {
+  const { t } = useTranslation(['orderReview', 'trip']);
+  const { formatDay, formatTime, formatDayTime } = useFormatters();
+  const formatMoney = useMoneyFormatter();
+  const { getLocale } = useDeviceServices();
+
+  function formatWhen({ pickupAt, pickupDate }: Partial<Pick<TripFields, 'pickupAt' | 'pickupDate'>>): string | null {
+    if (pickupAt) return formatDayTime(pickupAt);
+    return pickupDate ? formatDay(pickupDate) : null;
+  }
+
+  function formatValue(trip: TripInput, field: ShownField): string | null {
+    const value = trip[field];
+    if (Array.isArray(value)) return value.map(({ text }) => text).join(' → ') || null;
+    if (field === 'direction') return trip.direction && t(`trip:direction.${trip.direction}`);
+    if (field === 'paymentMethod') return trip.paymentMethod && t(`trip:paymentMethod.${trip.paymentMethod}`);
+    if (typeof value !== 'number') return value && field === 'passengerPhone' ? formatPhone(value, getLocale().regionCode) : value;
+    if (field === 'flightAt' || field === 'dropoffAt') {
+      return trip.pickupAt && toDayKey(trip.pickupAt) === toDayKey(value) ? formatTime(value) : formatDayTime(value);
+    }
+    return field === 'paxCount' || field === 'luggageCount' || field === 'childSeats' ? String(value) : formatMoney(value);
+  }
+
+  function formatNewPickup(current: TripInput, next: TripInput): string | null {
+    const isSameDay = current.pickupAt && next.pickupAt && toDayKey(current.pickupAt) === toDayKey(next.pickupAt);
+    return isSameDay && next.pickupAt ? formatTime(next.pickupAt) : formatWhen(next);
+  }
+
+  /** Each value that `update` alters, as the driver reads it before and after. */
+  function listValueChanges(current: TripInput, update: Partial<TripInput>): ValueChange[] {
+    const next = { ...current, ...update };
+    const changes = SHOWN_FIELDS.filter((field) => field in update).map(
+      (field): ValueChange => ({ field, oldText: formatValue(current, field), newText: formatValue(next, field) ?? '' }),
+    );
+    if ('pickupAt' in update || 'pickupDate' in update) {
+      changes.unshift({ field: 'pickupAt', oldText: formatWhen(current), newText: formatNewPickup(current, next) ?? '' });
+    }
+    return changes.filter(({ oldText, newText }) => oldText !== newText);
+  }
+
+  return { formatWhen, listValueChanges };
+}

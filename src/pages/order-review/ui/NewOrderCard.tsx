@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+
+import { getOpenHints } from '@/entities/capture';
+import { listMissingRequiredFields, MissingInfoBadge, useRouteFormatter, type Trip } from '@/entities/trip';
+import { useFormatters, useTranslation } from '@/shared/i18n';
+import { formatAmount } from '@/shared/lib/money';
+import { joinParts } from '@/shared/lib/text';
+import { Badge, Text } from '@/shared/ui';
+
+import type { NewItem } from '../model/review-items';
+import { useValueFormatters } from '../model/useValueFormatters';
+import { BadgeRow, ReviewCardFrame, type Selection } from './ReviewCardFrame';
+import { VerdictBadge } from './VerdictBadge';
+
+interface NewOrderCardProps {
+  item: NewItem;
+  trip: Trip;
+  tickedTrips: readonly Trip[];
+  selection: Selection;
+  onPress: () => void;
+}
+
+export function NewOrderCard({ item, trip, tickedTrips, selection, onPress }: NewOrderCardProps) {
+  const { t } = useTranslation(['orderReview', 'trip']);
+  const { formatTime } = useFormatters();
+  const { formatWhen } = useValueFormatters();
+  const formatRoute = useRouteFormatter();
+  const { duplicate, values, order } = item;
+  const when = formatWhen(trip) ?? t('noDate');
+  const hintCount = Object.keys(getOpenHints(order)).length;
+  const summary = joinParts([
+    trip.direction === 'charter' && t('trip:direction.charter'),
+    trip.vehicleType,
+    trip.flightNo,
+    trip.paxCount !== null && t('trip:paxCount', { count: trip.paxCount }),
+    trip.stops.length > 0 && t('trip:stopCount', { count: trip.stops.length }),
+    values.passengerName,
+  ]);
+
+  return (
+    <ReviewCardFrame label={`${when}, ${formatRoute(trip)}`} selection={selection} onPress={onPress}>
+      <View className="flex-row gap-3">
+        <Text weight="bold" className="flex-1">
+          {when}
+        </Text>
+        {trip.fare !== null && <Text weight="semibold">{formatAmount(trip.fare)}</Text>}
+      </View>
+      <Text>{formatRoute(trip)}</Text>
+      {summary !== '' && (
+        <Text variant="footnote" color="muted">
+          {summary}
+        </Text>
+      )}
+      <BadgeRow>
+        {duplicate && (
+          <Badge
+            icon="copy"
+            label={duplicate.pickupAt === null ? t('duplicateOfDraft') : t('duplicate', { time: formatTime(duplicate.pickupAt) })}
+          />
+        )}
+        {trip.pickupAt !== null && (!duplicate || selection.isTicked) && <VerdictBadge trip={trip} tickedTrips={tickedTrips} />}
+        <MissingInfoBadge fields={listMissingRequiredFields(trip)} />
+        {hintCount > 0 && !duplicate && <Badge tone="warning" icon="alert-circle" label={t('toCheck', { count: hintCount })} />}
+      </BadgeRow>
+    </ReviewCardFrame>
+  );
+}

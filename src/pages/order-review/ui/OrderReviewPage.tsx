@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useTranslation } from '@/shared/i18n';
+import { joinParts } from '@/shared/lib/text';
+import { useAppNavigation, useRouteParams } from '@/shared/navigation';
+import { Button, Checkbox, EmptyState, ListScreen, StackHeader } from '@/shared/ui';
+import { OrderSource } from '@/widgets/order-source';
+
+import { isAlreadySaved, isSelectable } from '../model/review-items';
+import { useOrderReview } from '../model/useOrderReview';
+import { useReviewExit } from '../model/useReviewExit';
+import { useReviewLabels } from '../model/useReviewLabels';
+import { useReviewSave } from '../model/useReviewSave';
+import { ReviewCard } from './ReviewCard';
+
+const MIN_SELECT_ALL_COUNT = 5;
+
+export function OrderReviewPage() {
+  const { t } = useTranslation(['orderReview', 'common']);
+  const navigation = useAppNavigation();
+  const { captureId } = useRouteParams<'OrderReview'>();
+  const { capture, rows, setTicked, chooseTrip } = useOrderReview(captureId);
+  const { formatTitle, formatSaveLabel } = useReviewLabels();
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  const items = rows.map(({ item }) => item);
+  const tickedRows = rows.filter(({ isTicked }) => isTicked);
+  const tickedItems = tickedRows.map(({ item }) => item);
+  const tickedTrips = tickedRows.flatMap(({ trip }) => trip ?? []);
+  const saveRows = useReviewSave(captureId);
+  const finishReview = useReviewExit(captureId, items);
+  const hasTicks = tickedRows.length > 0;
+
+  function toggleAll(): void {
+    const toggledItems = hasTicks ? tickedItems : items.filter((item) => isSelectable(item) && !isAlreadySaved(item));
+    setTicked(toggledItems.map(({ orderIndex }) => orderIndex), !hasTicks);
+  }
+
+  async function save(): Promise<void> {
+    if (await saveRows(rows, isConfirmed)) await finishReview();
+  }
+
+  const header = (
+    <StackHeader
+      title={formatTitle(items)}
+      onBack={() => navigation.goBack()}
+      actions={
+        rows.length >= MIN_SELECT_ALL_COUNT && <Button variant="text" label={t(hasTicks ? 'untickAll' : 'tickAll')} onPress={toggleAll} />
+      }
+    />
+  );
+
+  const footer = (
+    <View className="grow gap-1">
+      {tickedItems.some(({ kind }) => kind === 'new') && (
+        <Checkbox label={t('confirmToo')} isChecked={isConfirmed} onChange={setIsConfirmed} className="-mt-2" />
+      )}
+      <Button
+        variant={hasTicks ? 'primary' : 'secondary'}
+        label={hasTicks ? formatSaveLabel(tickedItems) : t('common:done')}
+        onPress={hasTicks ? save : finishReview}
+      />
+    </View>
+  );
+
+  const sourceName = capture?.source?.sourceName;
+  return (
+    <ListScreen
+      header={header}
+      footer={footer}
+      data={rows}
+      keyExtractor={({ item }) => String(item.orderIndex)}
+      getItemType={({ item }) => item.kind}
+      renderItem={({ item: row }) => (
+        <ReviewCard {...{ captureId, row, tickedTrips }} onTick={setTicked} onChooseTrip={chooseTrip} />
+      )}
+      ListHeaderComponent={
+        <View className="pb-3">
+          <OrderSource isCollapsible captureId={captureId} title={sourceName && joinParts([sourceName, t('originalMessage')])} />
+        </View>
+      }
+      ListEmptyComponent={<EmptyState icon="checkmark-done" tone="success" title={t('emptyTitle')} message={t('emptyMessage')} />}
+    />
+  );
+}

@@ -2,6 +2,8 @@ import { useReminders, useReminderTaps } from '@/features/reminders';
 import { useScheduleRange } from '@/features/schedule';
 import { DAY_MS, getDayStart, useToday } from '@/shared/lib/time';
 
+import { useCaptureTasks } from './capture-tasks/useCaptureTasks';
+
 const ROUTE_PREFETCH_PERIOD_MS = 30 * DAY_MS;
 
 /** Work that runs for as long as an account is open, whichever screen is shown. */
@@ -11,5 +13,6 @@ export function BackgroundTasks() {
   useScheduleRange(todayStart, todayStart + ROUTE_PREFETCH_PERIOD_MS);
   useReminders();
   useReminderTaps();
+  useCaptureTasks();
   return null;
 }

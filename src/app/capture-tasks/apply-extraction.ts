@@ -32,7 +32,12 @@ function readDraft(store: LocalStore, captureId: string): Draft | undefined {
   return { tripId: trip.id, values: toTripInput(trip, passenger), touchedFields: capture.touchedFields };
 }
 
-async function fillDraft({ store, createId }: ApplyContext, draft: Draft, order: Order, routes: Routes): Promise<Order> {
+async function fillDraft(
+  { store, createId }: ApplyContext,
+  draft: Draft,
+  order: Order,
+  routes: Routes,
+): Promise<Order> {
   const { tripId, values, touchedFields } = draft;
   const fill = getDraftFill(values, touchedFields, order.fields);
   const { airportWaitMin } = selectSettings(store.state.getState());
@@ -46,14 +51,21 @@ async function fillDraft({ store, createId }: ApplyContext, draft: Draft, order:
 }
 
 /** Returns `orders` with the outcome of the one that the draft stands for. The others wait for review. */
-async function resolveDraft(context: ApplyContext, draft: Draft, orders: Order[], routes: Routes): Promise<Order[]> {
+async function resolveDraft(
+  context: ApplyContext,
+  draft: Draft,
+  orders: Order[],
+  routes: Routes,
+): Promise<Order[]> {
   const { store } = context;
   const order = findDraftOrder(draft.values, orders);
   const replaceOrder = (next: Order) => orders.map((other) => (other === order ? next : other));
 
   // The driver has already finished this trip by hand, and nothing unchecked goes into it.
   if (draft.values.status !== 'pending') {
-    return order && orders.length === 1 ? replaceOrder({ ...order, tripId: draft.tripId, hints: {}, outcome: 'saved' }) : orders;
+    return order && orders.length === 1
+      ? replaceOrder({ ...order, tripId: draft.tripId, hints: {}, outcome: 'saved' })
+      : orders;
   }
 
   const matchContext = { index: getTripIndex(store), passengers: store.getRecords(passengerCollection) };
@@ -67,7 +79,11 @@ async function resolveDraft(context: ApplyContext, draft: Draft, orders: Order[]
 }
 
 /** Writes a late extraction result into the capture and its draft. */
-export async function applyExtraction(context: ApplyContext, captureId: string, extraction: Extraction): Promise<void> {
+export async function applyExtraction(
+  context: ApplyContext,
+  captureId: string,
+  extraction: Extraction,
+): Promise<void> {
   const { store, createId, loadRoutes } = context;
   const newOrders = extraction.orders.map((order) => createOrder(order, createId()));
   const routes = await loadRoutes(listTripLegs(createUnsavedTrip(captureId, newOrders[0]?.fields ?? {})));

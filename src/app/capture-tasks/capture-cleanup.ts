@@ -13,7 +13,10 @@ function listUnusedCaptures(store: LocalStore): Capture[] {
 }
 
 /** Removes each capture, with its file, once no trip uses it and none of its orders waits for review. */
-export function startCaptureCleanup(store: LocalStore, { files, crashReporting }: DeviceServices): Unsubscribe {
+export function startCaptureCleanup(
+  store: LocalStore,
+  { files, crashReporting }: DeviceServices,
+): Unsubscribe {
   let isCleanupDue = true;
 
   function removeUnusedCaptures(): void {
@@ -33,7 +36,10 @@ export function startCaptureCleanup(store: LocalStore, { files, crashReporting }
 
   const unsubscribers = [
     store.state.subscribe(removeUnusedCaptures),
-    store.subscribeToRecords(tripCollection, (updates) => updates.some(({ next }) => !next) && requestCleanup()),
+    store.subscribeToRecords(
+      tripCollection,
+      (updates) => updates.some(({ next }) => !next) && requestCleanup(),
+    ),
     store.subscribeToRecords(
       captureCollection,
       (updates) => updates.some(({ previous, next }) => previous && next) && requestCleanup(),

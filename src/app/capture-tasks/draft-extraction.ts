@@ -23,7 +23,10 @@ interface ExtractionContext extends ApplyContext {
   client: ApiClient;
 }
 
-async function readInput({ store, services }: ExtractionContext, capture: Capture): Promise<ExtractionInput | null> {
+async function readInput(
+  { store, services }: ExtractionContext,
+  capture: Capture,
+): Promise<ExtractionInput | null> {
   if (capture.text !== null || capture.kind === 'text') return { kind: 'text', text: capture.text ?? '' };
   const file = capture.fileName && (await services.files.resolve(store.accountId, capture.fileName));
   return file ? { kind: capture.kind, file } : null;
@@ -60,7 +63,8 @@ export function startDraftExtraction(context: ExtractionContext): Unsubscribe {
   }
 
   function isDue({ id, extractionStatus, draftTripId, failedAttemptCount }: Capture): boolean {
-    if (extractionStatus !== 'pending' || !store.getRecords(tripCollection).has(draftTripId ?? '')) return false;
+    if (extractionStatus !== 'pending' || !store.getRecords(tripCollection).has(draftTripId ?? ''))
+      return false;
     return failedAttemptCount === 0 || (retryAtByCaptureId.get(id) ?? 0) <= Date.now();
   }
 
@@ -85,7 +89,8 @@ export function startDraftExtraction(context: ExtractionContext): Unsubscribe {
     }),
     store.subscribeToRecords(captureCollection, (updates) => {
       const isRetryRequested = updates.some(
-        ({ previous, next }) => previous && previous.extractionStatus !== 'pending' && next?.extractionStatus === 'pending',
+        ({ previous, next }) =>
+          previous && previous.extractionStatus !== 'pending' && next?.extractionStatus === 'pending',
       );
       if (isRetryRequested) requestRun();
     }),

@@ -18,7 +18,11 @@ function isEmpty(value: unknown): boolean {
   return value === null || (Array.isArray(value) && value.length === 0);
 }
 
-function listProtectedFields(draft: TripInput, touchedFields: readonly string[], fields: OrderFields): Set<Field> {
+function listProtectedFields(
+  draft: TripInput,
+  touchedFields: readonly string[],
+  fields: OrderFields,
+): Set<Field> {
   const isDecided = (field: Field) => touchedFields.includes(field) || !isEmpty(draft[field]);
   const protectedFields = [
     ...(Object.keys(draft) as Field[]).filter(isDecided),
@@ -36,7 +40,11 @@ function listProtectedFields(draft: TripInput, touchedFields: readonly string[],
 }
 
 /** The values of `fields` that go into `draft`: none that the driver has set or cleared. */
-export function getDraftFill(draft: TripInput, touchedFields: readonly string[], fields: OrderFields): Partial<TripInput> {
+export function getDraftFill(
+  draft: TripInput,
+  touchedFields: readonly string[],
+  fields: OrderFields,
+): Partial<TripInput> {
   const protectedFields = listProtectedFields(draft, touchedFields, fields);
   const { orderText, ...values } = fields;
   const fill: Partial<TripInput> = Object.fromEntries(

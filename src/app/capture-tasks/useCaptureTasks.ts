@@ -15,10 +15,14 @@ function useIncomingShares(): void {
   const { sharing, imagePicker, crashReporting } = useDeviceServices();
   const navigation = useAppNavigation();
   // Pushing leaves whatever the driver was typing, on any page, as it is.
-  const openCapture = useEffectEvent((share: IncomingShare) => navigation.dispatch(StackActions.push('Capture', { share })));
+  const openCapture = useEffectEvent((share: IncomingShare) =>
+    navigation.dispatch(StackActions.push('Capture', { share })),
+  );
 
   useEffect(() => {
-    imagePicker.getPendingImage().then((file) => file && openCapture({ kind: 'image', file }), crashReporting.captureError);
+    imagePicker
+      .getPendingImage()
+      .then((file) => file && openCapture({ kind: 'image', file }), crashReporting.captureError);
     return sharing.subscribeToIncoming((share) => openCapture(share));
   }, [sharing, imagePicker, crashReporting]);
 }
@@ -33,7 +37,14 @@ export function useCaptureTasks(): void {
   useEffect(() => startDraftEditTracking(store, services), [store, services]);
   useEffect(() => startCaptureCleanup(store, services), [store, services]);
   useEffect(
-    () => startDraftExtraction({ store, services, client, createId: services.createId, loadRoutes: (legs) => loadRoutes(legs) }),
+    () =>
+      startDraftExtraction({
+        store,
+        services,
+        client,
+        createId: services.createId,
+        loadRoutes: (legs) => loadRoutes(legs),
+      }),
     [store, services, client],
   );
 }

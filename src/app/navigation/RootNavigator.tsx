@@ -2,6 +2,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type InitialState } from 
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
+import { CapturePage } from '@/pages/capture';
+import { DraftsPage } from '@/pages/drafts';
+import { OrderReviewPage } from '@/pages/order-review';
 import { HomeAndCostPage } from '@/pages/settings';
 import { PickupSignPage } from '@/pages/pickup-sign';
 import { DayPage } from '@/pages/day';
@@ -34,6 +37,9 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Capture" component={CapturePage} options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="OrderReview" component={OrderReviewPage} />
+        <Stack.Screen name="Drafts" component={DraftsPage} />
         <Stack.Screen name="HomeAndCost" component={HomeAndCostPage} />
         <Stack.Screen name="TripDetail" component={TripDetailPage} />
         <Stack.Screen name="PickupSign" component={PickupSignPage} options={{ animation: 'fade' }} />

@@ -1,6 +1,12 @@
 import { useMemo } from 'react';
 
-import { findOrderByTripId, listWaitingOrders, useCaptures, type Capture, type IndexedOrder } from '@/entities/capture';
+import {
+  findOrderByTripId,
+  listWaitingOrders,
+  useCaptures,
+  type Capture,
+  type IndexedOrder,
+} from '@/entities/capture';
 import { isDraft, useTrips, type Trip } from '@/entities/trip';
 
 export type DraftItem =
@@ -12,7 +18,10 @@ function isUnfinished(trip: Trip, capture: Capture | undefined): boolean {
 }
 
 /** Messages with orders to review, then the pending trips that are incomplete or unchecked; newest first. */
-function listDraftItems(trips: ReadonlyMap<string, Trip>, captures: ReadonlyMap<string, Capture>): DraftItem[] {
+function listDraftItems(
+  trips: ReadonlyMap<string, Trip>,
+  captures: ReadonlyMap<string, Capture>,
+): DraftItem[] {
   const orderItems = [...captures.values()]
     .map((capture) => ({ kind: 'orders' as const, capture, orders: listWaitingOrders(capture, trips) }))
     .filter(({ orders }) => orders.length > 0)
@@ -33,5 +42,8 @@ export function useDraftItems(): DraftItem[] {
 
 /** Each draft trip and each order that waits for review counts as one. */
 export function useDraftCount(): number {
-  return useDraftItems().reduce((count, item) => count + (item.kind === 'orders' ? item.orders.length : 1), 0);
+  return useDraftItems().reduce(
+    (count, item) => count + (item.kind === 'orders' ? item.orders.length : 1),
+    0,
+  );
 }

@@ -25,7 +25,8 @@ function isDuplicate(values: Partial<TripInput>, trip: Trip, passengers: Passeng
   if (time === 'unknown' && isSameRoute && flight === 'same') return true;
 
   // The driver may have corrected the saved trip, but a return leg also shares the text of its message.
-  const isPartOf = (orderText: string, savedText: string) => foldText(savedText).includes(foldText(orderText));
+  const isPartOf = (orderText: string, savedText: string) =>
+    foldText(savedText).includes(foldText(orderText));
   const isOtherLeg = time === 'different' && origin === 'different';
   return !isOtherLeg && compareValues(values.orderText, trip.orderText, isPartOf) === 'same';
 }

@@ -22,7 +22,10 @@ const HAN_CHARACTER = /[\u3400-\u9FFF]/;
 
 function listNameWords(name: string): string[] {
   const bareName = name.normalize('NFKC').toLowerCase().trim().replace(ENGLISH_TITLE, '');
-  return bareName.replace(CHINESE_TITLE, '').split(/[\s,./-]+/).filter(Boolean);
+  return bareName
+    .replace(CHINESE_TITLE, '')
+    .split(/[\s,./-]+/)
+    .filter(Boolean);
 }
 
 /** A title with a surname ("Ms Wang", "王小姐") agrees with any full name that has that surname. */
@@ -30,7 +33,8 @@ export function isSameName(firstName: string, secondName: string): boolean {
   const names = [firstName, secondName];
   if ([MALE_TITLE, FEMALE_TITLE].every((title) => names.some((name) => title.test(name)))) return false;
   const [firstWords, secondWords] = [listNameWords(firstName), listNameWords(secondName)];
-  if (firstWords.length === 0 || secondWords.length === 0) return foldText(firstName) === foldText(secondName);
+  if (firstWords.length === 0 || secondWords.length === 0)
+    return foldText(firstName) === foldText(secondName);
   if (HAN_CHARACTER.test(firstName) && HAN_CHARACTER.test(secondName)) {
     const [first, second] = [firstWords.join(''), secondWords.join('')];
     return first.startsWith(second) || second.startsWith(first);

@@ -16,14 +16,19 @@ function shiftInstant(instant: number | null, shiftMs: number): number | null {
 function moveNear(instant: number | undefined, reference: number | null): number | undefined {
   if (instant === undefined || reference === null) return instant;
   const sameDayInstant = combineDayAndTime(toDayKey(reference), getMinuteOfDay(instant));
-  const dayShift = Math.abs(sameDayInstant - reference) > 0.75 * DAY_MS ? Math.sign(reference - sameDayInstant) : 0;
+  const dayShift =
+    Math.abs(sameDayInstant - reference) > 0.75 * DAY_MS ? Math.sign(reference - sameDayInstant) : 0;
   return sameDayInstant + dayShift * DAY_MS;
 }
 
-function readNewTimes(trip: Times, { fields, matchFields, spans }: ParsedOrder): Pick<OrderFields, keyof Times> {
+function readNewTimes(
+  trip: Times,
+  { fields, matchFields, spans }: ParsedOrder,
+): Pick<OrderFields, keyof Times> {
   const isDateWritten = spans.pickupDate !== undefined || getOrderDay(matchFields) !== null;
   if (isDateWritten || (fields.pickupAt ?? fields.flightAt ?? fields.dropoffAt) === undefined) return fields;
-  const reference = trip.pickupAt ?? (trip.pickupDate === null ? null : getDayStart(trip.pickupDate) + DAY_MS / 2);
+  const reference =
+    trip.pickupAt ?? (trip.pickupDate === null ? null : getDayStart(trip.pickupDate) + DAY_MS / 2);
   return {
     pickupAt: moveNear(fields.pickupAt, reference),
     dropoffAt: moveNear(fields.dropoffAt, trip.dropoffAt ?? reference),
@@ -72,7 +77,15 @@ function isNewText(oldText: string | null, text: string | undefined, isSame = is
 
 /** The values of `trip` that a change order alters; empty if the trip is already up to date. */
 export function getTripUpdate(trip: TripInput, order: ParsedOrder): Partial<TripInput> {
-  const { originText, originLat = null, originLng = null, destText, destLat = null, destLng = null, ...rest } = order.fields;
+  const {
+    originText,
+    originLat = null,
+    originLng = null,
+    destText,
+    destLat = null,
+    destLng = null,
+    ...rest
+  } = order.fields;
   const { passengerName, notes, specialNeeds, orderText, sourceName, sourceType, ...otherFields } = rest;
   const values: Partial<TripInput> = {
     ...otherFields,

@@ -14,5 +14,8 @@ export function getRouteFields(
   const estimate = sumRouteEstimates(routes, listTripLegs(trip));
   if (!estimate) return {};
   if (trip.direction === 'charter') return { estKm: estimate.km };
-  return { estKm: estimate.km, estDurationMin: estimateDurationMin(trip, estimate.durationMin, airportWaitMin) };
+  return {
+    estKm: estimate.km,
+    estDurationMin: estimateDurationMin(trip, estimate.durationMin, airportWaitMin),
+  };
 }

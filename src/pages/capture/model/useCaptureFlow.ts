@@ -53,8 +53,12 @@ export function useCaptureFlow({ inputs, source, day, isRecording }: FlowOptions
   function getDestination({ id: captureId, orders }: Capture): Destination {
     const [order, ...otherOrders] = orders;
     const isOneNewOrder =
-      order?.intent === 'create' && otherOrders.length === 0 && !findDuplicateTrip(order.fields, matchContext);
-    return isOneNewOrder ? ['TripEditor', { mode: 'order', captureId, orderIndex: 0 }] : ['OrderReview', { captureId }];
+      order?.intent === 'create' &&
+      otherOrders.length === 0 &&
+      !findDuplicateTrip(order.fields, matchContext);
+    return isOneNewOrder
+      ? ['TripEditor', { mode: 'order', captureId, orderIndex: 0 }]
+      : ['OrderReview', { captureId }];
   }
 
   function reportSaveError(error: unknown): void {
@@ -70,7 +74,9 @@ export function useCaptureFlow({ inputs, source, day, isRecording }: FlowOptions
     if (result.kind === 'cancelled') return;
     haptics.play(result.kind === 'extracted' ? 'success' : 'warning');
     if (result.kind === 'failed') return setFailure(result.failure);
-    await storage.storeExtraction(submission, result).then((capture) => leave(getDestination(capture)), reportSaveError);
+    await storage
+      .storeExtraction(submission, result)
+      .then((capture) => leave(getDestination(capture)), reportSaveError);
   }
 
   async function saveDraft(): Promise<void> {

@@ -1,6 +1,12 @@
 import { useRef } from 'react';
 
-import { addCapture, CAPTURE_DEFAULTS, createOrder, type Capture, type CaptureSource } from '@/entities/capture';
+import {
+  addCapture,
+  CAPTURE_DEFAULTS,
+  createOrder,
+  type Capture,
+  type CaptureSource,
+} from '@/entities/capture';
 import type { TripInput } from '@/entities/trip';
 import {
   isRetryableFailure,

@@ -57,7 +57,8 @@ export function useRecording(onRecorded: (clip: AudioClip) => void): Recording {
     if (!isMountedRef.current) return;
     if (result.kind === 'failed') return showErrorToast(t('voice.failed'));
     onRecorded({ file: result.file, durationMs: result.durationMs });
-    if (result.durationMs > MAX_RECORDING_MS - SECOND_MS) showToast({ message: t('voice.limitReached'), icon: 'time' });
+    if (result.durationMs > MAX_RECORDING_MS - SECOND_MS)
+      showToast({ message: t('voice.limitReached'), icon: 'time' });
   }
 
   async function start(): Promise<void> {

@@ -65,7 +65,13 @@ export function CapturePage() {
 
   const footer =
     flow.progress === null ? (
-      <Button icon="sparkles" label={t('extract')} isDisabled={!submission || problem !== null} onPress={flow.extract} className="grow" />
+      <Button
+        icon="sparkles"
+        label={t('extract')}
+        isDisabled={!submission || problem !== null}
+        onPress={flow.extract}
+        className="grow"
+      />
     ) : (
       <ExtractionProgress progress={flow.progress} onCancel={flow.cancel} />
     );
@@ -76,7 +82,9 @@ export function CapturePage() {
         <SegmentedControl role="tab" label={t('tabs.label')} options={tabs} value={tab} onChange={openTab} />
         {problem && <Banner tone="danger" icon="alert-circle" {...getFailureText(problem)} />}
         {tab === 'image' && <PhotoPanel image={inputs.image} onChange={(image) => update({ image })} />}
-        {tab === 'audio' && <VoicePanel clip={inputs.audio} recording={recording} onChange={(audio) => update({ audio })} />}
+        {tab === 'audio' && (
+          <VoicePanel clip={inputs.audio} recording={recording} onChange={(audio) => update({ audio })} />
+        )}
         {tab === 'text' && (
           <TextPanel
             text={inputs.text}
@@ -88,7 +96,9 @@ export function CapturePage() {
         <SourcePicker
           label={t('orderFrom')}
           sourceId={source?.sourceId ?? null}
-          onChange={(chosen) => setSource(chosen && { sourceId: chosen.id, sourceName: chosen.name, sourceType: chosen.type })}
+          onChange={(chosen) =>
+            setSource(chosen && { sourceId: chosen.id, sourceName: chosen.name, sourceType: chosen.type })
+          }
         />
       </View>
       <FailureSheet

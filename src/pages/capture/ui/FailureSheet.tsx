@@ -37,9 +37,17 @@ export function FailureSheet({ failure, ...actions }: FailureSheetProps) {
       <Text color="secondary">{message}</Text>
       {isRetryable && <Text color="secondary">{t('draftExplanation')}</Text>}
       <View className="gap-2 pt-1">
-        {isLanguageUnsupported && <Button icon="mic-outline" label={t('dictate')} onPress={actions.onDictate} />}
-        {!isRetryable && !isLanguageUnsupported && <Button label={t('changeInput')} onPress={actions.onClose} />}
-        <Button variant={isRetryable ? 'primary' : 'secondary'} label={t('saveAsDraft')} onPress={actions.onSaveDraft} />
+        {isLanguageUnsupported && (
+          <Button icon="mic-outline" label={t('dictate')} onPress={actions.onDictate} />
+        )}
+        {!isRetryable && !isLanguageUnsupported && (
+          <Button label={t('changeInput')} onPress={actions.onClose} />
+        )}
+        <Button
+          variant={isRetryable ? 'primary' : 'secondary'}
+          label={t('saveAsDraft')}
+          onPress={actions.onSaveDraft}
+        />
         <Button variant="secondary" label={t('enterManually')} onPress={actions.onEnterManually} />
         {isRetryable && <Button variant="text" label={t('common:retry')} onPress={actions.onRetry} />}
       </View>

@@ -24,7 +24,8 @@ export function PhotoPanel({ image, onChange }: PhotoPanelProps) {
     const result = await imagePicker.pickImage(source);
     if (result.kind === 'picked') onChange(result.file);
     if (result.kind === 'denied') denials[source].markDenied();
-    if (result.kind === 'failed') showErrorToast(t(source === 'camera' ? 'photo.cameraFailed' : 'fileUnreadable'));
+    if (result.kind === 'failed')
+      showErrorToast(t(source === 'camera' ? 'photo.cameraFailed' : 'fileUnreadable'));
   }
 
   async function pasteImage(): Promise<void> {
@@ -48,7 +49,12 @@ export function PhotoPanel({ image, onChange }: PhotoPanelProps) {
       {image ? (
         <>
           <Card variant="soft" isFlush className="overflow-hidden p-3">
-            <Image source={{ uri: image.uri }} alt={t('photo.preview')} contentFit="contain" style={PREVIEW_STYLE} />
+            <Image
+              source={{ uri: image.uri }}
+              alt={t('photo.preview')}
+              contentFit="contain"
+              style={PREVIEW_STYLE}
+            />
             <IconButton
               icon="trash-outline"
               label={t('photo.remove')}
@@ -57,7 +63,11 @@ export function PhotoPanel({ image, onChange }: PhotoPanelProps) {
             />
           </Card>
           <View className="flex-row gap-2">
-            <ActionTile icon="images-outline" label={t('photo.replace')} onPress={() => pickImage('gallery')} />
+            <ActionTile
+              icon="images-outline"
+              label={t('photo.replace')}
+              onPress={() => pickImage('gallery')}
+            />
             <ActionTile icon="camera-outline" label={t('photo.camera')} onPress={() => pickImage('camera')} />
           </View>
         </>
@@ -70,7 +80,12 @@ export function PhotoPanel({ image, onChange }: PhotoPanelProps) {
             action={{ label: t('photo.gallery'), onPress: () => pickImage('gallery') }}
             secondaryAction={{ label: t('photo.paste'), onPress: pasteImage }}
           />
-          <Button variant="secondary" icon="camera-outline" label={t('photo.camera')} onPress={() => pickImage('camera')} />
+          <Button
+            variant="secondary"
+            icon="camera-outline"
+            label={t('photo.camera')}
+            onPress={() => pickImage('camera')}
+          />
         </>
       )}
     </>

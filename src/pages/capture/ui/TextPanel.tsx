@@ -5,7 +5,14 @@ import { useTranslation } from '@/shared/i18n';
 import { Banner, Button, Card, showErrorToast, showToast, TextInput } from '@/shared/ui';
 
 /** Past the maximum the input scrolls, so that the buttons under a long list stay in view. */
-const INPUT_STYLE = { flex: 0, flexBasis: 'auto', minHeight: 220, maxHeight: 300, paddingHorizontal: 16, paddingTop: 16 } as const;
+const INPUT_STYLE = {
+  flex: 0,
+  flexBasis: 'auto',
+  minHeight: 220,
+  maxHeight: 300,
+  paddingHorizontal: 16,
+  paddingTop: 16,
+} as const;
 
 interface TextPanelProps {
   text: string;
@@ -22,7 +29,8 @@ export function TextPanel({ text, isDictating, onChange, onImagePasted }: TextPa
   async function paste(): Promise<void> {
     const copiedText = await clipboard.readText();
     if (copiedText.trim() !== '') {
-      if (!text.includes(copiedText)) onChange(text.trim() === '' ? copiedText : `${text.trimEnd()}\n\n${copiedText}`);
+      if (!text.includes(copiedText))
+        onChange(text.trim() === '' ? copiedText : `${text.trimEnd()}\n\n${copiedText}`);
       return;
     }
     const image = await clipboard.readImage();
@@ -32,12 +40,17 @@ export function TextPanel({ text, isDictating, onChange, onImagePasted }: TextPa
 
   function clear(): void {
     onChange('');
-    showToast({ message: t('text.cleared'), action: { label: t('common:undo'), onPress: () => onChange(text) } });
+    showToast({
+      message: t('text.cleared'),
+      action: { label: t('common:undo'), onPress: () => onChange(text) },
+    });
   }
 
   return (
     <>
-      {isDictating && <Banner tone="accent" icon="mic" title={t('text.dictateTitle')} message={t('text.dictateMessage')} />}
+      {isDictating && (
+        <Banner tone="accent" icon="mic" title={t('text.dictateTitle')} message={t('text.dictateMessage')} />
+      )}
       <Card isFlush>
         <TextInput
           multiline
@@ -57,7 +70,15 @@ export function TextPanel({ text, isDictating, onChange, onImagePasted }: TextPa
             onPress={paste}
             className="flex-1"
           />
-          {text !== '' && <Button variant="soft" icon="close" label={t('common:clear')} onPress={clear} className="flex-1" />}
+          {text !== '' && (
+            <Button
+              variant="soft"
+              icon="close"
+              label={t('common:clear')}
+              onPress={clear}
+              className="flex-1"
+            />
+          )}
         </View>
       </Card>
     </>

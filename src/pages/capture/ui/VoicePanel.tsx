@@ -4,7 +4,17 @@ import { View } from 'react-native';
 import { AudioPlayback } from '@/entities/capture';
 import { useDeviceServices } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
-import { Badge, Button, Card, EmptyState, IconTile, Pressable, showErrorToast, Text, useConfirm } from '@/shared/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  EmptyState,
+  IconTile,
+  Pressable,
+  showErrorToast,
+  Text,
+  useConfirm,
+} from '@/shared/ui';
 
 import type { AudioClip } from '../model/useCaptureInputs';
 import type { Recording } from '../model/useRecording';

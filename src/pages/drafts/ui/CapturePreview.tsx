@@ -22,7 +22,13 @@ export function CapturePreview({ capture, title }: { capture: Capture; title?: s
   return (
     <View className="flex-row items-center gap-3">
       {kind === 'image' && file ? (
-        <Image source={{ uri: file.uri }} alt="" recyclingKey={capture.id} contentPosition="top" style={THUMBNAIL_STYLE} />
+        <Image
+          source={{ uri: file.uri }}
+          alt=""
+          recyclingKey={capture.id}
+          contentPosition="top"
+          style={THUMBNAIL_STYLE}
+        />
       ) : (
         <IconTile icon={KIND_ICONS[kind]} shape="square" size={THUMBNAIL_SIZE} />
       )}
@@ -36,7 +42,10 @@ export function CapturePreview({ capture, title }: { capture: Capture; title?: s
           </Text>
         ) : null}
         <Text variant="footnote" color="muted">
-          {joinParts([t('addedAt', { day: formatShortDay(capturedAt), time: formatTime(capturedAt) }), source?.sourceName])}
+          {joinParts([
+            t('addedAt', { day: formatShortDay(capturedAt), time: formatTime(capturedAt) }),
+            source?.sourceName,
+          ])}
         </Text>
       </View>
       <Icon name="chevron-forward" size={16} color="muted" />

@@ -1,7 +1,14 @@
 import { View } from 'react-native';
 
 import { updateCapture, type Capture } from '@/entities/capture';
-import { getPickupDay, listMissingRequiredFields, MissingInfoBadge, StatusBadge, TripRoute, type Trip } from '@/entities/trip';
+import {
+  getPickupDay,
+  listMissingRequiredFields,
+  MissingInfoBadge,
+  StatusBadge,
+  TripRoute,
+  type Trip,
+} from '@/entities/trip';
 import { isRetryableFailure, parseFailureCode, useFailureText } from '@/features/order-extraction';
 import { useTripDeletion } from '@/features/trip-deletion';
 import { useFormatters, useTranslation } from '@/shared/i18n';
@@ -17,15 +24,26 @@ function ExtractionState({ capture }: { capture: Capture }) {
   const getFailureText = useFailureText();
   const failure = parseFailureCode(capture.failureCode);
   const requestExtraction = () =>
-    updateCapture(store, capture.id, () => ({ extractionStatus: 'pending', failedAttemptCount: 0 })).catch(() =>
-      showErrorToast(t('common:saveFailed')),
+    updateCapture(store, capture.id, () => ({ extractionStatus: 'pending', failedAttemptCount: 0 })).catch(
+      () => showErrorToast(t('common:saveFailed')),
     );
 
   switch (capture.extractionStatus) {
     case 'none':
-      return <Banner icon="sparkles-outline" message={t('notRead')} action={{ label: t('extract'), onPress: requestExtraction }} />;
+      return (
+        <Banner
+          icon="sparkles-outline"
+          message={t('notRead')}
+          action={{ label: t('extract'), onPress: requestExtraction }}
+        />
+      );
     case 'pending':
-      return <IconText icon="cloud-upload-outline" text={t(capture.failedAttemptCount > 0 ? 'retrying' : 'waiting')} />;
+      return (
+        <IconText
+          icon="cloud-upload-outline"
+          text={t(capture.failedAttemptCount > 0 ? 'retrying' : 'waiting')}
+        />
+      );
     case 'failed':
       return (
         <Banner
@@ -33,11 +51,17 @@ function ExtractionState({ capture }: { capture: Capture }) {
           icon="alert-circle"
           title={getFailureText(failure).title}
           message={t('enterByHand')}
-          action={isRetryableFailure(failure) ? { label: t('common:retry'), onPress: requestExtraction } : undefined}
+          action={
+            isRetryableFailure(failure) ? { label: t('common:retry'), onPress: requestExtraction } : undefined
+          }
         />
       );
     case 'done':
-      return capture.orders.some(({ outcome }) => outcome === 'filled') && <IconText tone="accent" icon="sparkles" text={t('filled')} />;
+      return (
+        capture.orders.some(({ outcome }) => outcome === 'filled') && (
+          <IconText tone="accent" icon="sparkles" text={t('filled')} />
+        )
+      );
   }
 }
 
@@ -52,7 +76,10 @@ export function DraftCard({ trip, capture }: { trip: Trip; capture: Capture | un
 
   return (
     <Card testID="draft-card" className="gap-3">
-      <Pressable onPress={() => navigation.navigate('TripEditor', { mode: 'edit', tripId: trip.id })} className="gap-2">
+      <Pressable
+        onPress={() => navigation.navigate('TripEditor', { mode: 'edit', tripId: trip.id })}
+        className="gap-2"
+      >
         {day !== null && (
           <Text variant="label" color="muted">
             {formatDay(day)}

@@ -1,6 +1,11 @@
 import { getOrderValues, type Capture, type IndexedOrder, type Order } from '@/entities/capture';
 import type { Trip, TripInput } from '@/entities/trip';
-import { findDuplicateTrip, findTargetTrips, getTripUpdate, type MatchContext } from '@/features/order-matching';
+import {
+  findDuplicateTrip,
+  findTargetTrips,
+  getTripUpdate,
+  type MatchContext,
+} from '@/features/order-matching';
 import { toTripInput } from '@/features/save-trip';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 

@@ -26,15 +26,20 @@ function planNewTrip({ order, values }: NewItem, { routes, airportWaitMin }: Est
   return { tripId: order.tripId, fields, trip: createUnsavedTrip(order.tripId, fields) };
 }
 
-function getChangedEstimates({ trip, update }: MatchedItem, { routes, airportWaitMin }: EstimateContext): Partial<TripInput> {
+function getChangedEstimates(
+  { trip, update }: MatchedItem,
+  { routes, airportWaitMin }: EstimateContext,
+): Partial<TripInput> {
   const nextTrip = { ...trip, ...update };
   const estimates = getRouteFields(nextTrip, routes, airportWaitMin);
   if ('originText' in update || 'destText' in update || 'stops' in update) {
     return { estKm: null, ...(nextTrip.direction !== 'charter' && { estDurationMin: null }), ...estimates };
   }
-  if (trip.estDurationMin === null) return { ...estimates, ...(trip.estKm !== null && { estKm: trip.estKm }) };
+  if (trip.estDurationMin === null)
+    return { ...estimates, ...(trip.estKm !== null && { estKm: trip.estKm }) };
   // The drive is the same, and only the wait for an arriving passenger can differ.
-  const waitChangeMin = estimateDurationMin(nextTrip, 0, airportWaitMin) - estimateDurationMin(trip, 0, airportWaitMin);
+  const waitChangeMin =
+    estimateDurationMin(nextTrip, 0, airportWaitMin) - estimateDurationMin(trip, 0, airportWaitMin);
   return { estDurationMin: Math.max(trip.estDurationMin + waitChangeMin, 1) };
 }
 

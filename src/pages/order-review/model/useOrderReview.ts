@@ -39,15 +39,15 @@ export function useOrderReview(captureId: string) {
     () => items.map((item) => planEdit(item, { routes, airportWaitMin })?.trip),
     [items, routes, airportWaitMin],
   );
-  useRoutePrefetch(plannedTrips.flatMap((trip) => (trip && trip.status !== 'cancelled' ? listTripLegs(trip) : [])));
-
-  const rows = items.map(
-    (item, itemIndex): ReviewRow => ({
-      item,
-      trip: plannedTrips[itemIndex],
-      isTicked: isSelectable(item) && (tickByOrderIndex[item.orderIndex] ?? !isAlreadySaved(item)),
-    }),
+  useRoutePrefetch(
+    plannedTrips.flatMap((trip) => (trip && trip.status !== 'cancelled' ? listTripLegs(trip) : [])),
   );
+
+  const rows = items.map((item, itemIndex): ReviewRow => ({
+    item,
+    trip: plannedTrips[itemIndex],
+    isTicked: isSelectable(item) && (tickByOrderIndex[item.orderIndex] ?? !isAlreadySaved(item)),
+  }));
 
   const setTicked = useCallback((orderIndexes: readonly number[], isTicked: boolean) => {
     const updates = Object.fromEntries(orderIndexes.map((orderIndex) => [orderIndex, isTicked]));

@@ -1,6 +1,12 @@
 import { setOrderOutcomes, type OrderOutcome } from '@/entities/capture';
 import { useSettings } from '@/entities/settings';
-import { isActiveConflict, listMissingRequiredFields, listTripConnections, listWorsenedConflicts, tripCollection } from '@/entities/trip';
+import {
+  isActiveConflict,
+  listMissingRequiredFields,
+  listTripConnections,
+  listWorsenedConflicts,
+  tripCollection,
+} from '@/entities/trip';
 import { useSaveTrips } from '@/features/save-trip';
 import { getSchedule, listConnectionLegs, listTripLegs, useRouteLoader } from '@/features/schedule';
 import { useDeviceServices } from '@/shared/device';
@@ -12,7 +18,10 @@ import { isAlreadySaved, type ReviewItem } from './review-items';
 import { planEdit, type PlannedEdit } from './review-plan';
 import type { ReviewRow } from './useOrderReview';
 
-export function assignOutcome(items: readonly ReviewItem[], outcome: OrderOutcome): Record<number, OrderOutcome> {
+export function assignOutcome(
+  items: readonly ReviewItem[],
+  outcome: OrderOutcome,
+): Record<number, OrderOutcome> {
   return Object.fromEntries(items.map(({ orderIndex }) => [orderIndex, outcome]));
 }
 
@@ -30,12 +39,15 @@ function listConnectionChanges(store: LocalStore, edits: readonly PlannedEdit[])
 }
 
 function addConfirmation(edit: PlannedEdit, store: LocalStore): PlannedEdit {
-  const isConfirmable = !store.getRecords(tripCollection).has(edit.tripId) && listMissingRequiredFields(edit.trip).length === 0;
+  const isConfirmable =
+    !store.getRecords(tripCollection).has(edit.tripId) && listMissingRequiredFields(edit.trip).length === 0;
   return isConfirmable ? { ...edit, fields: { ...edit.fields, status: 'confirmed' } } : edit;
 }
 
 /** Returns a function that saves the ticked rows in one commit, and resolves to whether it did. */
-export function useReviewSave(captureId: string): (rows: readonly ReviewRow[], isConfirmed: boolean) => Promise<boolean> {
+export function useReviewSave(
+  captureId: string,
+): (rows: readonly ReviewRow[], isConfirmed: boolean) => Promise<boolean> {
   const { t } = useTranslation(['orderReview', 'common']);
   const store = useLocalStore();
   const { haptics, crashReporting } = useDeviceServices();
@@ -46,7 +58,12 @@ export function useReviewSave(captureId: string): (rows: readonly ReviewRow[], i
 
   async function acceptConflicts(edits: readonly PlannedEdit[]): Promise<boolean> {
     const now = Date.now();
-    await loadRoutes(listConnectionLegs(listConnectionChanges(store, edits).flatMap(({ next }) => next), now));
+    await loadRoutes(
+      listConnectionLegs(
+        listConnectionChanges(store, edits).flatMap(({ next }) => next),
+        now,
+      ),
+    );
     const count = listConnectionChanges(store, edits).filter(({ previous, next }) =>
       listWorsenedConflicts(previous, next).some((connection) => isActiveConflict(connection, now)),
     ).length;
@@ -67,7 +84,10 @@ export function useReviewSave(captureId: string): (rows: readonly ReviewRow[], i
     showToast(
       restorations.length === 0
         ? { message: t('common:saved'), icon: 'checkmark-circle', tone: 'success' }
-        : { message: t('cancelledToast', { count: restorations.length }), action: { label: t('common:undo'), onPress: undo } },
+        : {
+            message: t('cancelledToast', { count: restorations.length }),
+            action: { label: t('common:undo'), onPress: undo },
+          },
     );
   }
 

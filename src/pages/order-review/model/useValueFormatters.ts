@@ -45,7 +45,10 @@ export function useValueFormatters() {
   const formatMoney = useMoneyFormatter();
   const { getLocale } = useDeviceServices();
 
-  function formatWhen({ pickupAt, pickupDate }: Partial<Pick<TripFields, 'pickupAt' | 'pickupDate'>>): string | null {
+  function formatWhen({
+    pickupAt,
+    pickupDate,
+  }: Partial<Pick<TripFields, 'pickupAt' | 'pickupDate'>>): string | null {
     if (pickupAt) return formatDayTime(pickupAt);
     return pickupDate ? formatDay(pickupDate) : null;
   }
@@ -55,26 +58,38 @@ export function useValueFormatters() {
     if (Array.isArray(value)) return value.map(({ text }) => text).join(' → ') || null;
     if (field === 'direction') return trip.direction && t(`trip:direction.${trip.direction}`);
     if (field === 'paymentMethod') return trip.paymentMethod && t(`trip:paymentMethod.${trip.paymentMethod}`);
-    if (typeof value !== 'number') return value && field === 'passengerPhone' ? formatPhone(value, getLocale().regionCode) : value;
+    if (typeof value !== 'number')
+      return value && field === 'passengerPhone' ? formatPhone(value, getLocale().regionCode) : value;
     if (field === 'flightAt' || field === 'dropoffAt') {
-      return trip.pickupAt && toDayKey(trip.pickupAt) === toDayKey(value) ? formatTime(value) : formatDayTime(value);
+      return trip.pickupAt && toDayKey(trip.pickupAt) === toDayKey(value)
+        ? formatTime(value)
+        : formatDayTime(value);
     }
-    return field === 'paxCount' || field === 'luggageCount' || field === 'childSeats' ? String(value) : formatMoney(value);
+    return field === 'paxCount' || field === 'luggageCount' || field === 'childSeats'
+      ? String(value)
+      : formatMoney(value);
   }
 
   function formatNewPickup(current: TripInput, next: TripInput): string | null {
-    const isSameDay = current.pickupAt && next.pickupAt && toDayKey(current.pickupAt) === toDayKey(next.pickupAt);
+    const isSameDay =
+      current.pickupAt && next.pickupAt && toDayKey(current.pickupAt) === toDayKey(next.pickupAt);
     return isSameDay && next.pickupAt ? formatTime(next.pickupAt) : formatWhen(next);
   }
 
   /** Each value that `update` alters, as the driver reads it before and after. */
   function listValueChanges(current: TripInput, update: Partial<TripInput>): ValueChange[] {
     const next = { ...current, ...update };
-    const changes = SHOWN_FIELDS.filter((field) => field in update).map(
-      (field): ValueChange => ({ field, oldText: formatValue(current, field), newText: formatValue(next, field) ?? '' }),
-    );
+    const changes = SHOWN_FIELDS.filter((field) => field in update).map((field): ValueChange => ({
+      field,
+      oldText: formatValue(current, field),
+      newText: formatValue(next, field) ?? '',
+    }));
     if ('pickupAt' in update || 'pickupDate' in update) {
-      changes.unshift({ field: 'pickupAt', oldText: formatWhen(current), newText: formatNewPickup(current, next) ?? '' });
+      changes.unshift({
+        field: 'pickupAt',
+        oldText: formatWhen(current),
+        newText: formatNewPickup(current, next) ?? '',
+      });
     }
     return changes.filter(({ oldText, newText }) => oldText !== newText);
   }

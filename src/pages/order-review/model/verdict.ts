@@ -18,7 +18,11 @@ export type Verdict =
 export function getVerdict(trip: Trip, connections: readonly Connection[]): Verdict {
   const worst = getWorstConnection(connections);
   if (worst?.kind) {
-    return { kind: worst.kind, connection: worst, otherTrip: worst.earlier.id === trip.id ? worst.later : worst.earlier };
+    return {
+      kind: worst.kind,
+      connection: worst,
+      otherTrip: worst.earlier.id === trip.id ? worst.later : worst.earlier,
+    };
   }
   if (isEndGuessed(trip)) return { kind: trip.direction === 'charter' ? 'no_end' : 'no_route' };
   if (connections.some(({ basis }) => basis === 'buffer')) return { kind: 'no_route' };

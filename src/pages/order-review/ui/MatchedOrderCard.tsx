@@ -32,16 +32,27 @@ function ChangeLine({ change: { field, oldText, newText } }: { change: ValueChan
   );
 }
 
-export function MatchedOrderCard({ item, trip, tickedTrips, selection, onPress, onChooseTrip }: MatchedOrderCardProps) {
+export function MatchedOrderCard({
+  item,
+  trip,
+  tickedTrips,
+  selection,
+  onPress,
+  onChooseTrip,
+}: MatchedOrderCardProps) {
   const { t } = useTranslation('orderReview');
   const { formatWhen, listValueChanges } = useValueFormatters();
   const formatRoute = useRouteFormatter();
   const { kind, current, update, order, candidates } = item;
-  const title = current.passengerName ? t(`${kind}.named`, { name: current.passengerName }) : t(`${kind}.unnamed`);
+  const title = current.passengerName
+    ? t(`${kind}.named`, { name: current.passengerName })
+    : t(`${kind}.unnamed`);
   const changes = listValueChanges(current, update);
   const isUpToDate = isAlreadySaved(item);
   const isCancellation = kind === 'cancellation';
-  const hintCount = changes.filter(({ field }) => (order.hints[field]?.reasonCode ?? 'inferred') !== 'inferred').length;
+  const hintCount = changes.filter(
+    ({ field }) => (order.hints[field]?.reasonCode ?? 'inferred') !== 'inferred',
+  ).length;
 
   return (
     <ReviewCardFrame
@@ -49,7 +60,9 @@ export function MatchedOrderCard({ item, trip, tickedTrips, selection, onPress, 
       selection={isUpToDate ? undefined : selection}
       onPress={onPress}
       actions={
-        candidates.length > 1 && <Button variant="text" label={t('otherTrip')} onPress={onChooseTrip} className="-mt-3 self-start" />
+        candidates.length > 1 && (
+          <Button variant="text" label={t('otherTrip')} onPress={onChooseTrip} className="-mt-3 self-start" />
+        )
       }
     >
       <Text weight="bold">{title}</Text>
@@ -58,13 +71,21 @@ export function MatchedOrderCard({ item, trip, tickedTrips, selection, onPress, 
       ))}
       {isCancellation && <Text className="line-through">{formatWhen(current) ?? t('noDate')}</Text>}
       <Text variant="footnote" color="muted">
-        {joinParts([!isCancellation && changes[0]?.field !== 'pickupAt' && formatWhen(current), formatRoute(current), current.flightNo])}
+        {joinParts([
+          !isCancellation && changes[0]?.field !== 'pickupAt' && formatWhen(current),
+          formatRoute(current),
+          current.flightNo,
+        ])}
       </Text>
       <BadgeRow>
         {isCancellation && <Badge tone="danger" icon="close-circle" label={t('cancellation.badge')} />}
         {isUpToDate && <Badge icon="copy" label={t('change.upToDate')} />}
-        {!isCancellation && !isUpToDate && trip.pickupAt !== null && <VerdictBadge isChange trip={trip} tickedTrips={tickedTrips} />}
-        {hintCount > 0 && <Badge tone="warning" icon="alert-circle" label={t('toCheck', { count: hintCount })} />}
+        {!isCancellation && !isUpToDate && trip.pickupAt !== null && (
+          <VerdictBadge isChange trip={trip} tickedTrips={tickedTrips} />
+        )}
+        {hintCount > 0 && (
+          <Badge tone="warning" icon="alert-circle" label={t('toCheck', { count: hintCount })} />
+        )}
       </BadgeRow>
     </ReviewCardFrame>
   );

@@ -55,12 +55,20 @@ export function NewOrderCard({ item, trip, tickedTrips, selection, onPress }: Ne
         {duplicate && (
           <Badge
             icon="copy"
-            label={duplicate.pickupAt === null ? t('duplicateOfDraft') : t('duplicate', { time: formatTime(duplicate.pickupAt) })}
+            label={
+              duplicate.pickupAt === null
+                ? t('duplicateOfDraft')
+                : t('duplicate', { time: formatTime(duplicate.pickupAt) })
+            }
           />
         )}
-        {trip.pickupAt !== null && (!duplicate || selection.isTicked) && <VerdictBadge trip={trip} tickedTrips={tickedTrips} />}
+        {trip.pickupAt !== null && (!duplicate || selection.isTicked) && (
+          <VerdictBadge trip={trip} tickedTrips={tickedTrips} />
+        )}
         <MissingInfoBadge fields={listMissingRequiredFields(trip)} />
-        {hintCount > 0 && !duplicate && <Badge tone="warning" icon="alert-circle" label={t('toCheck', { count: hintCount })} />}
+        {hintCount > 0 && !duplicate && (
+          <Badge tone="warning" icon="alert-circle" label={t('toCheck', { count: hintCount })} />
+        )}
       </BadgeRow>
     </ReviewCardFrame>
   );

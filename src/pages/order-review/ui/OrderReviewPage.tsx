@@ -32,8 +32,13 @@ export function OrderReviewPage() {
   const hasTicks = tickedRows.length > 0;
 
   function toggleAll(): void {
-    const toggledItems = hasTicks ? tickedItems : items.filter((item) => isSelectable(item) && !isAlreadySaved(item));
-    setTicked(toggledItems.map(({ orderIndex }) => orderIndex), !hasTicks);
+    const toggledItems = hasTicks
+      ? tickedItems
+      : items.filter((item) => isSelectable(item) && !isAlreadySaved(item));
+    setTicked(
+      toggledItems.map(({ orderIndex }) => orderIndex),
+      !hasTicks,
+    );
   }
 
   async function save(): Promise<void> {
@@ -45,7 +50,9 @@ export function OrderReviewPage() {
       title={formatTitle(items)}
       onBack={() => navigation.goBack()}
       actions={
-        rows.length >= MIN_SELECT_ALL_COUNT && <Button variant="text" label={t(hasTicks ? 'untickAll' : 'tickAll')} onPress={toggleAll} />
+        rows.length >= MIN_SELECT_ALL_COUNT && (
+          <Button variant="text" label={t(hasTicks ? 'untickAll' : 'tickAll')} onPress={toggleAll} />
+        )
       }
     />
   );
@@ -53,7 +60,12 @@ export function OrderReviewPage() {
   const footer = (
     <View className="grow gap-1">
       {tickedItems.some(({ kind }) => kind === 'new') && (
-        <Checkbox label={t('confirmToo')} isChecked={isConfirmed} onChange={setIsConfirmed} className="-mt-2" />
+        <Checkbox
+          label={t('confirmToo')}
+          isChecked={isConfirmed}
+          onChange={setIsConfirmed}
+          className="-mt-2"
+        />
       )}
       <Button
         variant={hasTicks ? 'primary' : 'secondary'}
@@ -76,10 +88,21 @@ export function OrderReviewPage() {
       )}
       ListHeaderComponent={
         <View className="pb-3">
-          <OrderSource isCollapsible captureId={captureId} title={sourceName && joinParts([sourceName, t('originalMessage')])} />
+          <OrderSource
+            isCollapsible
+            captureId={captureId}
+            title={sourceName && joinParts([sourceName, t('originalMessage')])}
+          />
         </View>
       }
-      ListEmptyComponent={<EmptyState icon="checkmark-done" tone="success" title={t('emptyTitle')} message={t('emptyMessage')} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="checkmark-done"
+          tone="success"
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+        />
+      }
     />
   );
 }

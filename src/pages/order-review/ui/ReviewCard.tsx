@@ -27,7 +27,13 @@ interface ReviewCardProps {
   onChooseTrip: (orderIndex: number, tripId: string) => void;
 }
 
-export function ReviewCard({ captureId, row: { item, trip, isTicked }, tickedTrips, onTick, onChooseTrip }: ReviewCardProps) {
+export function ReviewCard({
+  captureId,
+  row: { item, trip, isTicked },
+  tickedTrips,
+  onTick,
+  onChooseTrip,
+}: ReviewCardProps) {
   const { t } = useTranslation(['orderReview', 'common']);
   const navigation = useAppNavigation();
   const store = useLocalStore();
@@ -38,23 +44,25 @@ export function ReviewCard({ captureId, row: { item, trip, isTicked }, tickedTri
   const { orderIndex } = item;
   const selection = { isTicked, onChange: (value: boolean) => onTick([orderIndex], value) };
 
-  const openEditor = () => navigation.navigate('TripEditor', { mode: 'order', captureId, orderIndex, isReview: true });
+  const openEditor = () =>
+    navigation.navigate('TripEditor', { mode: 'order', captureId, orderIndex, isReview: true });
   const addAsNew = () =>
-    updateOrders(store, captureId, (order, index) => (index === orderIndex ? convertToNewOrder(order) : null)).then(
-      openEditor,
-      () => showErrorToast(t('common:saveFailed')),
-    );
+    updateOrders(store, captureId, (order, index) =>
+      index === orderIndex ? convertToNewOrder(order) : null,
+    ).then(openEditor, () => showErrorToast(t('common:saveFailed')));
 
-  if (item.kind === 'new') return trip && <NewOrderCard {...{ item, trip, tickedTrips, selection }} onPress={openEditor} />;
+  if (item.kind === 'new')
+    return trip && <NewOrderCard {...{ item, trip, tickedTrips, selection }} onPress={openEditor} />;
 
-  const choices = item.candidates.slice(0, MAX_CANDIDATE_COUNT).map(
-    (candidate): SheetAction => ({
-      label: joinParts([formatWhen(candidate) ?? t('noDate'), resolveMergedRecord(passengers, candidate.passengerId)?.name]),
-      description: joinParts([formatRoute(candidate), candidate.flightNo]),
-      isSelected: candidate.id === trip?.id,
-      onPress: () => onChooseTrip(orderIndex, candidate.id),
-    }),
-  );
+  const choices = item.candidates.slice(0, MAX_CANDIDATE_COUNT).map((candidate): SheetAction => ({
+    label: joinParts([
+      formatWhen(candidate) ?? t('noDate'),
+      resolveMergedRecord(passengers, candidate.passengerId)?.name,
+    ]),
+    description: joinParts([formatRoute(candidate), candidate.flightNo]),
+    isSelected: candidate.id === trip?.id,
+    onPress: () => onChooseTrip(orderIndex, candidate.id),
+  }));
 
   return (
     <>

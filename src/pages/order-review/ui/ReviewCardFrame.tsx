@@ -20,10 +20,22 @@ interface ReviewCardFrameProps {
   children: ReactNode;
 }
 
-export function ReviewCardFrame({ label, selection, icon = 'checkmark-done', onPress, actions, children }: ReviewCardFrameProps) {
+export function ReviewCardFrame({
+  label,
+  selection,
+  icon = 'checkmark-done',
+  onPress,
+  actions,
+  children,
+}: ReviewCardFrameProps) {
   const Body = onPress ? Pressable : View;
   return (
-    <Card testID="order-card" variant={selection?.isTicked ? 'selected' : 'raised'} isFlush className="flex-row">
+    <Card
+      testID="order-card"
+      variant={selection?.isTicked ? 'selected' : 'raised'}
+      isFlush
+      className="flex-row"
+    >
       {selection ? (
         <Checkbox
           isLabelHidden

@@ -12,18 +12,31 @@ interface UnmatchedOrderCardProps {
   onAddAsNew: () => unknown;
 }
 
-export function UnmatchedOrderCard({ item: { order, candidates }, onChooseTrip, onAddAsNew }: UnmatchedOrderCardProps) {
+export function UnmatchedOrderCard({
+  item: { order, candidates },
+  onChooseTrip,
+  onAddAsNew,
+}: UnmatchedOrderCardProps) {
   const { t } = useTranslation('orderReview');
   const { formatWhen } = useValueFormatters();
   const { matchFields, fields, intent } = order;
   const kind = intent === 'cancel' ? 'cancellation' : 'change';
-  const title = matchFields.passengerName ? t(`${kind}.named`, { name: matchFields.passengerName }) : t(`${kind}.unnamed`);
+  const title = matchFields.passengerName
+    ? t(`${kind}.named`, { name: matchFields.passengerName })
+    : t(`${kind}.unnamed`);
   const summary = joinParts([formatWhen(matchFields), matchFields.flightNo]);
   const count = candidates.length;
-  const action = count > 0 ? { label: t('chooseTrip'), onPress: onChooseTrip } : { label: t('addAsNew'), onPress: onAddAsNew };
+  const action =
+    count > 0
+      ? { label: t('chooseTrip'), onPress: onChooseTrip }
+      : { label: t('addAsNew'), onPress: onAddAsNew };
 
   return (
-    <ReviewCardFrame label={title} icon="help-circle-outline" actions={<Button variant="soft" size="small" {...action} className="mb-3.5" />}>
+    <ReviewCardFrame
+      label={title}
+      icon="help-circle-outline"
+      actions={<Button variant="soft" size="small" {...action} className="mb-3.5" />}
+    >
       <Text weight="bold">{title}</Text>
       {summary !== '' && <Text>{summary}</Text>}
       {fields.orderText ? (
@@ -32,7 +45,11 @@ export function UnmatchedOrderCard({ item: { order, candidates }, onChooseTrip, 
         </Text>
       ) : null}
       <BadgeRow>
-        <Badge tone="warning" icon="search" label={count > 0 ? t('candidateCount', { count }) : t('noMatch')} />
+        <Badge
+          tone="warning"
+          icon="search"
+          label={count > 0 ? t('candidateCount', { count }) : t('noMatch')}
+        />
       </BadgeRow>
     </ReviewCardFrame>
   );

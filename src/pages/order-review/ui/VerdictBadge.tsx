@@ -22,7 +22,8 @@ export function VerdictBadge({ trip, tickedTrips, isChange }: VerdictBadgeProps)
   const verdict = getVerdict(trip, connections);
   const isOtherTripSaved = useTrip('otherTrip' in verdict ? verdict.otherTrip.id : null) !== undefined;
 
-  if (isLoading && verdict.kind !== 'overlap') return <Badge icon="hourglass-outline" label={t('verdict.checking')} />;
+  if (isLoading && verdict.kind !== 'overlap')
+    return <Badge icon="hourglass-outline" label={t('verdict.checking')} />;
 
   switch (verdict.kind) {
     case 'no_route':
@@ -30,12 +31,17 @@ export function VerdictBadge({ trip, tickedTrips, isChange }: VerdictBadgeProps)
       return <Badge icon="help-circle" label={t(`verdict.${verdict.kind}`)} />;
     case 'fits': {
       const { spareMin } = verdict;
-      const label = spareMin === null ? t('verdict.free') : t('verdict.fits', { duration: formatDuration(spareMin) });
-      return <Badge tone="success" icon="checkmark-circle" label={isChange ? t('verdict.stillFits') : label} />;
+      const label =
+        spareMin === null ? t('verdict.free') : t('verdict.fits', { duration: formatDuration(spareMin) });
+      return (
+        <Badge tone="success" icon="checkmark-circle" label={isChange ? t('verdict.stillFits') : label} />
+      );
     }
     default: {
       const { kind, connection, otherTrip } = verdict;
-      const other = t(isOtherTripSaved ? 'verdict.savedTrip' : 'verdict.otherOrder', { time: formatTime(otherTrip.pickupAt) });
+      const other = t(isOtherTripSaved ? 'verdict.savedTrip' : 'verdict.otherOrder', {
+        time: formatTime(otherTrip.pickupAt),
+      });
       const duration = formatDuration(kind === 'overlap' ? connection.gapMin : getSpareMin(connection));
       const label =
         kind !== 'overlap' && connection.basis === 'buffer'

@@ -18,7 +18,8 @@ export const capture = defineNamespace({
     fileUnreadable: 'Couldn’t open that file. Choose another one.',
     text: {
       label: 'Order message',
-      placeholder: 'Paste or type an order, a list of orders, a change or a cancellation.\n\n19/1 06:30 Taoyuan Airport T2 to Xinyi, BR198, 3 pax',
+      placeholder:
+        'Paste or type an order, a list of orders, a change or a cancellation.\n\n19/1 06:30 Taoyuan Airport T2 to Xinyi, BR198, 3 pax',
       paste: 'Paste',
       nothingToPaste: 'Nothing to paste. Copy the message first.',
       cleared: 'Text cleared',
@@ -55,10 +56,17 @@ export const capture = defineNamespace({
     denied: {
       microphone: {
         title: 'Microphone access is off',
-        message: 'Allow it in Settings to record an order. You can still import an audio file or use the Text tab.',
+        message:
+          'Allow it in Settings to record an order. You can still import an audio file or use the Text tab.',
       },
-      camera: { title: 'Camera access is off', message: 'Allow it to photograph an order, or use the Text tab.' },
-      gallery: { title: 'Photo access is off', message: 'Allow it to choose a screenshot, or use the Text tab.' },
+      camera: {
+        title: 'Camera access is off',
+        message: 'Allow it to photograph an order, or use the Text tab.',
+      },
+      gallery: {
+        title: 'Photo access is off',
+        message: 'Allow it to choose a screenshot, or use the Text tab.',
+      },
     },
   },
   'zh-TW': {
@@ -78,7 +86,8 @@ export const capture = defineNamespace({
     fileUnreadable: '無法開啟這個檔案，請改選其他檔案。',
     text: {
       label: '訂單訊息',
-      placeholder: '貼上或輸入訂單，多張訂單、改單、取消都可以。\n\n1/19 06:30 桃機二航接機 到信義區 BR198 3人',
+      placeholder:
+        '貼上或輸入訂單，多張訂單、改單、取消都可以。\n\n1/19 06:30 桃機二航接機 到信義區 BR198 3人',
       paste: '貼上',
       nothingToPaste: '沒有可貼上的內容，請先複製訊息。',
       cleared: '已清除文字',
@@ -113,7 +122,10 @@ export const capture = defineNamespace({
       failed: '無法錄音，麥克風可能正被其他 App 使用。',
     },
     denied: {
-      microphone: { title: '未開啟麥克風權限', message: '請到「設定」允許使用麥克風才能錄音。你仍然可以匯入音訊檔，或改用文字。' },
+      microphone: {
+        title: '未開啟麥克風權限',
+        message: '請到「設定」允許使用麥克風才能錄音。你仍然可以匯入音訊檔，或改用文字。',
+      },
       camera: { title: '未開啟相機權限', message: '允許後才能拍攝訂單，也可以改用文字。' },
       gallery: { title: '未開啟照片權限', message: '允許後才能選擇截圖，也可以改用文字。' },
     },

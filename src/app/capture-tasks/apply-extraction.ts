@@ -2,10 +2,11 @@ import { captureCollection, createOrder, updateCapture, type Order } from '@/ent
 import { passengerCollection } from '@/entities/passenger';
 import type { Leg, Routes } from '@/entities/route';
 import { selectSettings } from '@/entities/settings';
+import { sourceCollection } from '@/entities/source';
 import { createUnsavedTrip, getTripIndex, tripCollection, type TripInput } from '@/entities/trip';
 import type { Extraction } from '@/features/order-extraction';
 import { findDuplicateTrip } from '@/features/order-matching';
-import { buildTripChanges, getSaveContext, toTripInput } from '@/features/save-trip';
+import { buildTripChanges, getSaveContext, getSourceDefaults, toTripInput } from '@/features/save-trip';
 import { getRouteFields, listTripLegs } from '@/features/schedule';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 import type { LocalStore } from '@/shared/storage';
@@ -32,6 +33,17 @@ function readDraft(store: LocalStore, captureId: string): Draft | undefined {
   return { tripId: trip.id, values: toTripInput(trip, passenger), touchedFields: capture.touchedFields };
 }
 
+/** The terms of the draft's source for `fare`, without those that the driver has touched. */
+function getSourceTerms(
+  store: LocalStore,
+  { values, touchedFields }: Draft,
+  fare: number | null,
+): Partial<TripInput> {
+  const source = resolveMergedRecord(store.getRecords(sourceCollection), values.sourceId);
+  const terms = Object.entries(source ? getSourceDefaults(source, fare) : {});
+  return Object.fromEntries(terms.filter(([field]) => !touchedFields.includes(field)));
+}
+
 async function fillDraft(
   { store, createId }: ApplyContext,
   draft: Draft,
@@ -39,12 +51,23 @@ async function fillDraft(
   routes: Routes,
 ): Promise<Order> {
   const { tripId, values, touchedFields } = draft;
-  const fill = getDraftFill(values, touchedFields, order.fields);
+  // What the message says takes precedence over the source's terms, which the draft already holds.
+  const defaultedFields = Object.keys(getSourceTerms(store, draft, null)).map((field) => [field, null]);
+  const fill = getDraftFill(
+    { ...values, ...Object.fromEntries(defaultedFields) },
+    touchedFields,
+    order.fields,
+  );
+  const filledValues = { ...values, ...fill };
   const { airportWaitMin } = selectSettings(store.state.getState());
-  const estimates = Object.entries(getRouteFields({ ...values, ...fill }, routes, airportWaitMin)).filter(
+  const estimates = Object.entries(getRouteFields(filledValues, routes, airportWaitMin)).filter(
     ([field]) => values[field as keyof TripInput] === null && !touchedFields.includes(field),
   );
-  const fields = { ...fill, ...Object.fromEntries(estimates) };
+  const fields = {
+    ...getSourceTerms(store, draft, filledValues.fare),
+    ...fill,
+    ...Object.fromEntries(estimates),
+  };
   await store.commit(buildTripChanges([{ tripId, fields }], getSaveContext(store, createId)));
   const hints = Object.fromEntries(Object.entries(order.hints).filter(([field]) => field in fill));
   return { ...order, tripId, hints, outcome: 'filled' };

@@ -40,13 +40,14 @@ export function useCaptureFlow({ inputs, source, day, isRecording }: FlowOptions
 
   /** The page stays in the stack for as long as another tab holds input. */
   function leave(destination?: Destination): void {
+    const [name, params] = destination ?? [];
     setFailure(null);
     if (inputs.hasUnsubmittedContent) {
       inputs.update(submission?.reset ?? {});
-      if (destination) navigation.dispatch(StackActions.push(...destination));
+      if (name) navigation.dispatch(StackActions.push(name, params));
     } else {
       allowLeave();
-      navigation.dispatch(destination ? StackActions.replace(...destination) : StackActions.pop());
+      navigation.dispatch(name ? StackActions.replace(name, params) : StackActions.pop());
     }
   }
 

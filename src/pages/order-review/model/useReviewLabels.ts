@@ -13,7 +13,7 @@ export function useReviewLabels() {
       return count > 0 ? [t(key, { count })] : [];
     });
     const [first = '', second, third] = parts;
-    if (third) return t('threeParts', { first, second, third });
+    if (second && third) return t('threeParts', { first, second, third });
     return second ? t('twoParts', { first, second }) : first;
   }
 

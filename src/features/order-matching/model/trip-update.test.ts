@@ -1,0 +1,81 @@
+import { buildOrder } from '@test/builders/capture';
+import { buildTrip, toInstant } from '@test/builders/trip';
+import fc from 'fast-check';
+
+import type { OrderFields } from '@/entities/capture';
+import type { TripInput } from '@/entities/trip';
+import { MINUTE_MS } from '@/shared/lib/time';
+
+import { getTripUpdate } from './trip-update';
+
+const DATED = { matchFields: { pickupDate: '2027-01-15' } };
+
+function buildInput(fields: Partial<TripInput> = {}): TripInput {
+  return { ...buildTrip(), passengerName: null, passengerPhone: null, ...fields };
+}
+
+function getUpdate(trip: Partial<TripInput>, fields: OrderFields) {
+  return getTripUpdate(buildInput(trip), buildOrder({ intent: 'update', fields, ...DATED }));
+}
+
+it('keeps the trip’s length for any new pick-up time', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 20_000 }), fc.constantFrom(-1, 1), (shiftMin, sign) => {
+      const pickupAt = toInstant('08:00') + sign * shiftMin * MINUTE_MS;
+      expect(getUpdate({ dropoffAt: toInstant('09:30') }, { pickupAt }).dropoffAt).toBe(
+        pickupAt + 90 * MINUTE_MS,
+      );
+    }),
+    { seed: 1 },
+  );
+});
+
+it('keeps the time of day when only the date changes', () => {
+  expect(getUpdate({ flightAt: toInstant('11:00') }, { pickupDate: '2027-01-17' })).toMatchObject({
+    pickupAt: toInstant('08:00', '2027-01-17'),
+    flightAt: toInstant('11:00', '2027-01-17'),
+  });
+});
+
+it('keeps the trip’s day when the message has a time but no date', () => {
+  const order = buildOrder({ intent: 'update', fields: { pickupAt: toInstant('05:30', '2027-01-11') } });
+  expect(getTripUpdate(buildInput(), order).pickupAt).toBe(toInstant('05:30'));
+});
+
+it('moves a late pick-up past midnight when the message has no date', () => {
+  const order = buildOrder({ intent: 'update', fields: { pickupAt: toInstant('00:20') } });
+  expect(getTripUpdate(buildInput({ pickupAt: toInstant('23:40') }), order).pickupAt).toBe(
+    toInstant('00:20', '2027-01-16'),
+  );
+});
+
+it('shifts the pick-up by the delay of an arrival', () => {
+  const landingAt = toInstant('08:20');
+  const update = getUpdate(
+    { direction: 'from_airport', flightAt: toInstant('07:20') },
+    { flightAt: landingAt, pickupAt: landingAt },
+  );
+  expect(update).toMatchObject({ flightAt: landingAt, pickupAt: toInstant('09:00') });
+});
+
+it('leaves the flight when the pick-up moves to the evening before', () => {
+  const trip = { pickupAt: toInstant('00:15'), flightAt: toInstant('03:00') };
+  expect(getUpdate(trip, { pickupAt: toInstant('23:45', '2027-01-14') })).not.toHaveProperty('flightAt');
+});
+
+it('clears the coordinates of a replaced address', () => {
+  expect(getUpdate({ originLat: 25, originLng: 121 }, { originText: 'Neihu' })).toMatchObject({
+    originText: 'Neihu',
+    originLat: null,
+    originLng: null,
+  });
+});
+
+it('adds a note to the existing notes', () => {
+  expect(getUpdate({ notes: 'Gate B' }, { notes: 'One more bag' }).notes).toBe('Gate B\nOne more bag');
+});
+
+it('is empty when the trip already has the values', () => {
+  const fields = { pickupAt: toInstant('08:00'), passengerName: 'Mr Chen', orderText: 'again' };
+  expect(getUpdate({ passengerName: 'David Chen' }, fields)).toEqual({});
+});

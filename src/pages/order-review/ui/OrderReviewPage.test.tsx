@@ -1,0 +1,158 @@
+import { buildCapture, buildNewOrder, buildOrder } from '@test/builders/capture';
+import { buildTrip, toInstant } from '@test/builders/trip';
+import { mockApi } from '@test/mocks/api';
+import { renderScreen, setCurrentTime } from '@test/render-screen';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { captureCollection, type Order } from '@/entities/capture';
+import { tripCollection, type Trip } from '@/entities/trip';
+
+const ROUTE = { km: 40, durationMin: 30, isApproximate: true, isSamePlace: false };
+const WANG_TRIP = buildTrip({ id: 'wang-trip', passengerId: 'wang', estDurationMin: 50 });
+const WANG = { passengerName: 'Ms Wang' };
+
+async function renderReview(orders: Order[], trips: Trip[] = []) {
+  const { store } = await renderScreen(
+    { name: 'OrderReview', params: { captureId: 'capture' } },
+    {
+      trips,
+      passengers: [{ id: 'wang', name: 'Ms Wang' }],
+      prepareStore: (seedStore) => seedStore.put(captureCollection, buildCapture({ orders })),
+    },
+  );
+  return { store, listTrips: () => [...store.getRecords(tripCollection).values()] };
+}
+
+const press = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
+const toggle = (name: string | RegExp) => userEvent.press(screen.getByRole('checkbox', { name }));
+
+beforeEach(() => {
+  setCurrentTime(toInstant('04:00'));
+  mockApi({ 'POST /route': () => ROUTE });
+});
+
+describe('verdicts', () => {
+  it('gives the time to spare before the next trip', async () => {
+    await renderReview([buildNewOrder('06:00')], [WANG_TRIP]);
+    expect(await screen.findByText('Fits · 1 h to spare')).toBeOnTheScreen();
+  });
+
+  it('names the saved trip that an order overlaps', async () => {
+    await renderReview([buildNewOrder('08:25')], [WANG_TRIP]);
+    expect(await screen.findByText('Overlaps your 08:00 trip by 25 min')).toBeOnTheScreen();
+  });
+
+  it('checks an order against the other orders only while they are ticked', async () => {
+    await renderReview([buildNewOrder('10:00'), buildNewOrder('10:20')]);
+    await screen.findByText('Overlaps the 10:20 order by 10 min');
+    await toggle(/10:20/);
+    expect(await screen.findByText('Fits · no other trip near')).toBeOnTheScreen();
+  });
+
+  it('is not green without a route estimate', async () => {
+    mockApi();
+    await renderReview([buildNewOrder('14:00')]);
+    expect(
+      await screen.findByText('No overlap · route estimate unavailable', {}, { timeout: 10_000 }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('saving', () => {
+  it('saves the ticked orders with their estimates in one commit', async () => {
+    const { store, listTrips } = await renderReview([buildNewOrder('10:00'), buildNewOrder('14:00')]);
+    const commit = jest.spyOn(store, 'commit');
+    await press('Save 2 trips');
+    const savedTrip = { status: 'pending', estKm: 40, estDurationMin: 30, captureId: 'capture' };
+    await waitFor(() => expect(listTrips()).toMatchObject([savedTrip, savedTrip]));
+    expect(commit).toHaveBeenCalledTimes(1);
+  });
+
+  it('confirms only complete trips when asked to confirm', async () => {
+    const { listTrips } = await renderReview([
+      buildNewOrder('10:00'),
+      buildOrder({ fields: { originText: 'Neihu' } }),
+    ]);
+    await toggle('Confirm the new trips too');
+    await press('Save 2 trips');
+    await waitFor(() => expect(listTrips().map(({ status }) => status)).toEqual(['confirmed', 'pending']));
+  });
+
+  it('asks before it saves a conflict', async () => {
+    const { listTrips } = await renderReview([buildNewOrder('08:25')], [WANG_TRIP]);
+    await press('Save 1 trip');
+    expect(await screen.findByText('1 trip has a conflict')).toBeOnTheScreen();
+    expect(listTrips()).toHaveLength(1);
+  });
+
+  it('keeps an unticked order in Drafts', async () => {
+    await renderReview([buildNewOrder('10:00'), buildNewOrder('14:00')]);
+    await toggle(/14:00/);
+    await press('Save 1 trip');
+    await press('Keep in Drafts');
+    expect(await screen.findByText('1 draft to finish')).toBeOnTheScreen();
+  });
+
+  it('keeps unreviewed orders in Drafts after going back', async () => {
+    await renderReview([buildNewOrder('10:00'), buildNewOrder('14:00')]);
+    await press('Back');
+    expect(await screen.findByText('2 drafts to finish')).toBeOnTheScreen();
+  });
+
+  it('marks a duplicate and leaves it unticked', async () => {
+    await renderReview([buildNewOrder('08:00', { originText: 'Banqiao' })], [WANG_TRIP]);
+    expect(screen.getByText('Duplicate of your 08:00 trip')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: /08:00/ })).not.toBeChecked();
+  });
+});
+
+describe('changes and cancellations', () => {
+  const change = buildOrder({
+    intent: 'update',
+    matchFields: WANG,
+    fields: { pickupAt: toInstant('07:30') },
+  });
+  const cancellation = buildOrder({ intent: 'cancel', matchFields: WANG });
+
+  it('shows the old and the new value, and changes nothing before the tap', async () => {
+    const { listTrips } = await renderReview([change], [WANG_TRIP]);
+    expect(await screen.findByText('Fri 15 Jan · 08:00 → 07:30')).toBeOnTheScreen();
+    expect(listTrips()).toMatchObject([{ pickupAt: toInstant('08:00') }]);
+  });
+
+  it('keeps the duration of a moved trip', async () => {
+    const { listTrips } = await renderReview([change], [WANG_TRIP]);
+    await press('Apply change');
+    await waitFor(() =>
+      expect(listTrips()).toMatchObject([{ pickupAt: toInstant('07:30'), estDurationMin: 50 }]),
+    );
+  });
+
+  it('estimates the route again for a new address', async () => {
+    const { listTrips } = await renderReview([{ ...change, fields: { originText: 'Neihu' } }], [WANG_TRIP]);
+    await press('Apply change');
+    await waitFor(() => expect(listTrips()).toMatchObject([{ originText: 'Neihu', estDurationMin: 30 }]));
+  });
+
+  it('cancels the trip that the driver chooses among several', async () => {
+    const laterTrip = { ...WANG_TRIP, id: 'later', pickupAt: toInstant('18:00') };
+    const { listTrips } = await renderReview([cancellation], [WANG_TRIP, laterTrip]);
+    await press('Choose the trip');
+    await userEvent.press(screen.getByRole('radio', { name: /18:00/ }));
+    await press('Cancel this trip');
+    await waitFor(() => expect(listTrips().map(({ status }) => status)).toEqual(['confirmed', 'cancelled']));
+  });
+
+  it('restores a cancelled trip on Undo', async () => {
+    const { listTrips } = await renderReview([cancellation], [WANG_TRIP]);
+    await press('Cancel this trip');
+    await press('Undo');
+    await waitFor(() => expect(listTrips()).toMatchObject([{ status: 'confirmed' }]));
+  });
+
+  it('opens a change that matches no trip as a new one', async () => {
+    await renderReview([change]);
+    await press('Add as a new trip');
+    expect(await screen.findByDisplayValue('Ms Wang')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,1 @@
+export { TripEditorPage } from './ui/TripEditorPage';

@@ -1,0 +1,42 @@
+import { useTranslation } from '@/shared/i18n';
+import { SectionTitle } from '@/shared/ui';
+
+import { useFormValues } from '../model/editor-context';
+import { useFormRoute } from '../model/useFormRoute';
+import { AddButton } from './AddButton';
+import { FieldRow, FormNumberField, FormTextField } from './FormFields';
+import { useDisclosure } from './useDisclosure';
+
+function SignField() {
+  return <FormTextField name="signText" placeholder={useFormValues('passengerName').passengerName} />;
+}
+
+export function NeedsSection() {
+  const { t } = useTranslation('editor');
+  return (
+    <>
+      <SectionTitle title={t('section.needs')} />
+      <FormTextField name="vehicleType" />
+      <SignField />
+      <FormTextField name="specialNeeds" multiline style={{ minHeight: 46 }} />
+      <FormTextField name="notes" multiline />
+    </>
+  );
+}
+
+export function DistanceSection() {
+  const { t } = useTranslation('editor');
+  const { estKm, estDurationMin } = useFormRoute();
+  const { isOpen, open } = useDisclosure(['actualKm'], ['estKm', 'estDurationMin']);
+  if (!isOpen) return <AddButton label={t('section.distance')} onPress={open} />;
+  return (
+    <>
+      <SectionTitle title={t('section.distance')} />
+      <FieldRow>
+        <FormNumberField name="estKm" suffix={t('unit.km')} placeholder={estKm?.toString()} />
+        <FormNumberField name="estDurationMin" suffix={t('unit.min')} placeholder={estDurationMin?.toString()} />
+      </FieldRow>
+      <FormNumberField name="actualKm" suffix={t('unit.km')} />
+    </>
+  );
+}

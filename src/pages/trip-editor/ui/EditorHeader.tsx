@@ -1,0 +1,24 @@
+import { useTranslation } from '@/shared/i18n';
+import { useAppNavigation } from '@/shared/navigation';
+import { Badge, Pressable, StackHeader } from '@/shared/ui';
+
+import type { FieldName } from '../model/form-values';
+import type { EditorParams } from '../model/useEditorSubject';
+
+interface EditorHeaderProps {
+  mode: EditorParams['mode'];
+  highlightedFields?: readonly FieldName[];
+  onShowHighlight?: () => void;
+}
+
+export function EditorHeader({ mode, highlightedFields = [], onShowHighlight }: EditorHeaderProps) {
+  const { t } = useTranslation('editor');
+  const navigation = useAppNavigation();
+  const label = t('toCheck', { count: highlightedFields.length });
+  const counter = highlightedFields.length > 0 && (
+    <Pressable aria-label={label} onPress={onShowHighlight} className="min-h-11 justify-center">
+      <Badge label={label} tone="warning" icon="alert-circle" />
+    </Pressable>
+  );
+  return <StackHeader title={t(`title.${mode}`)} onBack={() => navigation.goBack()} actions={counter} />;
+}

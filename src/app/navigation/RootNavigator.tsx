@@ -11,6 +11,7 @@ import { DayPage } from '@/pages/day';
 import { FitCheckPage } from '@/pages/fit-check';
 import { SyncStatusPage } from '@/pages/sync-status';
 import { TripDetailPage } from '@/pages/trip-detail';
+import { TripEditorPage } from '@/pages/trip-editor';
 import { useThemeColors, useThemeScheme } from '@/shared/ui';
 
 import { BackgroundTasks } from '../BackgroundTasks';
@@ -40,6 +41,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen name="Capture" component={CapturePage} options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="OrderReview" component={OrderReviewPage} />
         <Stack.Screen name="Drafts" component={DraftsPage} />
+        <Stack.Screen name="TripEditor" component={TripEditorPage} />
         <Stack.Screen name="HomeAndCost" component={HomeAndCostPage} />
         <Stack.Screen name="TripDetail" component={TripDetailPage} />
         <Stack.Screen name="PickupSign" component={PickupSignPage} options={{ animation: 'fade' }} />

@@ -23,7 +23,9 @@ export function findFormSource(
   { sourceId, sourceName }: Pick<FormValues, 'sourceId' | 'sourceName'>,
   sources: Sources,
 ): Source | undefined {
-  return resolveMergedRecord(sources, sourceId) ?? (sourceName ? findSourceByName(sources, sourceName) : undefined);
+  return (
+    resolveMergedRecord(sources, sourceId) ?? (sourceName ? findSourceByName(sources, sourceName) : undefined)
+  );
 }
 
 /** Moving the trip to another day moves its drop-off and flight with it. */
@@ -37,7 +39,11 @@ function followPickupDay(previous: FormValues, next: FormValues): FormPatch {
 }
 
 /** An estimate of another route is wrong, and an empty one is filled from the route on save. */
-function followRoute(previous: FormValues, next: FormValues, { airportWaitMin }: DependencyContext): FormPatch {
+function followRoute(
+  previous: FormValues,
+  next: FormValues,
+  { airportWaitMin }: DependencyContext,
+): FormPatch {
   const listAddresses = ({ origin, stops, destination }: FormValues) =>
     [origin, ...stops, destination].filter((address) => address?.text);
   if (!isDeepEqual(listAddresses(previous), listAddresses(next))) return { estKm: '', estDurationMin: '' };
@@ -75,7 +81,11 @@ function followSource(previous: FormValues, next: FormValues, { sources }: Depen
 }
 
 /** `patch` together with the values that follow from it. */
-export function addDependentValues(previous: FormValues, patch: FormPatch, context: DependencyContext): FormPatch {
+export function addDependentValues(
+  previous: FormValues,
+  patch: FormPatch,
+  context: DependencyContext,
+): FormPatch {
   const dayPatch = { ...followPickupDay(previous, { ...previous, ...patch }), ...patch };
   const next = { ...previous, ...dayPatch };
   return { ...followRoute(previous, next, context), ...followSource(previous, next, context), ...dayPatch };

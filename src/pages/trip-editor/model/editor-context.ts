@@ -20,10 +20,21 @@ export function useEditor(): Editor {
 
 /** Renders again only when one of `fields` changes. */
 export function useFormValues<Field extends FieldName>(...fields: Field[]): Pick<FormValues, Field> {
-  const values: unknown[] = useWatch({ control: useEditor().form.control, name: fields as FieldName[], exact: true });
+  const values: unknown[] = useWatch({
+    control: useEditor().form.control,
+    name: fields as FieldName[],
+    exact: true,
+  });
   return Object.fromEntries(fields.map((field, index) => [field, values[index]])) as Pick<FormValues, Field>;
 }
 
 export function useTimeValues() {
-  return useFormValues('pickupDay', 'pickupMinute', 'dropoffDay', 'dropoffMinute', 'flightDay', 'flightMinute');
+  return useFormValues(
+    'pickupDay',
+    'pickupMinute',
+    'dropoffDay',
+    'dropoffMinute',
+    'flightDay',
+    'flightMinute',
+  );
 }

@@ -85,7 +85,8 @@ function listMoneyRules(values: FormValues, status: TripStatus): Rule[] {
     limit !== null && limit >= 0 && (parseMoney(text) ?? 0) > limit;
   const fare = parseMoney(values.fare);
   // What was paid for a cancelled trip may be its fee or a fare that has yet to be refunded.
-  const isFeePaid = status === 'cancelled' && !exceeds(values.amountPaid, parseMoney(values.cancellationFee) ?? 0);
+  const isFeePaid =
+    status === 'cancelled' && !exceeds(values.amountPaid, parseMoney(values.cancellationFee) ?? 0);
   const commission = parseMoney(values.commissionAmount) ?? 0;
   return [
     ['amountPaid', exceeds(values.amountPaid, fare) && !isFeePaid, t('aboveFare')],

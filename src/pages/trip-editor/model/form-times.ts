@@ -1,11 +1,5 @@
 import type { TripFields } from '@/entities/trip';
-import {
-  addDaysToKey,
-  combineDayAndTime,
-  getMinuteOfDay,
-  toDayKey,
-  type DayKey,
-} from '@/shared/lib/time';
+import { addDaysToKey, combineDayAndTime, getMinuteOfDay, toDayKey, type DayKey } from '@/shared/lib/time';
 
 const HALF_DAY_MIN = 12 * 60;
 

@@ -42,7 +42,8 @@ export type TextFieldName = (typeof TEXT_FIELDS)[number] | 'passengerPhone';
 
 /** Typed values are kept as typed, so that a mistake can be shown and corrected. */
 export interface FormValues
-  extends TimeValues,
+  extends
+    TimeValues,
     Record<TextFieldName | MoneyFieldName | NumberFieldName, string>,
     Pick<TripFields, (typeof CHOICE_FIELDS)[number]> {
   origin: Stop | null;

@@ -17,7 +17,11 @@ export interface Highlight {
 
 export type Highlights = Partial<Record<FieldName, Highlight>>;
 
-const DATE_REASONS: readonly HintReasonCode[] = ['date_order_guessed', 'date_rolled_over', 'weekday_mismatch'];
+const DATE_REASONS: readonly HintReasonCode[] = [
+  'date_order_guessed',
+  'date_rolled_over',
+  'weekday_mismatch',
+];
 const RECOGNITION_REASONS: readonly HintReasonCode[] = ['speech_recognition', 'text_recognition'];
 const TIME_FIELDS = {
   pickupAt: { day: 'pickupDay', minute: 'pickupMinute' },
@@ -48,7 +52,8 @@ function getTimeHighlights(field: keyof typeof TIME_FIELDS, hint: OrderHint, ord
   const instant = order.fields[field];
   const other = typeof alternativeValue === 'number' ? alternativeValue : null;
   const isPickup = field === 'pickupAt';
-  const isSameClockTime = other !== null && instant !== undefined && getMinuteOfDay(other) === getMinuteOfDay(instant);
+  const isSameClockTime =
+    other !== null && instant !== undefined && getMinuteOfDay(other) === getMinuteOfDay(instant);
   const isDayImplied = isPickup && reasonCode === 'inferred' && other === null && !order.spans.pickupDate;
   const dayHighlight: Highlight = {
     reason: reasonCode,
@@ -63,12 +68,15 @@ function getTimeHighlights(field: keyof typeof TIME_FIELDS, hint: OrderHint, ord
   const isLandingTime = isPickup && reasonCode === 'inferred' && instant === order.fields.flightAt;
   const isOtherDay = other !== null && instant !== undefined && toDayKey(other) !== toDayKey(instant);
   return {
-    ...(isPickup && RECOGNITION_REASONS.includes(reasonCode) && { [day]: { ...dayHighlight, alternative: null } }),
+    ...(isPickup &&
+      RECOGNITION_REASONS.includes(reasonCode) && { [day]: { ...dayHighlight, alternative: null } }),
     [minute]: {
       reason: isLandingTime ? 'landing_time' : reasonCode,
       spanField: field,
       alternative:
-        other === null ? null : { [minute]: getMinuteOfDay(other), ...(isOtherDay && { [day]: toDayKey(other) }) },
+        other === null
+          ? null
+          : { [minute]: getMinuteOfDay(other), ...(isOtherDay && { [day]: toDayKey(other) }) },
     },
   };
 }
@@ -80,8 +88,11 @@ function toFormValue(field: FieldName, value: string | number): unknown {
 }
 
 function getFieldHighlights(orderField: OrderField, hint: OrderHint, order: Order): Highlights {
-  if (orderField in TIME_FIELDS) return getTimeHighlights(orderField as keyof typeof TIME_FIELDS, hint, order);
-  const field = SAME_NAME_FIELDS.includes(orderField) ? (orderField as FieldName) : RENAMED_FIELDS[orderField];
+  if (orderField in TIME_FIELDS)
+    return getTimeHighlights(orderField as keyof typeof TIME_FIELDS, hint, order);
+  const field = SAME_NAME_FIELDS.includes(orderField)
+    ? (orderField as FieldName)
+    : RENAMED_FIELDS[orderField];
   if (!field) return {};
   const { reasonCode, alternativeValue } = hint;
   const hasAlternative = alternativeValue !== null && field !== 'stops' && field !== 'sourceId';

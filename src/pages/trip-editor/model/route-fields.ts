@@ -14,7 +14,8 @@ export function getRouteFields(
   const route = estimate?.durationMin === 0 ? null : estimate;
   return {
     estKm: trip.estKm ?? route?.km ?? null,
-    estDurationMin: trip.estDurationMin ?? (route && estimateDurationMin(trip, route.durationMin, airportWaitMin)),
+    estDurationMin:
+      trip.estDurationMin ?? (route && estimateDurationMin(trip, route.durationMin, airportWaitMin)),
   };
 }
 

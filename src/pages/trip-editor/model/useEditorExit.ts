@@ -11,7 +11,10 @@ export function useEditorExit(subject: EditorSubject, isEdited: boolean, onOrder
   const store = useLocalStore();
   const { mode } = useRouteParams<'TripEditor'>();
   const isUnsavedOrder = mode === 'order' && !subject.isReview && !subject.isStored;
-  const { allowLeave } = useLeaveGuard(isEdited || isUnsavedOrder, isUnsavedOrder ? onOrderDiscarded : undefined);
+  const { allowLeave } = useLeaveGuard(
+    isEdited || isUnsavedOrder,
+    isUnsavedOrder ? onOrderDiscarded : undefined,
+  );
 
   return (tripId: string, buildNextPrefill?: (trip: TripFields) => Partial<TripFields>): void => {
     allowLeave();
@@ -21,6 +24,7 @@ export function useEditorExit(subject: EditorSubject, isEdited: boolean, onOrder
     else navigation.replace('TripDetail', { tripId });
 
     const trip = store.getRecords(tripCollection).get(tripId);
-    if (trip && buildNextPrefill) navigation.push('TripEditor', { mode: 'create', prefill: buildNextPrefill(trip) });
+    if (trip && buildNextPrefill)
+      navigation.push('TripEditor', { mode: 'create', prefill: buildNextPrefill(trip) });
   };
 }

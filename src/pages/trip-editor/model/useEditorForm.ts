@@ -30,7 +30,8 @@ function useFieldSet(): [ReadonlySet<FieldName>, (fields: readonly FieldName[]) 
   const [fieldSet, setFieldSet] = useState<ReadonlySet<FieldName>>(new Set());
   function addFields(fields: readonly FieldName[]): void {
     // Typing on in a field must not render the whole form again.
-    if (fields.some((field) => !fieldSet.has(field))) setFieldSet((current) => new Set([...current, ...fields]));
+    if (fields.some((field) => !fieldSet.has(field)))
+      setFieldSet((current) => new Set([...current, ...fields]));
   }
   return [fieldSet, addFields];
 }
@@ -55,11 +56,14 @@ export function useEditorForm(subject: EditorSubject): EditorForm {
       return zodResolver(schema)(...resolverArguments);
     },
   });
-  const listInvalidFields = () => listFields(storedValues).filter((field) => form.getFieldState(field).invalid);
+  const listInvalidFields = () =>
+    listFields(storedValues).filter((field) => form.getFieldState(field).invalid);
 
   /** Returns the fields whose value changed. */
   function writeValues(patch: FormPatch): FieldName[] {
-    const changedFields = listFields(patch).filter((field) => !isDeepEqual(patch[field], form.getValues(field)));
+    const changedFields = listFields(patch).filter(
+      (field) => !isDeepEqual(patch[field], form.getValues(field)),
+    );
     for (const field of changedFields) form.setValue(field, patch[field] as FormValues[FieldName]);
     const invalidFields = listInvalidFields();
     if (changedFields.length > 0 && invalidFields.length > 0) void form.trigger(invalidFields);
@@ -76,7 +80,9 @@ export function useEditorForm(subject: EditorSubject): EditorForm {
   // A sync or a late extraction result updates only the fields that the driver has not edited.
   const takeStoredValues = useEffectEvent(() => {
     writeValues(
-      Object.fromEntries(Object.entries(storedValues).filter(([field]) => !editedFields.has(field as FieldName))),
+      Object.fromEntries(
+        Object.entries(storedValues).filter(([field]) => !editedFields.has(field as FieldName)),
+      ),
     );
   });
   const storedValuesJson = JSON.stringify(storedValues);

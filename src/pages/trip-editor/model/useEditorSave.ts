@@ -62,7 +62,11 @@ export function useEditorSave(
   async function writeEdits(completeInput: () => TripInput, options: SaveOptions): Promise<void> {
     const { tripId, input, isStored, isReview, capture, order } = latestRef.current.subject;
     if (capture?.draftTripId === tripId) {
-      await addTouchedFields(store, capture.id, [...latestRef.current.editor.editedFields].flatMap(listInputFields));
+      await addTouchedFields(
+        store,
+        capture.id,
+        [...latestRef.current.editor.editedFields].flatMap(listInputFields),
+      );
     }
     const next = completeInput();
     const changedFields = getChangedFields(latestRef.current.subject.input, next, editor.region);
@@ -70,7 +74,10 @@ export function useEditorSave(
       return saveOrderEdits(store, capture.id, capture.orders.indexOf(order), changedFields);
     }
     const isConfirmed = options.isConfirming && input.status === 'pending';
-    const fields = { ...(isStored ? changedFields : next), ...(isConfirmed && { status: 'confirmed' as const }) };
+    const fields = {
+      ...(isStored ? changedFields : next),
+      ...(isConfirmed && { status: 'confirmed' as const }),
+    };
     await saveTrips([{ tripId, fields }]);
     await setOrderOutcome('saved');
   }

@@ -34,7 +34,11 @@ export function DistanceSection() {
       <SectionTitle title={t('section.distance')} />
       <FieldRow>
         <FormNumberField name="estKm" suffix={t('unit.km')} placeholder={estKm?.toString()} />
-        <FormNumberField name="estDurationMin" suffix={t('unit.min')} placeholder={estDurationMin?.toString()} />
+        <FormNumberField
+          name="estDurationMin"
+          suffix={t('unit.min')}
+          placeholder={estDurationMin?.toString()}
+        />
       </FieldRow>
       <FormNumberField name="actualKm" suffix={t('unit.km')} />
     </>

@@ -123,7 +123,13 @@ export function FormDateField(props: PickerProps<'pickupDay' | 'dropoffDay' | 'f
   const { status, value, onChange } = usePickerField(name);
   return (
     <FieldAnchor name={name}>
-      <DateField label={t(`field.${name}`)} {...field} {...status} value={value ?? impliedValue} onChange={onChange} />
+      <DateField
+        label={t(`field.${name}`)}
+        {...field}
+        {...status}
+        value={value ?? impliedValue}
+        onChange={onChange}
+      />
     </FieldAnchor>
   );
 }

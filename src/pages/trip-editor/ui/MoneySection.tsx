@@ -49,7 +49,10 @@ function PaymentMethodField() {
     <FieldAnchor name="paymentMethod">
       <Select
         label={t('field.paymentMethod')}
-        options={Object.values(PaymentMethod).map((value) => ({ value, label: t(`trip:paymentMethod.${value}`) }))}
+        options={Object.values(PaymentMethod).map((value) => ({
+          value,
+          label: t(`trip:paymentMethod.${value}`),
+        }))}
         value={useFormValues('paymentMethod').paymentMethod}
         onChange={(paymentMethod) => changeValues({ paymentMethod })}
         onClear={() => changeValues({ paymentMethod: null })}
@@ -74,7 +77,11 @@ function PaymentStatusBadge() {
 function SourceMoneyFields() {
   const { t } = useTranslation('editor');
   const { passengerPayableAmount } = useFormValues('passengerPayableAmount');
-  const { isOpen, open } = useDisclosure(['passengerPayableAmount', 'commissionAmount', 'commissionPaidAmount']);
+  const { isOpen, open } = useDisclosure([
+    'passengerPayableAmount',
+    'commissionAmount',
+    'commissionPaidAmount',
+  ]);
   if (!isOpen) return <AddButton label={t('addCommission')} onPress={open} />;
   return (
     <>

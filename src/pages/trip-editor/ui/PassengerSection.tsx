@@ -19,14 +19,30 @@ function PassengerNotice() {
   const passengers = usePassengers();
   const { subject, region, changeValues } = useEditor();
   const values = useFormValues('passengerName', 'passengerPhone', 'signText');
-  const { tripId, input } = subject;
+  const { tripId, input, isStored } = subject;
   const { passengerName, passengerPhone } = values;
   const link = useMemo(() => {
     const phone = parsePhone(passengerPhone, region);
     if (phone === null && passengerPhone.trim() !== '') return null;
-    const fields = { passengerId: input.passengerId, passengerName: passengerName.trim() || null, passengerPhone: phone };
+    const name = passengerName.trim() || null;
+    const isNameSaved = !isStored || name !== input.passengerName;
+    const fields = {
+      passengerId: input.passengerId,
+      passengerPhone: phone,
+      ...(isNameSaved && { passengerName: name }),
+    };
     return linkPassenger(tripId, fields, { ...getSaveContext(store, () => PREVIEW_ID), passengers });
-  }, [store, passengers, region, tripId, input.passengerId, passengerName, passengerPhone]);
+  }, [
+    store,
+    passengers,
+    region,
+    tripId,
+    isStored,
+    input.passengerId,
+    input.passengerName,
+    passengerName,
+    passengerPhone,
+  ]);
   if (!link?.passengerId) return null;
 
   if (link.passengerId === PREVIEW_ID) {
@@ -36,7 +52,7 @@ function PassengerNotice() {
   }
   const passenger = passengers.get(link.passengerId);
   const name = passenger?.name;
-  const isUnchanged = subject.isStored && link.passengerFields && input.passengerId !== null;
+  const isUnchanged = isStored && link.passengerFields && input.passengerId !== null;
   if (!name || isUnchanged) return null;
 
   const isNameOnSign = link.unusedName && values.signText.trim() === '';
@@ -45,7 +61,9 @@ function PassengerNotice() {
       icon="person-circle-outline"
       tone={link.unusedName ? 'warning' : 'accent'}
       title={t(link.unusedName ? 'passenger.phoneOwner' : 'passenger.known', { name })}
-      message={isNameOnSign ? t('passenger.nameOnSign', { name: link.unusedName! }) : (passenger.notes ?? undefined)}
+      message={
+        isNameOnSign ? t('passenger.nameOnSign', { name: link.unusedName! }) : (passenger.notes ?? undefined)
+      }
       action={
         passengerName.trim() === name
           ? undefined

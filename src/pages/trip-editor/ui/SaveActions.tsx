@@ -13,12 +13,23 @@ export function SaveButtons({ onSave }: SaveActionsProps) {
   const { t } = useTranslation(['editor', 'common']);
   const { isReview, input } = useEditor().subject;
   if (isReview || input.status !== 'pending') {
-    return <Button label={t(isReview ? 'common:done' : 'common:save')} onPress={() => onSave()} className="grow" />;
+    return (
+      <Button label={t(isReview ? 'common:done' : 'common:save')} onPress={() => onSave()} className="grow" />
+    );
   }
   return (
     <>
-      <Button variant="secondary" label={t('common:save')} onPress={() => onSave()} className="min-w-[104px] grow" />
-      <Button label={t('saveAndConfirm')} onPress={() => onSave({ isConfirming: true })} className="grow-[3]" />
+      <Button
+        variant="secondary"
+        label={t('common:save')}
+        onPress={() => onSave()}
+        className="min-w-[104px] grow"
+      />
+      <Button
+        label={t('saveAndConfirm')}
+        onPress={() => onSave({ isConfirming: true })}
+        className="grow-[3]"
+      />
     </>
   );
 }

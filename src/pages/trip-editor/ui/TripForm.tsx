@@ -35,7 +35,9 @@ export function TripForm({ params, subject }: { params: EditorParams; subject: E
   }
   const { save, sheetProps } = useEditorSave(subject, editor, showFirstField);
 
-  const showMissingFields = useEffectEvent(() => editor.validate({ isConfirming: true }).then(showFirstField));
+  const showMissingFields = useEffectEvent(() =>
+    editor.validate({ isConfirming: true }).then(showFirstField),
+  );
   const isConfirmationBlocked = params.mode === 'edit' && Boolean(params.missingFields?.length);
   useEffect(() => {
     if (isConfirmationBlocked) void showMissingFields();

@@ -32,7 +32,9 @@ function PickupSuggestion({ flightAt }: { flightAt: number }) {
     <Banner
       icon="bulb-outline"
       tone="accent"
-      title={t('suggestion.title', { time: (pickupDay === flightDay ? formatTime : formatDayTime)(pickupAt) })}
+      title={t('suggestion.title', {
+        time: (pickupDay === flightDay ? formatTime : formatDayTime)(pickupAt),
+      })}
       message={t('suggestion.reason', { flightTime, ...durations })}
       action={{
         label: t('suggestion.apply'),

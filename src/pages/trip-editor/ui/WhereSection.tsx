@@ -29,7 +29,9 @@ function EndField({ name }: { name: 'origin' | 'destination' }) {
         icon={isAirport ? 'airplane-outline' : 'location-outline'}
         value={values[name]}
         passengerId={useKnownPassenger()?.id}
-        onChange={(address, location) => changeValues(getAddressPatch(form.getValues(), name, address, location))}
+        onChange={(address, location) =>
+          changeValues(getAddressPatch(form.getValues(), name, address, location))
+        }
         {...useFieldStatus(name)}
       />
     </FieldAnchor>
@@ -41,7 +43,9 @@ function StopFields({ stops }: { stops: Stop[] }) {
   const { changeValues } = useEditor();
   const passengerId = useKnownPassenger()?.id;
   const replaceStop = (index: number, replacements: Stop[]) =>
-    changeValues({ stops: stops.flatMap((stop, stopIndex) => (stopIndex === index ? replacements : [stop])) });
+    changeValues({
+      stops: stops.flatMap((stop, stopIndex) => (stopIndex === index ? replacements : [stop])),
+    });
   return (
     <FieldAnchor name="stops">
       <View className="gap-3">
@@ -75,7 +79,8 @@ function RouteLine() {
   const { formatKm, formatDuration } = useFormatters();
   const { hasBothEnds, estimate, isLoading, estDurationMin } = useFormRoute();
   if (!hasBothEnds) return null;
-  if (!estimate) return <IconText icon="car-outline" text={t(isLoading ? 'route.loading' : 'route.unavailable')} />;
+  if (!estimate)
+    return <IconText icon="car-outline" text={t(isLoading ? 'route.loading' : 'route.unavailable')} />;
 
   const distance = formatKm(estimate.km);
   const waitMin = (estDurationMin ?? 0) - estimate.durationMin;

@@ -24,3 +24,4 @@ export { fitCheck } from './fit-check';
 export { capture } from './capture';
 export { drafts } from './drafts';
 export { orderReview } from './order-review';
+export { editor } from './editor';

@@ -31,7 +31,7 @@ export class TestAccount {
 
   static async signIn(
     request: APIRequestContext,
-    email = `${randomUUID()}@example.com`,
+    email = `driver.${randomUUID().slice(0, 8)}@example.com`,
   ): Promise<TestAccount> {
     await request.post(`${API_URL}/auth/code/request`, { data: { email }, failOnStatusCode: true });
     const response = await request.post(`${API_URL}/auth/code/verify`, {

@@ -17,7 +17,7 @@ export const settings = defineNamespace({
     bufferMin: 'Buffer between trips',
     reminderMin: 'Reminder before a trip',
     airportWaitMin: 'Landing to kerb',
-    checkInLeadMin: 'At the airport before take-off',
+    checkInLeadMin: 'Check-in before flight',
     language: 'Language',
     theme: 'Theme',
     system: 'Same as phone',

@@ -55,7 +55,11 @@ export function Stepper({
           role="status"
           aria-live="polite"
           aria-label={`${label}: ${valueText}`}
-          className={clsx('min-w-9 items-center rounded-lg p-1', status.warning && 'bg-warning-tint')}
+          className={clsx(
+            'items-center rounded-lg p-1',
+            formatValue === String ? 'min-w-9' : 'min-w-16',
+            status.warning && 'bg-warning-tint',
+          )}
         >
           <Text weight="semibold" color={value === null ? 'muted' : 'primary'} isTabular>
             {value === null ? '–' : valueText}

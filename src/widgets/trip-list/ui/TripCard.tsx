@@ -71,9 +71,11 @@ export const TripCard = memo(function TripCard({ trip, conflict, isDayShown, not
         <Text variant="footnote" color="muted" numberOfLines={1} className="min-w-[88px] flex-1">
           {summary}
         </Text>
-        <MissingInfoBadge fields={listMissingFields(trip, passenger?.phone ?? null)} />
-        {conflict && <ConflictBadge kind={conflict} />}
-        <StatusBadge status={trip.status} />
+        <View className="max-w-full flex-row flex-wrap justify-end gap-1.5">
+          <MissingInfoBadge fields={listMissingFields(trip, passenger?.phone ?? null)} />
+          {conflict && <ConflictBadge kind={conflict} />}
+          <StatusBadge status={trip.status} />
+        </View>
       </View>
     </Card>
   );

@@ -29,6 +29,6 @@ test('Sync with a rejected change', async ({ page, account, t, openApp, captureS
   await openApp();
   await relaunchWithQueuedTrip(page, account, { paxCount: 99 });
   await page.getByRole('button', { name: t('sync:rejectedCount', { count: 1 }) }).click();
-  await expect(page.getByText(t('sync:rejection.heading'))).toBeVisible();
+  await expect(page.getByText(t('sync:status.rejected'))).toBeVisible();
   await captureScreen('sync-rejected');
 });

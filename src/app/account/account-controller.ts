@@ -49,7 +49,8 @@ export class AccountController {
     this.stop();
     this.runStep(async () => {
       const { account } = session.state.getState();
-      if (account) await clearRecords(services, account.accountId);
+      // Without an account, the stored session itself is what could not be read.
+      await (account ? clearRecords(services, account.accountId) : session.signOut());
     });
     this.start();
   }

@@ -166,15 +166,17 @@ export class LocalStore {
     return this.runWhileOpen(() => this.applyRevisions(revisions));
   }
 
-  /** Reads the stored records and tombstones as they were pulled, without queued changes. */
-  async *readPulledRecords(collection: SyncedCollectionName): AsyncGenerator<AnyRecord[]> {
+  /** Returns the ids of all pulled records and tombstones. */
+  async listPulledIds(collection: SyncedCollectionName): Promise<string[]> {
     await this.loadHistory();
-    const keys = [...this.cache.getTable(collection).stored.keys()].map((id) => ({ collection, id }));
-    for (let start = 0; start < keys.length; start += HISTORY_CHUNK_SIZE) {
-      const chunk = keys.slice(start, start + HISTORY_CHUNK_SIZE);
-      const rows = await this.runWhileOpen(() => this.recordStore.readRows(chunk));
-      yield rows.map(parseRecordRow);
-    }
+    return [...this.cache.getTable(collection).stored.keys()];
+  }
+
+  /** Reads records and tombstones exactly as they were pulled, without queued changes. */
+  async readPulledRecords(collection: SyncedCollectionName, ids: string[]): Promise<AnyRecord[]> {
+    const keys = ids.map((id) => ({ collection, id }));
+    const rows = await this.runWhileOpen(() => this.recordStore.readRows(keys));
+    return rows.map(parseRecordRow);
   }
 
   /** Stores pulled records and the new sync state in one transaction. */

@@ -1,5 +1,5 @@
 import { useAccount, useSession } from '@/entities/session';
-import { ApiError, signOut, useApiClient } from '@/shared/api';
+import { signOut, useApiClient } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { useLocalStore } from '@/shared/storage';
 import { showErrorToast, useConfirm } from '@/shared/ui';
@@ -15,15 +15,6 @@ export function useSignOut(): () => Promise<void> {
   const store = useLocalStore();
   const { email } = useAccount();
 
-  async function revokeSession(): Promise<void> {
-    try {
-      await signOut({ client, timeoutMs: SIGN_OUT_TIMEOUT_MS });
-    } catch (error) {
-      // Signing out must work offline. The server's session then expires unused, since its token is dropped.
-      if (!(error instanceof ApiError)) throw error;
-    }
-  }
-
   return async () => {
     const count = store.state.getState().queuedEntryCount;
     const isConfirmed = await confirm({
@@ -33,11 +24,8 @@ export function useSignOut(): () => Promise<void> {
       isDestructive: count > 0,
     });
     if (!isConfirmed) return;
-    try {
-      await revokeSession();
-      await session.signOut();
-    } catch {
-      showErrorToast(t('failed'));
-    }
+    // Signing out must work offline. The server's session then expires unused, since its token is dropped.
+    await signOut({ client, timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
+    await session.signOut().catch(() => showErrorToast(t('failed')));
   };
 }

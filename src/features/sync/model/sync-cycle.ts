@@ -26,7 +26,9 @@ async function pullAllPages(store: LocalStore, options: RequestOptions): Promise
 async function uploadPulledRecords(store: LocalStore, options: RequestOptions): Promise<void> {
   const deletedIdSet = new Set<string>();
   for (const collection of SYNCED_COLLECTION_NAMES) {
-    for await (const records of store.readPulledRecords(collection)) {
+    const ids = await store.listPulledIds(collection);
+    while (ids.length > 0) {
+      const records = await store.readPulledRecords(collection, ids.splice(0, MAX_PUSH_CHANGE_COUNT));
       const changes = [];
       for (const { id, updatedAt = 0, deletedAt, ...fields } of records) {
         if (deletedAt) deletedIdSet.add(id);

@@ -59,8 +59,9 @@ export function useSyncStatus(): SyncStatus {
   const hasCompletedPull = useLocalState((state) => state.hasCompletedPull);
   const lastSyncedAt = useLocalState((state) => state.syncState.lastSyncedAt);
   // A fix that was made offline counts at once, before the server has accepted it.
+  const queue = store.getPushableChanges();
   const rejections = [...engineState.rejections.values()].filter(
-    (rejection) => !isSuperseded(rejection, store.getPushableChanges()),
+    (rejection) => !isSuperseded(rejection, queue),
   );
 
   let kind = getStatusKind(engineState, { hasCompletedPull, unsyncedCount });

@@ -4,35 +4,33 @@ import { useAccount, useSession } from '@/entities/session';
 import { SYNC_STATUS_APPEARANCE, useSyncEngine, useSyncStatus } from '@/features/sync';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
-import {
-  Button,
-  IconTile,
-  ListGroup,
-  ListRow,
-  ListScreen,
-  SectionTitle,
-  StackHeader,
-  Text,
-} from '@/shared/ui';
+import { Button, IconTile, ListGroup, ListRow, ListScreen, StackHeader, Text } from '@/shared/ui';
 
 import { RejectionCard } from './RejectionCard';
 
 function SyncSummary() {
+  const { t } = useTranslation('sync');
+  const { kind } = useSyncStatus();
+  return (
+    <View role="status" className="items-center gap-1.5 px-6 py-5">
+      <IconTile {...SYNC_STATUS_APPEARANCE[kind]} size={72} />
+      <Text role="heading" variant="heading" className="mt-1.5 text-center">
+        {t(`status.${kind}`)}
+      </Text>
+      <Text variant="callout" color="muted" className="text-center">
+        {t(`explanation.${kind}`)}
+      </Text>
+    </View>
+  );
+}
+
+function SyncDetails() {
   const { t } = useTranslation(['sync', 'common']);
   const { formatDayTime, formatNumber } = useFormatters();
   const { email } = useAccount();
-  const { kind, unsyncedCount, lastSyncedAt, rejections } = useSyncStatus();
+  const { unsyncedCount, lastSyncedAt } = useSyncStatus();
   return (
-    <View className="gap-3 pb-3">
-      <View role="status" className="items-center gap-1.5 px-6 py-5">
-        <IconTile {...SYNC_STATUS_APPEARANCE[kind]} size={72} />
-        <Text role="heading" variant="heading" className="mt-1.5 text-center">
-          {t(`status.${kind}`)}
-        </Text>
-        <Text variant="callout" color="muted" className="text-center">
-          {t(`explanation.${kind}`)}
-        </Text>
-      </View>
+    <View className="gap-3 pt-3">
       <ListGroup>
         <ListRow icon="person-circle-outline" title={t('account')} subtitle={email} />
         <ListRow
@@ -46,13 +44,9 @@ function SyncSummary() {
           value={unsyncedCount > 0 ? formatNumber(unsyncedCount) : t('common:none')}
         />
       </ListGroup>
-      {rejections.length > 0 ? (
-        <SectionTitle title={t('rejection.heading')} />
-      ) : (
-        <Text variant="footnote" color="muted" className="px-3.5">
-          {t('capturesNote')}
-        </Text>
-      )}
+      <Text variant="footnote" color="muted" className="px-3.5">
+        {t('capturesNote')}
+      </Text>
     </View>
   );
 }
@@ -73,6 +67,7 @@ export function SyncStatusPage() {
       header={<StackHeader title={t('title')} onBack={() => navigation.goBack()} />}
       footer={<Button className="grow" {...action} />}
       ListHeaderComponent={SyncSummary}
+      ListFooterComponent={SyncDetails}
       data={rejections}
       keyExtractor={({ change }) => change.id}
       renderItem={({ item }) => <RejectionCard rejection={item} />}

@@ -35,7 +35,6 @@ export const sync = defineNamespace({
     waiting: 'Changes waiting',
     capturesNote: 'Screenshots and recordings stay on the phone that made them.',
     rejection: {
-      heading: 'Needs your attention',
       collection: { trips: 'Trip', passengers: 'Passenger', sources: 'Order source', settings: 'Settings' },
       invalidValue: 'The server didn’t accept this: {{field}}.',
       unknownValue: 'The server didn’t accept this change.',
@@ -80,7 +79,7 @@ export const sync = defineNamespace({
     },
     explanation: {
       signedOut: '你可以繼續使用。重新登入後就會備份變更。',
-      rejected: '變更都還在這支手機上，請在下方逐筆修正或捨棄。',
+      rejected: '變更都還在手機上，請逐筆修正或捨棄。',
       offline: '你可以繼續使用，恢復連線後會自動同步。',
       serverError: '你可以繼續使用，Landside 會自動重試。',
       storageError: '手機空間可能不足，請清出空間後再試一次。',
@@ -98,7 +97,6 @@ export const sync = defineNamespace({
     waiting: '待同步的變更',
     capturesNote: '截圖和錄音只會留在建立它們的手機上。',
     rejection: {
-      heading: '需要你處理',
       collection: { trips: '行程', passengers: '乘客', sources: '訂單來源', settings: '設定' },
       invalidValue: '伺服器不接受這項內容：{{field}}。',
       unknownValue: '伺服器不接受這筆變更。',

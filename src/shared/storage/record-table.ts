@@ -16,22 +16,25 @@ export interface RecordUpdate<T> {
   next: T | undefined;
 }
 
+const identitySchema = z.object({
+  id: z.string(),
+  updatedAt: z.number().optional(),
+  deletedAt: z.number().optional(),
+});
+
+// A loose object schema would copy every field of every record at launch.
 const parseRecord = createStoredValueParser(
-  z.looseObject({
-    id: z.string(),
-    updatedAt: z.number().optional(),
-    deletedAt: z.number().optional(),
-  }),
+  z.custom<AnyRecord>((value) => identitySchema.safeParse(value).success),
 );
 
 export function parseRecordRow({ collection, id, json }: RecordRow): AnyRecord {
   return parseRecord(`${collection}/${id}`, json);
 }
 
-function omitNulls(fields: Fields): Fields {
-  const result: Fields = {};
-  for (const name in fields) {
-    if (fields[name] !== null) result[name] = fields[name];
+function applyDefaults(record: AnyRecord, defaults: Fields): AnyRecord {
+  const result: AnyRecord = { ...defaults, id: record.id };
+  for (const name in record) {
+    if (record[name] !== null) result[name] = record[name];
   }
   return result;
 }
@@ -53,12 +56,12 @@ export class RecordTable {
     const changes = this.getQueuedChanges(id);
     if (!stored && changes.length === 0) return undefined;
 
-    const fields: Fields = { ...stored };
+    let record: AnyRecord = stored ?? { id };
     for (const change of changes) {
-      const updatedAt = Math.max(Number(fields.updatedAt ?? 0), change.updatedAt);
-      Object.assign(fields, change.fields, { updatedAt });
+      const updatedAt = Math.max(record.updatedAt ?? 0, change.updatedAt);
+      record = { ...record, ...change.fields, updatedAt };
     }
-    return { ...this.collection.defaults, ...omitNulls(fields), id };
+    return applyDefaults(record, this.collection.defaults);
   }
 
   /** Recomputes the live records with these ids. A record whose content is unchanged keeps its identity. */
@@ -83,13 +86,14 @@ export class RecordTable {
 
   /** `fieldTimestamps` stays on disk: only recovery from a server restore needs it. */
   loadRow(row: RecordRow): void {
-    const { fieldTimestamps, ...record } = parseRecordRow(row);
+    const record = parseRecordRow(row);
+    delete record.fieldTimestamps;
     this.stored.set(row.id, record);
   }
 
   createRow(record: AnyRecord): RecordRow {
     const { name, defaults, getEndTime } = this.collection;
-    const endTime = record.deletedAt ?? getEndTime({ ...defaults, ...omitNulls(record), id: record.id });
+    const endTime = record.deletedAt ?? getEndTime(applyDefaults(record, defaults));
     return { collection: name, id: record.id, endTime, json: serializeStoredValue(record) };
   }
 }

@@ -9,6 +9,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { addCapture, captureCollection, type Capture } from '@/entities/capture';
 import { createTripChange, createUnsavedTrip, tripCollection, type TripFields } from '@/entities/trip';
+import type { Trip } from '@/shared/api';
 import { MINUTE_MS } from '@/shared/lib/time';
 
 const ORDER = {
@@ -22,7 +23,7 @@ const ORDER = {
 };
 const SYNC_ROUTES = {
   'POST /sync/push': () => buildPushResponse(),
-  'GET /sync/pull': () => buildPullResponse(),
+  'GET /sync/pull': () => buildPullResponse({ trips: [{ id: 'draft', captureId: 'capture' } as Trip] }),
 };
 
 async function renderDraft(tripFields: Partial<TripFields> = {}, captureFields: Partial<Capture> = {}) {

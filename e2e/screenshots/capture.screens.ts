@@ -1,0 +1,102 @@
+import { chooseFile, denyPermissions, getButton, getOrderCards, SCREENSHOT_PATH } from '../support/capture';
+import { expect, getVisibleText, toInstant } from '../support/fixtures';
+import { test } from '../support/screenshot-fixtures';
+
+const MESSAGES = {
+  en: [
+    '19 Jan 08:45 Beitou to Taoyuan Airport, SUV, 4 pax, NT$900',
+    '19 Jan 16:10 Songshan Airport to Xindian, JL99, SUV, NT$700',
+    '19 Jan 22:25 Taoyuan Airport T2 to No. 100, Section 2, Academia Road, Nangang District, BR195, van, 6 pax, NT$1150',
+    'Ms Wang on 20 Jan: pick-up changed to 05:30',
+    'Please cancel the 19 Jan trip',
+    'Cancel Mr Lee 25 Jan',
+  ],
+  'zh-TW': [
+    '1/19 08:45 北投 送機 桃園機場 休旅 4人 900',
+    '1/19 16:10 松山機場 接機 到新店 JL99 休旅 700',
+    '1/19 22:25 桃機二航 接機 BR195 到台北市南港區研究院路二段128巷100弄12號5樓 九人座 6人 1150',
+    '1/20 王小姐 改成 05:30',
+    '1/19 那趟取消',
+    '1/25 李先生 取消',
+  ],
+};
+
+test('Capture with each input', async ({ page, t, locale, addDemoData, openApp, captureScreen }) => {
+  await addDemoData();
+  await openApp();
+  await getButton(page, t('today:addTrip')).click();
+  await captureScreen('capture-text-empty');
+
+  await page.getByRole('textbox').fill(MESSAGES[locale === 'zh-TW' ? locale : 'en'].join('\n'));
+  await page.route('**/extract', () => {});
+  await getButton(page, t('capture:extract')).click();
+  await captureScreen('capture-reading');
+  await getButton(page, t('common:cancel')).click();
+
+  await page.getByRole('tab', { name: t('capture:tabs.image') }).click();
+  await captureScreen('capture-photo-empty');
+  await chooseFile(getButton(page, t('capture:photo.gallery')), SCREENSHOT_PATH);
+  await captureScreen('capture-photo');
+
+  await page.getByRole('tab', { name: t('capture:tabs.audio') }).click();
+  await getButton(page, t('capture:voice.start')).click();
+  await expect(page.getByRole('timer')).toContainText('0:02');
+  await captureScreen('capture-recording');
+  await getButton(page, t('capture:voice.stop')).click();
+  await captureScreen('capture-recorded');
+
+  const json = { code: 'audio_language_unsupported', message: '' };
+  await page.route('**/extract', (route) => route.fulfill({ status: 422, json }));
+  await getButton(page, t('capture:extract')).click();
+  await captureScreen('capture-language-unsupported');
+  await getButton(page, t('capture:dictate')).click();
+  await captureScreen('capture-dictation');
+});
+
+test('Capture with denied permissions', async ({ page, t, openApp, captureScreen }) => {
+  await denyPermissions(page, ['microphone', 'camera']);
+  await openApp();
+  await getButton(page, t('today:addTrip')).click();
+  await page.getByRole('tab', { name: t('capture:tabs.audio') }).click();
+  await captureScreen('capture-microphone-denied');
+  await page.getByRole('tab', { name: t('capture:tabs.image') }).click();
+  await captureScreen('capture-camera-denied');
+});
+
+test('Order review and Drafts', async ({ page, t, locale, account, openApp, captureScreen }) => {
+  const isChinese = locale === 'zh-TW';
+  const places = isChinese ? { originText: '中和', destText: '桃園機場第一航廈' } : { originText: 'Zhonghe' };
+  const passengerId = await account.addPassenger({ name: isChinese ? '王小姐' : 'Ms Wang' });
+  await account.addTrip({ ...places, passengerId, pickupAt: toInstant('06:00', 5), estDurationMin: 45 });
+  await account.addTrip({ ...places, pickupAt: toInstant('15:30', 4), estDurationMin: 65 });
+  await account.addTrip({ ...places, pickupAt: toInstant('12:00', 4), estDurationMin: 45 });
+  await openApp();
+  await getButton(page, t('today:addTrip')).click();
+  await page.getByRole('textbox').fill(MESSAGES[isChinese ? 'zh-TW' : 'en'].join('\n\n'));
+  await getButton(page, t('capture:extract')).click();
+  await getOrderCards(page).nth(1).getByRole('checkbox').click();
+  await expect(getVisibleText(page, t('orderReview:verdict.checking'))).toHaveCount(0);
+  await captureScreen('order-review');
+
+  await getButton(page, t('orderReview:addAsNew')).scrollIntoViewIfNeeded();
+  await captureScreen('order-review-unmatched');
+  await getButton(page, t('orderReview:chooseTrip')).click();
+  await captureScreen('order-review-candidates');
+  await page.getByRole('radio').first().click();
+  await captureScreen('order-review-cancellation');
+  await getButton(page, t('common:back')).click();
+
+  await page.context().setOffline(true);
+  await getButton(page, t('today:addTrip')).click();
+  await page.getByRole('tab', { name: t('capture:tabs.image') }).click();
+  await chooseFile(getButton(page, t('capture:photo.gallery')), SCREENSHOT_PATH);
+  await getButton(page, t('capture:extract')).click();
+  await captureScreen('capture-offline');
+  await getButton(page, t('capture:saveAsDraft')).click();
+  await getButton(page, new RegExp(t('today:draftCount', { count: 7 }))).click();
+  await captureScreen('drafts');
+
+  await page.context().setOffline(false);
+  await expect(getVisibleText(page, t('drafts:filled'))).toBeVisible({ timeout: 45_000 });
+  await captureScreen('drafts-filled');
+});

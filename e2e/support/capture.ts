@@ -1,0 +1,38 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { getDay } from './environment';
+
+export const SCREENSHOT_PATH = 'e2e/fixtures/order-screenshot.png';
+export const SPOKEN_ORDER_PATH = 'e2e/fixtures/spoken-order.m4a';
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
+}
+
+export function getOrderCards(page: Page): Locator {
+  return page.getByTestId('order-card').filter({ visible: true });
+}
+
+export async function chooseFile(
+  button: Locator,
+  file: Parameters<Locator['setInputFiles']>[0],
+): Promise<void> {
+  const [chooser] = await Promise.all([button.page().waitForEvent('filechooser'), button.click()]);
+  await chooser.setFiles(file);
+}
+
+export async function denyPermissions(page: Page, names: string[]): Promise<void> {
+  await page.addInitScript(
+    (keys) => keys.forEach((key) => localStorage.setItem(`stand-in:permission:${key}`, 'denied')),
+    names,
+  );
+}
+
+/** A dispatch list with one order a day from tomorrow on, or `ordersPerDay` of them four hours apart. */
+export function buildOrderList(orderCount: number, ordersPerDay = 1): string {
+  return Array.from({ length: orderCount }, (_, index) => {
+    const day = getDay(1 + Math.floor(index / ordersPerDay));
+    const hour = String(6 + 4 * (index % ordersPerDay)).padStart(2, '0');
+    return `${day} ${hour}:00 Banqiao to Taoyuan Airport T1, CI${100 + index}, 2 pax, NT$${1000 + index}`;
+  }).join('\n');
+}

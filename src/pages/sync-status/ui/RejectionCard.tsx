@@ -37,16 +37,16 @@ export function RejectionCard({ rejection }: { rejection: Rejection }) {
           </Text>
         ) : null}
         <IconText icon="alert-circle" tone="danger" text={reason} />
-        <View className="flex-row flex-wrap gap-2 pt-1">
+        <View className="flex-row gap-2 pt-1">
           <Button
             size="small"
             variant="secondary"
-            className="grow"
+            className="flex-1"
             label={t('common:discard')}
             onPress={discardChange}
           />
           {openEditor && (
-            <Button size="small" className="grow" label={t('rejection.fix')} onPress={openEditor} />
+            <Button size="small" className="flex-1" label={t('rejection.fix')} onPress={openEditor} />
           )}
         </View>
       </View>

@@ -66,7 +66,12 @@ function TripSections({ trip, isConfirmBlocked }: { trip: Trip; isConfirmBlocked
       ) : null}
       {isTimed(trip) && whenCard}
       <SourceCard trip={trip} />
-      <OrderSource captureId={trip.captureId} tripId={trip.id} orderText={trip.orderText} isCollapsible />
+      <OrderSource
+        captureId={trip.captureId}
+        tripId={trip.id}
+        orderText={trip.orderText}
+        isCollapsible={!isDraft(trip)}
+      />
     </>
   );
 }

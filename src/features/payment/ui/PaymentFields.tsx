@@ -6,7 +6,7 @@ import { getAmountToCollect, getReceivable, type TripFields } from '@/entities/t
 import { PaymentMethod } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { formatMoneyInput, parseMoney } from '@/shared/lib/money';
-import { Chip, ChipRow, MoneyField, Text } from '@/shared/ui';
+import { Chip, ChipRow, MoneyField, SegmentedControl, Text } from '@/shared/ui';
 
 import type { PaymentFormValues } from '../model/payment';
 
@@ -70,21 +70,14 @@ export function PaymentFields({ trip, isOptional }: PaymentFieldsProps) {
             ))}
         </ChipRow>
       </View>
-      <View role="radiogroup" aria-label={t('method')}>
-        <Text variant="label" color="muted">
-          {t('method')}
-        </Text>
-        <ChipRow isWrapping>
-          {Object.values(PaymentMethod).map((method) => (
-            <Chip
-              key={method}
-              role="radio"
-              label={t(`trip:paymentMethod.${method}`)}
-              isSelected={method === methodField.value}
-              onPress={() => methodField.onChange(method)}
-            />
-          ))}
-        </ChipRow>
+      <View className="gap-1.5">
+        <Text variant="label" color="secondary">{t('method')}</Text>
+        <SegmentedControl
+          label={t('method')}
+          options={Object.values(PaymentMethod).map((value) => ({ value, label: t(`trip:paymentMethod.${value}`) }))}
+          value={methodField.value}
+          onChange={methodField.onChange}
+        />
       </View>
     </>
   );

@@ -15,7 +15,9 @@ const MAX_UNBROKEN_CHINESE_LENGTH = 7;
 
 /** In ems, for Inter Bold and a full-width system font. */
 function estimateCharacterWidth(character: string): number {
-  if (character >= '\u2E80' || /[MWmw]/.test(character)) return 1;
+  if (character >= '\u2E80') return 1;
+  if (/[MWmw]/.test(character)) return 0.9;
+  if (/[frt]/.test(character)) return 0.38;
   if (/[\sIijl.,'’]/.test(character)) return 0.28;
   return /[A-Z]/.test(character) ? 0.7 : 0.58;
 }

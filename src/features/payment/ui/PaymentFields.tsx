@@ -71,10 +71,15 @@ export function PaymentFields({ trip, isOptional }: PaymentFieldsProps) {
         </ChipRow>
       </View>
       <View className="gap-1.5">
-        <Text variant="label" color="secondary">{t('method')}</Text>
+        <Text aria-hidden variant="label">
+          {t('method')}
+        </Text>
         <SegmentedControl
           label={t('method')}
-          options={Object.values(PaymentMethod).map((value) => ({ value, label: t(`trip:paymentMethod.${value}`) }))}
+          options={Object.values(PaymentMethod).map((value) => ({
+            value,
+            label: t(`trip:paymentMethod.${value}`),
+          }))}
           value={methodField.value}
           onChange={methodField.onChange}
         />

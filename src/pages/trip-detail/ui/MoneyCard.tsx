@@ -41,7 +41,11 @@ export function MoneyCard({ trip }: { trip: Trip }) {
           { label: t('money.cancellationFee'), value: isCancelled && formatMoney(billedAmount ?? 0) },
           { label: t('money.paid'), value: isBilled ? formatMoney(amountPaid) : formatNonZero(amountPaid) },
           { label: t('money.toCollect'), value: isBilled && formatMoney(amountToCollect) },
-          { label: t(isCancelled ? 'money.refund' : 'money.excess'), value: formatNonZero(excessAmount), color: 'danger' },
+          {
+            label: t(isCancelled ? 'money.refund' : 'money.excess'),
+            value: formatNonZero(excessAmount),
+            color: 'danger',
+          },
           { label: t('money.owedBySource'), value: formatNonZero(getReceivable(trip) - amountToCollect) },
           {
             label: t('money.method'),

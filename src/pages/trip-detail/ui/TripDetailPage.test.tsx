@@ -1,9 +1,12 @@
+import { buildCapture } from '@test/builders/capture';
 import { buildTrip, toInstant } from '@test/builders/trip';
 import { openTripDetail, pressButton } from '@test/trip-detail';
 import { renderScreen, setCurrentTime } from '@test/render-screen';
 import { act, screen } from '@testing-library/react-native';
 
+import { captureCollection } from '@/entities/capture';
 import { tripCollection } from '@/entities/trip';
+import { i18n } from '@/shared/i18n';
 
 const ARRIVAL = {
   direction: 'from_airport',
@@ -59,6 +62,40 @@ describe('details', () => {
     await renderScreen({ name: 'TripDetail', params: { tripId: 'unknown' } });
     expect(await screen.findByText('This trip was deleted')).toBeOnTheScreen();
   });
+});
+
+describe('original order', () => {
+  it('shows the order text when the capture is on another phone', async () => {
+    await openTripDetail({ captureId: 'other-phone', orderText: 'CI5 T2 to Xinyi' });
+    await pressButton(/Original message/);
+    expect(screen.getByText('CI5 T2 to Xinyi')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['pending', 'Waiting to read this order'],
+    ['failed', 'This order couldn’t be read'],
+  ] as const)('explains a draft whose extraction is %s', async (extractionStatus, expectedTitle) => {
+    const capture = buildCapture({ extractionStatus, draftTripId: 'draft' });
+    await renderScreen(
+      { name: 'TripDetail', params: { tripId: 'draft' } },
+      {
+        trips: [buildTrip({ id: 'draft', status: 'pending', pickupAt: null, captureId: capture.id })],
+        prepareStore: (store) => store.put(captureCollection, capture),
+      },
+    );
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ['Duplicate', 'Banqiao'],
+  ['Add return trip', 'Taoyuan Airport'],
+])('opens the editor on "%s" with the pick-up %s', async (label, expectedOrigin) => {
+  await openTripDetail();
+  await pressButton('More');
+  await pressButton(label);
+  const originField = await screen.findByRole('button', { name: i18n.t('editor:field.origin') });
+  expect(originField).toHaveTextContent(expectedOrigin, { exact: false });
 });
 
 describe('flight delay', () => {

@@ -47,7 +47,8 @@ export function SegmentedControl<Value extends string | number>({
           >
             <View
               className={clsx(
-                'grow flex-row items-center justify-center gap-1.5 rounded-[9px] px-3 py-1',
+                'grow flex-row items-center justify-center gap-1.5 rounded-[9px] py-1',
+                options.length > 4 ? 'px-1' : 'px-3',
                 isSelected && 'bg-raised',
               )}
               style={isSelected ? SHADOWS.card : undefined}

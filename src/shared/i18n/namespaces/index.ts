@@ -25,3 +25,6 @@ export { capture } from './capture';
 export { drafts } from './drafts';
 export { orderReview } from './order-review';
 export { editor } from './editor';
+export { csvExport } from './csv-export';
+export { earnings } from './earnings';
+export { search } from './search';

@@ -1,0 +1,1 @@
+export { useTripExport } from './model/useTripExport';

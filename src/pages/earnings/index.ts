@@ -1,0 +1,2 @@
+export { EarningsPage } from './ui/EarningsPage';
+export { UnpaidPage } from './ui/UnpaidPage';

@@ -1,0 +1,62 @@
+import type { Sources } from '@/entities/source';
+import { getPickupDay, isEarned, sumTrips, type Trip, type TripIndex, type TripTotals } from '@/entities/trip';
+import type { SourceType } from '@/shared/api';
+import { resolveMergedRecord } from '@/shared/lib/merge';
+import { getDayRange, listDayKeys, type DayKey } from '@/shared/lib/time';
+
+import type { DayRange } from './period';
+
+export interface Share<Key> {
+  /** Null for the trips without one. */
+  key: Key | null;
+  net: number;
+  tripCount: number;
+}
+
+export interface Earnings {
+  totals: TripTotals;
+  days: { day: DayKey; net: number }[];
+  sharesBySourceId: Share<string>[];
+  sharesBySourceType: Share<SourceType>[];
+  tripsWithoutFare: Trip[];
+}
+
+function groupTrips<Key>(trips: readonly Trip[], getKey: (trip: Trip) => Key): Map<Key, Trip[]> {
+  const groups = new Map<Key, Trip[]>();
+  for (const trip of trips) {
+    const key = getKey(trip);
+    const group = groups.get(key);
+    if (group) group.push(trip);
+    else groups.set(key, [trip]);
+  }
+  return groups;
+}
+
+function listShares<Key>(trips: readonly Trip[], getKey: (trip: Trip) => Key | null): Share<Key>[] {
+  return [...groupTrips(trips, getKey)]
+    .map(([key, group]) => ({ key, net: sumTrips(group).net, tripCount: group.length }))
+    .sort((first, second) => second.net - first.net);
+}
+
+/** The completed trips and cancellation fees whose pick-up day is in the period. */
+export function listEarnedTrips(index: TripIndex, { firstDay, lastDay }: DayRange): Trip[] {
+  const { start, end } = getDayRange(firstDay, lastDay);
+  const timedTrips: Trip[] = index.listBetween(start, end).filter((trip) => trip.pickupAt >= start);
+  const untimedTrips = index
+    .listUntimed()
+    .filter(({ pickupDate }) => pickupDate !== null && firstDay <= pickupDate && pickupDate <= lastDay);
+  return timedTrips.concat(untimedTrips).filter(isEarned);
+}
+
+export function summarizeEarnings(index: TripIndex, sources: Sources, period: DayRange): Earnings {
+  const trips = listEarnedTrips(index, period);
+  const tripsByDay = groupTrips(trips, getPickupDay);
+  const getSource = (trip: Trip) => resolveMergedRecord(sources, trip.sourceId);
+  return {
+    totals: sumTrips(trips),
+    days: listDayKeys(period.firstDay, period.lastDay).map((day) => ({ day, net: sumTrips(tripsByDay.get(day) ?? []).net })),
+    sharesBySourceId: listShares(trips, (trip) => getSource(trip)?.id ?? null),
+    sharesBySourceType: listShares(trips, (trip) => getSource(trip)?.type ?? trip.sourceType),
+    tripsWithoutFare: trips.filter((trip) => trip.status === 'completed' && trip.fare === null),
+  };
+}

@@ -1,0 +1,66 @@
+import { buildTrip, toInstant } from '@test/builders/trip';
+import fc from 'fast-check';
+
+import { passengerCollection, type Passenger } from '@/entities/passenger';
+import { sourceCollection, type Source } from '@/entities/source';
+import type { Trip } from '@/entities/trip';
+
+import { buildSearchIndex } from './search-index';
+import { NO_FILTERS, searchTrips, type SearchFilters } from './search-trips';
+
+const passenger = { ...passengerCollection.defaults, id: 'wang', name: '王小明', phone: '+886912345678' } as Passenger;
+const source = { ...sourceCollection.defaults, id: 'sunrise', name: 'Sunrise Travel' } as Source;
+const target = buildTrip({
+  id: 'target',
+  status: 'completed',
+  flightNo: 'CI4',
+  originText: '臺北市信義區松仁路 88 號',
+  stops: [{ text: 'Jiufen Old Street', lat: null, lng: null }],
+  notes: 'Needs a receipt',
+  passengerId: passenger.id,
+  sourceId: source.id,
+  sourceName: 'Former name',
+});
+const other = buildTrip({ id: 'other', pickupAt: toInstant('09:00', '2027-01-20'), flightNo: 'CI912', notes: 'Gate 4' });
+
+function searchIds(query: string, filters: Partial<SearchFilters> = {}, trips: Trip[] = [target, other]): string[] {
+  const step = buildSearchIndex(trips, new Map([[passenger.id, passenger]]), new Map([[source.id, source]])).next();
+  return searchTrips(step.value!, query, { ...NO_FILTERS, ...filters }).trips.map(({ id }) => id);
+}
+
+it.each([
+  ['a passenger', '小明'],
+  ['a national phone number', '0912-345-678'],
+  ['the start of a national phone number', '0912'],
+  ['an international phone number', '+886 912 345 678'],
+  ['a flight with a space', 'ci 4'],
+  ['a flight with leading zeros', 'CI004'],
+  ['full-width text', 'ＣＩ４'],
+  ['台 for 臺', '台北市信義'],
+  ['an address without its spaces', '松仁路88號'],
+  ['a stop', 'jiufen'],
+  ['notes', 'RECEIPT'],
+  ["the source's current name", 'sunrise'],
+  ['words from different fields', '王 receipt'],
+])('finds a trip by %s', (_description, query) => {
+  expect(searchIds(query)).toEqual(['target']);
+});
+
+it('lists every trip, newest first, without a query', () => {
+  expect(searchIds(' ')).toEqual(['other', 'target']);
+});
+
+it.each<Partial<SearchFilters>>([{ status: 'completed' }, { sourceId: 'sunrise' }, { firstDay: '2027-01-15', lastDay: '2027-01-15' }])(
+  'filters by %j',
+  (filters) => {
+    expect(searchIds('', filters)).toEqual(['target']);
+  },
+);
+
+it('finds a trip by any part of its notes', () => {
+  fc.assert(
+    fc.property(fc.string({ minLength: 1 }), fc.nat(), (notes, offset) => {
+      expect(searchIds(notes.slice(offset % notes.length), {}, [buildTrip({ id: 'noted', notes })])).toEqual(['noted']);
+    }),
+  );
+});

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { listDistinctSources, useSources } from '@/entities/source';
+import { TRIP_STATUSES } from '@/entities/trip';
+import { useFormatters, useTranslation } from '@/shared/i18n';
+import type { DayKey } from '@/shared/lib/time';
+import { ActionSheet, Button, Chip, ChipRow, DateField, Sheet } from '@/shared/ui';
+
+import type { SearchFilters } from '../model/search-trips';
+
+type FilterName = 'status' | 'source' | 'dates';
+
+interface SearchFilterBarProps {
+  filters: SearchFilters;
+  onChange: (update: Partial<SearchFilters>) => void;
+}
+
+function DateRangeFields({ filters: { firstDay, lastDay }, onChange }: SearchFilterBarProps) {
+  const { t } = useTranslation('search');
+  // The other end follows, so that the range is never reversed.
+  const setFirstDay = (day: DayKey) => onChange({ firstDay: day, lastDay: lastDay && lastDay < day ? day : lastDay });
+  const setLastDay = (day: DayKey) => onChange({ lastDay: day, firstDay: firstDay && firstDay > day ? day : firstDay });
+  return (
+    <>
+      <DateField label={t('firstDay')} value={firstDay} onChange={setFirstDay} onClear={() => onChange({ firstDay: null })} />
+      <DateField label={t('lastDay')} value={lastDay} initialValue={firstDay} onChange={setLastDay} onClear={() => onChange({ lastDay: null })} />
+    </>
+  );
+}
+
+export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
+  const { t } = useTranslation(['search', 'trip', 'common']);
+  const { formatDayRange, formatShortDay } = useFormatters();
+  const sources = useSources();
+  const [openFilter, setOpenFilter] = useState<FilterName | null>(null);
+  const { status, sourceId, firstDay, lastDay } = filters;
+
+  function formatDates(): string | null {
+    if (firstDay && lastDay) return formatDayRange(firstDay, lastDay);
+    if (firstDay) return t('since', { day: formatShortDay(firstDay) });
+    return lastDay && t('until', { day: formatShortDay(lastDay) });
+  }
+
+  const renderChip = (name: FilterName, valueText: string | null | undefined) => (
+    <Chip
+      role="button"
+      label={valueText ?? t(`filter.${name}`)}
+      isSelected={Boolean(valueText)}
+      trailingIcon="chevron-down"
+      onPress={() => {
+        Keyboard.dismiss();
+        setOpenFilter(name);
+      }}
+    />
+  );
+  const getSheetProps = (name: FilterName) => ({
+    title: t(`filter.${name}`),
+    isOpen: openFilter === name,
+    onClose: () => setOpenFilter(null),
+  });
+
+  return (
+    <View className="px-4 pb-2">
+      <ChipRow>
+        {renderChip('status', status && t(`trip:status.${status}`))}
+        {renderChip('source', sourceId && sources.get(sourceId)?.name)}
+        {renderChip('dates', formatDates())}
+      </ChipRow>
+      <ActionSheet
+        {...getSheetProps('status')}
+        actions={[null, ...TRIP_STATUSES].map((value) => ({
+          label: value ? t(`trip:status.${value}`) : t('common:all'),
+          isSelected: value === status,
+          onPress: () => onChange({ status: value }),
+        }))}
+      />
+      <ActionSheet
+        {...getSheetProps('source')}
+        actions={[{ id: null, name: t('common:all') }, ...listDistinctSources(sources)].map(({ id, name }) => ({
+          label: name,
+          isSelected: id === sourceId,
+          onPress: () => onChange({ sourceId: id }),
+        }))}
+      />
+      <Sheet {...getSheetProps('dates')} footer={<Button label={t('common:done')} onPress={() => setOpenFilter(null)} className="grow" />}>
+        <DateRangeFields filters={filters} onChange={onChange} />
+      </Sheet>
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+
+import { usePassenger } from '@/entities/passenger';
+import { useSource } from '@/entities/source';
+import { getBilledAmount, StatusBadge, useRouteFormatter, type Trip } from '@/entities/trip';
+import { useDeviceServices } from '@/shared/device';
+import { useFormatters, useTranslation } from '@/shared/i18n';
+import { formatAmount } from '@/shared/lib/money';
+import { formatPhone } from '@/shared/lib/phone';
+import { findFoldedRanges, joinParts, type TextRange } from '@/shared/lib/text';
+import { useAppNavigation } from '@/shared/navigation';
+import { Card, HighlightedText, Text } from '@/shared/ui';
+
+import { stripFlightZeros } from '../model/search-index';
+import type { SearchTerm } from '../model/search-trips';
+
+const EXCERPT_LEAD_LENGTH = 16;
+
+function findMatches(text: string, terms: readonly SearchTerm[]): TextRange[] {
+  return terms.flatMap((term) => {
+    const variants = [term.text, stripFlightZeros(term.text), term.phoneDigits ?? ''];
+    return variants.map((variant) => findFoldedRanges(text, variant)).find((ranges) => ranges.length > 0) ?? [];
+  });
+}
+
+/** The first of `texts` that matches, cut to start just before the match. */
+function findExcerpt(texts: readonly (string | null)[], terms: readonly SearchTerm[]): string | null {
+  for (const text of texts) {
+    const [match] = text ? findMatches(text, terms) : [];
+    if (!text || !match) continue;
+    const start = match.start - EXCERPT_LEAD_LENGTH;
+    return start > 0 ? `…${text.slice(start)}` : text;
+  }
+  return null;
+}
+
+export function SearchResultCard({ trip, terms }: { trip: Trip; terms: readonly SearchTerm[] }) {
+  const { t } = useTranslation('search');
+  const { formatDay, formatDayTime } = useFormatters();
+  const formatRoute = useRouteFormatter();
+  const navigation = useAppNavigation();
+  const { getLocale } = useDeviceServices();
+  const passenger = usePassenger(trip.passengerId);
+  const source = useSource(trip.sourceId);
+  const amount = getBilledAmount(trip);
+  const phone = passenger?.phone ?? '';
+  const isPhoneMatch = terms.some(({ phoneDigits }) => phoneDigits !== null && phone.includes(phoneDigits));
+
+  const route = formatRoute(trip);
+  const details = joinParts([
+    passenger?.name,
+    isPhoneMatch && formatPhone(phone, getLocale().regionCode),
+    trip.flightNo,
+    source?.name ?? trip.sourceName,
+  ]);
+  const excerpt = findExcerpt([...trip.stops.map(({ text }) => text), trip.notes, trip.specialNeeds, trip.signText], terms);
+  const untimedDate = trip.pickupDate === null ? t('noDate') : formatDay(trip.pickupDate);
+
+  return (
+    <Card testID="search-result" onPress={() => navigation.push('TripDetail', { tripId: trip.id })} className="gap-1.5">
+      <View className="flex-row gap-3">
+        <Text weight="bold" className="flex-1">
+          {trip.pickupAt === null ? untimedDate : formatDayTime(trip.pickupAt)}
+        </Text>
+        {amount !== null && <Text weight="semibold">{formatAmount(amount)}</Text>}
+      </View>
+      <HighlightedText text={route} ranges={findMatches(route, terms)} color="secondary" numberOfLines={2} />
+      {excerpt && (
+        <HighlightedText text={excerpt} ranges={findMatches(excerpt, terms)} variant="footnote" color="muted" numberOfLines={2} />
+      )}
+      <View className="flex-row items-center gap-3">
+        <HighlightedText text={details} ranges={findMatches(details, terms)} variant="footnote" color="muted" numberOfLines={2} className="flex-1" />
+        <StatusBadge status={trip.status} />
+      </View>
+    </Card>
+  );
+}

@@ -1,7 +1,12 @@
 import { expect, test, toInstant } from './support/fixtures';
 
 test('acceptance check 7: two completed trips give a net of 1,650', async ({ page, account, openApp }) => {
-  await account.addTrip({ status: 'completed', pickupAt: toInstant('08:00', -10), fare: '1000', costs: '100' });
+  await account.addTrip({
+    status: 'completed',
+    pickupAt: toInstant('08:00', -10),
+    fare: '1000',
+    costs: '100',
+  });
   await account.addTrip({ status: 'completed', pickupAt: toInstant('08:00', -1), fare: '800', costs: '50' });
   await openApp();
 

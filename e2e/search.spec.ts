@@ -1,6 +1,10 @@
 import { expect, test, toInstant } from './support/fixtures';
 
-test('acceptance check 8: "ci100" finds the trip saved with flight "CI 100"', async ({ page, account, openApp }) => {
+test('acceptance check 8: "ci100" finds the trip saved with flight "CI 100"', async ({
+  page,
+  account,
+  openApp,
+}) => {
   await account.addTrip({ pickupAt: toInstant('12:00', 2), flightNo: 'BR198' });
   await openApp();
   await page.getByRole('button', { name: 'Add a trip' }).click();

@@ -5,9 +5,11 @@ import { useMemo } from 'react';
 import { CapturePage } from '@/pages/capture';
 import { DraftsPage } from '@/pages/drafts';
 import { OrderReviewPage } from '@/pages/order-review';
+import { SearchPage } from '@/pages/search';
 import { HomeAndCostPage } from '@/pages/settings';
 import { PickupSignPage } from '@/pages/pickup-sign';
 import { DayPage } from '@/pages/day';
+import { UnpaidPage } from '@/pages/earnings';
 import { FitCheckPage } from '@/pages/fit-check';
 import { SyncStatusPage } from '@/pages/sync-status';
 import { TripDetailPage } from '@/pages/trip-detail';
@@ -42,6 +44,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen name="OrderReview" component={OrderReviewPage} />
         <Stack.Screen name="Drafts" component={DraftsPage} />
         <Stack.Screen name="TripEditor" component={TripEditorPage} />
+        <Stack.Screen name="Search" component={SearchPage} />
+        <Stack.Screen name="Unpaid" component={UnpaidPage} />
         <Stack.Screen name="HomeAndCost" component={HomeAndCostPage} />
         <Stack.Screen name="TripDetail" component={TripDetailPage} />
         <Stack.Screen name="PickupSign" component={PickupSignPage} options={{ animation: 'fade' }} />

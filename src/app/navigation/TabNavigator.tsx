@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
+import { EarningsPage } from '@/pages/earnings';
 import { SettingsPage } from '@/pages/settings';
 import { CalendarPage } from '@/pages/calendar';
 import { TodayPage } from '@/pages/today';
@@ -38,6 +39,7 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Today" component={TodayPage} />
       <Tab.Screen name="Calendar" component={CalendarPage} />
+      <Tab.Screen name="Earnings" component={EarningsPage} />
       <Tab.Screen name="Settings" component={SettingsPage} />
     </Tab.Navigator>
   );

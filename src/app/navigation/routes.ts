@@ -39,6 +39,8 @@ export type StackRoutes = {
 
   Search: undefined;
 
+  Unpaid: { kind: 'due' | 'upcoming' };
+
   PassengerDetail: { passengerId: string };
 
   SourceDetail: { sourceId: string };

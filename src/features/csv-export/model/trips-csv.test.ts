@@ -6,15 +6,29 @@ import type { TripFields } from '@/entities/trip';
 
 import { formatTripsCsv } from './trips-csv';
 
-const passenger = { ...passengerCollection.defaults, id: 'wang', name: '王小明', phone: '+886912345678' } as Passenger;
+const passenger = {
+  ...passengerCollection.defaults,
+  id: 'wang',
+  name: '王小明',
+  phone: '+886912345678',
+} as Passenger;
 
 function exportRow(fields: Partial<TripFields>) {
-  const context = { passengers: new Map([[passenger.id, passenger]]), sources: new Map(), currency: 'TWD', regionCode: 'TW' };
-  return Papa.parse<Record<string, string>>(formatTripsCsv([buildTrip(fields)], context), { header: true }).data[0];
+  const context = {
+    passengers: new Map([[passenger.id, passenger]]),
+    sources: new Map(),
+    currency: 'TWD',
+    regionCode: 'TW',
+  };
+  return Papa.parse<Record<string, string>>(formatTripsCsv([buildTrip(fields)], context), { header: true })
+    .data[0];
 }
 
 it('writes an early pick-up in local time', () => {
-  expect(exportRow({ pickupAt: toInstant('05:30') })).toMatchObject({ Date: '2027-01-15', 'Pick-up time': '2027-01-15 05:30' });
+  expect(exportRow({ pickupAt: toInstant('05:30') })).toMatchObject({
+    Date: '2027-01-15',
+    'Pick-up time': '2027-01-15 05:30',
+  });
 });
 
 it('keeps Chinese names and the leading zero of a phone number', () => {

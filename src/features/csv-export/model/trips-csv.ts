@@ -1,6 +1,13 @@
 import type { Passengers } from '@/entities/passenger';
 import type { Sources } from '@/entities/source';
-import { getNetAmount, getPaymentStatus, getPickupDay, getReceivable, isEarned, type Trip } from '@/entities/trip';
+import {
+  getNetAmount,
+  getPaymentStatus,
+  getPickupDay,
+  getReceivable,
+  isEarned,
+  type Trip,
+} from '@/entities/trip';
 import { getFormatters, i18n } from '@/shared/i18n';
 import { formatCsv, toCsvAmount, type CsvCell } from '@/shared/lib/csv';
 import { resolveMergedRecord } from '@/shared/lib/merge';
@@ -74,7 +81,8 @@ function getMoneyCells(trip: Trip, currency: string) {
 }
 
 function getRecordCells(trip: Trip) {
-  const { estKm, actualKm, estDurationMin, notes, orderText, originLat, originLng, destLat, destLng, id } = trip;
+  const { estKm, actualKm, estDurationMin, notes, orderText, originLat, originLng, destLat, destLng, id } =
+    trip;
   return {
     ...{ estKm, actualKm, estDurationMin, notes, orderText, originLat, originLng, destLat, destLng },
     createdAt: formatLocalTime(trip.createdAt),
@@ -86,7 +94,10 @@ function getRecordCells(trip: Trip) {
 /** One row per trip in pick-up order, with headers in the app's language. `trips` must not be empty. */
 export function formatTripsCsv(trips: readonly Trip[], context: ExportContext): string {
   const rows = [...trips]
-    .sort((first, second) => (first.pickupAt ?? Number.MAX_SAFE_INTEGER) - (second.pickupAt ?? Number.MAX_SAFE_INTEGER))
+    .sort(
+      (first, second) =>
+        (first.pickupAt ?? Number.MAX_SAFE_INTEGER) - (second.pickupAt ?? Number.MAX_SAFE_INTEGER),
+    )
     .map((trip) => ({
       ...getScheduleCells(trip),
       ...getPartyCells(trip, context),

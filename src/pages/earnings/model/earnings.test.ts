@@ -11,9 +11,11 @@ import { listReceivables } from './receivables';
 
 const JANUARY = getPeriod('month', '2027-01-15', 0);
 const SOURCES = new Map(
-  [{ id: 'agency', type: 'agency' }, { id: 'fleet', type: 'fleet' }, { id: 'merged', mergedIntoId: 'agency' }].map(
-    (fields) => [fields.id, { ...sourceCollection.defaults, ...fields } as Source],
-  ),
+  [
+    { id: 'agency', type: 'agency' },
+    { id: 'fleet', type: 'fleet' },
+    { id: 'merged', mergedIntoId: 'agency' },
+  ].map((fields) => [fields.id, { ...sourceCollection.defaults, ...fields } as Source]),
 );
 
 const amountArbitrary = fc.option(fc.nat({ max: 999_999 }));
@@ -21,7 +23,9 @@ const tripsArbitrary = fc
   .array(
     fc.record({
       status: fc.constantFrom(...TRIP_STATUSES, 'completed'),
-      pickupAt: fc.integer({ min: -18 * 24, max: 18 * 24 }).map((hour) => toInstant('00:00') + hour * HOUR_MS),
+      pickupAt: fc
+        .integer({ min: -18 * 24, max: 18 * 24 })
+        .map((hour) => toInstant('00:00') + hour * HOUR_MS),
       sourceId: fc.option(fc.constantFrom(...SOURCES.keys(), 'deleted')),
       fare: amountArbitrary,
       costs: amountArbitrary,
@@ -45,7 +49,9 @@ it('adds days, sources and source types up to the total, to the cent', () => {
   fc.assert(
     fc.property(tripsArbitrary, (trips) => {
       const { totals, days, sharesBySourceId, sharesBySourceType } = summarizeJanuary(trips);
-      const sums = [days, sharesBySourceId, sharesBySourceType].map((parts) => sumNumbers(parts.map(({ net }) => net)));
+      const sums = [days, sharesBySourceId, sharesBySourceType].map((parts) =>
+        sumNumbers(parts.map(({ net }) => net)),
+      );
       expect(sums).toEqual([totals.net, totals.net, totals.net]);
     }),
   );
@@ -66,7 +72,9 @@ it('counts a trip across midnight in the month of its pick-up', () => {
 });
 
 it('counts the trips of a merged source under the source that it became', () => {
-  const trips = ['agency', 'merged'].map((sourceId) => buildTrip({ status: 'completed', fare: 1000, sourceId }));
+  const trips = ['agency', 'merged'].map((sourceId) =>
+    buildTrip({ status: 'completed', fare: 1000, sourceId }),
+  );
   expect(summarizeJanuary(trips).sharesBySourceId).toEqual([{ key: 'agency', net: 2000, tripCount: 2 }]);
 });
 

@@ -1,5 +1,12 @@
 import type { Sources } from '@/entities/source';
-import { getPickupDay, isEarned, sumTrips, type Trip, type TripIndex, type TripTotals } from '@/entities/trip';
+import {
+  getPickupDay,
+  isEarned,
+  sumTrips,
+  type Trip,
+  type TripIndex,
+  type TripTotals,
+} from '@/entities/trip';
 import type { SourceType } from '@/shared/api';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 import { getDayRange, listDayKeys, type DayKey } from '@/shared/lib/time';
@@ -54,7 +61,10 @@ export function summarizeEarnings(index: TripIndex, sources: Sources, period: Da
   const getSource = (trip: Trip) => resolveMergedRecord(sources, trip.sourceId);
   return {
     totals: sumTrips(trips),
-    days: listDayKeys(period.firstDay, period.lastDay).map((day) => ({ day, net: sumTrips(tripsByDay.get(day) ?? []).net })),
+    days: listDayKeys(period.firstDay, period.lastDay).map((day) => ({
+      day,
+      net: sumTrips(tripsByDay.get(day) ?? []).net,
+    })),
     sharesBySourceId: listShares(trips, (trip) => getSource(trip)?.id ?? null),
     sharesBySourceType: listShares(trips, (trip) => getSource(trip)?.type ?? trip.sourceType),
     tripsWithoutFare: trips.filter((trip) => trip.status === 'completed' && trip.fare === null),

@@ -1,5 +1,12 @@
 import type { Weekday } from '@/shared/device';
-import { addDaysToKey, getMonthEnd, getMonthStart, listDayKeys, listWeekDays, type DayKey } from '@/shared/lib/time';
+import {
+  addDaysToKey,
+  getMonthEnd,
+  getMonthStart,
+  listDayKeys,
+  listWeekDays,
+  type DayKey,
+} from '@/shared/lib/time';
 
 export type PeriodKind = 'week' | 'month';
 
@@ -15,7 +22,12 @@ export function getPeriod(kind: PeriodKind, day: DayKey, weekStartsOn: Weekday):
 }
 
 /** The period before `period`. While `period` is under way, only as many days as have begun in it. */
-export function getComparisonPeriod(kind: PeriodKind, period: DayRange, today: DayKey, weekStartsOn: Weekday): DayRange {
+export function getComparisonPeriod(
+  kind: PeriodKind,
+  period: DayRange,
+  today: DayKey,
+  weekStartsOn: Weekday,
+): DayRange {
   const previous = getPeriod(kind, addDaysToKey(period.firstDay, -1), weekStartsOn);
   if (today >= period.lastDay) return previous;
   const lastDay = addDaysToKey(previous.firstDay, listDayKeys(period.firstDay, today).length - 1);

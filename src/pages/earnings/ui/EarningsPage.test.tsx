@@ -7,7 +7,13 @@ import type { TripFields } from '@/entities/trip';
 beforeEach(() => setCurrentTime(toInstant('20:00')));
 
 function buildCompletedTrip(day: string, fields: Partial<TripFields> = {}) {
-  return buildTrip({ status: 'completed', pickupAt: toInstant('08:00', day), fare: 1000_00, amountPaid: 1000_00, ...fields });
+  return buildTrip({
+    status: 'completed',
+    pickupAt: toInstant('08:00', day),
+    fare: 1000_00,
+    amountPaid: 1000_00,
+    ...fields,
+  });
 }
 
 it('shows zeros and a prompt without completed trips', async () => {
@@ -17,7 +23,9 @@ it('shows zeros and a prompt without completed trips', async () => {
 });
 
 it('limits the totals to the week', async () => {
-  await renderScreen('Earnings', { trips: [buildCompletedTrip('2027-01-04'), buildCompletedTrip('2027-01-14')] });
+  await renderScreen('Earnings', {
+    trips: [buildCompletedTrip('2027-01-04'), buildCompletedTrip('2027-01-14')],
+  });
   fireEvent.press(screen.getByRole('radio', { name: 'Week' }));
   expect(screen.getByTestId('net-amount')).toHaveTextContent('NT$1,000');
 });

@@ -41,7 +41,9 @@ function EarningsContent({ kind }: { kind: PeriodKind }) {
       <SummaryCard
         {...{ kind, period, earnings, comparison }}
         isCurrentPeriod={period.lastDay >= today}
-        onStep={(direction) => setChosenDay(addDaysToKey(direction < 0 ? period.firstDay : period.lastDay, direction))}
+        onStep={(direction) =>
+          setChosenDay(addDaysToKey(direction < 0 ? period.firstDay : period.lastDay, direction))
+        }
       />
       {!hasEarnings && (
         <Banner

@@ -29,7 +29,13 @@ function layOutBars(days: Days, width: number) {
   const barWidth = Math.min(slotWidth * 0.68, MAX_BAR_WIDTH);
   const bars = days.map(({ day, net }, index) => {
     const height = Math.max(Math.abs(net) * scale, EMPTY_BAR_HEIGHT);
-    return { day, net, centerX: (index + 0.5) * slotWidth, y: net < 0 ? baselineY : baselineY - height, height };
+    return {
+      day,
+      net,
+      centerX: (index + 0.5) * slotWidth,
+      y: net < 0 ? baselineY : baselineY - height,
+      height,
+    };
   });
   return { bars, barWidth, baselineY: lowestNet < 0 ? baselineY : null };
 }
@@ -58,7 +64,11 @@ export function NetChart({ days }: { days: Days }) {
   }
 
   return (
-    <View role="group" aria-label={t('chart')} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      role="group"
+      aria-label={t('chart')}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <Svg aria-hidden width={width} height={VALUE_HEIGHT + PLOT_HEIGHT + EMPTY_BAR_HEIGHT}>
         {baselineY !== null && <Line x2={width} y1={baselineY} y2={baselineY} stroke={colors.border} />}
         {bars.map((bar) => (
@@ -77,7 +87,11 @@ export function NetChart({ days }: { days: Days }) {
         {bars
           .filter((_bar, index) => isWeek || index % DAYS_PER_WEEK === 0)
           .map(({ day, centerX }) => (
-            <View key={day} className="absolute items-center" style={{ left: centerX - AXIS_LABEL_WIDTH / 2, width: AXIS_LABEL_WIDTH }}>
+            <View
+              key={day}
+              className="absolute items-center"
+              style={{ left: centerX - AXIS_LABEL_WIDTH / 2, width: AXIS_LABEL_WIDTH }}
+            >
               <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
                 {isWeek ? formatWeekday(day) : Number(day.slice(-2))}
               </Text>
@@ -89,7 +103,9 @@ export function NetChart({ days }: { days: Days }) {
           className="absolute items-center"
           style={{
             top: isWeek ? selected.y - VALUE_HEIGHT + 2 : 0,
-            left: isWeek ? selected.centerX - VALUE_WIDTH / 2 : Math.min(Math.max(selected.centerX - VALUE_WIDTH / 2, 0), width - VALUE_WIDTH),
+            left: isWeek
+              ? selected.centerX - VALUE_WIDTH / 2
+              : Math.min(Math.max(selected.centerX - VALUE_WIDTH / 2, 0), width - VALUE_WIDTH),
             width: VALUE_WIDTH,
           }}
         >
@@ -100,7 +116,12 @@ export function NetChart({ days }: { days: Days }) {
       )}
       <View className="absolute inset-0 flex-row">
         {days.map(({ day, net }) => (
-          <Pressable key={day} aria-label={`${formatDay(day)}: ${formatMoney(net)}`} onPress={() => setTappedDay(day)} className="flex-1" />
+          <Pressable
+            key={day}
+            aria-label={`${formatDay(day)}: ${formatMoney(net)}`}
+            onPress={() => setTappedDay(day)}
+            className="flex-1"
+          />
         ))}
       </View>
     </View>

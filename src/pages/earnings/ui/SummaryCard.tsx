@@ -24,7 +24,10 @@ function NetChange({ net, comparison }: { net: number; comparison: SummaryCardPr
   const formatMoney = useMoneyFormatter();
   const difference = net - comparison.net;
   if (comparison.net === 0 || difference === 0) return null;
-  const values = { amount: formatMoney(Math.abs(difference)), period: formatDayRange(comparison.firstDay, comparison.lastDay) };
+  const values = {
+    amount: formatMoney(Math.abs(difference)),
+    period: formatDayRange(comparison.firstDay, comparison.lastDay),
+  };
   return difference > 0 ? (
     <IconText icon="trending-up" tone="success" text={t('increase', values)} />
   ) : (
@@ -32,12 +35,20 @@ function NetChange({ net, comparison }: { net: number; comparison: SummaryCardPr
   );
 }
 
-export function SummaryCard({ kind, period, earnings, comparison, isCurrentPeriod, onStep }: SummaryCardProps) {
+export function SummaryCard({
+  kind,
+  period,
+  earnings,
+  comparison,
+  isCurrentPeriod,
+  onStep,
+}: SummaryCardProps) {
   const { t } = useTranslation('earnings');
   const { formatDayRange, formatMonth, formatNumber } = useFormatters();
   const formatMoney = useMoneyFormatter();
   const { totals, days } = earnings;
-  const periodName = kind === 'month' ? formatMonth(period.firstDay) : formatDayRange(period.firstDay, period.lastDay);
+  const periodName =
+    kind === 'month' ? formatMonth(period.firstDay) : formatDayRange(period.firstDay, period.lastDay);
 
   return (
     <Card className="gap-2">

@@ -43,7 +43,9 @@ export function UnpaidPage() {
             </View>
           </View>
         }
-        ListEmptyComponent={<EmptyState icon="checkmark-circle-outline" tone="success" title={t('nothingUnpaid')} />}
+        ListEmptyComponent={
+          <EmptyState icon="checkmark-circle-outline" tone="success" title={t('nothingUnpaid')} />
+        }
         ItemSeparatorComponent={null}
         data={trips}
         keyExtractor={(trip) => trip.id}

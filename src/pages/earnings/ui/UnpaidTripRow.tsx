@@ -28,7 +28,9 @@ export function UnpaidTripRow({ trip, onMarkPaid }: { trip: Trip; onMarkPaid: (t
         getPaymentStatus(trip) === 'partial' && t('trip:paymentStatus.partial'),
       ])}
       onPress={() => navigation.push('TripDetail', { tripId: trip.id })}
-      trailing={<Button variant="secondary" size="pill" label={t('markPaid')} onPress={() => onMarkPaid(trip)} />}
+      trailing={
+        <Button variant="secondary" size="pill" label={t('markPaid')} onPress={() => onMarkPaid(trip)} />
+      }
     />
   );
 }

@@ -34,7 +34,17 @@ function foldTripText(trip: Trip): string {
     const { flightNo, originText, destText, airport, notes, specialNeeds, signText } = trip;
     const stopTexts = trip.stops.map((stop) => stop.text);
     const shortFlightNo = flightNo && stripFlightZeros(flightNo);
-    const fields = [flightNo, shortFlightNo, originText, destText, airport, notes, specialNeeds, signText, ...stopTexts];
+    const fields = [
+      flightNo,
+      shortFlightNo,
+      originText,
+      destText,
+      airport,
+      notes,
+      specialNeeds,
+      signText,
+      ...stopTexts,
+    ];
     text = foldText(fields.join(FIELD_SEPARATOR));
     foldedTextByTrip.set(trip, text);
   }

@@ -8,7 +8,12 @@ import type { Trip } from '@/entities/trip';
 import { buildSearchIndex } from './search-index';
 import { NO_FILTERS, searchTrips, type SearchFilters } from './search-trips';
 
-const passenger = { ...passengerCollection.defaults, id: 'wang', name: '王小明', phone: '+886912345678' } as Passenger;
+const passenger = {
+  ...passengerCollection.defaults,
+  id: 'wang',
+  name: '王小明',
+  phone: '+886912345678',
+} as Passenger;
 const source = { ...sourceCollection.defaults, id: 'sunrise', name: 'Sunrise Travel' } as Source;
 const target = buildTrip({
   id: 'target',
@@ -21,10 +26,23 @@ const target = buildTrip({
   sourceId: source.id,
   sourceName: 'Former name',
 });
-const other = buildTrip({ id: 'other', pickupAt: toInstant('09:00', '2027-01-20'), flightNo: 'CI912', notes: 'Gate 4' });
+const other = buildTrip({
+  id: 'other',
+  pickupAt: toInstant('09:00', '2027-01-20'),
+  flightNo: 'CI912',
+  notes: 'Gate 4',
+});
 
-function searchIds(query: string, filters: Partial<SearchFilters> = {}, trips: Trip[] = [target, other]): string[] {
-  const step = buildSearchIndex(trips, new Map([[passenger.id, passenger]]), new Map([[source.id, source]])).next();
+function searchIds(
+  query: string,
+  filters: Partial<SearchFilters> = {},
+  trips: Trip[] = [target, other],
+): string[] {
+  const step = buildSearchIndex(
+    trips,
+    new Map([[passenger.id, passenger]]),
+    new Map([[source.id, source]]),
+  ).next();
   return searchTrips(step.value!, query, { ...NO_FILTERS, ...filters }).trips.map(({ id }) => id);
 }
 
@@ -50,17 +68,20 @@ it('lists every trip, newest first, without a query', () => {
   expect(searchIds(' ')).toEqual(['other', 'target']);
 });
 
-it.each<Partial<SearchFilters>>([{ status: 'completed' }, { sourceId: 'sunrise' }, { firstDay: '2027-01-15', lastDay: '2027-01-15' }])(
-  'filters by %j',
-  (filters) => {
-    expect(searchIds('', filters)).toEqual(['target']);
-  },
-);
+it.each<Partial<SearchFilters>>([
+  { status: 'completed' },
+  { sourceId: 'sunrise' },
+  { firstDay: '2027-01-15', lastDay: '2027-01-15' },
+])('filters by %j', (filters) => {
+  expect(searchIds('', filters)).toEqual(['target']);
+});
 
 it('finds a trip by any part of its notes', () => {
   fc.assert(
     fc.property(fc.string({ minLength: 1 }), fc.nat(), (notes, offset) => {
-      expect(searchIds(notes.slice(offset % notes.length), {}, [buildTrip({ id: 'noted', notes })])).toEqual(['noted']);
+      expect(searchIds(notes.slice(offset % notes.length), {}, [buildTrip({ id: 'noted', notes })])).toEqual([
+        'noted',
+      ]);
     }),
   );
 });

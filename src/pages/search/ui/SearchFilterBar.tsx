@@ -19,12 +19,25 @@ interface SearchFilterBarProps {
 function DateRangeFields({ filters: { firstDay, lastDay }, onChange }: SearchFilterBarProps) {
   const { t } = useTranslation('search');
   // The other end follows, so that the range is never reversed.
-  const setFirstDay = (day: DayKey) => onChange({ firstDay: day, lastDay: lastDay && lastDay < day ? day : lastDay });
-  const setLastDay = (day: DayKey) => onChange({ lastDay: day, firstDay: firstDay && firstDay > day ? day : firstDay });
+  const setFirstDay = (day: DayKey) =>
+    onChange({ firstDay: day, lastDay: lastDay && lastDay < day ? day : lastDay });
+  const setLastDay = (day: DayKey) =>
+    onChange({ lastDay: day, firstDay: firstDay && firstDay > day ? day : firstDay });
   return (
     <>
-      <DateField label={t('firstDay')} value={firstDay} onChange={setFirstDay} onClear={() => onChange({ firstDay: null })} />
-      <DateField label={t('lastDay')} value={lastDay} initialValue={firstDay} onChange={setLastDay} onClear={() => onChange({ lastDay: null })} />
+      <DateField
+        label={t('firstDay')}
+        value={firstDay}
+        onChange={setFirstDay}
+        onClear={() => onChange({ firstDay: null })}
+      />
+      <DateField
+        label={t('lastDay')}
+        value={lastDay}
+        initialValue={firstDay}
+        onChange={setLastDay}
+        onClear={() => onChange({ lastDay: null })}
+      />
     </>
   );
 }
@@ -77,13 +90,18 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
       />
       <ActionSheet
         {...getSheetProps('source')}
-        actions={[{ id: null, name: t('common:all') }, ...listDistinctSources(sources)].map(({ id, name }) => ({
-          label: name,
-          isSelected: id === sourceId,
-          onPress: () => onChange({ sourceId: id }),
-        }))}
+        actions={[{ id: null, name: t('common:all') }, ...listDistinctSources(sources)].map(
+          ({ id, name }) => ({
+            label: name,
+            isSelected: id === sourceId,
+            onPress: () => onChange({ sourceId: id }),
+          }),
+        )}
       />
-      <Sheet {...getSheetProps('dates')} footer={<Button label={t('common:done')} onPress={() => setOpenFilter(null)} className="grow" />}>
+      <Sheet
+        {...getSheetProps('dates')}
+        footer={<Button label={t('common:done')} onPress={() => setOpenFilter(null)} className="grow" />}
+      >
         <DateRangeFields filters={filters} onChange={onChange} />
       </Sheet>
     </View>

@@ -3,7 +3,11 @@ import { renderScreen } from '@test/render-screen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const trips = [
-  buildTrip({ status: 'completed', flightNo: 'CI100', notes: 'The passenger asked twice for a printed receipt' }),
+  buildTrip({
+    status: 'completed',
+    flightNo: 'CI100',
+    notes: 'The passenger asked twice for a printed receipt',
+  }),
   buildTrip({ flightNo: 'BR198' }),
 ];
 

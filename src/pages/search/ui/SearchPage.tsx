@@ -19,16 +19,29 @@ export function SearchPage() {
   const [typedQuery, setTypedQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const query = useDeferredValue(typedQuery);
-  const { trips, terms } = useMemo(() => searchTrips(entries ?? [], query, filters), [entries, query, filters]);
+  const { trips, terms } = useMemo(
+    () => searchTrips(entries ?? [], query, filters),
+    [entries, query, filters],
+  );
   const hasFilters = Object.values(filters).some((value) => value !== null);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, filters]);
 
   function renderEmptyState() {
     if (entries === null) return <SkeletonList />;
-    if (entries.length === 0) return <EmptyState icon="time-outline" title={t('emptyTitle')} message={t('emptyMessage')} />;
-    const action = hasFilters ? { label: t('clearFilters'), onPress: () => setFilters(NO_FILTERS) } : undefined;
-    return <EmptyState icon="search-outline" title={t('noResultTitle')} message={t('noResultMessage')} action={action} />;
+    if (entries.length === 0)
+      return <EmptyState icon="time-outline" title={t('emptyTitle')} message={t('emptyMessage')} />;
+    const action = hasFilters
+      ? { label: t('clearFilters'), onPress: () => setFilters(NO_FILTERS) }
+      : undefined;
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t('noResultTitle')}
+        message={t('noResultMessage')}
+        action={action}
+      />
+    );
   }
 
   return (
@@ -37,9 +50,18 @@ export function SearchPage() {
       header={
         <>
           <StackHeader onBack={navigation.goBack}>
-            <SearchField label={t('common:search')} placeholder={t('placeholder')} value={typedQuery} onChangeText={setTypedQuery} autoFocus />
+            <SearchField
+              label={t('common:search')}
+              placeholder={t('placeholder')}
+              value={typedQuery}
+              onChangeText={setTypedQuery}
+              autoFocus
+            />
           </StackHeader>
-          <SearchFilterBar filters={filters} onChange={(update) => setFilters((current) => ({ ...current, ...update }))} />
+          <SearchFilterBar
+            filters={filters}
+            onChange={(update) => setFilters((current) => ({ ...current, ...update }))}
+          />
         </>
       }
       ListHeaderComponent={

@@ -19,7 +19,9 @@ const EXCERPT_LEAD_LENGTH = 16;
 function findMatches(text: string, terms: readonly SearchTerm[]): TextRange[] {
   return terms.flatMap((term) => {
     const variants = [term.text, stripFlightZeros(term.text), term.phoneDigits ?? ''];
-    return variants.map((variant) => findFoldedRanges(text, variant)).find((ranges) => ranges.length > 0) ?? [];
+    return (
+      variants.map((variant) => findFoldedRanges(text, variant)).find((ranges) => ranges.length > 0) ?? []
+    );
   });
 }
 
@@ -53,11 +55,18 @@ export function SearchResultCard({ trip, terms }: { trip: Trip; terms: readonly 
     trip.flightNo,
     source?.name ?? trip.sourceName,
   ]);
-  const excerpt = findExcerpt([...trip.stops.map(({ text }) => text), trip.notes, trip.specialNeeds, trip.signText], terms);
+  const excerpt = findExcerpt(
+    [...trip.stops.map(({ text }) => text), trip.notes, trip.specialNeeds, trip.signText],
+    terms,
+  );
   const untimedDate = trip.pickupDate === null ? t('noDate') : formatDay(trip.pickupDate);
 
   return (
-    <Card testID="search-result" onPress={() => navigation.push('TripDetail', { tripId: trip.id })} className="gap-1.5">
+    <Card
+      testID="search-result"
+      onPress={() => navigation.push('TripDetail', { tripId: trip.id })}
+      className="gap-1.5"
+    >
       <View className="flex-row gap-3">
         <Text weight="bold" className="flex-1">
           {trip.pickupAt === null ? untimedDate : formatDayTime(trip.pickupAt)}
@@ -66,10 +75,23 @@ export function SearchResultCard({ trip, terms }: { trip: Trip; terms: readonly 
       </View>
       <HighlightedText text={route} ranges={findMatches(route, terms)} color="secondary" numberOfLines={2} />
       {excerpt && (
-        <HighlightedText text={excerpt} ranges={findMatches(excerpt, terms)} variant="footnote" color="muted" numberOfLines={2} />
+        <HighlightedText
+          text={excerpt}
+          ranges={findMatches(excerpt, terms)}
+          variant="footnote"
+          color="muted"
+          numberOfLines={2}
+        />
       )}
       <View className="flex-row items-center gap-3">
-        <HighlightedText text={details} ranges={findMatches(details, terms)} variant="footnote" color="muted" numberOfLines={2} className="flex-1" />
+        <HighlightedText
+          text={details}
+          ranges={findMatches(details, terms)}
+          variant="footnote"
+          color="muted"
+          numberOfLines={2}
+          className="flex-1"
+        />
         <StatusBadge status={trip.status} />
       </View>
     </Card>

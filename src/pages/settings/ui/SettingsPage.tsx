@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useAccount } from '@/entities/session';
 import { useMoneyFormatter, useSettings } from '@/entities/settings';
 import { useDeleteAccount, useSignOut } from '@/features/account';
+import { useTripExport } from '@/features/csv-export';
 import { useReminderPermission } from '@/features/reminders';
 import { useSyncStatus } from '@/features/sync';
 import { useDeviceServices } from '@/shared/device';
@@ -61,6 +62,7 @@ function DataSection() {
   const { t } = useTranslation(['settings', 'sync']);
   const navigation = useAppNavigation();
   const syncStatus = useSyncStatus();
+  const exportTrips = useTripExport();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
   return (
@@ -73,6 +75,7 @@ function DataSection() {
           value={t(`sync:status.${syncStatus.kind}`)}
           onPress={() => navigation.navigate('SyncStatus')}
         />
+        <ListRow title={t('exportCsv')} icon="share-outline" hasChevron={false} onPress={exportTrips} />
         <ListRow title={t('signOut')} icon="log-out-outline" hasChevron={false} onPress={signOut} />
         <ListRow title={t('deleteAccount')} icon="trash-outline" isDestructive onPress={deleteAccount} />
       </ListGroup>

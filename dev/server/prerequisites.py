@@ -9,12 +9,14 @@ from sqlalchemy import make_url
 
 
 def require_tesseract() -> None:
-    install_hint = "(Debian: tesseract-ocr tesseract-ocr-script-hant; Homebrew: tesseract tesseract-lang)"
+    debian_packages = "tesseract-ocr tesseract-ocr-script-hant tesseract-ocr-script-hans"
+    install_hint = f"(Debian: {debian_packages}; Homebrew: tesseract tesseract-lang)"
     if shutil.which("tesseract") is None:
         raise SystemExit(f"Tesseract is not installed {install_hint}.")
     languages = subprocess.run(["tesseract", "--list-langs"], capture_output=True, text=True, check=False)
-    if "HanT" not in languages.stdout:
-        raise SystemExit(f"Tesseract lacks the HanT script model {install_hint}.")
+    for model in ("HanT", "HanS"):
+        if model not in languages.stdout:
+            raise SystemExit(f"Tesseract lacks the {model} script model {install_hint}.")
 
 
 def ensure_database(database_url: str) -> None:

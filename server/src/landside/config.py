@@ -53,10 +53,10 @@ class Config(BaseSettings):
     sync_limit_per_account: RateLimit = "1200/minute"
 
     transcription_url: ServiceUrl | None = None
-    transcription_model: str | None = None
+    transcription_model: str = "default"
     transcription_api_key: SecretStr | None = None
     language_model_url: ServiceUrl | None = None
-    language_model_name: str | None = None
+    language_model_name: str = "default"
     language_model_api_key: SecretStr | None = None
     valhalla_url: ServiceUrl | None = None
     photon_url: ServiceUrl | None = None

@@ -10,6 +10,7 @@ from landside.auth.code_generator import generate_random_code
 from landside.auth.identity import IdentityVerifier, OidcIdentityVerifier, build_providers
 from landside.auth.mail import Mailer, SmtpMailer
 from landside.config import Config
+from landside.extraction.language_model.client import LanguageModel
 from landside.extraction.model_server import ModelServer
 from landside.extraction.ocr.recognizer import TesseractRecognizer
 from landside.extraction.recognition import TextRecognizer, Transcriber
@@ -30,6 +31,7 @@ class Services:
     street_search: StreetSearch | None
     text_recognizer: TextRecognizer
     transcriber: Transcriber
+    language_model: LanguageModel | None
 
 
 def build_services(config: Config) -> Services:
@@ -42,6 +44,7 @@ def build_services(config: Config) -> Services:
         street_search=PhotonStreetSearch(config.photon_url) if config.photon_url else None,
         text_recognizer=TesseractRecognizer(),
         transcriber=_build_transcriber(config),
+        language_model=_build_language_model(config),
     )
 
 
@@ -50,6 +53,14 @@ def _build_transcriber(config: Config) -> Transcriber:
         return SphinxTranscriber()
     return RemoteTranscriber(
         ModelServer(config.transcription_url, config.transcription_model, config.transcription_api_key)
+    )
+
+
+def _build_language_model(config: Config) -> LanguageModel | None:
+    if not config.language_model_url:
+        return None
+    return LanguageModel(
+        ModelServer(config.language_model_url, config.language_model_name, config.language_model_api_key)
     )
 
 

@@ -59,6 +59,13 @@ def test_refuses_overlong_text(signed_in_client, length):
     assert get_error(post_extract(signed_in_client, text="a" * length)) == (413, "text_too_long")
 
 
+@pytest.mark.parametrize(("order_count", "expected"), [(100, (200, None)), (101, (413, "too_many_orders"))])
+def test_limits_a_message_to_100_orders(signed_in_client, order_count, expected):
+    text = "\n".join(f"1/15 06:30 板橋送機 BR{100 + index}" for index in range(order_count))
+
+    assert get_error(post_extract(signed_in_client, text=text)) == expected
+
+
 def test_counts_crlf_as_one_character(signed_in_client):
     assert post_extract(signed_in_client, text="好\r\n" * (limits.MAX_TEXT_LENGTH // 2)).status_code == 200
 

@@ -76,7 +76,7 @@ class Deployment:
 
     def create_celery_process(self, role, *options):
         command = [sys.executable, "-m", "celery", "--quiet", "--app", "landside.wsgi:celery", role, *options]
-        return self._create_process(command, role, self._is_worker_ready)
+        return self._create_process(command, role, self.is_worker_ready)
 
     def _create_api(self, port, worker_count):
         command = [sys.executable, "-m", "gunicorn", "--bind", f"127.0.0.1:{port}", "--workers", worker_count]
@@ -94,7 +94,7 @@ class Deployment:
         except RedisError:
             return False
 
-    def _is_worker_ready(self):
+    def is_worker_ready(self):
         with Redis.from_url(self.redis_url) as redis:
             return any(client["cmd"] == "brpop" for client in redis.client_list())
 

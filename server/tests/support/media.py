@@ -4,7 +4,7 @@ from io import BytesIO
 
 import av
 import numpy as np
-from PIL import Image
+from PIL import Image, ImageDraw, ImageFont
 
 FORM = {"timeZone": "Asia/Taipei", "locale": "zh-TW", "capturedAt": "2027-01-10T09:00:00+08:00"}
 
@@ -21,6 +21,13 @@ def encode_image(image=None, image_format="PNG", **options):
     buffer = BytesIO()
     (image or Image.new("RGB", (64, 64), "white")).save(buffer, image_format, **options)
     return buffer.getvalue()
+
+
+def draw_text(lines, size=(1170, 800)):
+    image = Image.new("RGB", size, "white")
+    font = ImageFont.load_default(44)
+    ImageDraw.Draw(image).multiline_text((80, 160), "\n".join(lines), "black", font, spacing=20)
+    return image
 
 
 def generate_tone(seconds, sample_rate=16_000):

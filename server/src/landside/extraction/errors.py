@@ -3,6 +3,7 @@
 from typing import Literal
 
 from landside.extraction import limits
+from landside.extraction.parser.splitting import MAX_ORDER_COUNT
 
 ErrorCode = Literal[
     "input_required",
@@ -28,7 +29,7 @@ ErrorCode = Literal[
 ERROR_RESPONSES: dict[ErrorCode, tuple[int, str]] = {
     "input_required": (422, "Send exactly one of text, image and audio."),
     "text_too_long": (413, f"text exceeds {limits.MAX_TEXT_LENGTH} characters."),
-    "too_many_orders": (413, f"The input holds more than {limits.MAX_ORDER_COUNT} orders."),
+    "too_many_orders": (413, f"The input holds more than {MAX_ORDER_COUNT} orders."),
     "image_too_large": (413, f"image exceeds {limits.MAX_IMAGE_BYTES} bytes."),
     "image_too_many_pixels": (413, f"image exceeds {limits.MAX_IMAGE_PIXELS} pixels."),
     "image_format_unsupported": (415, "image must be JPEG, PNG, WebP or HEIC."),

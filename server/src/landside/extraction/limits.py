@@ -8,7 +8,6 @@ MAX_AUDIO_BYTES = 20 * MEGABYTE
 # The advertised limit is 3 minutes; recorders overshoot it by a few seconds.
 MAX_AUDIO_SECONDS = 185
 MAX_TEXT_LENGTH = 20_000
-MAX_ORDER_COUNT = 100
 RATE_LIMIT = "120/minute"
 
 # Each timeout leaves the next one time to report it, and the last ends before the app's 30 s.

@@ -19,13 +19,8 @@ class ModelServerError(Exception):
 class ModelServer:
     url: str
     """The server's origin, its `/v1` base URL, or the endpoint's full URL."""
-    model_name: str | None
+    model_name: str
     api_key: SecretStr | None
-
-    @property
-    def model_field(self) -> dict[str, str]:
-        """Servers that host a single model need no `model` field."""
-        return {"model": self.model_name} if self.model_name else {}
 
     def post_request(self, path: str, timeout_seconds: float, **body: Any) -> bytes:
         """Post `body`, given as httpx's keyword arguments, to `/v1/{path}`."""

@@ -84,8 +84,9 @@ def extract(job_id: str, input_kind: InputKind, time_zone: str, locale: str, cap
 
 def _compute_result(content: bytes, context: ParseContext) -> ExtractResponse | ErrorCode:
     services = get_services()
+    extractor = Extractor(services.text_recognizer, services.transcriber, services.language_model)
     try:
-        return Extractor(services.text_recognizer, services.transcriber).extract_orders(content, context)
+        return extractor.extract_orders(content, context)
     except ExtractionError as error:
         return error.code
     except SoftTimeLimitExceeded:

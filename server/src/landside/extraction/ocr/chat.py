@@ -72,7 +72,8 @@ def select_message_lines(page: Page, lines: list[Line], bubble_ids: set[int]) ->
     def is_message(line: Line) -> bool:
         is_muted = line.contrast <= _MAX_MUTED_CONTRAST * body_contrast
         if line.region_id in bubble_ids:
-            is_caption = is_muted and not line.is_colored and line.box.height < body_height
+            is_centered = abs(line.box.center_x / page.width - 0.5) < _MIN_BUBBLE_ASYMMETRY
+            is_caption = is_muted and not line.is_colored and (is_centered or line.box.height < body_height)
             return not (is_caption or _is_input_bar(page, line))
         is_header = line.box.top < min(_HEADER_HEIGHT * page.width, bubble_lines[0].box.top)
         is_small = len(line.glyphs) < _MIN_UNBUBBLED_GLYPH_COUNT or line.box.height < 0.9 * body_height

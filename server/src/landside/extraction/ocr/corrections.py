@@ -16,8 +16,9 @@ _CORRECTIONS = [
         (rf"{_START}[1l|]T(?=\d{{3}}{_END})", "IT"),
         (rf"{_START}U0(?=\d{{3}}{_END})", "UO"),
         (rf"{_START}0Z{_FLIGHT_DIGITS}", "OZ"),
-        # Digits in a flight number, a time or a terminal: JLO97, 1O:30, Tl.
+        # Digits in a flight number, a postcode, a time or a terminal: JLO97, CRO 6PL, 1O:30, Tl.
         (rf"(?<={_START}[A-Z]{{2}})O(?=[O\d]?\d{{1,2}}{_END})", "0"),
+        (r"(?<=\b[A-Z]{2})O(?= \d[A-Z]{2}\b)", "0"),
         (r"(?<=\d)[Oo](?=[\d:])|(?<=\d:)[Oo](?=\d)", "0"),
         (rf"(?<=\d)[lI](?=\d)|(?<={_START}T)[lI|]{_END}", "1"),
         (rf"{_START}[l|](?= ?(pax|bag|adult|child|[人位件]))", "1"),

@@ -5,21 +5,30 @@ from typing import cast
 import cv2
 import numpy as np
 
+from landside.extraction.ocr.glyphs import Glyph
 from landside.extraction.ocr.page import Page, build_plain_page
 from landside.extraction.recognition import Pixels
 
-_MIN_SCREENSHOT_FLAT_SHARE = 0.3
+_MIN_FLAT_COLOR_SHARE = 0.03
+_MIN_SHARPNESS_GAIN = 1.1
 _PAPER_KERNEL_SIZE = 41
 _MAX_SKEW_DEGREES = 20
 _SKEW_STEP_DEGREES = 0.2
 _MAX_SKEW_SAMPLE_COUNT = 20_000
 
 
-def is_photo(image: Pixels) -> bool:
-    """Tell a photo from a screenshot, where a few exact colours cover much of the image."""
+def has_flat_color(image: Pixels) -> bool:
+    """A screenshot has areas of one exact colour, even over a wallpaper. A camera's noise leaves none."""
     sample = image[::7, ::7].reshape(-1, 3).astype(np.int32)
     _, counts = np.unique(sample @ np.array([1 << 16, 1 << 8, 1]), return_counts=True)
-    return bool(np.sort(counts)[-3:].sum() < _MIN_SCREENSHOT_FLAT_SHARE * len(sample))
+    return bool(counts.max() >= _MIN_FLAT_COLOR_SHARE * len(sample))
+
+
+def is_skewed(page: Page, glyphs: list[Glyph]) -> bool:
+    text_ink = np.zeros_like(page.ink)
+    for glyph in glyphs:
+        text_ink[glyph.box.slices] = page.ink[glyph.box.slices]
+    return _measure_skew(text_ink) != 0
 
 
 def build_photo_page(image: Pixels) -> Page:
@@ -32,7 +41,7 @@ def build_photo_page(image: Pixels) -> Page:
 
 
 def _measure_skew(ink: Pixels) -> float:
-    """Return the angle at which the ink falls into the sharpest rows."""
+    """Return the angle at which the ink falls into the sharpest rows, or 0 if none is clearly better."""
     rows, columns = np.nonzero(ink > ink.max() / 2)
     if not len(rows):
         return 0
@@ -44,7 +53,8 @@ def _measure_skew(ink: Pixels) -> float:
         return int(np.square(np.bincount(((projection - projection.min()) / 3).astype(int))).sum())
 
     angles: list[float] = np.arange(-_MAX_SKEW_DEGREES, _MAX_SKEW_DEGREES, _SKEW_STEP_DEGREES).tolist()
-    return max(angles, key=measure_sharpness)
+    best_angle = max(angles, key=measure_sharpness)
+    return best_angle if measure_sharpness(best_angle) >= _MIN_SHARPNESS_GAIN * measure_sharpness(0) else 0
 
 
 def _rotate_image(ink: Pixels, degrees: float) -> Pixels:

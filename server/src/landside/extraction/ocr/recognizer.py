@@ -3,10 +3,10 @@
 from concurrent.futures import ThreadPoolExecutor
 
 from landside.extraction.ocr.chat import drop_bubble_times, find_bubble_ids, select_message_lines
-from landside.extraction.ocr.glyphs import find_glyphs, measure_text_height
+from landside.extraction.ocr.glyphs import Glyph, find_glyphs, measure_text_height
 from landside.extraction.ocr.lines import find_lines
-from landside.extraction.ocr.page import build_screenshot_page
-from landside.extraction.ocr.photo import build_photo_page, is_photo
+from landside.extraction.ocr.page import Page, build_screenshot_page
+from landside.extraction.ocr.photo import build_photo_page, has_flat_color, is_skewed
 from landside.extraction.ocr.strips import draw_strip, scale_strip
 from landside.extraction.ocr.tesseract import Character, read_strips
 from landside.extraction.ocr.text import assemble_text
@@ -18,8 +18,7 @@ _READING_TEXT_HEIGHTS = (27, 38)
 
 class TesseractRecognizer:
     def recognize_text(self, image: Pixels, locale: str) -> RecognizedText:
-        page = build_photo_page(image) if is_photo(image) else build_screenshot_page(image)
-        glyphs = find_glyphs(page)
+        page, glyphs = _separate_text(image)
         text_height = measure_text_height([glyph.box for glyph in glyphs])
         bubble_ids = find_bubble_ids(page, glyphs)
         glyphs = drop_bubble_times(page, glyphs, bubble_ids, text_height)
@@ -29,6 +28,17 @@ class TesseractRecognizer:
         strips = [draw_strip(page, line, text_height) for line in lines]
         readings = _read_twice(strips, text_height, _select_model(locale))
         return assemble_text(lines, readings, {key: page.regions[key] for key in bubble_ids}, page.width)
+
+
+def _separate_text(image: Pixels) -> tuple[Page, list[Glyph]]:
+    if has_flat_color(image):
+        page = build_screenshot_page(image)
+        glyphs = find_glyphs(page)
+        # A scan or an overexposed photo has flat colour too.
+        if glyphs and not is_skewed(page, glyphs):
+            return page, glyphs
+    page = build_photo_page(image)
+    return page, find_glyphs(page)
 
 
 def _read_twice(strips: list[Pixels], text_height: int, model: str) -> list[list[Character]]:

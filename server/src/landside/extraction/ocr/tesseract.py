@@ -2,6 +2,7 @@
 
 import os
 import subprocess
+from functools import cache
 from io import BytesIO
 from typing import NamedTuple
 
@@ -11,6 +12,8 @@ from landside.extraction.errors import ExtractionError
 from landside.extraction.limits import TASK_SOFT_TIMEOUT_SECONDS
 from landside.extraction.recognition import Pixels
 
+# The process must end before the task does, or it would outlive a killed worker.
+_TIMEOUT_SECONDS = TASK_SOFT_TIMEOUT_SECONDS - 6
 _MARGIN = 6
 # Tesseract refuses an image of more than 32,767 pixels a side.
 _MAX_STRIP_WIDTH = 32_000
@@ -30,17 +33,24 @@ def read_strips(strips: list[Pixels], model: str) -> list[list[Character]]:
     """Return the text of each strip, which is an image of one line in black on white."""
     try:
         process = subprocess.run(
-            ["tesseract", "stdin", "stdout", "-l", model, *_OPTIONS],
+            ["tesseract", "stdin", "stdout", "-l", _find_model(model), *_OPTIONS],
             input=_encode_pages(strips),
             capture_output=True,
             check=True,
-            timeout=TASK_SOFT_TIMEOUT_SECONDS,
+            timeout=_TIMEOUT_SECONDS,
             # Celery already runs one process per core, and OpenMP threads would compete with them.
             env={**os.environ, "OMP_THREAD_LIMIT": "1"},
         )
     except subprocess.TimeoutExpired:
         raise ExtractionError("extraction_timeout") from None
     return _parse_output(process.stdout.decode(), len(strips))
+
+
+@cache
+def _find_model(name: str) -> str:
+    """Debian installs a script model as `HanT`, and other distributions as `script/HanT`."""
+    listing = subprocess.run(["tesseract", "--list-langs"], capture_output=True, check=True, text=True)
+    return name if name in listing.stdout.split() else f"script/{name}"
 
 
 def _encode_pages(strips: list[Pixels]) -> bytes:

@@ -3,14 +3,13 @@
 import re
 import unicodedata
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import groupby, pairwise
 
 from landside.extraction.ocr.geometry import Box
 
-# A line that starts with a label, a bullet, a list number or a dispatch time starts something new.
-_NEW_ITEM = re.compile(
-    r"[^\W\d][\w /.&#()'-]{0,22}?(?<!\d):|[-*•>【\[#]|\d{1,2}[.)、](?!\d)|\d{4}(?=[ 接送])(?! \d)"
-)
+_LABEL = re.compile(r"[^\W\d][\w /.&#()'-]{0,22}?(?<!\d):")
+# A bullet, a list number, or the time that starts a dispatch line.
+_LIST_ITEM = re.compile(r"[-*•>【\[#]|\d{1,2}[.)、](?!\d)|\d{4}(?=[ 接送])(?! \d)")
 _FIRST_TOKEN = re.compile(r"[!-,.-~]+-?|.[,。、!?)]?")
 _ADDRESS_END = re.compile(r"[號号樓楼]$")
 _ADDRESS_CONTINUATION = re.compile(r"[\d之(]|.[樓楼]")
@@ -38,32 +37,47 @@ def list_separators(lines: list[PlacedText], bubbles: dict[int, Box], page_width
     wrap_width = max(widths, default=0)
     if wrap_width < _MIN_WRAP_WIDTH * page_width:
         wrap_width = page_width
+    separators = []
+    for _, group in groupby(lines, key=lambda line: line.region_id):
+        message = list(group)
+        separators += [
+            *_list_message_separators(message, text_lefts[message[0].region_id] + wrap_width),
+            "\n",
+        ]
+    return separators[:-1]
+
+
+def _list_message_separators(lines: list[PlacedText], right_limit: int) -> list[str]:
+    pairs = list(pairwise(lines))
+    is_full = [_is_full(previous, current, right_limit) for previous, current in pairs]
+    # In a form the longest line is full by chance. In running text, even a label can be the wrapped part.
+    is_running_text = len(pairs) >= 3 and sum(is_full) >= 0.7 * len(pairs)
     return [
-        _get_separator(previous, current, text_lefts[previous.region_id] + wrap_width - previous.box.right)
-        for previous, current in pairwise(lines)
+        _get_separator(
+            previous, current, is_line_full and (is_running_text or not _LABEL.match(current.text))
+        )
+        for (previous, current), is_line_full in zip(pairs, is_full, strict=True)
     ]
 
 
-def _get_separator(previous: PlacedText, current: PlacedText, free_width: int) -> str:
-    if previous.region_id != current.region_id:
-        return "\n"
+def _is_full(previous: PlacedText, current: PlacedText, right_limit: int) -> bool:
+    """A line is full if the next line's first word would not have fitted on it."""
+    first_token = _FIRST_TOKEN.match(current.text)
+    column_width = previous.box.width / _count_columns(previous.text)
+    return (
+        previous.box.right + column_width * (_count_columns(first_token[0] if first_token else "") + 1)
+        > right_limit
+    )
+
+
+def _get_separator(previous: PlacedText, current: PlacedText, may_be_wrapped: bool) -> str:
     if current.box.top - previous.box.bottom > 1.6 * max(previous.box.height, current.box.height):
         return "\n\n"
-    if not _is_wrapped(previous, current, free_width):
+    ends_address = _ADDRESS_END.search(previous.text) and not _ADDRESS_CONTINUATION.match(current.text)
+    if not may_be_wrapped or ends_address or _LIST_ITEM.match(current.text):
         return "\n"
     last, first = previous.text[-1], current.text[0]
     return " " if last.isascii() and first.isascii() and last != "-" else ""
-
-
-def _is_wrapped(previous: PlacedText, current: PlacedText, free_width: int) -> bool:
-    """A line wrapped if the next line's first word would not have fitted on it."""
-    if _NEW_ITEM.match(current.text):
-        return False
-    if _ADDRESS_END.search(previous.text) and not _ADDRESS_CONTINUATION.match(current.text):
-        return False
-    first_token = _FIRST_TOKEN.match(current.text)
-    column_width = previous.box.width / _count_columns(previous.text)
-    return column_width * (_count_columns(first_token[0] if first_token else "") + 1) > free_width
 
 
 def _count_columns(text: str) -> int:

@@ -29,7 +29,7 @@ class RemoteTranscriber:
             content = self.server.post_request(
                 "audio/transcriptions",
                 self.timeout_seconds,
-                data={**self.server.model_field, "response_format": "json"},
+                data={"model": self.server.model_name, "response_format": "json"},
                 files={"file": ("audio.wav", _encode_wav(samples), "audio/wav")},
             )
             return _Transcription.model_validate_json(content).text.strip()

@@ -1,0 +1,1 @@
+"""Reads orders with an operator's own language model, whose output is untrusted input."""

@@ -1,0 +1,90 @@
+"""Builds response orders from a model's answer, with the built-in parser's orders as a second opinion."""
+
+from dataclasses import replace
+from typing import Any
+
+from pydantic.alias_generators import to_camel
+
+from landside.extraction.language_model.evidence import SourceText
+from landside.extraction.language_model.schema import ModelOrder
+from landside.extraction.language_model.values import CheckedValue, ValueChecker
+from landside.extraction.parser import ParseContext
+from landside.extraction.parser.geocoding import add_coordinates
+from landside.extraction.schemas import ExtractedFields, ExtractedOrder, Hint, MatchFields
+
+_SUPPORTED_CONFIDENCE = 0.9
+_DOUBTED_CONFIDENCE = 0.5
+# Two correct readings of free text can differ, so only these fields can conflict.
+_EXACT_FIELDS = frozenset(
+    {"pickup_at", "pickup_date", "direction", "airport", "flight_no", "passenger_phone"}
+    | {"pax_count", "luggage_count", "child_seats", "fare"}
+)
+_IDENTIFYING_FIELDS = ("flight_no", "passenger_name", "passenger_phone")
+
+
+def convert_orders(
+    model_orders: list[ModelOrder], parsed_orders: list[ExtractedOrder], text: str, context: ParseContext
+) -> list[ExtractedOrder]:
+    checker = ValueChecker(SourceText(text), context)
+    is_comparable = len(model_orders) == len(parsed_orders)
+    orders = []
+    for index, model_order in enumerate(model_orders):
+        values = checker.check_values(model_order)
+        if is_comparable:
+            values = {
+                name: _compare_value(name, value, parsed_orders[index]) for name, value in values.items()
+            }
+        if values:
+            orders.append(_build_order(model_order, values, checker))
+    return orders
+
+
+def _compare_value(name: str, checked: CheckedValue, parsed: ExtractedOrder) -> CheckedValue:
+    """The parser reads what a quote cannot prove, such as 兩位 as 2 or 接機 as a direction."""
+    parsed_value = getattr(parsed.extracted, name)
+    if parsed_value is None or to_camel(name) in parsed.hints:
+        return checked
+    if parsed_value == checked.value:
+        return CheckedValue(checked.value, checked.span or parsed.spans.get(to_camel(name)))
+    if name in _EXACT_FIELDS:
+        return replace(checked, reason_code=checked.reason_code or "conflicting_values")
+    return checked
+
+
+def _build_order(order: ModelOrder, values: dict[str, CheckedValue], checker: ValueChecker) -> ExtractedOrder:
+    spans = {to_camel(name): checked.span for name, checked in values.items() if checked.span}
+    match_fields = _build_match_fields(order, values, checker)
+    if order.intent == "cancel":
+        values = {}
+    elif "pickup_at" in values:
+        values = {name: checked for name, checked in values.items() if name != "pickup_date"}
+    text = checker.source.text
+    order_text = order.order_text if order.order_text and order.order_text in text else text.strip()
+    fields = add_coordinates({name: checked.value for name, checked in values.items()})
+    reason_codes = {to_camel(name): checked.reason_code for name, checked in values.items()}
+    return ExtractedOrder(
+        extracted=ExtractedFields(**fields, order_text=order_text),
+        confidence={
+            key: _DOUBTED_CONFIDENCE if code else _SUPPORTED_CONFIDENCE for key, code in reason_codes.items()
+        },
+        intent=order.intent,
+        match_fields=match_fields,
+        spans=spans,
+        hints={key: Hint(reason_code=code) for key, code in reason_codes.items() if code},
+    )
+
+
+def _build_match_fields(
+    order: ModelOrder, values: dict[str, CheckedValue], checker: ValueChecker
+) -> MatchFields:
+    """Keep only what the text states: an invented value would select the wrong trip."""
+    if order.intent == "create":
+        return MatchFields()
+    candidates = {name: values.get(name) for name in _IDENTIFYING_FIELDS}
+    candidates["pickup_date"] = checker.check_date(order.previous_date) or values.get("pickup_date")
+    if order.intent == "cancel" and "pickup_date" in values:
+        candidates["pickup_at"] = values.get("pickup_at")
+    stated: dict[str, Any] = {
+        name: checked.value for name, checked in candidates.items() if checked and not checked.reason_code
+    }
+    return MatchFields(**stated)

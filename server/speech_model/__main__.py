@@ -6,7 +6,7 @@ from tempfile import NamedTemporaryFile
 
 from pocketsphinx import Config, LogMath, NGramModel
 
-from landside.extraction.speech.vocabulary import MODEL_DIRECTORY, format_class_word, get_display_text
+from landside.extraction.speech.vocabulary import MODEL_DIRECTORY, format_class_word, get_phrase
 from speech_model.classes import Weights, build_classes
 from speech_model.general_english import GeneralEnglish
 from speech_model.grammar import expand_rule, load_rules
@@ -67,7 +67,7 @@ def write_dictionary(words: set[str]) -> None:
     lines = [
         f"{word}({index}) {phones}" if index > 1 else f"{word} {phones}"
         for word in sorted(words)
-        for index, phones in enumerate(list_pronunciations(get_display_text(word)), start=1)
+        for index, phones in enumerate(list_pronunciations(get_phrase(word)), start=1)
     ]
     write_lines("orders.dict", lines)
 

@@ -10,7 +10,7 @@ from landside.extraction.speech.sphinx import SphinxTranscriber
 from tests.support.media import encode_audio, generate_tone, post_extract
 
 MANDARIN_PATH = Path(__file__).parent / "fixtures" / "mandarin.m4a"
-ORDER = "Pick up tomorrow at six thirty in the morning from the Hilton going to Heathrow, three passengers."
+ORDER = "Pick up tomorrow at six thirty in the morning from the Hilton going to Songshan airport, three passengers."
 
 
 def test_reads_a_spoken_order_with_every_field_flagged(signed_in_client):
@@ -19,7 +19,7 @@ def test_reads_a_spoken_order_with_every_field_flagged(signed_in_client):
     fields = body["extracted"]
     assert (fields["pickupAt"], fields["airport"], fields["paxCount"]) == (
         "2027-01-10T22:30:00.000Z",
-        "LHR",
+        "TSA",
         3,
     )
     assert max(body["confidence"].values()) < 0.8
@@ -31,7 +31,7 @@ def test_transcribes_every_part_of_a_long_recording():
 
     transcript = SphinxTranscriber().transcribe_speech(np.concatenate([order, pause, order]), "en")
 
-    assert transcript.count("going to Heathrow") == 2
+    assert transcript.count("going to Songshan airport") == 2
 
 
 def test_refuses_mandarin(signed_in_client):

@@ -48,7 +48,10 @@ def _create_decoder() -> Decoder:
         lmctl=str(MODEL_DIRECTORY / "orders.lmctl"),
         lmname="orders",
         dict=str(MODEL_DIRECTORY / "orders.dict"),
-        maxhmmpf=3000,
+        # Wide beams with few active states gave the fewest word errors for the time.
+        beam=1e-60,
+        pbeam=1e-60,
+        maxhmmpf=1500,
         topn=2,
         loglevel="FATAL",
     )

@@ -11,6 +11,13 @@ import { PickupSignPage } from '@/pages/pickup-sign';
 import { DayPage } from '@/pages/day';
 import { UnpaidPage } from '@/pages/earnings';
 import { FitCheckPage } from '@/pages/fit-check';
+import { UnlinkedTripsPage } from '@/pages/customers';
+import { PassengerDetailPage } from '@/pages/passenger-detail';
+import { PassengerEditorPage } from '@/pages/passenger-editor';
+import { SettlementPage } from '@/pages/settlement';
+import { SourceDetailPage } from '@/pages/source-detail';
+import { SourceEditorPage } from '@/pages/source-editor';
+import { StatementPage } from '@/pages/statement';
 import { SyncStatusPage } from '@/pages/sync-status';
 import { TripDetailPage } from '@/pages/trip-detail';
 import { TripEditorPage } from '@/pages/trip-editor';
@@ -48,6 +55,13 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen name="Unpaid" component={UnpaidPage} />
         <Stack.Screen name="HomeAndCost" component={HomeAndCostPage} />
         <Stack.Screen name="TripDetail" component={TripDetailPage} />
+        <Stack.Screen name="SourceDetail" component={SourceDetailPage} />
+        <Stack.Screen name="SourceEditor" component={SourceEditorPage} />
+        <Stack.Screen name="Statement" component={StatementPage} />
+        <Stack.Screen name="Settlement" component={SettlementPage} />
+        <Stack.Screen name="UnlinkedTrips" component={UnlinkedTripsPage} />
+        <Stack.Screen name="PassengerDetail" component={PassengerDetailPage} />
+        <Stack.Screen name="PassengerEditor" component={PassengerEditorPage} />
         <Stack.Screen name="PickupSign" component={PickupSignPage} options={{ animation: 'fade' }} />
         <Stack.Screen name="Day" component={DayPage} />
         <Stack.Screen name="FitCheck" component={FitCheckPage} />

@@ -3,6 +3,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { EarningsPage } from '@/pages/earnings';
 import { SettingsPage } from '@/pages/settings';
 import { CalendarPage } from '@/pages/calendar';
+import { CustomersPage } from '@/pages/customers';
 import { TodayPage } from '@/pages/today';
 import { useTranslation } from '@/shared/i18n';
 import { TabBar, type TabItem } from '@/shared/ui';
@@ -40,6 +41,7 @@ export function TabNavigator() {
       <Tab.Screen name="Today" component={TodayPage} />
       <Tab.Screen name="Calendar" component={CalendarPage} />
       <Tab.Screen name="Earnings" component={EarningsPage} />
+      <Tab.Screen name="Customers" component={CustomersPage} />
       <Tab.Screen name="Settings" component={SettingsPage} />
     </Tab.Navigator>
   );

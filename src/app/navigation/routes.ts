@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { RequiredField, TripInput } from '@/entities/trip';
 import type { IncomingShare } from '@/shared/device';
+import type { SourceType } from '@/shared/api';
 import type { DayKey } from '@/shared/lib/time';
 
 export type TabRoutes = {
@@ -43,7 +44,22 @@ export type StackRoutes = {
 
   PassengerDetail: { passengerId: string };
 
-  SourceDetail: { sourceId: string };
+  /** Without an id it adds a passenger. */
+  PassengerEditor: { passengerId?: string };
+
+  /** `month` is any day of the month to show first. */
+  SourceDetail: { sourceId: string; month?: DayKey };
+
+  /** Without an id it adds a source. */
+  SourceEditor: { sourceId?: string };
+
+  Statement: { sourceId: string; month: DayKey };
+
+  /** With `month`, only the trips up to the end of that month start selected. */
+  Settlement: { sourceId: string; month?: DayKey };
+
+  /** The trips that have this source type, or none, and no source record. */
+  UnlinkedTrips: { sourceType: SourceType | null };
 
   HomeAndCost: { isFirstRun: boolean };
 

@@ -1,1 +1,2 @@
 export * from './model/source';
+export * from './ui/source-appearance';

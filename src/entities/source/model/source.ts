@@ -1,5 +1,5 @@
 import type { PaymentMethod, SourceType } from '@/shared/api';
-import { resolveMergedRecord } from '@/shared/lib/merge';
+import { findDuplicateRecord, listDistinctRecords, resolveMergedRecord } from '@/shared/lib/merge';
 import { foldText } from '@/shared/lib/text';
 import { defineCollection, selectRecords, useLocalState, useRecords } from '@/shared/storage';
 
@@ -11,6 +11,8 @@ export const SOURCE_TYPES = [
   'dispatch_group',
   'other',
 ] as const satisfies readonly SourceType[];
+
+export const MAX_SOURCE_NAME_LENGTH = 100;
 
 export interface Source {
   id: string;
@@ -56,9 +58,19 @@ export function findSourceByName(sources: Sources, name: string): Source | undef
   return match && resolveMergedRecord(sources, match.id);
 }
 
+/** Another source with the same name, which two phones can create while offline. */
+export function findDuplicateSource(
+  sources: Sources,
+  name: string,
+  ownId: string | undefined,
+): Source | undefined {
+  const foldedName = foldText(name);
+  return findDuplicateRecord(sources, ownId, (source) => foldText(source.name) === foldedName);
+}
+
 /** The sources that were not merged into another one, archived ones included. */
 export function listDistinctSources(sources: Sources): Source[] {
-  return [...sources.values()].filter((source) => resolveMergedRecord(sources, source.id) === source);
+  return listDistinctRecords(sources);
 }
 
 export function getDefaultCommission(source: Source, fare: number | null): number | null {

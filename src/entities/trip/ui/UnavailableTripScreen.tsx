@@ -4,7 +4,7 @@ import { useLocalState } from '@/shared/storage';
 import { EmptyState, Screen, SkeletonList, StackHeader } from '@/shared/ui';
 
 /** Replaces a page whose trip is still loading with the history, or has been deleted. */
-export function UnavailableTripScreen() {
+export function UnavailableTripScreen({ title, message }: { title?: string; message?: string }) {
   const { t } = useTranslation('tripDetail');
   const { goBack } = useAppNavigation();
   const isHistoryLoaded = useLocalState((state) => state.isHistoryLoaded);
@@ -14,8 +14,8 @@ export function UnavailableTripScreen() {
         <EmptyState
           icon="trash-outline"
           tone="neutral"
-          title={t('gone.title')}
-          message={t('gone.message')}
+          title={title ?? t('gone.title')}
+          message={message ?? t('gone.message')}
           action={{ label: t('gone.action'), onPress: goBack }}
         />
       ) : (

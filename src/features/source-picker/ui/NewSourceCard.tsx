@@ -1,13 +1,11 @@
 import { useState } from 'react';
 
-import { SOURCE_TYPES, sourceCollection, type Source } from '@/entities/source';
+import { MAX_SOURCE_NAME_LENGTH, SOURCE_TYPES, sourceCollection, type Source } from '@/entities/source';
 import type { SourceType } from '@/shared/api';
 import { useDeviceServices } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
 import { createChange, useLocalStore } from '@/shared/storage';
 import { Button, Card, Chip, ChipRow, FieldMessage, SwitchRow } from '@/shared/ui';
-
-const MAX_NAME_LENGTH = 100;
 
 export function NewSourceCard({ name, onCreated }: { name: string; onCreated: (source: Source) => void }) {
   const { t } = useTranslation(['sourcePicker', 'trip', 'common']);
@@ -16,7 +14,7 @@ export function NewSourceCard({ name, onCreated }: { name: string; onCreated: (s
   const [type, setType] = useState<SourceType>('other');
   const [isPaidBySource, setIsPaidBySource] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
-  const isNameTooLong = name.length > MAX_NAME_LENGTH;
+  const isNameTooLong = name.length > MAX_SOURCE_NAME_LENGTH;
 
   async function createSource(): Promise<void> {
     const id = createId();
@@ -44,7 +42,7 @@ export function NewSourceCard({ name, onCreated }: { name: string; onCreated: (s
       </ChipRow>
       <SwitchRow label={t('paidBySource')} value={isPaidBySource} onChange={setIsPaidBySource} />
       <Button icon="add" label={t('add', { name })} isDisabled={isNameTooLong} onPress={createSource} />
-      {isNameTooLong && <FieldMessage error={t('nameTooLong', { max: MAX_NAME_LENGTH })} />}
+      {isNameTooLong && <FieldMessage error={t('nameTooLong', { max: MAX_SOURCE_NAME_LENGTH })} />}
       {hasFailed && <FieldMessage error={t('common:saveFailed')} />}
     </Card>
   );

@@ -28,3 +28,8 @@ export { editor } from './editor';
 export { csvExport } from './csv-export';
 export { earnings } from './earnings';
 export { search } from './search';
+export { customers } from './customers';
+export { source } from './source';
+export { passenger } from './passenger';
+export { statement } from './statement';
+export { settlement } from './settlement';

@@ -1,1 +1,6 @@
-export { resolveMergedRecord } from './resolve-merged-record';
+export {
+  findDuplicateRecord,
+  listDistinctRecords,
+  listMergedIds,
+  resolveMergedRecord,
+} from './resolve-merged-record';

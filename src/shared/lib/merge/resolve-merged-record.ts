@@ -20,3 +20,31 @@ export function resolveMergedRecord<T extends MergeableRecord>(
   const cycle = chain.slice(chain.indexOf(record));
   return cycle.reduce((lowest, candidate) => (candidate.id < lowest.id ? candidate : lowest));
 }
+
+/** The records that were not merged into another one. */
+export function listDistinctRecords<T extends MergeableRecord>(records: ReadonlyMap<string, T>): T[] {
+  return [...records.values()].filter(
+    (record) => record.mergedIntoId === null || resolveMergedRecord(records, record.id) === record,
+  );
+}
+
+/** The ids of the records that were merged into `id`, followed by `id` itself. */
+export function listMergedIds(records: ReadonlyMap<string, MergeableRecord>, id: string): string[] {
+  const mergedRecords = [...records.values()].filter(
+    (record) =>
+      record.mergedIntoId !== null && record.id !== id && resolveMergedRecord(records, record.id)?.id === id,
+  );
+  return [...mergedRecords.map((record) => record.id), id];
+}
+
+/** A record other than `ownId` that matches, itself or through a record that was merged into it. */
+export function findDuplicateRecord<T extends MergeableRecord>(
+  records: ReadonlyMap<string, T>,
+  ownId: string | undefined,
+  isMatch: (record: T) => boolean,
+): T | undefined {
+  return [...records.values()]
+    .filter(isMatch)
+    .map((record) => resolveMergedRecord(records, record.id))
+    .find((record) => record?.id !== ownId);
+}

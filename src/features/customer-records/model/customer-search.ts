@@ -1,0 +1,29 @@
+import { foldText } from '@/shared/lib/text';
+
+import type { Customer } from './customer';
+
+type Searchable = Pick<Customer, 'name' | 'phone'>;
+
+const PHONE_QUERY = /^[+(]*\d[\d().-]*$/;
+
+// A record keeps its identity until it changes, so each name is folded once.
+const foldedNames = new WeakMap<Searchable, string>();
+
+export function getFoldedName(customer: Searchable): string {
+  let foldedName = foldedNames.get(customer);
+  if (foldedName === undefined) {
+    foldedName = foldText(customer.name ?? '');
+    foldedNames.set(customer, foldedName);
+  }
+  return foldedName;
+}
+
+/** Matches part of a name, or part of a phone number in national or international form. */
+export function createCustomerFilter(query: string): (customer: Searchable) => boolean {
+  const foldedQuery = foldText(query);
+  // E.164 omits the leading zero of a national number.
+  const digits = PHONE_QUERY.test(foldedQuery) ? foldedQuery.replace(/\D/g, '').replace(/^0+/, '') : null;
+  return (customer) =>
+    getFoldedName(customer).includes(foldedQuery) ||
+    (digits !== null && customer.phone !== null && customer.phone.includes(digits));
+}

@@ -1,0 +1,95 @@
+import { useMemo } from 'react';
+
+import { usePassengers } from '@/entities/passenger';
+import { useSources } from '@/entities/source';
+import {
+  getAmountToCollect,
+  getFareOwedBySource,
+  getUnpaidCommission,
+  isEarned,
+  useTrips,
+  type Trip,
+} from '@/entities/trip';
+import { listMergedIds } from '@/shared/lib/merge';
+import { getDayRange, getDayStart, getMonthEnd, getMonthStart, type DayKey } from '@/shared/lib/time';
+import { useLocalState } from '@/shared/storage';
+
+export interface BalanceTotals {
+  unpaidFare: number;
+  unpaidCommission: number;
+  /** Positive when the source owes the driver. */
+  balance: number;
+}
+
+/** An undated draft can be cancelled with a fee, so it falls back to `createdAt` and still belongs to a month. */
+export function getLedgerTime(trip: Trip): number {
+  return trip.pickupAt ?? (trip.pickupDate === null ? trip.createdAt : getDayStart(trip.pickupDate));
+}
+
+export function sortOldestFirst(trips: readonly Trip[]): Trip[] {
+  return trips
+    .map((trip) => ({ trip, time: getLedgerTime(trip) }))
+    .sort((first, second) => first.time - second.time || (first.trip.id < second.trip.id ? -1 : 1))
+    .map(({ trip }) => trip);
+}
+
+/** `month` is any day of the month. Later trips are in neither list. */
+export function splitByMonth(
+  trips: readonly Trip[],
+  month: DayKey,
+): { earlierTrips: Trip[]; monthTrips: Trip[] } {
+  const { start, end } = getDayRange(getMonthStart(month), getMonthEnd(month));
+  const earlierTrips: Trip[] = [];
+  const monthTrips: Trip[] = [];
+  for (const trip of trips) {
+    const time = getLedgerTime(trip);
+    if (time < end) (time < start ? earlierTrips : monthTrips).push(trip);
+  }
+  return { earlierTrips, monthTrips };
+}
+
+export function listTripsUpToMonth(trips: readonly Trip[], month: DayKey): Trip[] {
+  const { earlierTrips, monthTrips } = splitByMonth(trips, month);
+  return earlierTrips.concat(monthTrips);
+}
+
+export function sumBalance(trips: readonly Trip[]): BalanceTotals {
+  let unpaidFare = 0;
+  let unpaidCommission = 0;
+  for (const trip of trips) {
+    unpaidFare += getFareOwedBySource(trip);
+    unpaidCommission += getUnpaidCommission(trip);
+  }
+  return { unpaidFare, unpaidCommission, balance: unpaidFare - unpaidCommission };
+}
+
+/** What passengers owe now, without the part that a source pays and without upcoming trips. */
+export function sumPassengerDebt(trips: readonly Trip[]): number {
+  let debt = 0;
+  for (const trip of trips) if (isEarned(trip)) debt += getAmountToCollect(trip);
+  return debt;
+}
+
+function useLinkedTrips(
+  field: 'sourceId' | 'passengerId',
+  records: Parameters<typeof listMergedIds>[0],
+  id: string | undefined,
+): Trip[] | null {
+  const trips = useTrips();
+  const isHistoryLoaded = useLocalState((state) => state.isHistoryLoaded);
+  return useMemo(() => {
+    if (id === undefined || !isHistoryLoaded) return null;
+    const ids = new Set<string | null>(listMergedIds(records, id));
+    return sortOldestFirst([...trips.values()].filter((trip) => ids.has(trip[field])));
+  }, [field, records, id, trips, isHistoryLoaded]);
+}
+
+/** The trips of a source and of those merged into it, oldest first; null until the history has loaded. */
+export function useSourceTrips(sourceId: string | undefined): Trip[] | null {
+  return useLinkedTrips('sourceId', useSources(), sourceId);
+}
+
+/** The trips of a passenger and of those merged into them, oldest first; null until the history has loaded. */
+export function usePassengerTrips(passengerId: string | undefined): Trip[] | null {
+  return useLinkedTrips('passengerId', usePassengers(), passengerId);
+}

@@ -1,0 +1,2 @@
+export { CustomersPage } from './ui/CustomersPage';
+export { UnlinkedTripsPage } from './ui/UnlinkedTripsPage';

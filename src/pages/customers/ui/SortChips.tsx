@@ -1,0 +1,32 @@
+import { useTranslation } from '@/shared/i18n';
+import { Chip } from '@/shared/ui';
+
+import type { PassengerSort } from '../model/passenger-rows';
+import type { SourceSort } from '../model/source-rows';
+
+interface SortChipsProps<Sort> {
+  sorts: readonly Sort[];
+  value: Sort;
+  onChange: (sort: Sort) => void;
+}
+
+/** Place inside a ChipRow. */
+export function SortChips<Sort extends PassengerSort | SourceSort>({
+  sorts,
+  value,
+  onChange,
+}: SortChipsProps<Sort>) {
+  const { t } = useTranslation('customers');
+  const getLabel = (sort: PassengerSort | SourceSort) => t(`sort.${sort}`);
+  return sorts.map((sort) => (
+    <Chip
+      key={sort}
+      role="radio"
+      label={getLabel(sort)}
+      aria-label={t('sortBy', { label: getLabel(sort) })}
+      icon={sort === value ? 'swap-vertical' : undefined}
+      isSelected={sort === value}
+      onPress={() => onChange(sort)}
+    />
+  ));
+}

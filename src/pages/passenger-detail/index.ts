@@ -1,0 +1,1 @@
+export { PassengerDetailPage } from './ui/PassengerDetailPage';

@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+
+import type { Passenger } from '@/entities/passenger';
+import { useMoneyFormatter } from '@/entities/settings';
+import { sumTrips, type Trip } from '@/entities/trip';
+import {
+  CustomerHeading,
+  sumPassengerDebt,
+  useContactActions,
+  usePassengerLabel,
+  usePhoneFormatter,
+} from '@/features/customer-records';
+import { useTranslation } from '@/shared/i18n';
+import { formatAmount } from '@/shared/lib/money';
+import { ActionTile, Banner, Card, HeroCard, StatRow, Text } from '@/shared/ui';
+
+function ContactTiles({ phone }: { phone: string }) {
+  const { t } = useTranslation('tripContact');
+  const { startCall, startMessage } = useContactActions();
+  return (
+    <View className="flex-row gap-2">
+      <ActionTile icon="call" label={t('call')} onPress={() => startCall(phone)} />
+      <ActionTile icon="chatbubble" label={t('message')} onPress={() => startMessage(phone)} />
+    </View>
+  );
+}
+
+export function PassengerSummary({ passenger, trips }: { passenger: Passenger; trips: readonly Trip[] }) {
+  const { t } = useTranslation(['passenger', 'source', 'trip']);
+  const formatMoney = useMoneyFormatter();
+  const formatPhone = usePhoneFormatter();
+  const getLabel = usePassengerLabel();
+  const { name, phone, notes } = passenger;
+  const { completedCount, cancelledCount, fare, net } = sumTrips(trips);
+  const debt = sumPassengerDebt(trips);
+  const phoneText = phone === null ? t('trip:missing.passengerPhone') : formatPhone(phone);
+
+  return (
+    <>
+      <CustomerHeading
+        icon="person"
+        title={getLabel(passenger)}
+        subtitle={name === null ? undefined : phoneText}
+      />
+      {phone !== null && <ContactTiles phone={phone} />}
+      {debt > 0 && (
+        <HeroCard accessible testID="passenger-debt">
+          <Text variant="label" color="hero-muted">
+            {t('owes')}
+          </Text>
+          <Text variant="amount" color="on-hero">
+            {formatMoney(debt)}
+          </Text>
+          <Text variant="footnote" color="hero-muted" className="mt-1">
+            {t('owesHint')}
+          </Text>
+        </HeroCard>
+      )}
+      {notes ? <Banner icon="document-text-outline" message={notes} /> : null}
+      {trips.length > 0 && (
+        <Card testID="passenger-totals" variant="outlined" isFlush className="px-1.5 py-3.5">
+          <StatRow
+            stats={[
+              { label: t('source:stats.trips'), value: String(completedCount) },
+              { label: t('fares'), value: formatAmount(fare) },
+              { label: t('source:stats.net'), value: formatAmount(net) },
+              { label: t('source:stats.cancelled'), value: String(cancelledCount) },
+            ]}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

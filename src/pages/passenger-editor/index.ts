@@ -1,0 +1,1 @@
+export { PassengerEditorPage } from './ui/PassengerEditorPage';

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import type { Passenger } from '@/entities/passenger';
+import { createNameSchema, createNotesSchema, createPhoneSchema } from '@/features/customer-records';
+import { i18n } from '@/shared/i18n';
+import { formatPhone } from '@/shared/lib/phone';
+
+const MAX_NAME_LENGTH = 1000;
+
+export type PassengerFields = Pick<Passenger, 'name' | 'phone' | 'notes'>;
+
+export function createPassengerSchema(region: string | null) {
+  return z
+    .object({
+      name: createNameSchema(MAX_NAME_LENGTH),
+      phone: createPhoneSchema(region),
+      notes: createNotesSchema(),
+    })
+    .refine(({ name, phone }) => name !== null || phone !== null, {
+      path: ['name'],
+      message: i18n.t('passenger:editor.contactRequired'),
+    });
+}
+
+export function toFormValues(
+  passenger: Passenger | undefined,
+  region: string | null,
+): Record<keyof PassengerFields, string> {
+  return {
+    name: passenger?.name ?? '',
+    phone: passenger?.phone ? formatPhone(passenger.phone, region) : '',
+    notes: passenger?.notes ?? '',
+  };
+}

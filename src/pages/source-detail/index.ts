@@ -1,0 +1,1 @@
+export { SourceDetailPage } from './ui/SourceDetailPage';

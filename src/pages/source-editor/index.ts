@@ -1,0 +1,1 @@
+export { SourceEditorPage } from './ui/SourceEditorPage';

@@ -1,0 +1,2 @@
+export { useCommit } from './useCommit';
+export { useDeletion } from './useDeletion';

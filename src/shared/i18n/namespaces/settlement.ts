@@ -1,0 +1,76 @@
+import { defineNamespace } from '../define-namespace';
+
+export const settlement = defineNamespace({
+  en: {
+    fares: 'Unpaid fares',
+    commission: 'Commission',
+    due: { received: 'They owe', paid: 'You owe', offset: 'To pay' },
+    amount: { received: 'Amount they paid you', paid: 'Amount you paid them' },
+    offsetHint: 'The fares and the commission cancel out, so no money changes hands.',
+    remainder: {
+      none: 'This clears the selected trips.',
+      received: 'They will still owe {{amount}}. The oldest trips are cleared first.',
+      paid: 'You will still owe {{amount}}. The oldest trips are cleared first.',
+    },
+    useFullAmount: 'Use the full {{amount}}',
+    error: {
+      required: 'Enter the amount that was paid.',
+      aboveDue: 'That’s more than the {{amount}} owed on the selected trips.',
+    },
+    trips: 'Trips',
+    selectedCount: '{{selected}} of {{total}} selected',
+    upToMonth: 'Up to {{month}}',
+    selectNone: 'None',
+    selectPrompt: 'Select the trips that this payment is for.',
+    row: { cleared: 'Clears', remainder: '{{amount}} left' },
+    waiting: {
+      title_one: '1 trip is waiting for its passenger',
+      title_other: '{{count}} trips are waiting for their passengers',
+      message:
+        'Left out, so that this payment can’t clear what a passenger owes. Record the passenger’s payment first, at the end of the list.',
+      passengerOwes: 'Passenger still owes {{amount}}',
+      caption: 'Left out',
+      action: 'Record the passenger’s payment',
+    },
+    save: 'Record settlement',
+    done: {
+      received: '{{amount}} received',
+      paid: '{{amount}} paid',
+      offset: 'Commission offset against fares',
+    },
+    empty: {
+      title: 'All settled',
+      message: 'No completed trip has a fare or commission outstanding with this source.',
+    },
+  },
+  'zh-TW': {
+    fares: '未收車資',
+    commission: '回金',
+    due: { received: '對方應付', paid: '你應付', offset: '差額' },
+    amount: { received: '對方付了多少', paid: '你付了多少' },
+    offsetHint: '車資和回金剛好互抵，雙方都不用付錢。',
+    remainder: {
+      none: '勾選的行程會全部結清。',
+      received: '對方還差 {{amount}}，從最早的行程先結。',
+      paid: '你還差 {{amount}}，從最早的行程先結。',
+    },
+    useFullAmount: '填入全額 {{amount}}',
+    error: { required: '請輸入實際支付的金額。', aboveDue: '不能超過勾選行程未結的 {{amount}}。' },
+    trips: '行程',
+    selectedCount: '已選 {{selected}}／{{total}}',
+    upToMonth: '結到{{month}}',
+    selectNone: '全不選',
+    selectPrompt: '請勾選這筆款項要結的行程。',
+    row: { cleared: '將結清', remainder: '還差 {{amount}}' },
+    waiting: {
+      title: '有 {{count}} 趟乘客還沒付',
+      message: '這次不列入，以免把乘客的欠款一起沖掉。請先到清單最下方記錄乘客的付款。',
+      passengerOwes: '乘客還有 {{amount}} 沒付',
+      caption: '未列入',
+      action: '記錄乘客付款',
+    },
+    save: '記錄結帳',
+    done: { received: '已收 {{amount}}', paid: '已付 {{amount}}', offset: '車資與回金已互抵' },
+    empty: { title: '都結清了', message: '已完成的行程沒有未結的車資或回金。' },
+  },
+});

@@ -1,0 +1,2 @@
+export { LedgerRow, usePassengerLine } from './ui/LedgerRow';
+export { TripLedgerScreen } from './ui/TripLedgerScreen';

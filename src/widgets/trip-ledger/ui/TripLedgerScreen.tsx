@@ -1,0 +1,117 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import {
+  getBilledAmount,
+  getPaymentStatus,
+  getUnpaidCommission,
+  isEarned,
+  PAYMENT_TONES,
+  type Trip,
+} from '@/entities/trip';
+import { useTranslation } from '@/shared/i18n';
+import { formatAmount } from '@/shared/lib/money';
+import { useAppNavigation } from '@/shared/navigation';
+import { ListGroupItem, ListScreen, SectionTitle } from '@/shared/ui';
+
+import { LedgerRow } from './LedgerRow';
+
+type Row =
+  | { kind: 'title'; id: 'open' | 'past'; tripCount: number }
+  | { kind: 'trip'; id: string; trip: Trip; isFirst: boolean; isLast: boolean };
+
+interface TripLedgerScreenProps {
+  /** Oldest first. */
+  trips: readonly Trip[];
+  /** A source's ledger starts with the past trips and marks unpaid commission; a passenger's starts with the open ones. */
+  owner: 'source' | 'passenger';
+  formatDetail: (trip: Trip) => string;
+  header: ReactNode;
+  /** Scrolls with the list, above it. */
+  summary: ReactNode;
+  emptyState: ReactElement;
+  footer?: ReactNode;
+}
+
+function buildSection(id: 'open' | 'past', trips: Trip[], hasTitle = true): Row[] {
+  const titleRows: Row[] =
+    hasTitle && trips.length > 0 ? [{ kind: 'title', id, tripCount: trips.length }] : [];
+  return titleRows.concat(
+    trips.map((trip, index) => ({
+      kind: 'trip',
+      id: trip.id,
+      trip,
+      isFirst: index === 0,
+      isLast: index === trips.length - 1,
+    })),
+  );
+}
+
+function buildRows(trips: readonly Trip[], owner: TripLedgerScreenProps['owner']): Row[] {
+  const isPast = ({ status }: Trip) => status === 'completed' || status === 'cancelled';
+  const pastRows = buildSection('past', trips.filter(isPast).reverse(), owner === 'passenger');
+  const openRows = buildSection(
+    'open',
+    trips.filter((trip) => !isPast(trip)),
+  );
+  return owner === 'source' ? pastRows.concat(openRows) : openRows.concat(pastRows);
+}
+
+/** A customer's page: a summary above a virtualised list of their trips. */
+export function TripLedgerScreen({
+  trips,
+  owner,
+  formatDetail,
+  summary,
+  emptyState,
+  ...slots
+}: TripLedgerScreenProps) {
+  const { t } = useTranslation(['customers', 'trip']);
+  const navigation = useAppNavigation();
+  const rows = useMemo(() => buildRows(trips, owner), [trips, owner]);
+
+  function getCaption(trip: Trip) {
+    if (!isEarned(trip)) return { text: t(`trip:status.${trip.status}`), color: 'muted' } as const;
+    const status = getPaymentStatus(trip);
+    if (status === null) return { text: t('trip:missing.fare'), color: 'warning' } as const;
+    const commission = getUnpaidCommission(trip);
+    if (owner === 'source' && status === 'paid' && commission > 0) {
+      return {
+        text: t('ledger.commissionDue', { amount: formatAmount(commission) }),
+        color: 'warning',
+      } as const;
+    }
+    return { text: t(`trip:paymentStatus.${status}`), color: PAYMENT_TONES[status] };
+  }
+
+  return (
+    <ListScreen
+      {...slots}
+      data={rows}
+      keyExtractor={({ id }) => id}
+      getItemType={({ kind }) => kind}
+      ItemSeparatorComponent={null}
+      ListHeaderComponent={<View className="gap-3 pb-3">{summary}</View>}
+      ListEmptyComponent={emptyState}
+      renderItem={({ item, index }) =>
+        item.kind === 'title' ? (
+          <SectionTitle
+            title={t(`ledger.${item.id}`)}
+            detail={String(item.tripCount)}
+            className={index === 0 ? 'pb-2' : 'mt-3 pb-2'}
+          />
+        ) : (
+          <ListGroupItem isFirst={item.isFirst} isLast={item.isLast}>
+            <LedgerRow
+              trip={item.trip}
+              details={[formatDetail(item.trip)]}
+              amount={getBilledAmount(item.trip)}
+              caption={getCaption(item.trip)}
+              onPress={() => navigation.navigate('TripDetail', { tripId: item.id })}
+            />
+          </ListGroupItem>
+        )
+      }
+    />
+  );
+}

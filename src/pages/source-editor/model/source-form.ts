@@ -57,10 +57,7 @@ function getCommissionKind({
   return commissionAmount === null ? 'none' : 'amount';
 }
 
-export function toFormValues(
-  source: SourceFields,
-  region: string | null,
-): SourceFormValues {
+export function toFormValues(source: SourceFields, region: string | null): SourceFormValues {
   return {
     name: source.name,
     type: source.type,

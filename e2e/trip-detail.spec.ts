@@ -54,6 +54,10 @@ test('acceptance check 6: paying 500 of 1,200 is partial and leaves a receivable
   await expect(getVisibleText(page, 'Partly paid')).toBeVisible();
   await expect(getVisibleText(page, 'Collect NT$700')).toBeVisible();
   await expect.poll(() => account.pullTrips()).toMatchObject([{ amountPaid: '500.00' }]);
+
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Earnings' }).click();
+  await expect(page.getByTestId('receivable-total')).toHaveText('NT$700');
 });
 
 test('acceptance check 9: a deleted trip returns on Undo, and is gone after sync otherwise', async ({

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 import type { ApiError } from './api-error';
 
-export interface ApiCredentials {
+interface ApiCredentials {
   /** Resolves to null when there is no session; the request then fails with 401 without being sent. */
   getToken(): Promise<string | null>;
   onUnauthorized(error: ApiError, token: string | null): Promise<void>;

@@ -1,7 +1,8 @@
 import { createFakeKeyValueStore } from '@test/fakes/key-value-store';
 import { createFakeRecordStore } from '@test/fakes/record-store';
 
-import { createChange, createLocalStore, defineCollection, RecordDeletedError, UNDO_WINDOW_MS } from '.';
+import { createChange, createLocalStore, defineCollection, UNDO_WINDOW_MS } from '.';
+import { RecordDeletedError } from './stamp-changes';
 
 interface Trip {
   id: string;

@@ -7,7 +7,7 @@ import { getRetryDelayMs } from './backoff';
 import { getRecordKey, isSuperseded, omitRejectedValue, type Rejection, type Rejections } from './rejections';
 import { runSyncCycle } from './sync-cycle';
 
-export type SyncFailure = 'connection' | 'server' | 'unauthorized' | 'storage';
+type SyncFailure = 'connection' | 'server' | 'unauthorized' | 'storage';
 
 export interface SyncEngineState {
   isSyncing: boolean;

@@ -15,12 +15,6 @@ export function useSyncEngine(): SyncEngine {
   return engine;
 }
 
-/** Returns a function that syncs and resolves when it is done, whether or not it succeeded. */
-export function useSyncNow(): () => Promise<void> {
-  const engine = useSyncEngine();
-  return () => engine.sync();
-}
-
 export type SyncStatusKind =
   | 'signedOut'
   | 'rejected'

@@ -1,6 +1,7 @@
 """Stage 9: tells new orders from changes, cancellations and chatter."""
 
 from dataclasses import dataclass, replace
+from datetime import timedelta
 
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.reading import Readings
@@ -36,6 +37,8 @@ CHANGEABLE_FIELDS = (
     "fare",
     "terminal",
 )
+MAX_CLAUSE_LENGTH = 10
+MIN_NOTICE_PERIOD = timedelta(hours=3)
 NEGATIONS = ("不", "没", "没有", "不是", "不用", "not", "don't", "if")
 
 
@@ -149,8 +152,18 @@ def _drop_defaults(readings: Readings) -> Readings:
     return {name: reading for name, reading in readings.items() if name not in guesses}
 
 
-def _is_negated(cue: Token) -> bool:
-    return any(token.text in NEGATIONS for token in cue.walk_backward(1))
+def _is_hypothetical(cue: Token) -> bool:
+    """Match "not cancelled" and terms of service such as 出發前48小時內取消恕不退費."""
+    if any(token.text in NEGATIONS for token in cue.walk_backward(1)):
+        return True
+    clause = [*cue.walk_backward(MAX_CLAUSE_LENGTH, Gap.CLAUSE), *cue.walk_forward(MAX_CLAUSE_LENGTH)]
+    has_notice_period = any(
+        token.kind is Kind.DURATION and token.value >= MIN_NOTICE_PERIOD for token in clause
+    )
+    is_about_trip = bool(select_kind(clause, Kind.DATE, Kind.TIME, Kind.FLIGHT)) or contains_tag(
+        clause, "existing_trip"
+    )
+    return not is_about_trip and (has_notice_period or contains_tag(clause, "conditional"))
 
 
 def _is_cancelled(order: Order, change: Token | None) -> bool:
@@ -159,7 +172,7 @@ def _is_cancelled(order: Order, change: Token | None) -> bool:
         for token in order.tokens
         if token.has_tag("cancel")
         and not token.has_label("notes")
-        and not _is_negated(token)
+        and not _is_hypothetical(token)
         and (len(order.layers) == 1 or _find_cancelled_index(token, MAX_ORDER_COUNT) is None)
     ]
     if not cues:
@@ -202,7 +215,7 @@ def _find_change_cue(order: Order) -> Token | None:
         if token.has_tag("change")
         and not token.has_tag("weak_change")
         and not token.has_label("notes")
-        and not _is_negated(token)
+        and not _is_hypothetical(token)
     ]
     if not cues:
         return None

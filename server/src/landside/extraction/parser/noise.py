@@ -5,7 +5,6 @@ from collections import Counter
 from collections.abc import Iterator
 
 from landside.extraction.parser.message import Message
-from landside.extraction.parser.tokens import Kind, Token
 from landside.extraction.parser.vocabulary import compile_pattern, load_tag_index
 from landside.geo.gazetteer import find_airport_mentions, find_place_mentions
 
@@ -13,6 +12,7 @@ Range = tuple[int, int]
 
 MINUTES_PER_DAY = 24 * 60
 MAX_MESSAGE_AGE_MINUTES = 90
+MIN_REPOST_LENGTH = 30
 
 STAMP_DATE = r"\d{1,4}[/.-]\d{1,2}(?:[/.-]\d{1,4})?"
 STAMP_TIME = r"(?:[上下]午|凌晨|晚上|中午)? ?\d{1,2}:\d\d(?::\d\d)?(?: ?[ap]\.?m\.?)?"
@@ -29,16 +29,13 @@ NOISE_PATTERNS = (
 MAIL_DATE_PATTERN = compile_pattern(
     r"^{mail_header} ?:.*@.*\n(?P<after>{mail_date} ?:.*)|^(?P<before>{mail_date} ?:.*)\n{mail_subject} ?:"
 )
-POLICY_PATTERN = compile_pattern(
-    r"(?:(?:夜间|深夜)? ?\(?\d\d:?\d\d ?[-~至到] ?\d\d:?\d\d\)? ?)?{policy}"
-    r"(?:(?<={han})(?:[^\s,。;!()]|(?<=\d),(?=\d)| (?=[\d$])){0,30}|(?:[^\n,.;!()]|[.,](?=\d)){0,80})"
-)
 LOG_DATE_PATTERN = compile_pattern(
     r"^(?:{weekday},? )?(?:\d{4}[/.]\d\d?[/.]\d\d?|\d\d?/\d\d?/\d{4}) ?\(?(?:{week_word}?{weekday_numeral}|{weekday})?\)?$"
 )
 LOG_LINE_PATTERN = compile_pattern(
     r"^(?P<period>[上下]午)? ?(?P<hour>\d\d?):(?P<minute>\d\d)(?: ?(?P<suffix>[ap])m)? (?P<sender>[^\s\d~>→-]\S{0,19})(?= (?P<body>.+))"
 )
+PARAGRAPH_PATTERN = compile_pattern(r"^.+(?:\n.+)*")
 SCHEDULE_PATTERN = compile_pattern(r"\d[/:点月]\d|\d{4}|{day_offset}")
 
 
@@ -48,11 +45,19 @@ def mask_noise(message: Message) -> None:
     message.mask_ranges(match.span("after" if match["after"] else "before") for match in mail_dates)
     for pattern in NOISE_PATTERNS:
         message.mask_ranges(match.span() for match in message.find_matches(pattern))
-    message.claim_matches(POLICY_PATTERN, _read_policy)
+    message.mask_ranges(_find_repeated_paragraphs(message))
 
 
-def _read_policy(match: re.Match[str]) -> Token:
-    return Token(Kind.REMARK, *match.span(), tags=frozenset({"policy"}))
+def _find_repeated_paragraphs(message: Message) -> Iterator[Range]:
+    seen_paragraphs = set()
+    for paragraph in message.find_matches(PARAGRAPH_PATTERN):
+        if (
+            paragraph[0] in seen_paragraphs
+            and len(paragraph[0]) >= MIN_REPOST_LENGTH
+            and SCHEDULE_PATTERN.search(paragraph[0])
+        ):
+            yield paragraph.span()
+        seen_paragraphs.add(paragraph[0])
 
 
 def _find_chat_log_prefixes(message: Message) -> Iterator[Range]:
@@ -60,11 +65,16 @@ def _find_chat_log_prefixes(message: Message) -> Iterator[Range]:
     lines = list(message.find_matches(LOG_LINE_PATTERN))
     sender_counts = Counter(line["sender"] for line in lines)
     senders = {sender for sender in sender_counts if not _is_trip_word(message, sender)}
-    lines = [line for line in lines if line["sender"] in senders]
-    if not lines:
+    if not senders:
         return
     log_dates = [match.span() for match in message.find_matches(LOG_DATE_PATTERN)]
     is_conversation = any(sender_counts[sender] > 1 for sender in senders)
+    lines = [
+        line
+        for line in lines
+        if line["sender"] in senders
+        or (is_conversation and (log_dates or sender_counts[line["sender"]] > 1 or _is_recent(message, line)))
+    ]
     has_schedule = any(SCHEDULE_PATTERN.search(line["body"]) for line in lines)
     if is_conversation or (has_schedule and (log_dates or _is_recent(message, lines[-1]))):
         yield from (span for span in log_dates if span[0] < lines[-1].start())

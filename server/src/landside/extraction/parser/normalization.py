@@ -55,6 +55,9 @@ SPELLING_REWRITES = (
         " ",
     ),
 )
+# In double-spaced text, a blank line means no more than a line break.
+SINGLE_LINE_BREAK_PATTERN = re.compile(r"[^\n]\n[^\n]")
+DOUBLE_LINE_BREAK_PATTERN = re.compile(r"\n\n")
 SPOKEN_ZERO_PATTERN = re.compile(r"(?<=\d )oh?\b(?!'| ?clock)|\boh?(?= (?:oh |double |triple )?\d)")
 REPEATED_DIGIT_PATTERN = re.compile(r"\b(double|triple|treble) (\d|oh?)\b")
 HAN_LINE_BREAK_PATTERN = re.compile(rf"(?<=[{HAN_RANGE}])\s*\n\s*|\s*\n\s*(?=[{HAN_RANGE}])")
@@ -103,6 +106,8 @@ def normalize_text(original: str) -> NormalizedText:
     normalized = _fold_characters(original)
     for pattern, replacement in (*SPELLING_REWRITES, *WHITESPACE_REWRITES):
         normalized = normalized.rewrite_matches(pattern, replacement)
+    if not SINGLE_LINE_BREAK_PATTERN.search(normalized.text.strip()):
+        normalized = normalized.rewrite_matches(DOUBLE_LINE_BREAK_PATTERN, "\n")
     normalized = normalized.replace_ranges(_find_number_words(normalized.text))
     normalized = normalized.replace_ranges(_find_repeated_digits(normalized.text))
     return normalized.rewrite_matches(SPOKEN_ZERO_PATTERN, "0")

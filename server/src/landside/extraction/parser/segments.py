@@ -171,7 +171,10 @@ def _choose_boundary(
 ) -> int:
     """Return the index at which the order of `tokens[index]` starts."""
     candidates = range(index, conflict_index, -1)
-    boundary = max(candidates, key=lambda candidate: _get_break_strength(tokens[candidate]))
+    boundary = max(
+        candidates,
+        key=lambda candidate: max(_get_break_strength(tokens[candidate]), (candidate == index) * Gap.SPACE),
+    )
     if tokens[boundary].gap_before < Gap.LINE:
         return boundary
     lines = group_tokens(tokens[conflict_index:boundary], Gap.LINE)[1:]

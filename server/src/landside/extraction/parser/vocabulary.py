@@ -51,6 +51,10 @@ def load_terms(name: str) -> frozenset[str]:
     return frozenset(_split_terms(",".join(entry.values()) if isinstance(entry, dict) else entry))
 
 
+def load_tags(group_name: str) -> frozenset[str]:
+    return frozenset(tag.strip() for tag in _load_file("tag_groups")[group_name].split(","))
+
+
 @cache
 def _load_table(name: str) -> dict[str, str]:
     entries = _get_entry(name).items()

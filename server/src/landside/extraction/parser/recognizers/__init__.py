@@ -3,7 +3,7 @@
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.recognizers.addresses import recognize_address_numbers, recognize_known_places
 from landside.extraction.parser.recognizers.airports import recognize_airports
-from landside.extraction.parser.recognizers.amounts import recognize_amounts
+from landside.extraction.parser.recognizers.amounts import recognize_amounts, recognize_labeled_amounts
 from landside.extraction.parser.recognizers.bare_numbers import classify_bare_numbers
 from landside.extraction.parser.recognizers.counts import recognize_counts
 from landside.extraction.parser.recognizers.dates import recognize_dates
@@ -12,6 +12,7 @@ from landside.extraction.parser.recognizers.keywords import recognize_keywords, 
 from landside.extraction.parser.recognizers.names import recognize_labeled_names, recognize_names
 from landside.extraction.parser.recognizers.phones import recognize_phones
 from landside.extraction.parser.recognizers.places import assemble_places
+from landside.extraction.parser.recognizers.policies import recognize_policies
 from landside.extraction.parser.recognizers.references import recognize_references
 from landside.extraction.parser.recognizers.signs import recognize_signs, recognize_unquoted_signs
 from landside.extraction.parser.recognizers.sources import recognize_sources
@@ -20,9 +21,11 @@ from landside.extraction.parser.recognizers.vehicles import recognize_vehicles
 
 # These read the unclaimed text.
 TEXT_RECOGNIZERS = (
+    recognize_policies,
     recognize_signs,
     recognize_sources,
     recognize_references,
+    recognize_labeled_amounts,
     recognize_airports,
     recognize_address_numbers,
     recognize_dates,

@@ -2,7 +2,7 @@
 
 import re
 
-from landside.extraction.parser.labels import PLACE_LABELS
+from landside.extraction.parser.label_values import PLACE_LABELS
 from landside.extraction.parser.message import MASK, Message
 from landside.extraction.parser.tokens import Kind, Token
 from landside.extraction.parser.vocabulary import compile_pattern, is_keyword, load_terms

@@ -15,7 +15,7 @@ AIRPORT_WORD_PATTERN = compile_pattern(
 )
 TERMINAL_PATTERNS = (
     compile_pattern(
-        r"(?<![a-z\d])(?:terminal|term|t)[ .-]?(?P<name>[1-8])(?![\d:]|[a-z])(?:{terminal_word})?"
+        r"(?<![a-z\d])(?:terminal|term|t)[ .-]?(?P<name>[1-8])(?!:?\d|[a-z])(?:{terminal_word})?"
     ),
     compile_pattern(r"第? ?(?<!\d)(?P<name>[1-5一二三四五]) ?{terminal_word}(?![班空])"),
     compile_pattern(r"(?:航厦|航站楼) ?(?P<name>[1-5])(?![\d:/人位])"),

@@ -1,6 +1,6 @@
 """Numbers without a unit. Four digits may be a time or a fare, as in `1800新竹送 1800`."""
 
-from landside.extraction.parser.labels import PLACE_LABELS
+from landside.extraction.parser.label_values import PLACE_LABELS
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.recognizers.places import has_place_label
 from landside.extraction.parser.recognizers.times import WrittenTime

@@ -12,7 +12,7 @@ from landside.extraction.parser.vocabulary import compile_pattern
 COUNT = r"(?:(?<![\d:/])\d[-~](?=\d(?!\d)))?(?<![a-wyz])(?P<count>{small}|\ban?\b)"
 # A number after its noun must not be the start of the next phrase: "行李 3人".
 TRAILING_COUNT = r" ?(?:[*x:=]|有|共|各|是|也是|大概|约|要|需要){0,2} ?(?P<count>{small})(?! ?(?:[吋寸岁点号月人大小]|{other_unit}))"
-SIZE = r"(?:\d\d ?(?:吋|寸|inch|\")(?:的|以下)? ?)"
+SIZE = r"(?:(?<![\d.])[1-3]\d ?(?:吋|寸|inch|\")(?:的|以下)? ?)"
 
 OTHER_QUANTITY_PATTERN = compile_pattern(
     r"(?<![\d.])\d{1,3}(?:\.\d)? ?-?{other_unit}(?<![吋寸])(?<!inch)(?![北中南东市上])|{han_small}[岁辆]"

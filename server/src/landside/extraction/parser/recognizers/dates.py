@@ -30,7 +30,7 @@ class WrittenDate:
 
 
 DAY = r"(?P<day>[0-3]?\d){ordinal_suffix}?"
-NOT_A_TIME = r"(?![\d:]|\.\d| ?(?:[ap]\.? ?m\b|o'? ?clock|{passenger_unit}(?<![位名人])))"
+NOT_A_TIME = r"(?!:?\d|\.\d| ?(?:[ap]\.? ?m\b|o'? ?clock|{passenger_unit}(?<![位名人])))"
 YEAR_SUFFIX = r"(?:,? ?(?P<year>20[2-4]\d|20 [23]\d)(?!\d|:\d| ?hrs))?"
 MONTH_DAY_PATTERNS = (
     compile_pattern(
@@ -47,15 +47,15 @@ MONTH_DAY_PATTERNS = (
 )
 NUMERIC_PATTERNS = (
     compile_pattern(
-        r"{number_start}(?P<first>\d\d?)(?P<mark>[/.-])(?P<second>\d\d?)(?P=mark)(?P<year>20\d\d|[23]\d)(?![\d:])"
+        r"{number_start}(?P<first>\d\d?)(?P<mark>[/.-])(?P<second>\d\d?)(?P=mark)(?P<year>20\d\d|[23]\d)(?!:?\d)"
     ),
     compile_pattern(
-        r"{number_start}(?<!24(?=/7))(?P<first>\d\d?) ?/ ?(?P<second>\d\d?)(?![\d:]| ?(?:{passenger_unit}|件|{luggage_word}))[日号]?"
+        r"{number_start}(?<!24(?=/7))(?P<first>\d\d?) ?/ ?(?P<second>\d\d?)(?!:?\d| ?(?:{passenger_unit}|件|{luggage_word}))[日号]?"
     ),
 )
 # These also spell times, amounts and ranges, so they need a date label or a following time.
 WEAK_NUMERIC_PATTERN = compile_pattern(
-    r"(?<![\w.:$£-])(?<!\d/)(?P<first>\d\d?)[.-](?P<second>\d\d?)(?![\d:]|[.-]\d| ?[ap]m)[日号]?|(?<={han})(?P<month>\d\d?)\.(?P<day>\d\d?)(?![\d:.])[日号]?"
+    r"(?<![\w.:$£-])(?<!\d/)(?P<first>\d\d?)[.-](?P<second>\d\d?)(?!:?\d|[.-]\d| ?[ap]m)[日号]?|(?<={han})(?P<month>\d\d?)\.(?P<day>\d\d?)(?![\d:.])[日号]?"
 )
 COMPACT_PATTERN = compile_pattern(
     r"(?<![\w/:.-])(?P<year>[23]\d|1[01]\d)?(?P<month>[01]\d)(?P<day>[0-3]\d)(?![\w:/-])"

@@ -3,14 +3,14 @@
 import re
 from functools import partial
 
-from landside.extraction.parser.labels import PLACE_LABELS
+from landside.extraction.parser.label_values import PLACE_LABELS
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.numerals import parse_integer, read_digits
 from landside.extraction.parser.tokens import Kind, Token
 from landside.extraction.parser.vocabulary import compile_pattern, get_term_value, list_table_keys, load_terms
 
 # Speech gives a number as digits (一九五, "8 5 4") or as pairs ("14 22").
-DIGITS = r"(?P<digits>\d\d?(?: \d\d?){1,3}(?![\d:])|\d{1,4}(?![\d:])|[一二三四五六七八九]百{han_number}|{han_digit}{1,4})"
+DIGITS = r"(?P<digits>\d\d?(?: \d\d?){1,3}(?!:?\d)|\d{1,4}(?!:?\d)|[一二三四五六七八九]百{han_number}|{han_digit}{1,4})"
 CODE_PATTERN = compile_pattern(
     rf"(?<![a-z\d])(?P<code>[a-z]{{2}}|[a-z]\d|\d[a-z])(?P<gap>[ -]?){DIGITS}(?![a-z][a-z\d])"
 )

@@ -19,6 +19,10 @@ LABELED_VALUE_PATTERN = compile_pattern(
 NAME_END_PATTERN = compile_pattern(
     r" (?:-|/|x|and|with|plus|on|tel|mob|mobile|phone|party|from|to|at|is|will|for)(?: |$)|等$"
 )
+# Read before the keywords, because a given name may contain one.
+INTRODUCED_NAME_PATTERN = compile_pattern(
+    r"(?:[我他她爸妈人]叫|名字[是叫]?|联[络系]人是?)(?P<name>{surname}{han}{1,2}?)(?=[^{han_range}]|$|电话|手机|[他她我])"
+)
 HAN_NAME_PATTERN = compile_pattern(r"{surname}{han}{1,2}")
 HAN_NAME_END_PATTERN = compile_pattern(r"{surname}{han}{0,2}\Z")
 LATIN_WORD_PATTERN = compile_pattern(r"[a-z][a-z'-]*")
@@ -33,6 +37,7 @@ def recognize_labeled_names(message: Message) -> None:
         and token.tags <= NAME_LABELS | COMPATIBLE_LABELS
     ]
     message.claim_tokens(_read_labeled_value(message, label) for label in labels)
+    message.claim_matches(INTRODUCED_NAME_PATTERN, lambda match: _build_name(*match.span("name"), "cued"))
 
 
 def _read_labeled_value(message: Message, label: Token) -> Token | None:
@@ -172,6 +177,8 @@ def _read_latin_name(token: Token) -> Token | None:
         and all(map(_is_latin_word, words))
         and _is_object_of_pickup(token, words[-1])
     ):
+        tag = "bare"
+    if tag is None and is_given_name and token.previous and not token.previous.text.isascii():
         tag = "bare"
     is_place = (
         tag == "beside_phone" and not is_given_name and token.follows_tag("to", "from", "located", "arrow")

@@ -1,6 +1,6 @@
 """Joins unknown words, place keywords and house numbers into places."""
 
-from landside.extraction.parser.labels import PLACE_LABELS
+from landside.extraction.parser.label_values import PLACE_LABELS
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.tokens import Gap, Kind, Token, contains_tag
 
@@ -78,13 +78,14 @@ def _is_part(token: Token) -> bool:
 
 
 def _may_start_place(token: Token) -> bool:
-    is_in_address = (
-        token.has_label("address")
-        and has_place_label(token)
-        and token.follows_kind(Kind.LABEL, max_gap=Gap.LINE)
-    )
-    is_name_start = token.text == "the" or (is_in_address and token.has_tag("filler", "connector"))
-    return _is_part(token) or is_name_start or (token.kind is Kind.NUMBER and has_place_label(token))
+    if _is_part(token) or token.text == "the":
+        return True
+    if not has_place_label(token):
+        return False
+    starts_value = token.has_label("address") and token.follows_kind(Kind.LABEL, max_gap=Gap.LINE)
+    is_first_character = len(token.text) == 1 and token.precedes_kind(Kind.TEXT, max_gap=Gap.NONE)
+    is_common_word = token.has_tag("filler", "connector") and not token.has_tag(*DIVIDER_TAGS)
+    return token.kind is Kind.NUMBER or (is_common_word and (starts_value or is_first_character))
 
 
 def _may_be_part(token: Token) -> bool:
@@ -124,7 +125,7 @@ def _continues_run(message: Message, run: list[Token], token: Token) -> bool:
 
 def _continues_labeled_run(run: list[Token], token: Token, separator: str) -> bool:
     if token.gap_before >= Gap.LINE:
-        return token.has_tag("postcode") or "(" in separator or not run[-1].has_tag("house_number")
+        return token.has_tag("postcode") or "(" in separator or not run[-1].text.endswith(("号", "楼"))
     is_listed = token.has_label("route", "via") and token.gap_before >= Gap.SPACE and not token.text.isascii()
     is_second_address = "/" in separator or ";" in separator
     return not (is_listed and "(" not in separator) and not (

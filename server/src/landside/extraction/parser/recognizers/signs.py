@@ -36,7 +36,14 @@ def recognize_unquoted_signs(message: Message) -> None:
     for cue in message.tokens:
         if cue.kind is Kind.KEYWORD and cue.has_tag("sign"):
             following = cue.walk_forward(MAX_WORD_COUNT)
-            words = list(takewhile(lambda token: token.kind in (Kind.NAME, Kind.TEXT), following))
+            words = list(
+                takewhile(
+                    lambda token: (
+                        token.kind in (Kind.NAME, Kind.TEXT) or token.text in ("family", "party", "group")
+                    ),
+                    following,
+                )
+            )
             if words and _is_sign_text(cue, words):
                 signs.append(Token(Kind.SIGN, words[0].start, words[-1].end))
                 absorbed_tokens.update(words)

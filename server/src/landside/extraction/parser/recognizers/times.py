@@ -37,7 +37,7 @@ DOTTED_PATTERN = compile_pattern(r"(?<![\d.$£€])(?P<hour>[0-2]?\d)\.(?P<minut
 SPOKEN_PATTERNS = (
     compile_pattern(
         r"(?P<hour>\d\d?|{han_small}|零) ?(?:点钟?|时(?![间租]))"
-        r"(?: ?(?P<word>{minute_word})|(?: (?=\d\d ?分))?(?P<minute>[0-5]\d(?!\d)|\d(?=分)|零[一二三四五六七八九]|{han_small}(?=分)|[二三四五]?十[一二三四五六七八九]?) ?分?|整)?(?<! )"
+        r"(?: ?(?P<word>{minute_word})|(?: (?=\d\d ?[分到落起抵的])|(?<= 点) )?(?P<minute>[0-5]\d(?!\d)|\d(?=分)|零[一二三四五六七八九]|{han_small}(?=分)|[二三四五]?十[一二三四五六七八九]?) ?分?|整)?(?<! )"
     ),
     compile_pattern(
         rf"(?:(?P<word>{{minute_word}})|\b(?P<minute>5|10|20|25)(?: minutes)?) (?P<relation>past|after|to) (?P<hour>1?\d)\b(?![:.]\d){MERIDIEM}?"

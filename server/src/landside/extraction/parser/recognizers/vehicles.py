@@ -3,7 +3,7 @@
 import re
 from functools import partial
 
-from landside.extraction.parser.labels import PLACE_LABELS
+from landside.extraction.parser.label_values import PLACE_LABELS
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.tokens import Kind, Token
 from landside.extraction.parser.vocabulary import compile_pattern

@@ -1,5 +1,6 @@
 """Chooses the airport at which the driver meets or leaves the passenger."""
 
+from landside.extraction.parser.resolvers.place_ranking import list_places
 from landside.extraction.parser.splitting import Order
 from landside.extraction.parser.tokens import Gap, Kind, Token, contains_tag, select_kind
 from landside.extraction.parser.vocabulary import load_terms
@@ -28,7 +29,22 @@ def find_airport(order: Order, places: list[Token]) -> Token | None:
                     place.text in load_terms("airport_shorthand"),
                 ),
             )
-    return next((airport for airport in order.find_tokens(Kind.AIRPORT) if not airport.value), None)
+    return next(
+        (
+            airport
+            for airport in order.find_tokens(Kind.AIRPORT)
+            if not airport.value and _is_in_route(airport)
+        ),
+        None,
+    )
+
+
+def _is_in_route(airport: Token) -> bool:
+    """The bare word "airport" also occurs in headings and company names."""
+    line = [*airport.walk_backward(6, Gap.CLAUSE), *airport.walk_forward(6, Gap.CLAUSE)]
+    return bool(
+        airport.role or airport.label or select_kind(line, Kind.TIME, Kind.DATE, Kind.FLIGHT, Kind.TERMINAL)
+    )
 
 
 def _is_local(airport: Token) -> bool:
@@ -72,7 +88,8 @@ def is_beside_flight_cue(place: Token) -> bool:
 def _stands_for_airport(place: Token, order: Order, places: list[Token]) -> bool:
     if is_beside_flight_cue(place):
         return True
-    if all(other is place or other.text == place.text for other in places):
+    shared_places = [other for layer in order.layers[1:] for other in list_places(layer)]
+    if all(other.text == place.text for other in (*places, *shared_places)):
         return False
     is_shorthand = place.text in load_terms("airport_shorthand")
     if place.precedes_tag("from_airport") or place.follows_tag("to_airport"):
@@ -82,10 +99,17 @@ def _stands_for_airport(place: Token, order: Order, places: list[Token]) -> bool
     has_flight = bool(select_kind(order.tokens, Kind.FLIGHT)) or contains_tag(
         order.tokens, "flight", *FLIGHT_CUES
     )
-    if order.find_tokens(Kind.AIRPORT):
+    if any(airport.role for airport in select_kind(order.tokens, Kind.AIRPORT)):
         return is_shorthand and has_flight and place.role is None
-    if place.precedes_tag("to_airport") or (
-        place.follows_tag("fetch") and not place.follows_tag("from_airport")
+    if (
+        place.precedes_tag("to_airport")
+        or (
+            place.precedes_tag("deliver")
+            and not place.precedes_kind(Kind.PLACE)
+            and place.next is not None
+            and not place.next.precedes_kind(Kind.PLACE)
+        )
+        or (place.follows_tag("fetch") and not place.follows_tag("from_airport"))
     ):
         return False
     return is_shorthand or (has_flight and place.role in ("origin", "dest"))

@@ -1,6 +1,7 @@
 """Decides a trip's direction by weighing all the evidence for each."""
 
 from collections.abc import Iterator
+from datetime import timedelta
 
 from landside.extraction.parser.reading import Reading
 from landside.extraction.parser.recognizers.places import has_place_label
@@ -18,7 +19,7 @@ FLIGHT_CUE_WEIGHT = 4.0
 ROUTE_CUE_WEIGHT = 3.0
 WEAK_WEIGHT = 1.0
 CONFIDENT_WEIGHT = 3.0
-MIN_CHARTER_HOURS = 3
+MIN_CHARTER_DURATION = timedelta(hours=3)
 
 SIGNS_BY_DIRECTION = {"from_airport": 1, "to_airport": -1}
 AIRPORT_SIGNS_BY_ROLE = {"origin": 1.0, "fetched": 1.0, "located": 0.3, "dest": -1.0}
@@ -31,45 +32,42 @@ def resolve_direction(
     if _is_charter(order, airport):
         return Reading("charter", order.find_tag("charter"))
     if not _involves_airport(order, airport, places, previous_direction):
-        is_evident = len(places) > 1 or order.find_tag("point_to_point") is not None
+        is_evident = (len(places) == 2 and not _has_end_time(order)) or order.find_tag(
+            "point_to_point"
+        ) is not None
         return (
             Reading("other", reason_code=None if is_evident else "inferred")
             if places or previous_direction == "other"
             else None
         )
-    weight = sum(_list_weights(order, airport, places, previous_direction))
+    weights = list(_list_weights(order, airport, places, previous_direction))
+    weight = sum(weights)
+    is_contested = abs(weight) < DIRECTION_WORD_WEIGHT and any(
+        other * weight < 0 and abs(other) >= ROUTE_CUE_WEIGHT for other in weights
+    )
     options: tuple[Direction, Direction] = ("from_airport", "to_airport")
     direction, other_direction = options if weight > 0 else options[::-1]
     token = next((token for token in order.tokens if token.has_tag(direction)), None)
-    if abs(weight) < CONFIDENT_WEIGHT:
+    if abs(weight) < CONFIDENT_WEIGHT or is_contested:
         return Reading(direction, token, "inferred", other_direction)
     return Reading(direction, token)
 
 
+def _has_end_time(order: Order) -> bool:
+    return any(time.role in ("end", "range_end") for time in select_kind(order.tokens, Kind.TIME))
+
+
 def _is_charter(order: Order, airport: Token | None) -> bool:
-    durations = select_kind(order.tokens, Kind.DURATION)
-    is_long = any(token.value.total_seconds() >= MIN_CHARTER_HOURS * 3600 for token in durations)
-    has_flight = bool(select_kind(order.tokens, Kind.FLIGHT)) or contains_tag(
-        order.tokens, *SIGNS_BY_DIRECTION
+    is_long = any(token.value >= MIN_CHARTER_DURATION for token in select_kind(order.tokens, Kind.DURATION))
+    is_transfer = bool(
+        airport or select_kind(order.tokens, Kind.FLIGHT) or contains_tag(order.tokens, *SIGNS_BY_DIRECTION)
     )
-    has_end = any(time.role in ("end", "range_end") for time in select_kind(order.tokens, Kind.TIME))
     if any(token.has_tag("charter") and not token.has_label("notes") for token in order.tokens):
         has_stops = (
-            len(
-                [
-                    place
-                    for place in select_kind(order.tokens, Kind.PLACE)
-                    if score_place(place) >= CONFIDENT_SCORE
-                ]
-            )
-            > 2
+            sum(score_place(place) >= CONFIDENT_SCORE for place in select_kind(order.tokens, Kind.PLACE)) > 2
         )
-        return is_long or has_end or has_stops or not (has_flight or airport)
-    return (
-        airport is None
-        and not has_flight
-        and (is_long or (has_end and any(time.role == "range_end" for time in order.tokens)))
-    )
+        return is_long or has_stops or _has_end_time(order) or not is_transfer
+    return not is_transfer and (is_long or any(token.role == "range_end" for token in order.tokens))
 
 
 def _is_shorthand_verb(token: Token) -> bool:
@@ -144,13 +142,22 @@ def _list_weights(
 
 def _weigh_flight_cues(tokens: list[Token]) -> float:
     cues = [token for token in tokens if token.has_tag("arrival", "departure") and not _is_about_car(token)]
-    arrival_weight = FLIGHT_CUE_WEIGHT * contains_tag(cues, "arrival")
-    departure_weights = [
-        FLIGHT_CUE_WEIGHT / (2 if cue.has_tag("weak_departure") else 1)
-        for cue in cues
-        if cue.has_tag("departure")
-    ]
-    return arrival_weight - max(departure_weights, default=0.0)
+    arrival_weight, departure_weight = (
+        max((_weigh_flight_cue(cue) for cue in cues if cue.has_tag(tag)), default=0.0)
+        for tag in ("arrival", "departure")
+    )
+    return arrival_weight - departure_weight
+
+
+def _weigh_flight_cue(cue: Token) -> float:
+    clause = [*cue.walk_backward(4), *cue.walk_forward(4)]
+    has_subject = bool(select_kind(clause, Kind.TIME, Kind.DATE, Kind.FLIGHT, Kind.AIRPORT)) or contains_tag(
+        clause, "abroad", "city"
+    )
+    is_weak = cue.has_tag("weak_departure") or not (
+        has_subject or cue.kind is Kind.LABEL or cue.label or cue.gap_before >= Gap.LINE
+    )
+    return FLIGHT_CUE_WEIGHT / 2 if is_weak else FLIGHT_CUE_WEIGHT
 
 
 def _is_about_car(cue: Token) -> bool:
@@ -159,7 +166,14 @@ def _is_about_car(cue: Token) -> bool:
         "date", "time", "flight", "airport", "emoji", "terminal"
     )
     is_deadline = any(token.role == "deadline" for token in (*cue.walk_backward(2), *cue.walk_forward(5)))
-    return is_deadline or (is_place_label and cue.precedes_kind(Kind.PLACE, Kind.AIRPORT, max_gap=Gap.LINE))
+    is_early = (
+        cue.follows_kind(Kind.DURATION) or cue.precedes_kind(Kind.DURATION) or cue.follows_tag("booker")
+    )
+    return (
+        is_deadline
+        or is_early
+        or (is_place_label and cue.precedes_kind(Kind.PLACE, Kind.AIRPORT, max_gap=Gap.LINE))
+    )
 
 
 def _weigh_airport(airport: Token, places: list[Token]) -> float:

@@ -33,23 +33,30 @@ def resolve_passenger(message: Message, order: Order) -> Readings:
         readings["passenger_name"] = Reading(
             message.get_display_text(name)[:MAX_NAME_LENGTH], name, reason_code
         )
-    phones = [phone for phone in order.find_tokens(Kind.PHONE) if _may_be_passengers(phone, name)]
-    if phones:
-        phone = max(phones, key=lambda token: _score_phone(token, name))
-        score = _score_phone(phone, name)
-        rival = next(
-            (
-                other.value
-                for other in phones
-                if other.value != phone.value
-                and _score_phone(other, name) >= score
-                and other.line_index != phone.line_index
-            ),
-            None,
-        )
-        reason_code = "conflicting_values" if rival else "inferred" if score < 0 else None
-        readings["passenger_phone"] = Reading(phone.value, phone, reason_code, rival)
+    if phone := _read_phone(order, name):
+        readings["passenger_phone"] = phone
     return readings
+
+
+def _read_phone(order: Order, name: Token | None) -> Reading[str] | None:
+    scores = {
+        phone: _score_phone(phone, name)
+        for phone in order.find_tokens(Kind.PHONE)
+        if _may_be_passengers(phone, name)
+    }
+    if not scores:
+        return None
+    phone = max(scores, key=scores.__getitem__)
+    rivals = (
+        other for other in scores if other.value != phone.value and other.line_index != phone.line_index
+    )
+    if rival := next((other for other in rivals if scores[other] >= scores[phone]), None):
+        return Reading(phone.value, phone, "conflicting_values", rival.value)
+    has_other_people = any(other is not name for other in order.find_tokens(Kind.NAME)) or bool(
+        order.find_tokens(Kind.LABEL)
+    )
+    is_doubtful = scores[phone] < 0 or (scores[phone] == 0 and has_other_people)
+    return Reading(phone.value, phone, "inferred" if is_doubtful else None)
 
 
 def _list_names(tokens: list[Token]) -> list[Token]:
@@ -96,25 +103,17 @@ def _is_bookers(phone: Token) -> bool:
 
 def _may_be_passengers(phone: Token, name: Token | None) -> bool:
     owner = _find_owner(phone)
-    is_others = (
-        name is not None
-        and owner is not None
-        and owner is not name
-        and (
-            owner.has_label("booker")
-            or owner.has_tag("signature")
-            or owner.follows_tag("sign_off", "booker", max_gap=Gap.LINE)
-        )
+    if name and owner and owner is not name:
+        is_signed = owner.has_tag("signature") or owner.follows_tag("sign_off", "booker", max_gap=Gap.LINE)
+        if is_signed or owner.has_label("booker"):
+            return False
+    is_writers = contains_tag(phone.walk_backward(4), "writer_phone")
+    return (
+        not _is_bookers(phone)
+        or (name is not None and owner is name)
+        or is_writers
+        or (name is not None and name.has_label("booker"))
     )
-    is_hotline = (
-        _is_bookers(phone)
-        and owner is not name
-        and not any(
-            "me" in token.text.split() or "my" in token.text.split() or "我" in token.text
-            for token in phone.walk_backward(4)
-        )
-    )
-    return not is_others and not (is_hotline and not (name and name.has_label("booker")))
 
 
 def _score_phone(phone: Token, name: Token | None) -> int:

@@ -185,7 +185,10 @@ def plan_charter(places: list[Token]) -> Itinerary:
         iter(labeled_starts or sorted(starts, key=lambda place: place.role != "origin") or unmarked), None
     )
     others = [place for place in places if place is not origin]
-    finals = [place for place in others if place.has_tag("final")]
+    finals = sorted(
+        (place for place in others if place.has_tag("final")),
+        key=lambda place: score_place(place) >= CONFIDENT_SCORE,
+    )
     chain = find_chain(places, origin) if origin else []
     is_full_route = len(chain) > 1 and chain[-1].has_tag("on_arrow")
     dest = finals[-1] if finals else chain[-1] if is_full_route else None

@@ -9,12 +9,14 @@ from landside.extraction.parser.reading import Reading, Readings
 from landside.extraction.parser.resolvers.time_selection import TripTimes, select_times
 from landside.extraction.parser.splitting import Order
 from landside.extraction.parser.tokens import Gap, Kind, Token, contains_tag, select_kind
+from landside.extraction.parser.vocabulary import compile_pattern, get_term_value
 
 HALF_DAY = timedelta(hours=12)
 DAY = timedelta(days=1)
 MAX_CHECK_IN_LEAD = timedelta(hours=8)
 MIN_CHARTER_DURATION = timedelta(hours=1)
 MAX_CANDIDATE_COUNT = 20
+PERIOD_PATTERN = compile_pattern(r"{period}")
 FLIGHT_LABELS = ("flight", "arrival", "departure")
 
 
@@ -57,6 +59,13 @@ class _Schedule:
 
     def find_date(self, time: Token | None) -> Token | None:
         return min(self._dates, key=lambda token: _measure_date_distance(token, time), default=None)
+
+    def has_unused_date(self, times: TripTimes) -> bool:
+        """Tell whether a date that belongs to none of the times names another day than the pick-up's."""
+        used_dates = {self.find_date(time) for time in (times.pickup, times.flight, times.end) if time}
+        days = {token: resolve_date(token.value, self._context.today) for token in self._dates}
+        used_days = {day.value for token, day in days.items() if day and token in used_dates}
+        return any(day and day.value not in used_days and not token.role for token, day in days.items())
 
     def read_day(self, time: Token | None) -> Reading[date] | None:
         token = self.find_date(time)
@@ -119,8 +128,9 @@ class _Schedule:
         """Return the period of the day that the order names apart from the time: "Friday morning ... at 7"."""
         nearby = [*time.walk_backward(30, Gap.PARAGRAPH), *time.walk_forward(4)]
         for token in nearby:
-            if token.kind is Kind.PERIOD and self.order.tokens[0].start <= token.start:
-                return str(token.value)
+            period = token.kind in (Kind.PERIOD, Kind.DATE) and PERIOD_PATTERN.search(token.text)
+            if period and self.order.tokens[0].start <= token.start:
+                return get_term_value("period", period[0])
         return None
 
     def align_with_flight(
@@ -200,7 +210,8 @@ def _apply_doubts(pickup: Reading[datetime], times: TripTimes, schedule: _Schedu
         return pickup
     if rival := schedule.read_instant(times.rival):
         return replace(pickup, reason_code="conflicting_values", alternative=rival.value)
-    return replace(pickup, reason_code="inferred") if times.is_pickup_guessed else pickup
+    is_guessed = times.is_pickup_guessed or schedule.has_unused_date(times)
+    return replace(pickup, reason_code="inferred") if is_guessed else pickup
 
 
 def _read_end(

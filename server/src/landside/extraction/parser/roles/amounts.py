@@ -17,7 +17,7 @@ ROLES = (
 )
 SURCHARGE_LABELS = ("child_seat", "sign", "via")
 POSTFIX_ROLES = ("surcharge", "deposit", "payout", "total", "bundle")
-PER_TRIP_CUES = ("each way", "each", "per trip", "per leg")
+PER_TRIP_CUES = ("each way", "per trip", "per leg")
 
 
 def assign_amount_roles(tokens: list[Token]) -> None:

@@ -71,6 +71,15 @@ def _find_cue_before(place: Token) -> Token | None:
             )
             if token.has_tag("located") and not is_other_cue:
                 return _find_verb_of_preposition(token)
+            is_other_cue = is_other_cue or (
+                not token.text.isascii() and token.text.isalpha() and token.gap_after >= Gap.CLAUSE
+            )
+            is_other_cue = is_other_cue or (
+                len(token.text) > 1
+                and token.has_tag("pickup", "dropoff")
+                and token.follows_kind(Kind.PLACE, max_gap=Gap.NONE)
+                and token.gap_after >= Gap.SPACE
+            )
             if not is_other_cue and (index == 0 or _reaches_over_words(token)):
                 return token
         elif not _is_transparent(token):

@@ -1,18 +1,43 @@
 """Turns written dates and times into days and clock times."""
 
 from collections.abc import Iterator
+from dataclasses import dataclass
 from datetime import date, time, timedelta
 
 from landside.extraction.parser.reading import Reading
-from landside.extraction.parser.recognizers.dates import WrittenDate
-from landside.extraction.parser.recognizers.times import WrittenTime
 
+HALF_DAY = timedelta(hours=12)
+DAY = timedelta(days=1)
 RECENT_PAST = timedelta(days=30)
 # Of two readings of 3/4, the locale's is doubted only if the other one is this much nearer.
 RIVAL_READING_LEAD = timedelta(days=30)
 MAX_LEAP_YEAR_DISTANCE = 8
 # Without other evidence, 3 o'clock is in the afternoon and 4 o'clock in the morning.
 FIRST_MORNING_HOUR = 4
+
+
+@dataclass(frozen=True, slots=True)
+class WrittenDate:
+    # The valid (month, day) readings, the locale's first.
+    month_days: tuple[tuple[int, int], ...] = ()
+    year: int | None = None
+    day_of_month: int | None = None
+    month_offset: int | None = None
+    weekday: int | None = None
+    week_offset: int | None = None
+    day_offset: int | None = None
+    # True if `day_offset` counts from another date of the message rather than from today.
+    is_relative_to_trip: bool = False
+
+
+@dataclass(frozen=True, slots=True)
+class WrittenTime:
+    hour: int
+    minute: int
+    # "am", "pm" or a key of the `period` table.
+    period: str | None = None
+    # True if the spelling is one that the 24-hour clock uses, such as 05:30.
+    is_24_hour: bool = False
 
 
 def resolve_date(written: WrittenDate, today: date, trip_date: date | None = None) -> Reading[date] | None:

@@ -1,10 +1,7 @@
 """Scores confidence. A value that was read has a high score; each reason to doubt it has a low one."""
 
-from dataclasses import replace
-from typing import Any
-
 from landside.extraction.parser.context import InputKind
-from landside.extraction.parser.reading import Reading, Readings
+from landside.extraction.parser.reading import Reading, Readings, get_value
 from landside.extraction.schemas import ReasonCode
 
 READ_CONFIDENCE = 0.95
@@ -18,39 +15,34 @@ CONFIDENCE_BY_REASON: dict[ReasonCode, float] = {
     "weekday_mismatch": 0.5,
     "date_rolled_over": 0.4,
 }
+PLACE_FIELDS = ("origin_text", "dest_text", "stops")
 # In these fields a misread character still gives a well-formed value.
-OCR_SENSITIVE_FIELDS = frozenset(
-    {"origin_text", "dest_text", "stops", "passenger_name", "passenger_phone", "flight_no", "sign_text"}
-)
-ROUTE_FIELDS = frozenset(
-    {"pickup_at", "pickup_date", "direction", "airport", "origin_text", "dest_text", "flight_no", "fare"}
-)
+OCR_SENSITIVE_FIELDS = (*PLACE_FIELDS, "passenger_name", "passenger_phone", "flight_no", "sign_text")
+TRIP_FIELDS = (*PLACE_FIELDS, "pickup_at", "pickup_date", "direction", "airport", "flight_no", "fare")
 
 
-def get_confidence(reading: Reading[Any]) -> float:
+def get_confidence(reading: Reading[object]) -> float:
     return CONFIDENCE_BY_REASON[reading.reason_code] if reading.reason_code else READ_CONFIDENCE
 
 
-def apply_order_doubts(readings: Readings, input_kind: InputKind, is_split_doubtful: bool) -> Readings:
+def apply_order_doubts(readings: Readings, input_kind: InputKind, is_only_order: bool) -> Readings:
     """Add the doubts that concern a whole order rather than one value."""
-    return {
-        name: replace(reading, reason_code=reason_code)
-        if not reading.reason_code and (reason_code := _find_reason(name, input_kind, is_split_doubtful))
-        else reading
-        for name, reading in readings.items()
-    }
-
-
-def _find_reason(field_name: str, input_kind: InputKind, is_split_doubtful: bool) -> ReasonCode | None:
     if input_kind == "speech":
-        return "speech_recognition"
-    if input_kind == "image" and field_name in OCR_SENSITIVE_FIELDS:
-        return "text_recognition"
-    return "inferred" if is_split_doubtful and field_name in ROUTE_FIELDS else None
+        return _doubt_fields(readings, "speech_recognition", *readings)
+    # An incomplete order may be a part of its neighbor that was cut off.
+    if not is_only_order and not _is_complete(readings):
+        readings = _doubt_fields(readings, "inferred", *TRIP_FIELDS)
+    return (
+        _doubt_fields(readings, "text_recognition", *OCR_SENSITIVE_FIELDS)
+        if input_kind == "image"
+        else readings
+    )
 
 
-def is_incomplete(readings: Readings) -> bool:
-    """An order that lacks a place or a day may be a part of its neighbor, or chatter."""
-    needs_dest = "direction" in readings and readings["direction"].value != "charter"
-    has_places = "origin_text" in readings and ("dest_text" in readings or not needs_dest)
-    return not has_places or "pickup_date" not in readings
+def _doubt_fields(readings: Readings, reason_code: ReasonCode, *field_names: str) -> Readings:
+    return readings | {name: readings[name].doubt(reason_code) for name in field_names if name in readings}
+
+
+def _is_complete(readings: Readings) -> bool:
+    has_dest = "dest_text" in readings or get_value(readings, "direction") == "charter"
+    return has_dest and "origin_text" in readings and "pickup_date" in readings

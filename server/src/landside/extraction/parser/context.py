@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import date, datetime
+from functools import cached_property
 from typing import Literal
 from zoneinfo import ZoneInfo
 
@@ -17,20 +18,24 @@ class ParseContext:
     captured_at: datetime
     input_kind: InputKind = "text"
 
-    @property
+    @cached_property
     def local_now(self) -> datetime:
         return self.captured_at.astimezone(self.time_zone)
 
-    @property
+    @cached_property
     def today(self) -> date:
         return self.local_now.date()
 
-    @property
+    @cached_property
+    def is_chinese(self) -> bool:
+        return self.locale.lower().startswith("zh")
+
+    @cached_property
     def locale_region(self) -> str | None:
         subtags = self.locale.replace("_", "-").split("-")[1:]
         return next((subtag.upper() for subtag in subtags if len(subtag) == 2), None)
 
-    @property
+    @cached_property
     def country_code(self) -> str | None:
         """The country in which the driver works: that of the time zone, else that of the locale."""
         return get_country_code(self.time_zone.key) or self.locale_region

@@ -13,22 +13,28 @@ CONTINUATION_LINE_PATTERN = compile_pattern(rf"\n(?:{LIST_ITEM}|{ADDRESS_END}|\(
 FIRST_WORD_PATTERN = compile_pattern(r"\s*\S*")
 
 
+def has_place_label(token: Token) -> bool:
+    if not token.label or token.has_label("time", "date", "sign", "fare"):
+        return False
+    is_flight_end = token.has_label("arrival", "departure") and not token.has_label("flight", "airport")
+    return is_flight_end or token.has_label(*PLACE_LABELS)
+
+
 def assign_label_values(message: Message, labels: list[Token]) -> None:
-    """Set each label's `value` to its range, and label the text in that range."""
+    """Set each label's `value` to its range, and label the text in that range or hide it."""
     limits = [label.start for label in labels[1:]] + [len(message.text)]
     for label, limit in zip(labels, limits, strict=False):
         label.value = label.end, _find_value_end(message.unclaimed, label, limit)
     _mark_driver_blocks(message, labels)
     for label in labels:
-        if label.has_tag("reference") and (
+        # A booking reference becomes part of its label, which goes to the notes.
+        if label.is_a("reference") and (
             reference := FIRST_WORD_PATTERN.match(message.unclaimed, *label.value)
         ):
             label.end = reference.end()
         else:
-            message.set_label(*label.value, label.tags)
-    message.mask_ranges(
-        label.value if label.has_tag("ignore") else (label.start, label.end) for label in labels
-    )
+            message.set_label(label.value, label.tags)
+    message.mask_ranges(label.value if label.is_a("ignore") else (label.start, label.end) for label in labels)
 
 
 def _find_line_end(text: str, offset: int, limit: int) -> int:
@@ -39,9 +45,9 @@ def _find_line_end(text: str, offset: int, limit: int) -> int:
 def _find_value_end(text: str, label: Token, limit: int) -> int:
     """A value is the rest of the line or else the next line, and an address may wrap."""
     end = _find_line_end(text, label.end, limit)
-    if not text[label.end : end].strip():
+    if not text[label.end : end].strip(" *"):
         end = _find_line_end(text, end + 1, limit)
-    while label.has_tag(*PLACE_LABELS) and end < limit and CONTINUATION_LINE_PATTERN.match(text, end):
+    while label.is_a(*PLACE_LABELS) and end < limit and CONTINUATION_LINE_PATTERN.match(text, end):
         end = _find_line_end(text, end + 1, limit)
     return end
 
@@ -51,9 +57,7 @@ def _mark_driver_blocks(message: Message, labels: list[Token]) -> None:
     block_end = None
     for label in labels:
         continues_block = block_end is not None and not message.text[block_end : label.start].strip()
-        is_in_block = label.tags <= DRIVER_BLOCK_TAGS and (
-            continues_block or label.has_tag("driver", "plate")
-        )
+        is_in_block = label.tags <= DRIVER_BLOCK_TAGS and (continues_block or label.is_a("driver", "plate"))
         block_end = label.value[1] if is_in_block else None
-        if is_in_block or label.has_tag("ignore"):
+        if is_in_block or label.is_a("ignore"):
             label.tags = frozenset({"ignore"})

@@ -2,17 +2,22 @@
 
 import re
 from collections.abc import Callable, Iterable, Iterator
+from operator import attrgetter
 
 from landside.extraction.parser.context import ParseContext
 from landside.extraction.parser.normalization import NormalizedText
-from landside.extraction.parser.tokens import NO_TAGS, Gap, Tags, Token
+from landside.extraction.parser.tokens import EDGE, NO_TAGS, Gap, Kind, Tags, Token
 from landside.extraction.parser.vocabulary import compile_pattern, load_tag_index
+from landside.geo.gazetteer import AirportMention
 from landside.geo.name_index import NameMatch
+
+Match = re.Match[str]
+Range = tuple[int, int]
 
 MASK = "\x00"
 MAX_CUE_DISTANCE = 30
 
-HAN_SPACE_PATTERN = compile_pattern(r"(?<={han}) (?={han})")
+HAN_SPACE_PATTERN = compile_pattern(r" (?<={han} )(?={han})")
 GAP_PATTERNS = (
     (Gap.PARAGRAPH, re.compile(r"\n[^\w\x00\n]*\n")),
     (Gap.LINE, re.compile(r"\n")),
@@ -31,11 +36,13 @@ class Message:
         # `text` with MASK in place of each claimed character.
         self.unclaimed = normalized.text
         self.tokens: list[Token] = []
-        # Kept apart from `tokens` because they may lie inside other tokens.
+        # Kept apart from `tokens` because a source may lie inside another token.
         self.sources: list[Token] = []
+        # Names such as 松山, which stand for an airport only in some contexts.
+        self.possible_airports: list[AirportMention] = []
         self._labels = [NO_TAGS] * (len(self.text) + 1)
 
-    def find_matches(self, pattern: re.Pattern[str]) -> Iterator[re.Match[str]]:
+    def find_matches(self, pattern: re.Pattern[str]) -> Iterator[Match]:
         return pattern.finditer(self.unclaimed)
 
     def find_terms(self, *file_names: str) -> Iterator[NameMatch[str]]:
@@ -43,31 +50,47 @@ class Message:
         searchable_text = HAN_SPACE_PATTERN.sub(MASK, self.unclaimed).replace("&", " ")
         return load_tag_index(*file_names).find_matches(searchable_text)
 
-    def is_preceded_by(self, offset: int, pattern: re.Pattern[str]) -> bool:
-        """`pattern` must end with `\\Z`."""
-        return pattern.search(self.text, max(0, offset - MAX_CUE_DISTANCE), offset) is not None
+    def find_labeled_values(self, pattern: re.Pattern[str], *tags: str) -> Iterator[tuple[Token, Match]]:
+        """Yield each label that has one of `tags`, with the first match of `pattern` in its value."""
+        for token in self.tokens:
+            if (
+                token.kind is Kind.LABEL
+                and token.is_a(*tags)
+                and (match := pattern.search(self.unclaimed, *token.value))
+            ):
+                yield token, match
 
-    def mask_ranges(self, ranges: Iterable[tuple[int, int]]) -> None:
+    def search_before(self, offset: int, pattern: re.Pattern[str]) -> Match | None:
+        """Match `pattern`, which must end with `\\Z`, against the text before `offset`, claimed or not."""
+        return pattern.search(self.text, max(0, offset - MAX_CUE_DISTANCE), offset)
+
+    def is_unclaimed(self, start: int, end: int) -> bool:
+        return MASK not in self.unclaimed[start:end]
+
+    def mask_ranges(self, ranges: Iterable[Range]) -> None:
         parts = []
         offset = 0
         for start, end in sorted(ranges):
             if end > offset:
                 parts += [self.unclaimed[offset:start], MASK * (end - max(start, offset))]
                 offset = end
-        if parts:
-            self.unclaimed = "".join(parts) + self.unclaimed[offset:]
+        self.unclaimed = "".join(parts) + self.unclaimed[offset:]
 
     def claim_tokens(self, tokens: Iterable[Token | None]) -> None:
-        claimed_tokens = [token for token in tokens if token]
-        self.tokens += claimed_tokens
-        self.mask_ranges((token.start, token.end) for token in claimed_tokens)
+        if claimed_tokens := [token for token in tokens if token]:
+            self.tokens += claimed_tokens
+            self.mask_ranges((token.start, token.end) for token in claimed_tokens)
 
     def claim_matches(
-        self, pattern: re.Pattern[str], read_match: Callable[[re.Match[str]], Token | None]
+        self, read_match: Callable[["Message", Match], Token | None], *patterns: re.Pattern[str]
     ) -> None:
-        self.claim_tokens(map(read_match, self.find_matches(pattern)))
+        """Claim the tokens that `read_match` makes of each pattern's matches, one pattern after the other."""
+        for pattern in patterns:
+            if matches := list(pattern.finditer(self.unclaimed)):
+                self.claim_tokens([read_match(self, match) for match in matches])
 
-    def set_label(self, start: int, end: int, tags: Tags) -> None:
+    def set_label(self, value_range: Range, tags: Tags) -> None:
+        start, end = value_range
         self._labels[start:end] = [tags] * (end - start)
 
     def get_label(self, offset: int) -> Tags:
@@ -76,23 +99,22 @@ class Message:
     def has_label(self, offset: int, *tags: str) -> bool:
         return not self._labels[offset].isdisjoint(tags)
 
-    def get_text_between(self, left: Token, right: Token) -> str:
-        return self.text[left.end : right.start]
-
     def get_display_text(self, token: Token) -> str:
         return self.normalized.get_display_text(token.start, token.end)
 
     def link_tokens(self, tokens: Iterable[Token]) -> None:
-        """Make `tokens` the message's tokens, and give each its text, label, line and neighbors."""
-        self.tokens = sorted(tokens, key=lambda token: token.start)
-        previous = None
+        """Make `tokens` the message's tokens, and give each its text, label, position and neighbors."""
+        self.tokens = sorted(tokens, key=attrgetter("start"))
+        previous = EDGE
         for token in self.tokens:
             token.text = self.text[token.start : token.end]
             token.label = self._labels[token.start]
-            token.previous, token.next = previous, None
-            if previous:
+            token.previous, token.next = previous, EDGE
+            if previous is not EDGE:
                 previous.next = token
-                token.gap_before = _classify_gap(self.unclaimed[previous.end : token.start])
+                previous.gap_after = token.gap_before = _classify_gap(
+                    self.unclaimed[previous.end : token.start]
+                )
                 token.line_index = previous.line_index + self.text.count("\n", previous.start, token.start)
                 token.sentence_index = previous.sentence_index + (token.gap_before >= Gap.SENTENCE)
             previous = token

@@ -1,5 +1,7 @@
 """Numbers in digits or Chinese numerals."""
 
+from decimal import Decimal
+
 import cn2an
 
 HAN_DIGITS = str.maketrans("零〇洞一幺么二两三四五六七拐八九", "0001112234567789")
@@ -16,6 +18,11 @@ def parse_integer(text: str) -> int | None:
         return int(cn2an.cn2an(text, "smart"))
     except (ValueError, KeyError, IndexError):
         return None
+
+
+def parse_decimal(text: str) -> Decimal:
+    """Return the value of digits that commas or spaces may group."""
+    return Decimal(text.replace(",", "").replace(" ", ""))
 
 
 def read_digits(text: str) -> str:

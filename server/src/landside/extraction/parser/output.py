@@ -6,83 +6,75 @@ from decimal import Decimal
 
 from pydantic.alias_generators import to_camel
 
-from landside.extraction.parser.confidence import apply_order_doubts, get_confidence, is_incomplete
+from landside.extraction.parser.confidence import apply_order_doubts, get_confidence
 from landside.extraction.parser.geocoding import add_airport_end, add_coordinates
 from landside.extraction.parser.intent import ClassifiedOrder
-from landside.extraction.parser.message import Message
+from landside.extraction.parser.message import Message, Range
 from landside.extraction.parser.reading import Readings
-from landside.extraction.schemas import (
-    ExtractedFields,
-    ExtractedOrder,
-    Hint,
-    MatchFields,
-    TextSpan,
-)
+from landside.extraction.parser.tokens import Token
+from landside.extraction.schemas import ExtractedFields, ExtractedOrder, Hint, MatchFields, TextSpan
 from landside.schemas import format_instant
 
 JSON_KEYS = {name: to_camel(name) for name in ExtractedFields.model_fields}
+MAX_BMP_CHARACTER = "\uffff"
 
 
 class OrderBuilder:
-    def __init__(self, message: Message) -> None:
-        self._message = message
-        original = message.normalized.original
+    def __init__(self, message: Message, is_only_order: bool) -> None:
+        self._context = message.context
+        self._normalized = message.normalized
+        self._is_only_order = is_only_order
+        characters = enumerate(message.normalized.original)
         self._surrogate_pair_offsets = [
-            index for index, character in enumerate(original) if character > "\uffff"
+            offset for offset, character in characters if character > MAX_BMP_CHARACTER
         ]
 
-    def build_order(self, order: ClassifiedOrder, is_whole_message: bool) -> ExtractedOrder:
-        context = self._message.context
-        readings = add_airport_end(order.readings, context.locale)
+    def build_order(self, order: ClassifiedOrder) -> ExtractedOrder:
+        readings = add_airport_end(order.readings, self._context.locale)
+        readings = apply_order_doubts(readings, self._context.input_kind, self._is_only_order)
         spans = {
-            JSON_KEYS[name]: self._build_span(reading.token.start, reading.token.end)
-            for name, reading in readings.items()
-            if reading.token
+            JSON_KEYS[name]: self._build_span(value.token) for name, value in readings.items() if value.token
         }
-        is_split_doubtful = not is_whole_message and is_incomplete(readings)
-        readings = apply_order_doubts(_drop_date_of_instant(readings), context.input_kind, is_split_doubtful)
+        if "pickup_at" in readings:
+            readings = {name: reading for name, reading in readings.items() if name != "pickup_date"}
         values = add_coordinates({name: reading.value for name, reading in readings.items()})
         return ExtractedOrder(
-            extracted=ExtractedFields(**values, order_text=self._get_order_text(order, is_whole_message)),
+            extracted=ExtractedFields(**values, order_text=self._get_order_text(order.tokens)),
             confidence={JSON_KEYS[name]: get_confidence(reading) for name, reading in readings.items()},
             intent=order.intent,
             match_fields=_build_match_fields(order.old_readings),
             spans=spans,
-            hints={
-                JSON_KEYS[name]: Hint(
-                    reason_code=reading.reason_code, alternative_value=_format_value(reading.alternative)
-                )
-                for name, reading in readings.items()
-                if reading.reason_code
-            },
+            hints=_build_hints(readings),
         )
 
-    def _build_span(self, start: int, end: int) -> TextSpan:
-        start, end = (
-            offset + bisect_left(self._surrogate_pair_offsets, offset)
-            for offset in self._message.normalized.get_original_range(start, end)
-        )
+    def _build_span(self, token: Token) -> TextSpan:
+        offsets = self._normalized.get_original_range(token.start, token.end)
+        start, end = (offset + bisect_left(self._surrogate_pair_offsets, offset) for offset in offsets)
         return TextSpan(start=start, end=end)
 
-    def _get_order_text(self, order: ClassifiedOrder, is_whole_message: bool) -> str:
-        normalized = self._message.normalized
-        if is_whole_message:
-            return normalized.original.strip()
-        ranges: list[list[int]] = []
-        for previous, token in zip([None, *order.tokens], order.tokens, strict=False):
-            if previous is None or token.previous is not previous:
-                ranges.append([token.start, token.end])
-            ranges[-1][1] = token.end
-        return "\n".join(
-            normalized.original[slice(*normalized.get_original_range(*span))].strip() for span in ranges
-        )
+    def _get_order_text(self, tokens: list[Token]) -> str:
+        original = self._normalized.original
+        if self._is_only_order:
+            return original.strip()
+        ranges = (self._normalized.get_original_range(*span) for span in _list_contiguous_ranges(tokens))
+        return "\n".join(original[start:end].strip() for start, end in ranges)
 
 
-def _drop_date_of_instant(readings: Readings) -> Readings:
+def _list_contiguous_ranges(tokens: list[Token]) -> list[Range]:
+    """The tokens of a leg need not be contiguous: both fares may follow both legs."""
+    members = set(tokens)
+    starts = [token.start for token in tokens if token.previous not in members]
+    ends = [token.end for token in tokens if token.next not in members]
+    return list(zip(starts, ends, strict=True))
+
+
+def _build_hints(readings: Readings) -> dict[str, Hint]:
     return {
-        name: reading
+        JSON_KEYS[name]: Hint(
+            reason_code=reading.reason_code, alternative_value=_format_value(reading.alternative)
+        )
         for name, reading in readings.items()
-        if name != "pickup_date" or "pickup_at" not in readings
+        if reading.reason_code
     }
 
 

@@ -1,38 +1,39 @@
 """Typed ranges of the normalized text."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, field
-from enum import Enum, IntEnum, auto
+from enum import IntEnum, StrEnum
 from typing import Any
 
 Tags = frozenset[str]
 NO_TAGS: Tags = frozenset()
 
 
-class Kind(Enum):
-    LABEL = auto()
-    KEYWORD = auto()
-    DATE = auto()  # value: WrittenDate
-    TIME = auto()  # value: WrittenTime
-    PERIOD = auto()  # value: a key of the `period` table
-    DURATION = auto()  # value: timedelta
-    FLIGHT = auto()  # value: flight number
-    AIRPORT = auto()  # value: gazetteer Place, or None for the bare word "airport"
-    TERMINAL = auto()  # value: terminal name
-    PLACE = auto()  # value: gazetteer Place of the airport that the name may stand for
-    PHONE = auto()  # value: E.164 number
-    NAME = auto()
-    PASSENGERS = auto()  # value: count
-    LUGGAGE = auto()  # value: count
-    CHILD_SEATS = auto()  # value: count
-    VEHICLE = auto()
-    AMOUNT = auto()  # value: Decimal
-    SIGN = auto()
-    SOURCE = auto()  # value: SourceType or None
-    ITEM = auto()  # value: position in the message's list of orders
-    REMARK = auto()
-    NUMBER = auto()  # value: Decimal
-    TEXT = auto()
+class Kind(StrEnum):
+    LABEL = "LABEL"  # value: the range that the label describes
+    KEYWORD = "KEYWORD"  # value: for a place name, the airport that it may stand for
+    DATE = "DATE"  # value: WrittenDate
+    TIME = "TIME"  # value: WrittenTime
+    PERIOD = "PERIOD"  # value: a key of the `period` table
+    DURATION = "DURATION"  # value: timedelta
+    FLIGHT = "FLIGHT"  # value: flight number
+    AIRPORT = "AIRPORT"  # value: gazetteer Place, or None for the bare word "airport"
+    TERMINAL = "TERMINAL"  # value: terminal name
+    PLACE = "PLACE"  # value: the airport that the name may stand for
+    PHONE = "PHONE"  # value: E.164 number
+    NAME = "NAME"
+    PASSENGERS = "PASSENGERS"  # value: count
+    LUGGAGE = "LUGGAGE"  # value: count
+    CHILD_SEATS = "CHILD_SEATS"  # value: count
+    VEHICLE = "VEHICLE"
+    AMOUNT = "AMOUNT"  # value: Decimal
+    SIGN = "SIGN"
+    SOURCE = "SOURCE"  # value: SourceType or None
+    ITEM = "ITEM"  # value: position in the message's list of orders, from 1
+    REMARK = "REMARK"
+    NUMBER = "NUMBER"  # value: Decimal
+    TEXT = "TEXT"
+    EDGE = "EDGE"
 
 
 class Gap(IntEnum):
@@ -48,31 +49,45 @@ class Gap(IntEnum):
 
 @dataclass(slots=True, eq=False)
 class Token:
+    """A trait, in the methods below, is a `Kind` or a tag."""
+
     kind: Kind
     start: int
     end: int
     value: Any = None
-    # A keyword's or label's meanings, or a value's traits.
+    # A keyword's or label's meanings, or what is known about a value.
     tags: Tags = NO_TAGS
     # What the value is for, such as "pickup" for a time. Set by the `roles` stage.
     role: str | None = None
     # True for a value that a later correction replaces.
     is_superseded: bool = False
+    # `Message.link_tokens` sets the remaining attributes.
     text: str = ""
     # Tags of the label whose value this token is part of.
     label: Tags = NO_TAGS
     line_index: int = 0
     sentence_index: int = 0
     gap_before: Gap = Gap.PARAGRAPH
-    previous: "Token | None" = field(default=None, repr=False)
-    next: "Token | None" = field(default=None, repr=False)
+    gap_after: Gap = Gap.PARAGRAPH
+    # The neighbors, or EDGE at the ends of the text.
+    previous: "Token" = field(init=False, repr=False)
+    next: "Token" = field(init=False, repr=False)
 
     @property
-    def gap_after(self) -> Gap:
-        return self.next.gap_before if self.next else Gap.PARAGRAPH
+    def left(self) -> "Token":
+        """The previous token, or EDGE if more than a space lies between."""
+        return self.previous if self.gap_before <= Gap.SPACE else EDGE
 
-    def has_tag(self, *tags: str) -> bool:
-        return not self.tags.isdisjoint(tags)
+    @property
+    def right(self) -> "Token":
+        return self.next if self.gap_after <= Gap.SPACE else EDGE
+
+    @property
+    def is_latin(self) -> bool:
+        return self.text.isascii()
+
+    def is_a(self, *traits: str) -> bool:
+        return self.kind in traits or not self.tags.isdisjoint(traits)
 
     def has_label(self, *tags: str) -> bool:
         return not self.label.isdisjoint(tags)
@@ -80,48 +95,56 @@ class Token:
     def add_tags(self, *tags: str) -> None:
         self.tags = self.tags.union(tags)
 
-    def get_previous(self, max_gap: Gap = Gap.SPACE) -> "Token | None":
-        return self.previous if self.gap_before <= max_gap else None
+    def follows(self, *traits: str, max_gap: Gap = Gap.SPACE) -> bool:
+        return self.gap_before <= max_gap and self.previous.is_a(*traits)
 
-    def get_next(self, max_gap: Gap = Gap.SPACE) -> "Token | None":
-        return self.next if self.gap_after <= max_gap else None
+    def precedes(self, *traits: str, max_gap: Gap = Gap.SPACE) -> bool:
+        return self.gap_after <= max_gap and self.next.is_a(*traits)
 
-    def walk_backward(self, max_count: int, max_gap: Gap = Gap.SPACE) -> Iterator["Token"]:
-        token: Token | None = self
-        for _ in range(max_count):
-            if token and (token := token.get_previous(max_gap)):
-                yield token
+    def list_before(self, max_count: int, max_gap: Gap = Gap.SPACE) -> list["Token"]:
+        """Return the preceding tokens, nearest first, up to the first gap above `max_gap`."""
+        tokens: list[Token] = []
+        token = self
+        while len(tokens) < max_count and token.gap_before <= max_gap and token.previous is not EDGE:
+            tokens.append(token := token.previous)
+        return tokens
 
-    def walk_forward(self, max_count: int, max_gap: Gap = Gap.SPACE) -> Iterator["Token"]:
-        token: Token | None = self
-        for _ in range(max_count):
-            if token and (token := token.get_next(max_gap)):
-                yield token
+    def list_after(self, max_count: int, max_gap: Gap = Gap.SPACE) -> list["Token"]:
+        tokens: list[Token] = []
+        token = self
+        while len(tokens) < max_count and token.gap_after <= max_gap and token.next is not EDGE:
+            tokens.append(token := token.next)
+        return tokens
 
-    def follows_tag(self, *tags: str, max_gap: Gap = Gap.SPACE) -> bool:
-        previous = self.get_previous(max_gap)
-        return previous is not None and previous.has_tag(*tags)
-
-    def precedes_tag(self, *tags: str, max_gap: Gap = Gap.SPACE) -> bool:
-        following = self.get_next(max_gap)
-        return following is not None and following.has_tag(*tags)
-
-    def follows_kind(self, *kinds: Kind, max_gap: Gap = Gap.SPACE) -> bool:
-        previous = self.get_previous(max_gap)
-        return previous is not None and previous.kind in kinds
-
-    def precedes_kind(self, *kinds: Kind, max_gap: Gap = Gap.SPACE) -> bool:
-        following = self.get_next(max_gap)
-        return following is not None and following.kind in kinds
+    def list_around(self, max_count: int, max_gap: Gap = Gap.SPACE) -> list["Token"]:
+        return self.list_before(max_count, max_gap) + self.list_after(max_count, max_gap)
 
 
-def select_kind(tokens: Iterable[Token], *kinds: Kind) -> list[Token]:
-    """Return the tokens of `kinds` that no correction replaces."""
-    return [token for token in tokens if token.kind in kinds and not token.is_superseded]
+# Stands for "no neighbor", so that `token.left.left.is_a(...)` needs no None checks.
+EDGE = Token(Kind.EDGE, 0, 0)
+EDGE.previous = EDGE.next = EDGE
 
 
-def contains_tag(tokens: Iterable[Token], *tags: str) -> bool:
-    return any(not token.tags.isdisjoint(tags) for token in tokens)
+def build_token(kind: Kind, span: tuple[int, int], *tags: str, value: Any = None) -> Token:
+    return Token(kind, *span, value, frozenset(tags))
+
+
+def select(tokens: Iterable[Token], *traits: str) -> list[Token]:
+    """Return the tokens that have one of `traits` and that no correction replaces."""
+    return [
+        token
+        for token in tokens
+        if (token.kind in traits or not token.tags.isdisjoint(traits)) and not token.is_superseded
+    ]
+
+
+def contains(tokens: Iterable[Token], *traits: str) -> bool:
+    return bool(select(tokens, *traits))
+
+
+def look_up_tag(tags: Tags, values_by_tag: Mapping[str, str]) -> str | None:
+    """Return the value of the first key of `values_by_tag` that is in `tags`."""
+    return next((value for tag, value in values_by_tag.items() if tag in tags), None) if tags else None
 
 
 def group_tokens(tokens: Iterable[Token], min_gap: Gap) -> list[list[Token]]:

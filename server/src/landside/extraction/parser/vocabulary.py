@@ -14,16 +14,21 @@ from landside.geo.normalization import HAN_RANGE
 PATTERN_FILES = ("terms", "values", "airlines")
 PLACEHOLDER_PATTERN = re.compile(r"\{([a-z_]+)\}")
 FRAGMENTS = {
-    "han": f"[{HAN_RANGE}]",
+    # For use inside a character class.
     "han_range": HAN_RANGE,
+    "han_digits": "零〇洞一幺么二两三四五六七拐八九十廿卅",
+    "han": "[{han_range}]",
     "han_digit": "[零〇洞一幺么二两三四五六七拐八九]",
-    "han_small": "(?:[二三四五]?十[一二三四五六七八九]?|[廿卅][一二三四五六七八九]?|[一二两三四五六七八九])",
+    "han_small": "(?:(?:[二三四五]?十|[廿卅])[一二三四五六七八九]?|[一二两三四五六七八九])",
     "han_number": "[零〇一二两三四五六七八九十百千]{1,7}",
+    # Lets a pattern reject most offsets at once.
+    "digit_ahead": r"(?=[\d{han_digits}])",
     "number_start": r"(?<!\d)(?<!\d[.,:])",
-    "number_end": r"(?![.,:]?\d)",
     "small": r"(?:(?<!\d)(?<!\d[.:])\d{1,2}(?![.:]?\d)|{han_small})",
+    "decimal": r"(?:\d{1,3}(?:,\d{3}){1,2}|\d{1,7})(?:\.\d\d?)?(?!\d)",
     "bullet": r"(?:[^\w\n\x00\[(]{0,4}(?:\d{1,2}[.、)] ?)?)",
 }
+HAN_PATTERN = re.compile(f"[{HAN_RANGE}]")
 
 
 @cache
@@ -65,13 +70,13 @@ def list_table_keys(table_name: str) -> list[str]:
     return list(_get_entry(table_name))
 
 
-def get_term_value(table_name: str, term: str) -> str | None:
+def find_term_value(table_name: str, term: str) -> str | None:
     """Return the key under which the table lists the normalized `term`."""
     return _load_table(table_name).get(_remove_separators(term))
 
 
-def get_term_number(table_name: str, term: str) -> int:
-    return int(_load_table(table_name)[_remove_separators(term)])
+def get_term_value(table_name: str, term: str) -> str:
+    return _load_table(table_name)[_remove_separators(term)]
 
 
 @cache
@@ -79,6 +84,10 @@ def load_tag_index(*file_names: str) -> NameIndex[str]:
     """Return an index from each term of the files to the names of the lists that hold it."""
     term_lists = [item for file_name in file_names for item in _load_file(file_name).items()]
     return NameIndex((term, tag) for tag, terms in term_lists for term in _split_terms(terms))
+
+
+def is_han(character: str) -> bool:
+    return HAN_PATTERN.match(character) is not None
 
 
 def is_keyword(text: str) -> bool:

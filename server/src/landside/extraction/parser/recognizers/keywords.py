@@ -1,50 +1,39 @@
 """Cue words, punctuation that links places, and whatever text no recognizer claims."""
 
-import re
-from decimal import Decimal
-
-from landside.extraction.parser.message import Message
-from landside.extraction.parser.recognizers.amounts import DECIMAL
-from landside.extraction.parser.tokens import Kind, Token
+from landside.extraction.parser.message import Match, Message
+from landside.extraction.parser.numerals import parse_decimal
+from landside.extraction.parser.tokens import Kind, Token, build_token
 from landside.extraction.parser.vocabulary import compile_pattern
 
+ITEM_NUMBER = r"(?<![^\n \x00])(?:\(?[1-9]\d?\)|[1-9]\d?[.、](?!\d(?![\d\x00]{3})))"
+BEFORE_VALUE = r"(?= ?[:\]\x00-])"
 SYMBOL_PATTERNS = (
-    (
-        ("list_marker",),
-        compile_pattern(
-            r"(?:^|(?<=[ \x00]))(?:\(?[1-9]\d?\)|[1-9]\d?[.、](?!\d(?![\d\x00]{3})))|^[-•·*] |^#\d\d?\b"
-        ),
-    ),
-    (("outbound_leg",), compile_pattern(r"^{bullet}{leg_heading_outbound}(?= ?[:\]-]| ?\x00)")),
-    (("return_leg",), compile_pattern(r"^{bullet}{leg_heading_return}(?= ?[:\]-]| ?\x00)")),
+    (("list_marker",), compile_pattern(rf"(?=[(\d]){ITEM_NUMBER}|^(?:[-•·*] |#\d\d?\b|[a-e]\) )")),
+    (("outbound_leg",), compile_pattern(rf"^{{bullet}}{{outbound_heading}}{BEFORE_VALUE}")),
+    (("return_leg",), compile_pattern(rf"^{{bullet}}{{return_heading}}{BEFORE_VALUE}")),
     (("arrow", "round_trip"), compile_pattern(r"[⇄⇆↔⇔]|<-{0,2}>")),
-    (
-        ("arrow",),
-        compile_pattern(r"(?<!^)(?:[-=]{0,2}[>→]{1,3}|~|(?<![a-z\d-])-{1,2}(?!-)|(?<!-)-(?![a-z\d-]))"),
-    ),
-    (("arrow",), compile_pattern(r"(?<=\d{4})-(?=\d{4})")),
-    (("and",), compile_pattern(r"[+、]|(?<=[\x00{han_range}])/(?=[\x00{han_range}])")),
-    (("title_before",), compile_pattern(r"{title_before}(?:\.| and mrs\.?| ?& ?mrs\.?)?(?= ?[a-z])")),
+    (("arrow",), compile_pattern(r"(?=[-=>→~])(?<!^)(?:[-=]{0,2}[>→]{1,3}|~)")),
+    (("and", "after"), compile_pattern(r"\+")),
+    (("and",), compile_pattern(r"、|/(?<=[\x00{han_range}]/)(?=[\x00{han_range}])")),
+    (("title_before",), compile_pattern(r"{title_before}(?:\.| ?(?:and|&) ?mrs\.?)?(?= ?[a-z\x00])")),
+    (("title_after",), compile_pattern(r"(?={title_after})(?:(?<={han})|(?<={han} )){title_after}")),
 )
-HAN_TITLE_PATTERN = compile_pattern(r"(?:(?<={han})|(?<={han} )){title_after}")
 SHORT_TITLE_PATTERN = compile_pattern(r"{surname}(?P<title>{short_title})(?![共计价部站路街医院平])")
-HYPHEN_PATTERN = compile_pattern(r"(?<!^)(?<!-)-{1,2}(?!-)")
+HYPHEN_PATTERN = compile_pattern(r"-(?<![\n-]-)-?(?!-)")
 COMPOUND_WORD_PATTERN = compile_pattern(r"(?<=[a-z\d])-[a-z\d](?<!\d{4}-\d)")
-REMAINDER_PATTERN = compile_pattern(
-    rf"(?P<number>(?<![a-z\d]){DECIMAL}(?![a-z]))|{{han}}+|(?:(?!{{han}})[^\W_]|(?<=[a-z])['-](?=[a-z]))+"
-)
+NUMBER_PATTERN = compile_pattern(r"(?=\d)(?<![a-z\d]){decimal}(?![a-z])")
+WORD_PATTERN = compile_pattern(r"{han}+|[^\W_{han_range}]+(?:['-][a-z]+)*")
 
 
 def recognize_keywords(message: Message) -> None:
     for tags, pattern in SYMBOL_PATTERNS:
-        message.claim_tokens(_build_keyword(match.span(), *tags) for match in message.find_matches(pattern))
+        message.claim_tokens(
+            [build_token(Kind.KEYWORD, match.span(), *tags) for match in message.find_matches(pattern)]
+        )
     message.claim_tokens(_find_route_hyphens(message))
-    message.claim_matches(HAN_TITLE_PATTERN, lambda match: _build_keyword(match.span(), "title_after"))
-    message.claim_matches(
-        SHORT_TITLE_PATTERN, lambda match: _build_keyword(match.span("title"), "title_after")
-    )
+    message.claim_matches(_read_short_title, SHORT_TITLE_PATTERN)
     terms = message.find_terms("cues", "stop_words", "places")
-    message.claim_tokens(_build_keyword((term.start, term.end), *term.values) for term in terms)
+    message.claim_tokens(build_token(Kind.KEYWORD, (term.start, term.end), *term.values) for term in terms)
 
 
 def _find_route_hyphens(message: Message) -> list[Token]:
@@ -52,23 +41,22 @@ def _find_route_hyphens(message: Message) -> list[Token]:
     values = [token for token in message.tokens if token.kind is not Kind.KEYWORD]
     value_edges = {offset for token in values for offset in (token.start, token.end)}
     return [
-        _build_keyword(match.span(), "arrow")
+        build_token(Kind.KEYWORD, match.span(), "arrow", "dash")
         for match in message.find_matches(HYPHEN_PATTERN)
         if value_edges.intersection(match.span())
         or not COMPOUND_WORD_PATTERN.match(message.text, match.start())
     ]
 
 
-def _build_keyword(span: tuple[int, int], *tags: str) -> Token:
-    return Token(Kind.KEYWORD, *span, tags=frozenset(tags))
+def _read_short_title(_: Message, match: Match) -> Token:
+    return build_token(Kind.KEYWORD, match.span("title"), "title_after")
 
 
 def recognize_remaining_text(message: Message) -> None:
     """Claim each bare number, each run of Chinese characters and each word of other scripts."""
-    message.claim_matches(REMAINDER_PATTERN, _read_remainder)
+    message.claim_matches(_read_number, NUMBER_PATTERN)
+    message.claim_matches(lambda _, match: Token(Kind.TEXT, *match.span()), WORD_PATTERN)
 
 
-def _read_remainder(match: re.Match[str]) -> Token:
-    if match["number"]:
-        return Token(Kind.NUMBER, *match.span(), Decimal(match[0].replace(",", "")))
-    return Token(Kind.TEXT, *match.span())
+def _read_number(_: Message, match: Match) -> Token:
+    return Token(Kind.NUMBER, *match.span(), parse_decimal(match[0]))

@@ -1,12 +1,11 @@
 """Phone numbers, validated by libphonenumber."""
 
-import re
 from collections.abc import Iterator
 from itertools import islice
 
 import phonenumbers
 
-from landside.extraction.parser.message import Message
+from landside.extraction.parser.message import Match, Message
 from landside.extraction.parser.numerals import read_digits
 from landside.extraction.parser.tokens import Kind, Token
 from landside.extraction.parser.vocabulary import compile_pattern
@@ -19,11 +18,11 @@ MAX_START_COUNT = 3
 # Countries whose national numbers are written without a trunk prefix although they have one.
 OPTIONAL_TRUNK_REGIONS = frozenset({"US", "CA", "CN"})
 
-RUN_PATTERN = compile_pattern(r"(?:\+ ?|plus |\(\+?)?(?<![a-z\d])(?:(?:\d|{han_digit})[ ().-]{0,3}){8,30}")
-GROUP_PATTERN = compile_pattern(r"\d+|{han_digit}")
-CUE_PATTERN = compile_pattern(
-    r"(?:电话|手机|phone|mobile|mob|cell|tel|number|whatsapp|hp|contact)(?:是| is)?[ .:]{0,2}\Z"
+RUN_PATTERN = compile_pattern(
+    r"(?=[+p(\d{han_digits}])(?:\+ ?|plus |\(\+?)?(?<![a-z\d])(?:(?:\d|{han_digit})[ ().-]{0,3}){8,30}"
 )
+GROUP_PATTERN = compile_pattern(r"\d+|{han_digit}")
+CUE_PATTERN = compile_pattern(r"{phone_word}(?:是| is)?[ .:]{0,2}\Z")
 TIME_RANGE_PATTERN = compile_pattern(r"[0-2]\d[0-5][05][ -]{1,3}\d{3}0")
 MAINLAND_MOBILE_PATTERN = compile_pattern(r"1[3-9]\d{9}")
 
@@ -33,10 +32,11 @@ def recognize_phones(message: Message) -> None:
     message.claim_tokens(_read_run(message, run) for run in runs)
 
 
-def _read_run(message: Message, run: re.Match[str]) -> Token | None:
+def _read_run(message: Message, run: Match) -> Token | None:
     """Return the first, longest valid number in a run of digit groups, which may include other numbers."""
-    is_cued = message.has_label(run.start(), "phone", "contact") or message.is_preceded_by(
-        run.start(), CUE_PATTERN
+    is_cued = (
+        message.has_label(run.start(), "phone", "contact")
+        or message.search_before(run.start(), CUE_PATTERN) is not None
     )
     if not is_cued and TIME_RANGE_PATTERN.fullmatch(run[0].strip(" (.-")):
         return None
@@ -50,7 +50,7 @@ def _read_run(message: Message, run: re.Match[str]) -> Token | None:
     return None
 
 
-def _list_group_ranges(groups: list[re.Match[str]]) -> Iterator[tuple[re.Match[str], re.Match[str]]]:
+def _list_group_ranges(groups: list[Match]) -> Iterator[tuple[Match, Match]]:
     for start_index, first in enumerate(groups[:MAX_START_COUNT]):
         digit_count = sum(len(group[0]) for group in groups[start_index:])
         for last in reversed(groups[start_index:]):
@@ -63,7 +63,7 @@ def _parse_number(message: Message, digits: str, has_plus: bool, may_omit_plus: 
     if has_plus:
         return _format_number(f"+{digits}", None)
     region = message.context.country_code
-    if MAINLAND_MOBILE_PATTERN.fullmatch(digits) and message.context.locale.lower().startswith("zh"):
+    if MAINLAND_MOBILE_PATTERN.fullmatch(digits) and message.context.is_chinese:
         return _format_number(digits, "CN")
     trunk_prefix = phonenumbers.ndd_prefix_for_region(region or "", True) or ""
     is_national = digits.startswith(trunk_prefix) or region in OPTIONAL_TRUNK_REGIONS

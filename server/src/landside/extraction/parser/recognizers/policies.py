@@ -1,26 +1,19 @@
 """Terms of service, whose times and prices are not the trip's."""
 
-import re
-
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.tokens import Kind, Token
 from landside.extraction.parser.vocabulary import compile_pattern
 
-TIME_RANGE = r"(?:夜间|深夜)? ?\(?\d\d:?\d\d ?[-~至到] ?\d\d:?\d\d\)? ?"
+TIME_RANGE = r"(?=[夜深(\d])(?:夜间|深夜)? ?\(?\d\d:?\d\d ?[-~至到] ?\d\d:?\d\d\)? ?"
 REST_OF_HAN_CLAUSE = r"(?<={han})(?:[^\s\x00,。;!()]|(?<=\d),(?=\d)| (?=[\d$])){0,30}"
 REST_OF_LATIN_CLAUSE = r"(?:[^\n\x00,.;!()]|[.,](?=\d)){0,80}"
 POLICY_PATTERNS = (
-    compile_pattern(rf"(?:{TIME_RANGE})?{{policy}}(?:{REST_OF_HAN_CLAUSE}|{REST_OF_LATIN_CLAUSE})"),
-    compile_pattern(rf"{TIME_RANGE}(?:另?加|\+) ?\$?\d+"),
+    compile_pattern(rf"{TIME_RANGE}(?:另?加收?|\+) ?\$?\d+"),
+    compile_pattern(rf"{{policy}}(?:{REST_OF_HAN_CLAUSE}|{REST_OF_LATIN_CLAUSE})"),
     # A price list: 安全座椅每張200.
-    compile_pattern(r"{han}{0,6}每[张个处点件] ?(?:加|\+)?\$?\d{2,4}"),
+    compile_pattern(r"{child_seat_word}?每[张个处点件] ?[加+]?\$?\d{2,4}"),
 )
 
 
 def recognize_policies(message: Message) -> None:
-    for pattern in POLICY_PATTERNS:
-        message.claim_matches(pattern, _read_policy)
-
-
-def _read_policy(match: re.Match[str]) -> Token:
-    return Token(Kind.REMARK, *match.span())
+    message.claim_matches(lambda _, match: Token(Kind.REMARK, *match.span()), *POLICY_PATTERNS)

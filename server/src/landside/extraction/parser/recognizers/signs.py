@@ -1,56 +1,41 @@
 """The text of the pick-up sign."""
 
-import re
 from itertools import takewhile
 
 from landside.extraction.parser.message import Message
-from landside.extraction.parser.tokens import Kind, Token
+from landside.extraction.parser.tokens import Kind, Token, select
 from landside.extraction.parser.vocabulary import compile_pattern
 
 MAX_WORD_COUNT = 6
 
-QUOTED_PATTERN = compile_pattern(
-    r"(?:牌|海报|sign|board|placard)[^\n\"']{0,16}[\"'](?P<text>[^\n\"\x00]{1,60}?)[\"'](?![a-z])"
-)
+QUOTED_PATTERN = compile_pattern(r"{sign_word}[^\n\"']{0,16}[\"'](?P<text>[^\n\"\x00]{1,60}?)[\"'](?![a-z])")
 LABELED_VALUE_PATTERN = compile_pattern(r"[^\W_](?:[^\n\x00\"(|]{0,58}[^\s\x00\"(|,.;*])?")
-ANSWER_PATTERN = compile_pattern(
-    r"(?:是|否|要|有|无|不用|不需要?|需要|yes|no|none|n/?a|required|\d+元?)(?!\w)"
-)
+ANSWER_PATTERN = compile_pattern(r"(?:{yes_or_no}|{sign_word}|\+?\d+元?)(?!\w)")
 
 
 def recognize_signs(message: Message) -> None:
-    message.claim_matches(QUOTED_PATTERN, lambda match: Token(Kind.SIGN, *match.span("text")))
-    labels = [token for token in message.tokens if token.kind is Kind.LABEL and token.has_tag("sign")]
-    values = [LABELED_VALUE_PATTERN.search(message.unclaimed, *label.value) for label in labels]
-    message.claim_tokens(_read_labeled_value(value) for value in values if value)
-
-
-def _read_labeled_value(value: re.Match[str]) -> Token | None:
-    is_heading = value[0] in ("sign", "举牌")
-    return None if is_heading or ANSWER_PATTERN.match(value[0]) else Token(Kind.SIGN, *value.span())
+    message.claim_matches(lambda _, match: Token(Kind.SIGN, *match.span("text")), QUOTED_PATTERN)
+    values = [value for _, value in message.find_labeled_values(LABELED_VALUE_PATTERN, "sign")]
+    message.claim_tokens(
+        Token(Kind.SIGN, *value.span()) for value in values if not ANSWER_PATTERN.match(value[0])
+    )
 
 
 def recognize_unquoted_signs(message: Message) -> None:
     """Read the names and unknown words after a cue such as 舉牌."""
     signs, absorbed_tokens = [], set()
-    for cue in message.tokens:
-        if cue.kind is Kind.KEYWORD and cue.has_tag("sign"):
-            following = cue.walk_forward(MAX_WORD_COUNT)
-            words = list(
-                takewhile(
-                    lambda token: (
-                        token.kind in (Kind.NAME, Kind.TEXT) or token.text in ("family", "party", "group")
-                    ),
-                    following,
-                )
-            )
-            if words and _is_sign_text(cue, words):
-                signs.append(Token(Kind.SIGN, words[0].start, words[-1].end))
-                absorbed_tokens.update(words)
+    for cue in select(message.tokens, "sign", "sign_reads"):
+        words = list(takewhile(_may_be_on_sign, cue.list_after(MAX_WORD_COUNT)))
+        if cue.kind is Kind.KEYWORD and words and _is_sign_text(cue, words[0]):
+            signs.append(Token(Kind.SIGN, words[0].start, words[-1].end))
+            absorbed_tokens.update(words)
     if signs:
         message.link_tokens([*signs, *(token for token in message.tokens if token not in absorbed_tokens)])
 
 
-def _is_sign_text(cue: Token, words: list[Token]) -> bool:
-    introduces_text = cue.text.endswith("写") or " " in cue.text
-    return introduces_text or words[0].kind is Kind.NAME or words[0].text.isascii()
+def _may_be_on_sign(token: Token) -> bool:
+    return token.is_a(Kind.NAME, Kind.TEXT, "group_noun")
+
+
+def _is_sign_text(cue: Token, first_word: Token) -> bool:
+    return cue.is_a("sign_reads") or first_word.kind is Kind.NAME or first_word.is_latin

@@ -1,47 +1,45 @@
 """The platform, agency or fleet that sent the order."""
 
-import re
+from landside.extraction.parser.message import Match, Message
+from landside.extraction.parser.tokens import Kind, Token, build_token
+from landside.extraction.parser.vocabulary import compile_pattern, get_term_value, is_keyword, load_tag_index
+from landside.geo.gazetteer import find_airport_mentions
 
-from landside.extraction.parser.message import Message
-from landside.extraction.parser.tokens import Kind, Token
-from landside.extraction.parser.vocabulary import compile_pattern, load_tag_index
-
-PLATFORM_PATTERN = compile_pattern(r"{booking_platform}(?:旅游|旅行社?)?")
-COMPANY_PATTERN = compile_pattern(
-    r"(?:^|(?<=[\[ :]))(?P<stem>{han}{2,4}?|(?<![a-z] )[a-z&]{2,14}(?: [a-z]{2,12})? )(?P<suffix>{company_suffix})(?![a-z])"
-)
+PLATFORM_PATTERN = compile_pattern(r"{booking_platform}(?:旅游|旅行社?|\.com)?")
+COMPANY_SUFFIX_PATTERN = compile_pattern(r"{company_suffix}")
+COMPANY_STEM = r"(?:{han}{2,4}|(?<![a-z] )[a-z&]{2,14}(?: [a-z]{2,12})? )"
+COMPANY_STEM_PATTERN = compile_pattern(rf"(?:(?<![\w'])|(?<=选择)|(?<=使用)){COMPANY_STEM}\Z")
 LABELED_VALUE_PATTERN = compile_pattern(r"\w(?:[^\n\x00(,|]{0,28}\w)?")
-AGENCY_SUFFIX_PATTERN = compile_pattern(r"旅|假期|travel|tours|holidays")
+# A mail's "From:" line reads as a pick-up label.
+SENDER_LABELS = frozenset({"ignore", "pickup", "source"})
 
 
 def recognize_sources(message: Message) -> None:
     """Sources are also read from masked text, such as a sender's address or an order id."""
-    labels = [token for token in message.tokens if token.kind is Kind.LABEL and token.has_tag("source")]
-    values = [LABELED_VALUE_PATTERN.search(message.unclaimed, *label.value) for label in labels]
-    sources = [Token(Kind.SOURCE, *value.span()) for value in values if value]
-    sources += [
-        Token(Kind.SOURCE, *match.span(), "agency", frozenset({"platform"}))
-        for match in PLATFORM_PATTERN.finditer(message.text)
+    values = message.find_labeled_values(LABELED_VALUE_PATTERN, "source")
+    message.sources += [Token(Kind.SOURCE, *value.span()) for _, value in values]
+    platforms = PLATFORM_PATTERN.finditer(message.text)
+    message.sources += [
+        build_token(Kind.SOURCE, match.span(), "platform", value="agency") for match in platforms
     ]
-    sources += [
-        _read_company(match)
-        for match in COMPANY_PATTERN.finditer(message.text)
-        if _is_company(message, match)
-    ]
-    message.sources = sources
-    message.mask_ranges((source.start, source.end) for source in sources)
+    suffixes = COMPANY_SUFFIX_PATTERN.finditer(message.text)
+    message.sources += filter(None, (_read_company(message, suffix) for suffix in suffixes))
+    message.mask_ranges((source.start, source.end) for source in message.sources)
 
 
-def _is_company(message: Message, match: re.Match[str]) -> bool:
-    keywords = load_tag_index("cues", "stop_words").find_matches(match["stem"])
+def _read_company(message: Message, suffix: Match) -> Token | None:
+    stem = message.search_before(suffix.start(), COMPANY_STEM_PATTERN)
+    if not stem or not message.get_label(stem.start()) <= SENDER_LABELS or _is_common_phrase(stem[0]):
+        return None
+    # 桃園機場接送 is a service, not a company.
+    if find_airport_mentions(stem[0] + suffix[0], message.context.country_code):
+        return None
+    return Token(Kind.SOURCE, stem.start(), suffix.end(), get_term_value("company_suffix", suffix[0]))
+
+
+def _is_common_phrase(stem: str) -> bool:
+    keywords = load_tag_index("cues", "stop_words", "places").find_matches(stem)
     has_common_word = any(
-        keyword.end - keyword.start > 1 or "filler" in keyword.values for keyword in keywords
+        "filler" in word.values and (word.end - word.start > 1 or word.start == 0) for word in keywords
     )
-    is_place = match["suffix"] == "机场接送" and re.match("桃园|松山|高雄|小港|台[北中]|香港", match["stem"])
-    is_value = bool(message.get_label(match.start()) - {"ignore", "pickup", "source"})
-    return not (has_common_word or is_place or is_value or match["stem"].startswith("airport"))
-
-
-def _read_company(match: re.Match[str]) -> Token:
-    source_type = "agency" if AGENCY_SUFFIX_PATTERN.search(match["suffix"]) else "fleet"
-    return Token(Kind.SOURCE, *match.span(), source_type)
+    return has_common_word or is_keyword(stem.strip()) or "airport" in stem

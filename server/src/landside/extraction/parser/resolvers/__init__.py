@@ -1,7 +1,7 @@
 """Stage 7: chooses each field's value among an order's tokens."""
 
 from landside.extraction.parser.message import Message
-from landside.extraction.parser.reading import Readings
+from landside.extraction.parser.reading import Readings, get_value
 from landside.extraction.parser.resolvers.counts import resolve_counts
 from landside.extraction.parser.resolvers.details import resolve_details
 from landside.extraction.parser.resolvers.money import resolve_money
@@ -14,14 +14,12 @@ from landside.extraction.parser.splitting import Order
 def resolve_order(message: Message, order: Order, previous: Readings) -> Readings:
     """`previous` holds the values of the message's preceding order, or nothing for the first."""
     route = resolve_route(message, order, previous)
-    direction = route["direction"].value if "direction" in route else None
+    direction = get_value(route, "direction")
     return {
         **route,
         **resolve_schedule(message.context, order, direction, previous),
         **resolve_passenger(message, order),
         **resolve_counts(order),
-        **resolve_money(
-            order, is_from_platform=any(source.has_tag("platform") for source in message.sources)
-        ),
+        **resolve_money(order, is_from_platform=any(source.is_a("platform") for source in message.sources)),
         **resolve_details(message, order),
     }

@@ -1,8 +1,8 @@
 """Chooses the airport at which the driver meets or leaves the passenger."""
 
-from landside.extraction.parser.resolvers.place_ranking import list_places
+from landside.extraction.parser.resolvers.place_scores import MAX_CANDIDATE_COUNT, list_places
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains_tag, select_kind
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains, select
 from landside.extraction.parser.vocabulary import load_terms
 
 FLIGHT_CUES = ("arrival", "departure", "flown_from")
@@ -11,105 +11,72 @@ FLIGHT_CUES = ("arrival", "departure", "flown_from")
 def find_airport(order: Order, places: list[Token]) -> Token | None:
     """Return an airport token, or a place whose name stands for an airport here, such as 松山."""
     for layer in order.layers:
-        named = [
-            airport for airport in select_kind(layer, Kind.AIRPORT) if airport.value and _is_local(airport)
-        ]
-        if named:
+        if named := [airport for airport in select(layer, Kind.AIRPORT) if _is_local(airport)]:
             return max(named, key=_rank_airport)
-        implied = [
-            place
-            for place in select_kind(layer, Kind.PLACE)
-            if place.value and _stands_for_airport(place, order, places)
-        ]
-        if implied:
-            return max(
-                implied,
-                key=lambda place: (
-                    is_beside_flight_cue(place),
-                    place.text in load_terms("airport_shorthand"),
-                ),
-            )
-    return next(
-        (
-            airport
-            for airport in order.find_tokens(Kind.AIRPORT)
-            if not airport.value and _is_in_route(airport)
-        ),
-        None,
-    )
+        namesakes = [place for place in select(layer, Kind.PLACE) if place.value][:MAX_CANDIDATE_COUNT]
+        if implied := [place for place in namesakes if _stands_for_airport(place, order, places)]:
+            return max(implied, key=lambda place: (is_beside_flight_cue(place), _is_shorthand(place)))
+    unnamed = (airport for airport in order.find_tokens(Kind.AIRPORT) if not airport.value)
+    return next(filter(_is_in_route, unnamed), None)
+
+
+def is_beside_flight_cue(place: Token) -> bool:
+    """Match "lands at Taoyuan" and 從桃園飛, but not "flying to Tokyo"."""
+    is_preposition = place.follows("located", "to", "from") and not place.follows(*FLIGHT_CUES)
+    cue = place.left.left if is_preposition else place.left
+    is_far_end = cue.is_a("departure") and cue.is_a("to")
+    return not is_far_end and (cue.is_a(*FLIGHT_CUES) or place.precedes(*FLIGHT_CUES))
+
+
+def is_certain_airport(token: Token) -> bool:
+    if token.kind is Kind.AIRPORT:
+        return not token.is_a("abroad")
+    is_qualified = token.precedes(Kind.TERMINAL, Kind.AIRPORT, max_gap=Gap.CLAUSE)
+    return is_qualified or token.has_label("airport", "terminal") or is_beside_flight_cue(token)
+
+
+def _is_shorthand(place: Token) -> bool:
+    return place.text in load_terms("airport_shorthand")
+
+
+def _is_local(airport: Token) -> bool:
+    is_route_end = airport.has_label("pickup", "dropoff") and airport.role is not None
+    return airport.value is not None and (is_route_end or not airport.is_a("abroad"))
+
+
+def _rank_airport(airport: Token) -> tuple[bool, bool, bool]:
+    is_route_end = airport.has_label("pickup", "dropoff", "airport") or airport.precedes(Kind.TERMINAL)
+    # "BA1326 from Edinburgh", "flying to LAX"
+    is_about_flight = airport.left.follows(Kind.FLIGHT, "flight", "arrival") or airport.follows("departure")
+    is_far_end = airport.follows("from", "to") and is_about_flight
+    return is_route_end, not is_far_end, airport.role is not None
 
 
 def _is_in_route(airport: Token) -> bool:
     """The bare word "airport" also occurs in headings and company names."""
-    line = [*airport.walk_backward(6, Gap.CLAUSE), *airport.walk_forward(6, Gap.CLAUSE)]
-    return bool(
-        airport.role or airport.label or select_kind(line, Kind.TIME, Kind.DATE, Kind.FLIGHT, Kind.TERMINAL)
+    has_schedule = contains(
+        airport.list_around(6, Gap.CLAUSE), Kind.TIME, Kind.DATE, Kind.FLIGHT, Kind.TERMINAL
     )
-
-
-def _is_local(airport: Token) -> bool:
-    return not airport.has_tag("abroad") or (
-        airport.has_label("pickup", "dropoff") and airport.role is not None
-    )
-
-
-def _rank_airport(airport: Token) -> tuple[bool, bool, bool]:
-    is_route_end = airport.has_label("pickup", "dropoff", "airport") or airport.precedes_kind(Kind.TERMINAL)
-    return is_route_end, not _is_far_end_of_flight(airport), airport.role is not None
-
-
-def _is_far_end_of_flight(airport: Token) -> bool:
-    """Match "BA1326 from Edinburgh" and "flying to LAX"."""
-    cue = airport.get_previous()
-    return (
-        cue is not None
-        and cue.has_tag("from", "to")
-        and (
-            cue.follows_kind(Kind.FLIGHT) or cue.follows_tag("flight", "arrival") or cue.has_tag("departure")
-        )
-    )
-
-
-def is_beside_flight_cue(place: Token) -> bool:
-    """Match "lands at Taoyuan", 從桃園飛, 桃園接機 and 機場：桃園."""
-    if place.has_label("airport", "terminal") or place.precedes_kind(
-        Kind.TERMINAL, Kind.AIRPORT, max_gap=Gap.CLAUSE
-    ):
-        return True
-    previous = place.get_previous()
-    if previous and previous.has_tag("located", "to", "from") and not previous.has_tag(*FLIGHT_CUES):
-        previous = previous.get_previous()
-    is_flown_to = previous is not None and previous.has_tag("departure") and previous.has_tag("to")
-    return not is_flown_to and (
-        (previous is not None and previous.has_tag(*FLIGHT_CUES)) or place.precedes_tag(*FLIGHT_CUES)
-    )
+    return has_schedule or bool(airport.role or airport.label)
 
 
 def _stands_for_airport(place: Token, order: Order, places: list[Token]) -> bool:
-    if is_beside_flight_cue(place):
+    if is_certain_airport(place):
         return True
     shared_places = [other for layer in order.layers[1:] for other in list_places(layer)]
-    if all(other.text == place.text for other in (*places, *shared_places)):
+    if all(other.text == place.text for other in places + shared_places):
         return False
-    is_shorthand = place.text in load_terms("airport_shorthand")
-    if place.precedes_tag("from_airport") or place.follows_tag("to_airport"):
+    if place.precedes("from_airport") or place.follows("to_airport"):
         return True
-    if contains_tag(order.tokens, "point_to_point", "charter"):
+    if order.has("point_to_point", "charter") or _is_shorthand_district(place):
         return False
-    has_flight = bool(select_kind(order.tokens, Kind.FLIGHT)) or contains_tag(
-        order.tokens, "flight", *FLIGHT_CUES
-    )
-    if any(airport.role for airport in select_kind(order.tokens, Kind.AIRPORT)):
-        return is_shorthand and has_flight and place.role is None
-    if (
-        place.precedes_tag("to_airport")
-        or (
-            place.precedes_tag("deliver")
-            and not place.precedes_kind(Kind.PLACE)
-            and place.next is not None
-            and not place.next.precedes_kind(Kind.PLACE)
-        )
-        or (place.follows_tag("fetch") and not place.follows_tag("from_airport"))
-    ):
-        return False
-    return is_shorthand or (has_flight and place.role in ("origin", "dest"))
+    has_flight = order.has(Kind.FLIGHT, "flight", *FLIGHT_CUES)
+    if any(airport.role for airport in order.select(Kind.AIRPORT)):
+        return has_flight and _is_shorthand(place) and place.role is None
+    return _is_shorthand(place) or (has_flight and place.role in ("origin", "dest"))
+
+
+def _is_shorthand_district(place: Token) -> bool:
+    """In 接松山 and 松山送, the name is the district."""
+    is_delivered_from = place.precedes("deliver") and not place.right.precedes(Kind.PLACE)
+    return is_delivered_from or place.precedes("to_airport") or place.follows("fetch")

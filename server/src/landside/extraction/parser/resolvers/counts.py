@@ -2,29 +2,31 @@
 
 from landside.extraction.parser.reading import Reading, Readings
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Kind, Token
+from landside.extraction.parser.tokens import Kind, Token, select
 
-MAX_PASSENGER_COUNT = 60
-MAX_LUGGAGE_COUNT = 99
-MAX_CHILD_SEAT_COUNT = 9
+MAX_COUNTS = {"pax_count": 60, "luggage_count": 99, "child_seats": 9}
 COUNT_LABELS = ("count", "passenger", "adult", "child", "luggage", "child_seat")
 
 
 def resolve_counts(order: Order) -> Readings:
-    totals = (
-        ("pax_count", _total_passengers(order.find_tokens(Kind.PASSENGERS)), MAX_PASSENGER_COUNT),
-        ("luggage_count", _total_luggage(order.find_tokens(Kind.LUGGAGE)), MAX_LUGGAGE_COUNT),
-        ("child_seats", _total_child_seats(order.find_tokens(Kind.CHILD_SEATS)), MAX_CHILD_SEAT_COUNT),
-    )
-    return {name: total for name, total, maximum in totals if total and 0 < total.value <= maximum}
+    addends = {
+        "pax_count": _select_passengers(order.find_tokens(Kind.PASSENGERS)),
+        "luggage_count": _select_luggage(order.find_tokens(Kind.LUGGAGE)),
+        "child_seats": _select_child_seats(order.find_tokens(Kind.CHILD_SEATS)),
+    }
+    return {
+        name: _read_total(tokens) for name, tokens in addends.items() if 0 < _add(tokens) <= MAX_COUNTS[name]
+    }
 
 
-def _sum_counts(tokens: list[Token]) -> Reading[int] | None:
-    if not tokens:
-        return None
-    is_implied = all(token.has_tag("implied") for token in tokens) and tokens[0].kind is Kind.PASSENGERS
-    span = Token(tokens[0].kind, tokens[0].start, tokens[-1].end)
-    return Reading(sum(token.value for token in tokens), span, "inferred" if is_implied else None)
+def _add(tokens: list[Token]) -> int:
+    return sum(token.value for token in tokens)
+
+
+def _read_total(tokens: list[Token]) -> Reading[int]:
+    span = Token(tokens[0].kind, min(token.start for token in tokens), max(token.end for token in tokens))
+    is_implied = tokens[0].kind is Kind.PASSENGERS and tokens[0].is_a("implied")
+    return Reading(_add(tokens), span).doubt_unless(not is_implied)
 
 
 def _select_first_statement(tokens: list[Token]) -> list[Token]:
@@ -33,48 +35,38 @@ def _select_first_statement(tokens: list[Token]) -> list[Token]:
     return labeled or [token for token in tokens if token.line_index == tokens[0].line_index]
 
 
-def _total_passengers(tokens: list[Token]) -> Reading[int] | None:
+def _select_stated(tokens: list[Token]) -> list[Token]:
+    return [token for token in tokens if not token.is_a("implied")]
+
+
+def _select_passengers(tokens: list[Token]) -> list[Token]:
+    """Return the size of the party, or the adults and children that make it up."""
+    # A number under a vehicle label is the car's capacity.
     tokens = [token for token in tokens if not token.has_label("vehicle", "service")] or tokens
-    parties = [token for token in tokens if token.has_tag("party_count")]
-    explicit_adults = [
-        token for token in tokens if token.has_tag("adult_count") and not token.has_tag("implied")
-    ]
-    adults = explicit_adults or [token for token in tokens if token.has_tag("adult_count")][:1]
-    children = [token for token in tokens if token.has_tag("child_count")]
-    members = sorted(
-        _select_first_statement(adults) + _select_first_statement(children), key=lambda token: token.start
-    )
-    if not parties:
-        return _sum_counts(members) if adults or not children else None
-    party = max(
-        parties,
-        key=lambda token: (token.has_label("count", "passenger"), token.follows_tag("total"), token.value),
-    )
-    if (
-        children
-        and not adults
-        and children[0].follows_tag("and")
-        and children[0].previous
-        and children[0].previous.previous is party
-    ):
-        return _sum_counts([party, *children])
-    member_total = _sum_counts(members)
-    return member_total if member_total and member_total.value > party.value else _sum_counts([party])
+    adults = select(tokens, "adult_count")
+    adults = _select_first_statement(_select_stated(adults) or adults[:1])
+    children = _select_first_statement(select(tokens, "child_count"))
+    party = max(select(tokens, "party_count"), key=_rank_party, default=None)
+    if party is None:
+        return adults + children if adults else []
+    if children and not adults and children[0].follows("and") and children[0].left.left is party:
+        return [party, *children]
+    return adults + children if _add(adults + children) > party.value else [party]
 
 
-def _total_luggage(tokens: list[Token]) -> Reading[int] | None:
+def _rank_party(party: Token) -> tuple[bool, bool, int]:
+    return party.has_label("count", "passenger"), party.follows("total"), party.value
+
+
+def _select_luggage(tokens: list[Token]) -> list[Token]:
     tokens = _select_first_statement(tokens)
-    stated_totals = [token for token in tokens if token.follows_tag("total")]
-    if stated_totals:
-        return _sum_counts(stated_totals[:1])
-    # In "3件(2大1小)" the first count is the total of the others.
-    is_itemized = len(tokens) > 1 and tokens[0].value == sum(token.value for token in tokens[1:])
-    is_breakdown = is_itemized and (len(tokens) > 2 or tokens[1].has_tag("breakdown"))
-    return _sum_counts(tokens[:1] if is_breakdown else tokens)
+    if totals := [token for token in tokens if token.follows("total")]:
+        return totals[:1]
+    # In 3件(2大1小), the first count is the total of the others.
+    is_itemized = len(tokens) > 2 or (len(tokens) == 2 and tokens[1].is_a("breakdown"))
+    return tokens[:1] if is_itemized and tokens[0].value == _add(tokens[1:]) else tokens
 
 
-def _total_child_seats(tokens: list[Token]) -> Reading[int] | None:
-    explicit = [token for token in tokens if not token.has_tag("implied")]
-    return _sum_counts(
-        _select_first_statement(explicit or list({token.text: token for token in tokens}.values()))
-    )
+def _select_child_seats(tokens: list[Token]) -> list[Token]:
+    seat_types = list({token.text: token for token in tokens}.values())
+    return _select_first_statement(_select_stated(tokens) or seat_types)

@@ -1,84 +1,71 @@
 """Vehicle, sign, source, special needs and notes."""
 
+from collections.abc import Iterator
 from itertools import takewhile
 
-from landside.extraction.parser.message import Message
+from landside.extraction.parser.message import Message, Range
 from landside.extraction.parser.reading import Reading, Readings
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Gap, Kind, Token, select_kind
+from landside.extraction.parser.tokens import Gap, Kind, Token
 
 MAX_CLAUSE_TOKEN_COUNT = 8
 MAX_TEXT_LENGTH = 1000
 MAX_VALUE_LENGTH = 80
 NOTED_AMOUNT_ROLES = ("bundle", "surcharge", "balance")
 
-Range = tuple[int, int]
-
 
 def resolve_details(message: Message, order: Order) -> Readings:
-    readings: Readings = {}
-    vehicles = sorted(order.find_tokens(Kind.VEHICLE), key=lambda token: not token.has_label("vehicle"))
-    for field_name, tokens in (
-        ("vehicle_type", vehicles),
-        ("sign_text", select_kind(order.tokens, Kind.SIGN)),
-        ("source_name", message.sources),
-    ):
-        if tokens:
-            readings[field_name] = Reading(message.get_display_text(tokens[0])[:MAX_VALUE_LENGTH], tokens[0])
+    candidates = {
+        "vehicle_type": sorted(
+            order.find_tokens(Kind.VEHICLE), key=lambda token: not token.has_label("vehicle")
+        ),
+        "sign_text": order.select(Kind.SIGN),
+        "source_name": message.sources,
+    }
+    readings: Readings = {
+        name: Reading(message.get_display_text(tokens[0])[:MAX_VALUE_LENGTH], tokens[0])
+        for name, tokens in candidates.items()
+        if tokens
+    }
     if message.sources and message.sources[0].value:
         readings["source_type"] = Reading(message.sources[0].value, message.sources[0])
-    needs = [
-        _find_clause(token)
-        for token in order.tokens
-        if token.has_tag("need") and not token.has_label("ignore")
-    ]
-    for field_name, ranges in (("special_needs", needs), ("notes", _list_note_ranges(order))):
-        if reading := _join_ranges(message, ranges):
-            readings[field_name] = reading
-    return readings
+    ranges = {"special_needs": map(_find_clause, order.select("need")), "notes": _find_notes(order)}
+    texts = {name: _join_ranges(message, sorted(field_ranges)) for name, field_ranges in ranges.items()}
+    return readings | {name: text for name, text in texts.items() if text}
+
+
+def _is_plain_word(token: Token) -> bool:
+    return token.is_a(Kind.KEYWORD, Kind.NUMBER) or (token.kind is Kind.PLACE and not token.tags)
 
 
 def _find_clause(token: Token) -> Range:
     """Return the words around `token`, up to punctuation or the value of another field."""
-    max_gap = Gap.SPACE if token.text.isascii() else Gap.NONE
-
-    def is_word(other: Token) -> bool:
-        return other.kind in (Kind.KEYWORD, Kind.NUMBER) or (other.kind is Kind.PLACE and not other.tags)
-
-    before = list(takewhile(is_word, token.walk_backward(MAX_CLAUSE_TOKEN_COUNT, max_gap)))
-    after = list(takewhile(is_word, token.walk_forward(MAX_CLAUSE_TOKEN_COUNT, max_gap)))
-    return (before or [token])[-1].start, (after or [token])[-1].end
+    max_gap = Gap.SPACE if token.is_latin else Gap.NONE
+    before = [token, *takewhile(_is_plain_word, token.list_before(MAX_CLAUSE_TOKEN_COUNT, max_gap))]
+    after = [token, *takewhile(_is_plain_word, token.list_after(MAX_CLAUSE_TOKEN_COUNT, max_gap))]
+    return before[-1].start, after[-1].end
 
 
-def _list_note_ranges(order: Order) -> list[Range]:
-    ranges = []
-    for token in order.tokens:
-        if (
-            token.kind is Kind.LABEL
-            and token.has_tag("notes")
-            and token.next
-            and token.next.line_index == token.line_index
-        ):
-            ranges.append(token.value)
-        elif (token.kind is Kind.LABEL and token.has_tag("reference")) or (
-            token.kind is Kind.REMARK and any(map(str.isdecimal, token.text))
-        ):
-            ranges.append((token.start, token.end))
-        elif token.kind is Kind.AMOUNT and token.role in NOTED_AMOUNT_ROLES:
-            cue = token.get_previous()
-            ranges.append(
-                (cue.start if cue and cue.kind is Kind.KEYWORD else token.start, _find_clause(token)[1])
-            )
-    return ranges
+def _find_notes(order: Order) -> Iterator[Range]:
+    for label in order.select("notes"):
+        if label.next.line_index == label.line_index or label.next.has_label("notes"):
+            yield label.value
+    for remark in order.select(Kind.REMARK, "reference"):
+        if any(map(str.isdecimal, remark.text)):
+            yield remark.start, remark.end
+    for amount in order.select(Kind.AMOUNT):
+        if amount.role in NOTED_AMOUNT_ROLES:
+            first = amount.left if amount.follows(Kind.KEYWORD, Kind.LABEL) else amount
+            yield first.start, _find_clause(amount)[1]
 
 
 def _join_ranges(message: Message, ranges: list[Range]) -> Reading[str] | None:
     merged: list[Range] = []
-    for start, end in sorted(ranges):
+    for start, end in ranges:
         if merged and start <= merged[-1][1]:
             merged[-1] = merged[-1][0], max(end, merged[-1][1])
         elif start < end:
             merged.append((start, end))
-    texts = dict.fromkeys(message.normalized.get_display_text(*span).strip(' "') for span in merged)
-    text = "\n".join(filter(None, texts))[:MAX_TEXT_LENGTH]
+    lines = dict.fromkeys(message.normalized.get_display_text(*span).strip(' "*') for span in merged)
+    text = "\n".join(filter(None, lines))[:MAX_TEXT_LENGTH]
     return Reading(text, Token(Kind.REMARK, *merged[0])) if text else None

@@ -1,6 +1,6 @@
 """Roles of amounts: payout, total, fare, collect, commission, top_up, deposit, balance, surcharge, bundle."""
 
-from landside.extraction.parser.tokens import Gap, Kind, Token, select_kind
+from landside.extraction.parser.tokens import Gap, Kind, Tags, Token, select
 
 # Where a label or cue has several of these tags, the first decides.
 ROLES = (
@@ -15,64 +15,57 @@ ROLES = (
     "fare",
     "bundle",
 )
-SURCHARGE_LABELS = ("child_seat", "sign", "via")
-POSTFIX_ROLES = ("surcharge", "deposit", "payout", "total", "bundle")
-PER_TRIP_CUES = ("each way", "per trip", "per leg")
+POSTFIX_ROLES = frozenset({"surcharge", "deposit", "payout", "total", "bundle"})
+MAX_CHILD_SEAT_FEE = 500
 
 
 def assign_amount_roles(tokens: list[Token]) -> None:
-    for amount in select_kind(tokens, Kind.AMOUNT):
-        cue_role = _get_role_after(amount) or _get_role_before(amount)
-        label_role = _get_label_role(amount)
-        is_first_value = amount.follows_kind(Kind.LABEL, max_gap=Gap.LINE)
-        keeps_label = label_role and (cue_role is None or (is_first_value and cue_role != "surcharge"))
-        amount.role = label_role if keeps_label else cue_role
+    for amount in select(tokens, Kind.AMOUNT):
+        cue_role = _find_role_after(amount) or _find_role_before(amount)
+        label_role = _find_label_role(amount)
+        is_whole_value = amount.follows(Kind.LABEL, max_gap=Gap.LINE) and cue_role != "surcharge"
+        amount.role = (label_role or cue_role) if is_whole_value else (cue_role or label_role)
 
 
-def _get_label_role(amount: Token) -> str | None:
-    if amount.has_label(*SURCHARGE_LABELS):
+def _find_role(tags: Tags) -> str | None:
+    return next((role for role in ROLES if role in tags), None)
+
+
+def _find_label_role(amount: Token) -> str | None:
+    if amount.has_label("child_seat", "sign", "via"):
         return "surcharge"
-    if {"deposit", "total"} <= amount.label or {"deposit", "fare"} <= amount.label:
-        return "total"
-    return next((role for role in ROLES if role in amount.label), None)
+    is_total_paid = amount.has_label("deposit") and amount.has_label("total", "fare")
+    return "total" if is_total_paid else _find_role(amount.label)
 
 
-def _get_role_before(amount: Token) -> str | None:
-    if amount.follows_kind(Kind.CHILD_SEATS, max_gap=Gap.NONE) and amount.value < 500:
+def _is_added_fee(amount: Token) -> bool:
+    """Match 安椅200, 舉牌+200 and the second amount of 1100+100."""
+    is_seat_fee = amount.follows(Kind.CHILD_SEATS, max_gap=Gap.NONE) and amount.value < MAX_CHILD_SEAT_FEE
+    is_added = amount.left.text == "+" and amount.left.follows(Kind.AMOUNT, Kind.CHILD_SEATS, "sign")
+    return is_seat_fee or is_added or amount.follows("sign", max_gap=Gap.NONE)
+
+
+def _find_role_before(amount: Token) -> str | None:
+    if _is_added_fee(amount):
         return "surcharge"
-    if (
-        amount.previous
-        and amount.previous.text == "+"
-        and amount.previous.follows_kind(Kind.AMOUNT, Kind.CHILD_SEATS)
-    ):
-        return "surcharge"
-    for index, token in enumerate(amount.walk_backward(3)):
-        if token.kind is not Kind.KEYWORD:
-            return None
-        if token.has_tag("sign") and amount.gap_before is Gap.NONE:
-            return "surcharge"
-        is_adjacent = index == 0 or len(token.text) > 1 or token.has_tag("collect")
-        role = next((role for role in ROLES if role in token.tags), None)
-        if role and is_adjacent and not (token.text.isascii() and token.follows_kind(Kind.AMOUNT)):
+    for cue in amount.list_before(3):
+        if cue.kind is not Kind.KEYWORD:
+            break
+        # A single character, such as 回 or 含, has other meanings unless the amount follows it directly.
+        may_apply = cue is amount.left or len(cue.text) > 1 or cue.is_a("collect")
+        is_postfix = cue.is_latin and cue.follows(Kind.AMOUNT) and not cue.is_a("inclusion")
+        if may_apply and not is_postfix and (role := _find_role(cue.tags)):
             return role
     return None
 
 
-def _get_role_after(amount: Token) -> str | None:
+def _find_role_after(amount: Token) -> str | None:
     """Read "£42 net" and "$95/hr", but leave "1200 deposit 500" to the second amount."""
-    cue = amount.get_next(Gap.CLAUSE)
-    if not cue or cue.kind is not Kind.KEYWORD or cue.precedes_kind(Kind.AMOUNT):
+    cue = amount.next
+    if cue.kind is not Kind.KEYWORD or cue.precedes(Kind.AMOUNT) or cue.is_a("inclusion"):
         return None
-    if cue.text in PER_TRIP_CUES:
-        return "fare"
-    is_rate = cue.text in ("hr", "hour", "ph", "h", "day") and amount.gap_after is Gap.CLAUSE
-    is_inclusion = cue.text.startswith(("incl", "plus", "含", "加"))
-    if is_rate:
-        return "surcharge"
-    if (
-        is_inclusion
-        or amount.gap_after is Gap.CLAUSE
-        or not (cue.text.isascii() or cue.gap_before is Gap.NONE)
-    ):
+    if amount.gap_after is Gap.CLAUSE:
+        return "surcharge" if cue.is_a("rate_unit") else None
+    if amount.gap_after > (Gap.SPACE if cue.is_latin else Gap.NONE):
         return None
-    return next((role for role in POSTFIX_ROLES if role in cue.tags), None)
+    return "fare" if cue.is_a("per_leg") else _find_role(cue.tags & POSTFIX_ROLES)

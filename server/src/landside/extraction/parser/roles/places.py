@@ -1,173 +1,152 @@
-"""Roles of places and airports: origin, dest, via, fetched and located."""
+"""Roles of places and airports: origin, dest, via, fetched (after 接) and located (after "at" or 在)."""
 
-from landside.extraction.parser.recognizers.places import has_place_label
-from landside.extraction.parser.tokens import Gap, Kind, Token, select_kind
+from landside.extraction.parser.label_values import has_place_label
+from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, look_up_tag, select
 
 MAX_SKIPPED_TOKEN_COUNT = 5
-ROLES_BY_LABEL = (
-    ("via", "via"),
-    ("pickup", "origin"),
-    ("dropoff", "dest"),
-    ("departure", "origin"),
-    ("arrival", "dest"),
-)
-ROLES_BY_PRECEDING_CUE = (
-    ("from", "origin"),
-    ("via", "via"),
-    ("dropoff", "dest"),
-    ("to", "dest"),
-    ("arrow", "dest"),
-    ("deliver", "dest"),
-    ("pickup", "origin"),
-    ("fetch", "fetched"),
-    ("located", "located"),
-)
-ROUTE_CUE_TAGS = (*(tag for tag, _ in ROLES_BY_PRECEDING_CUE), "then", "and", "list_marker")
-DIRECTION_TAGS = ("from_airport", "to_airport")
-# Tokens that may stand between a place and its cue: "pick up 05:45, 91 Sandy Lane".
-TRANSPARENT_KINDS = (
-    Kind.TIME,
-    Kind.DATE,
-    Kind.PERIOD,
-    Kind.TERMINAL,
+ROLES_BY_LABEL = {
+    "via": "via",
+    "pickup": "origin",
+    "dropoff": "dest",
+    "departure": "origin",
+    "arrival": "dest",
+}
+ROLES_BY_PRECEDING_CUE = {
+    "from": "origin",
+    "via": "via",
+    "dropoff": "dest",
+    "to": "dest",
+    "arrow": "dest",
+    "deliver": "dest",
+    "pickup": "origin",
+    "fetch": "fetched",
+    "located": "located",
+}
+LINK_CUES = ("and", "then", "list_marker", "arrow")
+ROUTE_CUES = (*ROLES_BY_PRECEDING_CUE, *LINK_CUES)
+DIRECTION_CUES = ("from_airport", "to_airport")
+# These may stand between a place and its cue: "pick up 05:45, 91 Sandy Lane".
+SCHEDULE_KINDS = (Kind.TIME, Kind.DATE, Kind.PERIOD, Kind.TERMINAL, Kind.FLIGHT)
+TRANSPARENT_TRAITS = (
+    *SCHEDULE_KINDS,
     Kind.PASSENGERS,
     Kind.NAME,
     Kind.PHONE,
-    Kind.FLIGHT,
+    "filler",
+    "connector",
+    "same_place",
 )
 
 
 def assign_place_roles(tokens: list[Token]) -> None:
-    for place in select_kind(tokens, Kind.PLACE, Kind.AIRPORT):
+    for place in select(tokens, Kind.PLACE, Kind.AIRPORT):
         before, after = _find_cue_before(place), _find_cue_after(place)
-        place.role = _get_cue_role(place, before, after) or _get_label_role(place)
-        if place.has_label("via"):
-            place.role = "via"
-        if before and before.has_tag("and", "then", "list_marker", "arrow"):
-            place.add_tags("linked")
-        if (before and before.has_tag("arrow")) or (after and after.has_tag("arrow")):
-            place.add_tags("on_arrow")
-        if place.follows_tag(*DIRECTION_TAGS) or place.precedes_tag(*DIRECTION_TAGS):
-            place.add_tags("beside_direction")
-        if _is_final(place, before, after):
-            place.add_tags("final")
+        place.role = _find_role(place, before, after)
+        traits = {
+            "linked": before.is_a(*LINK_CUES),
+            "on_arrow": before.is_a("arrow") or after.is_a("arrow"),
+            "beside_direction": place.follows(*DIRECTION_CUES) or place.precedes(*DIRECTION_CUES),
+            "final": _is_final(place, before, after),
+        }
+        place.add_tags(*(tag for tag, is_present in traits.items() if is_present))
 
 
-def _get_label_role(place: Token) -> str | None:
-    if not has_place_label(place) or {"pickup", "dropoff"} <= place.label:
-        return None
-    return next((role for tag, role in ROLES_BY_LABEL if place.has_label(tag)), None)
+def _is_route_cue(token: Token) -> bool:
+    return token.kind is Kind.KEYWORD and token.is_a(*ROUTE_CUES)
 
 
-def _is_transparent(token: Token) -> bool:
-    return token.kind in TRANSPARENT_KINDS or token.has_tag("filler", "connector", "same_place")
-
-
-def _find_cue_before(place: Token) -> Token | None:
-    for index, token in enumerate(place.walk_backward(MAX_SKIPPED_TOKEN_COUNT, Gap.CLAUSE)):
-        if token.kind is Kind.KEYWORD and token.has_tag(*ROUTE_CUE_TAGS):
-            is_other_cue = token.has_tag("located", "to", "arrow", "and") and token.precedes_kind(
-                Kind.TIME, Kind.DATE
-            )
-            if token.has_tag("located") and not is_other_cue:
-                return _find_verb_of_preposition(token)
-            is_other_cue = is_other_cue or (
-                not token.text.isascii() and token.text.isalpha() and token.gap_after >= Gap.CLAUSE
-            )
-            is_other_cue = is_other_cue or (
-                len(token.text) > 1
-                and token.has_tag("pickup", "dropoff")
-                and token.follows_kind(Kind.PLACE, max_gap=Gap.NONE)
-                and token.gap_after >= Gap.SPACE
-            )
-            if not is_other_cue and (index == 0 or _reaches_over_words(token)):
-                return token
-        elif not _is_transparent(token):
+def _find_cue_before(place: Token) -> Token:
+    for token in place.list_before(MAX_SKIPPED_TOKEN_COUNT, Gap.CLAUSE):
+        if not _is_route_cue(token):
+            if token.is_a(*TRANSPARENT_TRAITS):
+                continue
             break
-    return None
+        if _has_other_object(token):
+            continue
+        if token.is_a("located"):
+            return _find_verb_of_preposition(token)
+        if token is place.previous or _reaches_over_words(token):
+            return token
+    return EDGE
+
+
+def _has_other_object(cue: Token) -> bool:
+    """Match "at 7:00", and a Chinese verb that ends its phrase, as in "板橋上車 新店"."""
+    if cue.is_a("located", "to", "arrow", "and") and cue.precedes(Kind.TIME, Kind.DATE):
+        return True
+    if cue.is_latin or not cue.text.isalpha():
+        return False
+    is_postfix = (
+        len(cue.text) > 1 and cue.is_a("pickup", "dropoff") and cue.follows(Kind.PLACE, max_gap=Gap.NONE)
+    )
+    return cue.gap_after >= (Gap.SPACE if is_postfix else Gap.CLAUSE)
 
 
 def _reaches_over_words(cue: Token) -> bool:
     """Tell whether `cue` still describes a place when other words come between the two."""
-    if cue.has_tag("to", "and", "arrow", "list_marker"):
-        return cue.gap_after <= Gap.SPACE and (
-            cue.precedes_tag("connector", "same_place")
-            or not cue.text.isascii()
-            or (cue.next is not None and cue.next.text in ("our", "my", "his", "her", "their", "a"))
-        )
-    return cue.text.isascii() or cue.gap_after is Gap.NONE
+    if cue.is_a("to", *LINK_CUES) and cue.is_latin:
+        return cue.precedes("connector", "same_place", "determiner")
+    return cue.is_latin or cue.gap_after <= (Gap.SPACE if cue.is_a("to", *LINK_CUES) else Gap.NONE)
 
 
 def _find_verb_of_preposition(preposition: Token) -> Token:
     """Return "drop" for "drop them at", "to" for "to our hotel in", and else the preposition."""
-    for token in preposition.walk_backward(MAX_SKIPPED_TOKEN_COUNT):
-        is_to_lodging = token.has_tag("to", "from") and preposition.follows_tag("same_place")
-        if token.kind is Kind.KEYWORD and (
-            token.has_tag("pickup", "dropoff", "via", "then") or is_to_lodging
-        ):
+    verb_tags = (
+        "pickup",
+        "dropoff",
+        "via",
+        "then",
+        *(("to", "from") if preposition.follows("same_place") else ()),
+    )
+    for token in preposition.list_before(MAX_SKIPPED_TOKEN_COUNT):
+        if token.kind is Kind.KEYWORD and token.is_a(*verb_tags):
             return token
-        if not _is_transparent(token) and not token.has_tag("located"):
+        if not token.is_a(*TRANSPARENT_TRAITS, "located"):
             break
     return preposition
 
 
-def _find_cue_after(place: Token) -> Token | None:
-    for token in place.walk_forward(3):
-        if token.kind is Kind.KEYWORD and token.has_tag(*ROUTE_CUE_TAGS, "to_airport", "from_airport"):
+def _find_cue_after(place: Token) -> Token:
+    for token in place.list_after(3):
+        if _is_route_cue(token) or token.is_a(*DIRECTION_CUES):
             return token
-        if not _is_transparent(token):
+        if not token.is_a(*TRANSPARENT_TRAITS):
             break
-    return None
+    return EDGE
 
 
-def _get_cue_role(place: Token, before: Token | None, after: Token | None) -> str | None:
-    role = next((role for tag, role in ROLES_BY_PRECEDING_CUE if before and before.has_tag(tag)), None)
-    if (
-        after
-        and after.has_tag("pickup", "fetch")
-        and role != "via"
-        and _describes_previous_place(after, before)
-    ):
-        return None if before and before.has_tag("then", "arrow") else "origin"
-    if role in (None, "located", "fetched") and after:
-        if (
-            after.has_tag("dropoff")
-            and _describes_previous_place(after, before)
-            and not after.precedes_kind(Kind.PLACE)
-        ):
-            return "dest"
-        if (after.has_tag("deliver", "to_airport") or _leads_to_place(after)) and not has_place_label(place):
-            return "origin"
-    return None if role == "located" and has_place_label(place) else role
+def _find_role(place: Token, before: Token, after: Token) -> str | None:
+    role = look_up_tag(before.tags, ROLES_BY_PRECEDING_CUE)
+    if place.has_label("via") or role == "via":
+        return "via"
+    is_described_after = _describes_previous_place(after, before)
+    if is_described_after and after.is_a("pickup", "fetch"):
+        return None if before.is_a("then", "arrow") else "origin"
+    if role in ("origin", "dest"):
+        return role
+    if is_described_after and after.is_a("dropoff") and not after.precedes(Kind.PLACE):
+        return "dest"
+    if has_place_label(place):
+        is_route_label = {"pickup", "dropoff"} <= place.label
+        return None if is_route_label else look_up_tag(place.label, ROLES_BY_LABEL)
+    return "origin" if after.is_a("deliver", "to_airport") or _leads_to_place(after) else role
 
 
-def _describes_previous_place(verb: Token, before: Token | None) -> bool:
+def _describes_previous_place(verb: Token, before: Token) -> bool:
     """Chinese verbs follow their place, as in 板橋上車 and 到板橋 pick up."""
-    if verb.text.isascii():
-        return before is not None and before.text in ("到", "在", "去", "来")
-    return verb.gap_before is Gap.NONE or before is None or before.has_tag("located")
+    if verb.is_latin:
+        return before.is_a("come_to")
+    return verb.gap_before is Gap.NONE or before is EDGE or before.is_a("located")
 
 
 def _leads_to_place(cue: Token) -> bool:
-    following = cue.walk_forward(3, Gap.LINE)
-    return cue.has_tag("to", "arrow") and any(
-        token.kind in (Kind.PLACE, Kind.AIRPORT, Kind.TERMINAL) and not token.has_tag("abroad")
-        for token in following
-    )
+    if not cue.is_a("to", "arrow"):
+        return False
+    places = select(cue.list_after(3, Gap.LINE), Kind.PLACE, Kind.AIRPORT, Kind.TERMINAL)
+    return any(not place.is_a("abroad") for place in places)
 
 
-def _is_final(place: Token, before: Token | None, after: Token | None) -> bool:
-    is_returned_to = before is not None and (
-        before.has_tag("dropoff") or before.text.startswith(("送", "回", "返"))
-    )
+def _is_final(place: Token, before: Token, after: Token) -> bool:
     is_labeled = place.has_label("dropoff") and not place.has_label("pickup")
-    return (
-        is_returned_to
-        or is_labeled
-        or (
-            place.role == "dest"
-            and after is not None
-            and after.has_tag("dropoff")
-            and not after.text.isascii()
-        )
-    )
+    is_described_after = place.role == "dest" and after.is_a("dropoff") and not after.is_latin
+    return is_labeled or is_described_after or before.is_a("dropoff", "return_to")

@@ -1,0 +1,89 @@
+"""Finds the words with which a message changes or cancels a trip."""
+
+from copy import copy
+from datetime import timedelta
+
+from landside.extraction.parser.splitting import Order
+from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, contains, select
+
+SCHEDULE_KINDS = (Kind.TIME, Kind.DATE, Kind.FLIGHT)
+CHANGEABLE_KINDS = (*SCHEDULE_KINDS, Kind.PASSENGERS, Kind.LUGGAGE, Kind.AMOUNT, Kind.TERMINAL, Kind.AIRPORT)
+MAX_CLAUSE_LENGTH = 10
+MAX_CUE_COUNT = 20
+MIN_NOTICE_PERIOD = timedelta(hours=3)
+
+
+def _list_requests(order: Order, tag: str) -> list[Token]:
+    cues = order.select(tag)[:MAX_CUE_COUNT]
+    return [cue for cue in cues if not cue.has_label("notes") and not _is_hypothetical(cue)]
+
+
+def _is_hypothetical(cue: Token) -> bool:
+    """Match "not cancelled" and terms of service such as 出發前48小時內取消恕不退費."""
+    if cue.follows("negation"):
+        return True
+    clause = cue.list_before(MAX_CLAUSE_LENGTH, Gap.CLAUSE) + cue.list_after(MAX_CLAUSE_LENGTH)
+    has_notice_period = any(duration.value >= MIN_NOTICE_PERIOD for duration in select(clause, Kind.DURATION))
+    is_about_trip = contains(clause, *SCHEDULE_KINDS, "existing_trip")
+    return not is_about_trip and (has_notice_period or contains(clause, "conditional"))
+
+
+def _is_evident_place(token: Token) -> bool:
+    return token.kind is Kind.AIRPORT or (token.kind is Kind.PLACE and bool(token.tags))
+
+
+def states_new_value(cue: Token) -> bool:
+    return any(token.kind in CHANGEABLE_KINDS or _is_evident_place(token) for token in cue.list_after(6))
+
+
+def find_change_cue(order: Order) -> Token | None:
+    """Return the word that amends a known trip. One after a whole order only corrects this message."""
+    cues = [cue for cue in _list_requests(order, "change") if not cue.is_a("weak_change")]
+    if not cues:
+        return None
+    earlier = [token for token in order.tokens if token.start < cues[0].start]
+    is_stated_here = any(token.kind is Kind.TIME for token in earlier) and any(
+        map(_is_evident_place, earlier)
+    )
+    if is_stated_here and not contains(earlier, "existing_trip", "old_value"):
+        return None
+    return next(filter(states_new_value, cues), cues[0])
+
+
+def _find_cancelled_item(cue: Token) -> Token | None:
+    return next(iter(select(cue.list_around(4), Kind.ITEM)), None)
+
+
+def list_cancelled_positions(orders: list[Order]) -> set[int]:
+    """Read 第2趟取消 and "job 2 is cancelled". Positions count from 1."""
+    items = (_find_cancelled_item(cue) for order in orders for cue in _list_requests(order, "cancel"))
+    return {item.value for item in items if item} if len(orders) > 1 else set()
+
+
+def is_cancelled(order: Order) -> bool:
+    cues = _list_requests(order, "cancel")
+    if not cues or (len(order.layers) > 1 and _find_cancelled_item(cues[-1])):
+        return False
+    cue = cues[-1]
+    is_rebooked = any(
+        change.start > cue.start and states_new_value(change) for change in order.select("change")
+    )
+    cancels_extra = cue.follows(Kind.CHILD_SEATS, "sign") or cue.precedes(Kind.CHILD_SEATS, "sign")
+    return not is_rebooked and not cancels_extra
+
+
+def restore_old_order(order: Order) -> Order:
+    """Return the order as it was: with the superseded values, and without the new ones."""
+    new_tokens = set(order.select("corrected"))
+    for cue in order.select("change"):
+        is_heading = cue.previous is EDGE and cue.gap_after >= Gap.CLAUSE
+        # The date of "change the pick-up on 3 May" is not new.
+        values = [] if is_heading else select(cue.list_after(8), *SCHEDULE_KINDS)
+        new_tokens.update(value for value in values if not value.follows("topic"))
+    return Order([_revive(token) for token in order.tokens if token not in new_tokens])
+
+
+def _revive(token: Token) -> Token:
+    revived = copy(token)
+    revived.is_superseded = False
+    return revived

@@ -1,0 +1,53 @@
+"""Tells an order from talk that merely mentions times and places."""
+
+from landside.extraction.parser.reading import Reading, Readings, get_value
+from landside.extraction.parser.splitting import Order
+from landside.extraction.parser.tokens import Kind, select
+
+EVIDENCE_BY_FIELD = {
+    "pickup_date": 1.0,
+    "flight_no": 1.5,
+    "origin_text": 1.0,
+    "dest_text": 1.0,
+    "passenger_name": 1.0,
+    "passenger_phone": 0.5,
+    "pax_count": 1.0,
+    "luggage_count": 1.0,
+    "fare": 0.5,
+    "vehicle_type": 0.5,
+}
+MIN_EVIDENCE = 3.0
+MIN_UNSCHEDULED_EVIDENCE = 4.0
+MIN_FORM_LABEL_COUNT = 4
+CHATTER_PENALTY = 1.5
+MAX_CHATTER_COUNT = 3
+
+
+def count_chatter(order: Order, readings: Readings) -> int:
+    """Count the signs of a notice, an advertisement or a report of past trips."""
+    words = {token.text for layer in order.layers for token in select(layer, "chatter") if not token.label}
+    is_past = "pickup_date" in readings and readings["pickup_date"].reason_code == "date_rolled_over"
+    return min(len(words) + (is_past and bool(words)), MAX_CHATTER_COUNT)
+
+
+def has_enough_evidence(order: Order, readings: Readings) -> bool:
+    if "direction" not in readings:
+        return False
+    has_time = "pickup_at" in readings or "flight_at" in readings
+    has_service: bool = get_value(readings, "direction") != "other"
+    is_form = len(order.select(Kind.LABEL)) >= MIN_FORM_LABEL_COUNT
+    field_evidence = sum(
+        EVIDENCE_BY_FIELD.get(name, 0.0) for name, value in readings.items() if not _is_stray(value)
+    )
+    evidence = (
+        field_evidence + has_time + has_service + is_form - CHATTER_PENALTY * count_chatter(order, readings)
+    )
+    return evidence >= (MIN_EVIDENCE if has_time or "pickup_date" in readings else MIN_UNSCHEDULED_EVIDENCE)
+
+
+def _is_stray(reading: Reading[object]) -> bool:
+    """Match an unknown word that was taken as a place for lack of another."""
+    token = reading.token
+    if token is None or token.kind is not Kind.PLACE:
+        return False
+    return not (token.tags - {"beside_direction"} or token.label or token.role)

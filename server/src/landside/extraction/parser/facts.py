@@ -1,0 +1,82 @@
+"""What a token contributes to an order, for telling where one order ends and the next begins."""
+
+from collections.abc import Hashable
+from datetime import date
+from typing import NamedTuple
+
+from landside.extraction.parser.calendar import resolve_date
+from landside.extraction.parser.tokens import Kind, Token, look_up_tag
+
+SLOTS_BY_TIME_ROLE: dict[str | None, str] = {
+    None: "time",
+    "pickup": "time",
+    **dict.fromkeys(("arrival", "departure", "flight", "beside_flight", "reach"), "flight_time"),
+}
+SLOTS_BY_TAG = {
+    "outbound_leg": "leg",
+    "return_leg": "leg",
+    "from_airport": "direction",
+    "to_airport": "direction",
+}
+TOPICS_BY_KIND = {
+    Kind.AIRPORT: "airport",
+    Kind.TERMINAL: "airport",
+    Kind.AMOUNT: "amount",
+    Kind.NAME: "person",
+    Kind.PHONE: "person",
+    Kind.VEHICLE: "vehicle",
+    Kind.PASSENGERS: "count",
+    Kind.LUGGAGE: "count",
+    Kind.CHILD_SEATS: "count",
+}
+TOPICS_BY_TAG = {
+    "charter": "charter",
+    "cancel": "cancel",
+    "same_place": "same_place",
+    "fetch": "airport",
+    "deliver": "airport",
+    "point_to_point": "airport",
+}
+
+
+class Fact(NamedTuple):
+    topic: str
+    # Set for the topics of which an order has one value, its slots:
+    # date, time, flight_time, flight, direction and leg.
+    value: Hashable = None
+
+
+Facts = dict[Token, Fact]
+
+
+def collect_facts(tokens: list[Token], today: date) -> Facts:
+    facts = (
+        (token, _find_slot(token, today) or _find_topic(token)) for token in tokens if not token.is_superseded
+    )
+    return {token: fact for token, fact in facts if fact}
+
+
+def _find_slot(token: Token, today: date) -> Fact | None:
+    if token.has_label("notes"):
+        return None
+    if token.kind is Kind.TIME and token.role in SLOTS_BY_TIME_ROLE:
+        return Fact(SLOTS_BY_TIME_ROLE[token.role], (token.value.hour, token.value.minute))
+    if token.kind is Kind.DATE and token.role is None and (day := resolve_date(token.value, today)):
+        return Fact("date", day.value)
+    if token.kind is Kind.FLIGHT:
+        return Fact("flight", token.value)
+    if token.tags.isdisjoint(SLOTS_BY_TAG):
+        return None
+    return next(Fact(slot, tag) for tag, slot in SLOTS_BY_TAG.items() if tag in token.tags)
+
+
+def _find_topic(token: Token) -> Fact | None:
+    if token.kind is Kind.PLACE:
+        has_evidence = token.tags - {"abroad", "linked"} or token.role in ("origin", "dest", "fetched")
+        return (
+            Fact("place")
+            if (has_evidence or token.has_label("address")) and not token.is_a("abroad")
+            else None
+        )
+    topic = TOPICS_BY_KIND.get(token.kind) or look_up_tag(token.tags, TOPICS_BY_TAG)
+    return Fact(topic) if topic else None

@@ -1,0 +1,136 @@
+"""Stage 6b: merges the segments that are not orders of their own, such as a flight's departure time."""
+
+from collections.abc import Hashable
+from dataclasses import dataclass
+from datetime import date
+
+from landside.extraction.parser.facts import Facts
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains
+
+TIME_TOPICS = frozenset({"time", "flight_time"})
+SCHEDULE_TOPICS = TIME_TOPICS | {"date"}
+SERVICE_TOPICS = frozenset({"airport", "direction", "charter", "flight"})
+DETAIL_TOPICS = SERVICE_TOPICS | {"flight_time", "amount", "person", "count"}
+MAX_RETURN_LEG_LENGTH = 40
+
+
+@dataclass
+class Segment:
+    tokens: list[Token]
+    slots: dict[str, Hashable]
+    topics: set[str]
+    place_count: int
+
+    def has(self, *topics: str) -> bool:
+        return not self.topics.isdisjoint(topics)
+
+    def absorb(self, other: "Segment") -> None:
+        # A date that precedes the first time may be the day of writing.
+        self.slots = other.slots | self.slots if self.has(*TIME_TOPICS) else self.slots | other.slots
+        self.tokens += other.tokens
+        self.topics |= other.topics
+        self.place_count += other.place_count
+
+
+def build_segment(tokens: list[Token], facts: Facts) -> Segment:
+    own_facts = [facts[token] for token in tokens if token in facts]
+    slots = {fact.topic: fact.value for fact in reversed(own_facts) if fact.value is not None}
+    topics = [fact.topic for fact in own_facts]
+    return Segment(tokens, slots, set(topics), topics.count("place"))
+
+
+def merge_segments(segments: list[Segment]) -> list[Segment]:
+    """Merge within paragraphs first, so that each part of an order joins its own order."""
+    return _merge_across(_merge_across(segments, Gap.LINE), Gap.PARAGRAPH)
+
+
+def _merge_across(segments: list[Segment], max_gap: Gap) -> list[Segment]:
+    merged: list[Segment] = []
+    for segment in segments:
+        if leg := _find_same_leg(merged[-2:], segment):
+            leg.absorb(segment)
+        elif merged and segment.tokens[0].gap_before <= max_gap and not _are_distinct(merged[-1], segment):
+            merged[-1].absorb(segment)
+        else:
+            merged.append(segment)
+    return merged
+
+
+def _find_same_leg(legs: list[Segment], remark: Segment) -> Segment | None:
+    """Return the leg that a later remark such as 去程1100 is about."""
+    for leg, implied_name in zip(legs, ("outbound_leg" if len(legs) == 2 else None, None), strict=False):
+        is_same_leg = remark.has("leg") and remark.slots["leg"] == leg.slots.get("leg", implied_name)
+        if is_same_leg and not remark.topics & leg.topics & SCHEDULE_TOPICS:
+            return leg
+        is_same_direction = remark.has("direction") and remark.slots["direction"] == leg.slots.get(
+            "direction"
+        )
+        if is_same_direction and not remark.has(*SCHEDULE_TOPICS, "flight", "place"):
+            return leg
+    return None
+
+
+def _differ(first: Segment, second: Segment, slot: str) -> bool:
+    return slot in first.slots and slot in second.slots and first.slots[slot] != second.slots[slot]
+
+
+def _are_distinct(first: Segment, second: Segment) -> bool:
+    common_topics = first.topics & second.topics
+    if not (first.has(*SCHEDULE_TOPICS) and second.has(*SCHEDULE_TOPICS)):
+        return _differ(first, second, "flight") and "person" in common_topics
+    if first.has("charter"):
+        return _is_new_after_charter(first, second)
+    is_return = second.slots.get("leg") == "return_leg" != first.slots.get("leg")
+    is_later_cancellation = second.has("cancel") and not first.has("cancel") and "time" in common_topics
+    if (
+        is_return
+        or is_later_cancellation
+        or _differ(first, second, "flight")
+        or _differ(first, second, "direction")
+    ):
+        return True
+    has_own_line_or_date = second.tokens[0].gap_before >= Gap.LINE or second.has("date")
+    if not has_own_line_or_date and not (_is_whole_trip(first) and _is_whole_trip(second)):
+        return False
+    return _have_separate_schedules(first, second) and _has_route(first) and _has_route(second)
+
+
+def _is_new_after_charter(charter: Segment, second: Segment) -> bool:
+    """A charter's itinerary has several times and places, so another order needs more than those."""
+    has_own_service = second.has("direction", "flight") or {"charter", "time", "place"} <= second.topics
+    has_own_price = {"amount", "time", "place"} <= charter.topics & second.topics
+    return charter.has(*TIME_TOPICS) and (has_own_service or has_own_price)
+
+
+def _is_whole_trip(segment: Segment) -> bool:
+    """Prose that gives a second time on the same day is usually still about one trip."""
+    end_count = segment.place_count + segment.has("airport", "direction")
+    has_start = contains(segment.tokens[:MAX_RETURN_LEG_LENGTH], "from", "pickup")
+    returns_to_start = has_start and segment.has("same_place") and not segment.has("airport")
+    return segment.has("time") and (end_count >= 2 or returns_to_start)
+
+
+def _have_separate_schedules(first: Segment, second: Segment) -> bool:
+    common_topics = first.topics & second.topics
+    if common_topics & TIME_TOPICS:
+        return True
+    first_day, second_day = first.slots.get("date"), second.slots.get("date")
+    # A flight after midnight has its pick-up on the day before.
+    if (
+        isinstance(first_day, date)
+        and isinstance(second_day, date)
+        and abs((second_day - first_day).days) > 1
+    ):
+        return all(segment.has(*TIME_TOPICS, "flight", "direction") for segment in (first, second))
+    return first.has(*TIME_TOPICS) and second.has(*TIME_TOPICS) and {"place", "airport"} <= common_topics
+
+
+def _has_route(segment: Segment) -> bool:
+    detail_count = len(segment.topics & DETAIL_TOPICS)
+    first = segment.tokens[0]
+    is_list_item = first.gap_before >= Gap.LINE and first.kind is not Kind.LABEL and not first.label
+    if segment.has("place"):
+        return detail_count + segment.place_count > 1 or (is_list_item and first.is_a(Kind.TIME, Kind.DATE))
+    is_scheduled = segment.has("date") and segment.has(*TIME_TOPICS)
+    is_described = is_scheduled or (is_list_item and detail_count > 1)
+    return segment.has("same_place") or (segment.has(*SERVICE_TOPICS) and is_described)

@@ -1,0 +1,128 @@
+"""Decides which neighboring tokens belong to one place. A run is such a sequence of tokens."""
+
+from landside.extraction.parser.label_values import has_place_label
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains
+from landside.extraction.parser.vocabulary import load_tags
+
+SUFFIX_TAGS = load_tags("place_suffixes")
+NAME_TAGS = load_tags("place_names")
+PART_TAGS = SUFFIX_TAGS | NAME_TAGS | {"house_number", "city"}
+SPECIFIC_TAGS = load_tags("specific_places")
+DIVIDER_TAGS = load_tags("place_dividers")
+
+
+def is_part(token: Token) -> bool:
+    return token.kind is Kind.TEXT or (token.kind is Kind.KEYWORD and not token.tags.isdisjoint(PART_TAGS))
+
+
+def may_start_run(token: Token) -> bool:
+    if is_part(token) or token.is_a("article"):
+        return True
+    if not has_place_label(token) or token.is_a(*DIVIDER_TAGS):
+        return False
+    starts_address = token.has_label("address") and token.follows(Kind.LABEL, max_gap=Gap.LINE)
+    is_common_word = token.is_a("filler", "connector")
+    return token.kind is Kind.NUMBER or (is_common_word and (starts_address or _is_character_of_name(token)))
+
+
+def may_end_run(token: Token) -> bool:
+    return is_part(token) or (token.kind is Kind.NUMBER and has_place_label(token))
+
+
+def _is_character_of_name(token: Token) -> bool:
+    return len(token.text) == 1 and token.text.isalpha() and token.precedes(Kind.TEXT, max_gap=Gap.NONE)
+
+
+def continues_run(run: list[Token], token: Token, separator: str) -> bool:
+    """`separator` is the text between the run and `token`."""
+    if token.label != run[-1].label:
+        return False
+    if has_place_label(token):
+        return _may_be_in_labeled_value(token) and _continues_labeled_run(run, token, separator)
+    return _may_be_in_prose_place(token) and _continues_prose_run(run, token, separator)
+
+
+def _may_be_in_labeled_value(token: Token) -> bool:
+    if token.kind is not Kind.KEYWORD:
+        return token.is_a(Kind.TEXT, Kind.NUMBER)
+    is_inside_name = token.is_a("conjunction") or (
+        token.gap_before is Gap.NONE and _is_character_of_name(token)
+    )
+    is_divider = token.is_a(*DIVIDER_TAGS) and (token.has_label("route", "via") or not is_inside_name)
+    return is_part(token) or token.is_a("connector") or not is_divider
+
+
+def _continues_labeled_run(run: list[Token], token: Token, separator: str) -> bool:
+    if "(" in separator or token.is_a("postcode"):
+        return True
+    if token.gap_before >= Gap.LINE:
+        return not run[-1].text.endswith(("号", "楼"))
+    is_next_sight = token.has_label("route", "via") and token.gap_before >= Gap.SPACE and not token.is_latin
+    is_next_address = ("/" in separator or ";" in separator) and contains(run, "street")
+    return not is_next_sight and not is_next_address
+
+
+def _may_be_in_prose_place(token: Token) -> bool:
+    if token.kind is Kind.NUMBER:
+        return token.gap_before is Gap.NONE and token.precedes(*SUFFIX_TAGS, max_gap=Gap.NONE)
+    return is_part(token) or token.is_a("connector") or _is_inside_venue_name(token)
+
+
+def _is_inside_venue_name(token: Token) -> bool:
+    """Match the common character of 大有飯店."""
+    following = token.list_after(2, Gap.NONE)
+    is_attached = token.gap_before is Gap.NONE and token.previous.is_a(Kind.TEXT, "known_area")
+    return token.is_a("name_character") and is_attached and contains(following, "hotel", "venue")
+
+
+def _continues_prose_run(run: list[Token], token: Token, separator: str) -> bool:
+    previous = run[-1]
+    if separator in ("", "-", "·", "'"):
+        ends_han_address = previous.is_a("house_number") and not previous.is_latin and token.is_a("connector")
+        return not ends_han_address
+    if token.gap_before is Gap.SPACE or (separator == ". " and previous.is_a("abbreviation")):
+        if previous.is_latin and token.is_latin:
+            return _continues_latin_name(run, token)
+        if previous.is_latin or token.is_latin:
+            return contains(run, *NAME_TAGS, "hotel") and (token.is_latin or token.is_a(*PART_TAGS))
+        return _continues_han_address(run, token)
+    if separator.strip() == "(":
+        return contains(run, *SPECIFIC_TAGS) and is_part(token)
+    return separator == ", " and token.is_latin and _continues_after_comma(run, token)
+
+
+def _continues_latin_name(run: list[Token], token: Token) -> bool:
+    if token.is_a("leading"):
+        return not contains(run, "street")
+    # "Hotel Dua in Kaohsiung" is one place; "cousin in Kaohsiung" is not.
+    if token.is_a("locative"):
+        return contains(run, *SPECIFIC_TAGS) or token.precedes(Kind.TEXT, "hotel_brand")
+    return True
+
+
+def _continues_han_address(run: list[Token], token: Token) -> bool:
+    """A space separates Chinese places, except an area from the street or venue in it."""
+    previous = run[-1]
+    if token.is_a("house_number"):
+        return previous.is_a("street")
+    if previous.text.endswith(("市", "县")) and token.text.endswith(("区", "乡", "镇")):
+        return True
+    is_area = previous.is_a("known_area", "area") and not contains(run, *SPECIFIC_TAGS)
+    is_venue = token.kind is Kind.TEXT and token.precedes(*SUFFIX_TAGS, max_gap=Gap.NONE)
+    return is_area and (is_venue or token.is_a("hotel_brand", "street_name"))
+
+
+def _continues_after_comma(run: list[Token], token: Token) -> bool:
+    """Join "91 Sandy Lane, Cheam" and "The Savoy, Strand, WC2R 0EZ", but not a list of sights."""
+    if token.is_a("postcode") or run[-1].is_a("house_number"):
+        return True
+    if not contains(run, *SPECIFIC_TAGS):
+        return False
+    if token.is_a("leading"):
+        return not contains(run, "street")
+    if token.is_a("known_area", "house_number") and contains(
+        run, "street", "hotel", "hotel_brand", "house_number"
+    ):
+        return True
+    keywords = [word for word in token.list_after(3, Gap.CLAUSE) if word.kind is not Kind.TEXT]
+    return is_part(token) and contains(keywords[:1], "to", "arrow", "postcode", "area", "street")

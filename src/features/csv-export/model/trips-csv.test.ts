@@ -1,17 +1,16 @@
+import { buildPassenger } from '@test/builders/customers';
 import { buildTrip, toInstant } from '@test/builders/trip';
 import Papa from 'papaparse';
 
-import { passengerCollection, type Passenger } from '@/entities/passenger';
 import type { TripFields } from '@/entities/trip';
 
 import { formatTripsCsv } from './trips-csv';
 
-const passenger = {
-  ...passengerCollection.defaults,
+const passenger = buildPassenger({
   id: 'wang',
   name: '王小明',
   phone: '+886912345678',
-} as Passenger;
+});
 
 function exportRow(fields: Partial<TripFields>) {
   const context = {

@@ -1,7 +1,7 @@
+import { buildSource } from '@test/builders/customers';
 import { buildTrip, toInstant } from '@test/builders/trip';
 import fc from 'fast-check';
 
-import { sourceCollection, type Source } from '@/entities/source';
 import { createTripIndex, getReceivable, TRIP_STATUSES, type Trip } from '@/entities/trip';
 import { HOUR_MS } from '@/shared/lib/time';
 
@@ -12,10 +12,10 @@ import { listReceivables } from './receivables';
 const JANUARY = getPeriod('month', '2027-01-15', 0);
 const SOURCES = new Map(
   [
-    { id: 'agency', type: 'agency' },
-    { id: 'fleet', type: 'fleet' },
-    { id: 'merged', mergedIntoId: 'agency' },
-  ].map((fields) => [fields.id, { ...sourceCollection.defaults, ...fields } as Source]),
+    buildSource({ id: 'agency', type: 'agency' }),
+    buildSource({ id: 'fleet', type: 'fleet' }),
+    buildSource({ id: 'merged', mergedIntoId: 'agency' }),
+  ].map((source) => [source.id, source]),
 );
 
 const amountArbitrary = fc.option(fc.nat({ max: 999_999 }));

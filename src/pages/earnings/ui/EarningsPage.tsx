@@ -63,7 +63,7 @@ function EarningsContent({ kind }: { kind: PeriodKind }) {
         />
       )}
       <UnpaidSection />
-      {hasEarnings && <SourceBreakdown earnings={earnings} month={period.firstDay.slice(0, 7)} />}
+      {hasEarnings && <SourceBreakdown earnings={earnings} month={period.firstDay} />}
     </>
   );
 }

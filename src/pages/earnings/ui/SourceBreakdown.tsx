@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSources } from '@/entities/source';
 import { useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
+import type { DayKey } from '@/shared/lib/time';
 import { useAppNavigation } from '@/shared/navigation';
 import { Card, Pressable, ProgressBar, SectionTitle, SegmentedControl, Text } from '@/shared/ui';
 
@@ -38,8 +39,8 @@ function ShareRow({ name, share, totalNet, onPress }: ShareRowProps) {
   );
 }
 
-/** `month` (yyyy-MM) is where a source's page opens. */
-export function SourceBreakdown({ earnings, month }: { earnings: Earnings; month: string }) {
+/** A source's page opens at the month that contains the day `month`. */
+export function SourceBreakdown({ earnings, month }: { earnings: Earnings; month: DayKey }) {
   const { t } = useTranslation(['earnings', 'trip']);
   const navigation = useAppNavigation();
   const sources = useSources();

@@ -1,20 +1,18 @@
+import { buildPassenger, buildSource } from '@test/builders/customers';
 import { buildTrip, toInstant } from '@test/builders/trip';
 import fc from 'fast-check';
 
-import { passengerCollection, type Passenger } from '@/entities/passenger';
-import { sourceCollection, type Source } from '@/entities/source';
 import type { Trip } from '@/entities/trip';
 
 import { buildSearchIndex } from './search-index';
 import { NO_FILTERS, searchTrips, type SearchFilters } from './search-trips';
 
-const passenger = {
-  ...passengerCollection.defaults,
+const passenger = buildPassenger({
   id: 'wang',
   name: '王小明',
   phone: '+886912345678',
-} as Passenger;
-const source = { ...sourceCollection.defaults, id: 'sunrise', name: 'Sunrise Travel' } as Source;
+});
+const source = buildSource({ id: 'sunrise', name: 'Sunrise Travel' });
 const target = buildTrip({
   id: 'target',
   status: 'completed',

@@ -12,7 +12,8 @@ export function getRouteFields(
   airportWaitMin: number,
 ): Partial<Pick<TripFields, 'estKm' | 'estDurationMin'>> {
   const estimate = sumRouteEstimates(routes, listTripLegs(trip));
-  if (!estimate) return {};
+  // A trip that ends where it starts has no route, and its length is unknown.
+  if (!estimate || estimate.durationMin === 0) return {};
   if (trip.direction === 'charter') return { estKm: estimate.km };
   return {
     estKm: estimate.km,

@@ -10,7 +10,7 @@ import { addDaysToKey, getDayStart } from '@/shared/lib/time';
 import { isDeepEqual } from '@/shared/storage';
 
 import { toTripTimes } from './form-times';
-import type { FormValues } from './form-values';
+import { toTripAddresses, type FormValues } from './form-values';
 
 export type FormPatch = Partial<FormValues>;
 
@@ -44,9 +44,9 @@ function followRoute(
   next: FormValues,
   { airportWaitMin }: DependencyContext,
 ): FormPatch {
-  const listAddresses = ({ origin, stops, destination }: FormValues) =>
-    [origin, ...stops, destination].filter((address) => address?.text);
-  if (!isDeepEqual(listAddresses(previous), listAddresses(next))) return { estKm: '', estDurationMin: '' };
+  if (!isDeepEqual(toTripAddresses(previous), toTripAddresses(next)))
+    return { estKm: '', estDurationMin: '' };
+  if ((previous.direction === 'charter') !== (next.direction === 'charter')) return { estDurationMin: '' };
 
   const getWaitMin = (values: FormValues) =>
     estimateDurationMin({ ...toTripTimes(values), direction: values.direction }, 0, airportWaitMin);

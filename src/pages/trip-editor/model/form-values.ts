@@ -96,9 +96,24 @@ export function toFormValues(input: TripInput, region: string | null): FormValue
   };
 }
 
+export function toTripAddresses({
+  origin,
+  stops,
+  destination,
+}: Pick<FormValues, 'origin' | 'stops' | 'destination'>) {
+  return {
+    originText: origin?.text ?? null,
+    originLat: origin?.lat ?? null,
+    originLng: origin?.lng ?? null,
+    destText: destination?.text ?? null,
+    destLat: destination?.lat ?? null,
+    destLng: destination?.lng ?? null,
+    stops: stops.filter(({ text }) => text !== ''),
+  };
+}
+
 /** `base` with the form's values. Text that cannot be parsed gives null; the schema reports it. */
 export function applyFormValues(base: TripInput, values: FormValues, region: string | null): TripInput {
-  const { origin, destination } = values;
   return {
     ...base,
     ...toTripTimes(values),
@@ -106,13 +121,7 @@ export function applyFormValues(base: TripInput, values: FormValues, region: str
     ...mapFields(TEXT_FIELDS, (field) => values[field].trim() || null),
     ...mapFields(MONEY_FIELDS, (field) => parseMoney(values[field])),
     ...mapFields(NUMBER_FIELDS, (field) => parseDecimal(values[field])),
-    originText: origin?.text ?? null,
-    originLat: origin?.lat ?? null,
-    originLng: origin?.lng ?? null,
-    destText: destination?.text ?? null,
-    destLat: destination?.lat ?? null,
-    destLng: destination?.lng ?? null,
-    stops: values.stops.filter(({ text }) => text !== ''),
+    ...toTripAddresses(values),
     flightNo: normalizeFlightNo(values.flightNo) || null,
     airport: normalizeAirport(values.airport) || null,
     terminal: normalizeTerminal(values.terminal) || null,

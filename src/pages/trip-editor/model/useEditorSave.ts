@@ -1,11 +1,10 @@
 import { useEffect, useRef } from 'react';
 
 import { addTouchedFields, saveOrderEdits, setOrderOutcomes, type OrderOutcome } from '@/entities/capture';
-import { listLegs, sumRouteEstimates } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
-import { createUnsavedTrip, listWaypoints, type TripFields, type TripInput } from '@/entities/trip';
+import { createUnsavedTrip, type TripFields, type TripInput } from '@/entities/trip';
 import { pickChangedInput, toTripInput, useSaveTrips } from '@/features/save-trip';
-import { useRouteLoader } from '@/features/schedule';
+import { getRouteFields, listTripLegs, useRouteLoader } from '@/features/schedule';
 import { useDeviceServices } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
 import { useLocalStore } from '@/shared/storage';
@@ -13,7 +12,6 @@ import { showErrorToast } from '@/shared/ui';
 import { useConflictCheck } from '@/widgets/conflict-sheet';
 
 import { applyFormValues, listInputFields, type FieldName } from './form-values';
-import { getRouteFields } from './route-fields';
 import { getChangedFields } from './trip-edit';
 import { useEditorExit } from './useEditorExit';
 import type { EditorForm } from './useEditorForm';
@@ -91,11 +89,15 @@ export function useEditorSave(
     const isEmpty = Object.keys(pickChangedInput(toTripInput({}, undefined), readInput())).length === 0;
     if (isEmpty && !subject.isStored) return showErrorToast(t('error.empty'));
 
-    const routes = await loadRoutes(listLegs(listWaypoints(readInput())));
+    const routes = await loadRoutes(listTripLegs(readInput()));
     function completeInput(): TripInput {
       const input = readInput();
-      const estimate = sumRouteEstimates(routes, listLegs(listWaypoints(input)));
-      return { ...input, ...getRouteFields(input, estimate, airportWaitMin) };
+      const { estKm = null, estDurationMin = null } = getRouteFields(input, routes, airportWaitMin);
+      return {
+        ...input,
+        estKm: input.estKm ?? estKm,
+        estDurationMin: input.estDurationMin ?? estDurationMin,
+      };
     }
     async function commitAndExit(): Promise<void> {
       try {

@@ -1,28 +1,26 @@
+import { useRoutes } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
-import { useRouteEstimate } from '@/features/schedule';
+import { EMPTY_TRIP_FIELDS, listWaypoints } from '@/entities/trip';
+import { getRouteFields, useRouteEstimate } from '@/features/schedule';
 
 import { useFormValues, useTimeValues } from './editor-context';
 import { toTripTimes } from './form-times';
-import { getRouteFields } from './route-fields';
+import { toTripAddresses } from './form-values';
 
 /** The drive through the form's addresses, and the estimates that an empty field is saved with. */
 export function useFormRoute() {
-  const { origin, stops, destination, direction } = useFormValues(
-    'origin',
-    'stops',
-    'destination',
-    'direction',
-  );
-  const times = toTripTimes(useTimeValues());
+  const { direction, ...addresses } = useFormValues('origin', 'stops', 'destination', 'direction');
+  const trip = {
+    ...EMPTY_TRIP_FIELDS,
+    ...toTripTimes(useTimeValues()),
+    ...toTripAddresses(addresses),
+    direction,
+  };
+  const waypoints = listWaypoints(trip);
   const { airportWaitMin } = useSettings();
-  const waypoints =
-    origin && destination ? [origin, ...stops.filter(({ text }) => text !== ''), destination] : [];
-  const { estimate, isLoading } = useRouteEstimate(waypoints);
-  const trip = { ...times, direction, estKm: null, estDurationMin: null };
   return {
     hasBothEnds: waypoints.length > 0,
-    estimate,
-    isLoading,
-    ...getRouteFields(trip, estimate, airportWaitMin),
+    ...useRouteEstimate(waypoints),
+    ...getRouteFields(trip, useRoutes(), airportWaitMin),
   };
 }

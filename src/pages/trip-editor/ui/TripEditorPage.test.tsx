@@ -107,6 +107,14 @@ describe('route', () => {
     expect(listTrips()).toMatchObject([{ estKm: 80, estDurationMin: 90 }]);
   });
 
+  it('adds the wait for an arrival to its duration', async () => {
+    mockApi({ 'POST /route': () => ROUTE });
+    const arrival = { direction: 'from_airport', flightAt: COMPLETE_PREFILL.pickupAt } as const;
+    const { listTrips } = await renderNewTrip({ ...COMPLETE_PREFILL, ...arrival });
+    await saveTrip();
+    expect(listTrips()).toMatchObject([{ estDurationMin: 45 + 40 }]);
+  });
+
   it('drops the coordinates and the estimate of an address that is retyped offline', async () => {
     const { listTrips } = await renderStoredTrip(buildTrip({ originLat: 25, originLng: 121, estKm: 40 }));
     enterAddress('From', 'Keelung');

@@ -50,7 +50,7 @@ export function TripForm({ params, subject }: { params: EditorParams; subject: E
         header={
           <EditorHeader
             mode={params.mode}
-            highlightedFields={highlightedFields}
+            highlightCount={highlightedFields.length}
             onShowHighlight={() => showFirstField(highlightedFields)}
           />
         }

@@ -5,7 +5,7 @@ import { Banner, SectionTitle } from '@/shared/ui';
 
 import { useEditor, useFormValues, useTimeValues } from '../model/editor-context';
 import { getDropoffDay, toTripTimes } from '../model/form-times';
-import { suggestPickupAt } from '../model/route-fields';
+import { suggestPickupAt } from '../model/pickup-suggestion';
 import { useFormRoute } from '../model/useFormRoute';
 import { AddButton } from './AddButton';
 import { FieldRow, FormDateField, FormTimeField } from './FormFields';

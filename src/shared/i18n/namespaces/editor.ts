@@ -116,12 +116,7 @@ export const editor = defineNamespace({
       empty: 'Enter at least one detail to save this trip.',
     },
     duplicate: 'This trip may already be saved',
-    wasDeleted: 'This trip was deleted on another phone. Saving adds it again.',
-    notFound: {
-      title: 'This trip is gone',
-      message: 'It may have been deleted on another phone.',
-      back: 'Go back',
-    },
+    wasDeleted: 'This trip was deleted while you were editing. Saving adds it again.',
     saveAndConfirm: 'Save and confirm',
     next: {
       returnTrip: 'Add return trip',
@@ -245,8 +240,7 @@ export const editor = defineNamespace({
       empty: '至少填一項資料才能儲存。',
     },
     duplicate: '這趟可能已經存過了',
-    wasDeleted: '這趟行程已在另一支手機刪除，儲存會重新新增。',
-    notFound: { title: '找不到這趟行程', message: '可能已在另一支手機刪除。', back: '回上一頁' },
+    wasDeleted: '這趟行程在編輯時被刪除了，儲存會重新新增。',
     saveAndConfirm: '儲存並確認',
     next: {
       returnTrip: '新增回程',

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { searchAddress } from '../support/address';
 import { extractOrder, getButton, getTextField, openCapture, openNewTrip } from '../support/editor';
-import { expect, getDay, getVisibleText, toInstant } from '../support/fixtures';
+import { expect, getVisibleText, toInstant } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';
 
 const ORDERS = {
@@ -40,9 +40,9 @@ test('Trip editor with an order and conflicts', async ({
   openApp,
   captureScreen,
 }) => {
-  const day = getDay(4);
-  await account.addTrip({ pickupAt: toInstant('05:45', day), dropoffAt: toInstant('06:45', day) });
-  await account.addTrip({ pickupAt: toInstant('08:20', day), originText: 'Tamsui', estDurationMin: 50 });
+  const dayOffset = 4;
+  await account.addTrip({ pickupAt: toInstant('05:45', dayOffset), dropoffAt: toInstant('06:45', dayOffset) });
+  await account.addTrip({ pickupAt: toInstant('08:20', dayOffset), originText: 'Tamsui', estDurationMin: 50 });
   await account.addPassenger({ name: 'Daniel Okafor', phone: '+886912345678' });
   await account.addSource({ name: 'Sunrise Travel', type: 'agency', payer: 'source', commissionPercent: 10 });
   await account.addSource({ name: 'North Dispatch', type: 'dispatch_group' });

@@ -1,5 +1,6 @@
 import { searchAddress } from './support/address';
-import { extractOrder, fillTrip, getButton, getTextField, openNewTrip } from './support/editor';
+import { getButton } from './support/capture';
+import { extractOrder, fillTrip, getTextField, openNewTrip } from './support/editor';
 import { expect, getVisibleText, test, toInstant } from './support/fixtures';
 
 test('acceptance check 1: a pasted order fills the editor', async ({ page, t, openApp }) => {
@@ -24,6 +25,7 @@ test('acceptance check 2: a trip inside another shows an overlap', async ({ page
   await expect(page.getByRole('dialog', { name: '1 schedule conflict' })).toContainText('Overlaps by 30 min');
   await getButton(page, 'Save anyway').click();
   await expect.poll(() => account.pullTrips()).toHaveLength(2);
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('acceptance check 3: a 40-minute gap with a 30-minute route is tight', async ({

@@ -12,6 +12,7 @@ import { tripCollection, type Trip, type TripInput } from '@/entities/trip';
 
 import { toInstant } from './builders/trip';
 import { renderScreen } from './render-screen';
+import { pressButton } from './trip-detail';
 
 type Setup = NonNullable<Parameters<typeof renderScreen>[1]>;
 
@@ -65,10 +66,6 @@ export function renderOrder(
     { mode: 'order', captureId: 'capture', orderIndex: 0, isReview },
     { ...setup, prepareStore: (store) => store.put(captureCollection, buildOrderCapture(order)) },
   );
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 export async function typeText(label: string, text: string): Promise<void> {

@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { searchAddress } from '../support/address';
-import { extractOrder, getButton, getTextField, openCapture, openNewTrip } from '../support/editor';
+import { chooseFile, getButton, SCREENSHOT_PATH } from '../support/capture';
+import { extractOrder, getTextField, openCapture, openNewTrip } from '../support/editor';
 import { expect, getVisibleText, toInstant } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';
 
@@ -41,8 +42,15 @@ test('Trip editor with an order and conflicts', async ({
   captureScreen,
 }) => {
   const dayOffset = 4;
-  await account.addTrip({ pickupAt: toInstant('05:45', dayOffset), dropoffAt: toInstant('06:45', dayOffset) });
-  await account.addTrip({ pickupAt: toInstant('08:20', dayOffset), originText: 'Tamsui', estDurationMin: 50 });
+  await account.addTrip({
+    pickupAt: toInstant('05:45', dayOffset),
+    dropoffAt: toInstant('06:45', dayOffset),
+  });
+  await account.addTrip({
+    pickupAt: toInstant('08:20', dayOffset),
+    originText: 'Tamsui',
+    estDurationMin: 50,
+  });
   await account.addPassenger({ name: 'Daniel Okafor', phone: '+886912345678' });
   await account.addSource({ name: 'Sunrise Travel', type: 'agency', payer: 'source', commissionPercent: 10 });
   await account.addSource({ name: 'North Dispatch', type: 'dispatch_group' });
@@ -115,9 +123,7 @@ test('Trip editor with an image', async ({ page, t, openApp, captureScreen }) =>
   await openApp();
   await openCapture(page, t);
   await page.getByRole('tab', { name: t('capture:tabs.image') }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, t('capture:photo.gallery')).click();
-  await (await fileChooser).setFiles('e2e/fixtures/order-screenshot.png');
+  await chooseFile(getButton(page, t('capture:photo.gallery')), SCREENSHOT_PATH);
   await getButton(page, t('capture:extract')).click();
   await getButton(page, t('orderSource:viewImage')).waitFor();
   await captureScreen('editor-image');

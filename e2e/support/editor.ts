@@ -1,18 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { enterAddress } from './address';
+import { getButton } from './capture';
 import { pickDateTime, TODAY, type Translate } from './fixtures';
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getTextField(page: Page, name: string): Locator {
   return page.getByRole('textbox', { name, exact: true });
 }
 
 export async function openCapture(page: Page, t: Translate): Promise<void> {
-  await getButton(page, t('today:addTrip')).last().click();
+  await getButton(page, t('today:addTrip')).click();
 }
 
 /** From Today, extracts `text` and waits for the editor. */

@@ -1,6 +1,7 @@
 import { buildTrip, toInstant } from '@test/builders/trip';
 import { setCurrentTime } from '@test/render-screen';
-import { buildOrderCapture, pressButton, renderOrder, renderStoredTrip, typeText } from '@test/trip-editor';
+import { pressButton } from '@test/trip-detail';
+import { buildOrderCapture, renderOrder, renderStoredTrip, typeText } from '@test/trip-editor';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { captureCollection } from '@/entities/capture';

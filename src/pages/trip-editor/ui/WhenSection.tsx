@@ -50,9 +50,6 @@ function DropoffFields({ isCharter }: { isCharter: boolean }) {
   const { changeValues } = useEditor();
   const times = useTimeValues();
   const { pickupAt, dropoffAt } = toTripTimes(times);
-  const { isOpen, open } = useDisclosure(['dropoffDay', 'dropoffMinute']);
-  if (!isOpen && !isCharter) return <AddButton label={t('addDropoff')} onPress={open} />;
-
   const durationMs = pickupAt === null || dropoffAt === null ? null : dropoffAt - pickupAt;
   const clearDropoff = () => changeValues({ dropoffDay: null, dropoffMinute: null });
   return (
@@ -81,6 +78,9 @@ export function WhenSection() {
   const times = useTimeValues();
   const { pickupAt, flightAt } = toTripTimes(times);
   const today = useToday();
+  const dropoffGroup = useDisclosure(['dropoffDay', 'dropoffMinute']);
+  const isCharter = direction === 'charter';
+  const isDropoffShown = isCharter || dropoffGroup.isOpen;
   const isDeparture = direction === 'to_airport' && flightAt !== null;
   const isAfterTakeoff = isDeparture && pickupAt !== null && pickupAt >= flightAt;
   const isPast = !subject.isStored && times.pickupDay !== null && times.pickupDay < today;
@@ -88,7 +88,10 @@ export function WhenSection() {
 
   return (
     <>
-      <SectionTitle title={t('section.when')} />
+      <SectionTitle
+        title={t('section.when')}
+        trailing={!isDropoffShown && <AddButton label={t('addDropoff')} onPress={dropoffGroup.open} />}
+      />
       <FieldRow>
         <FormDateField
           name="pickupDay"
@@ -103,7 +106,7 @@ export function WhenSection() {
         />
       </FieldRow>
       {isDeparture && pickupAt === null && <PickupSuggestion flightAt={flightAt} />}
-      <DropoffFields isCharter={direction === 'charter'} />
+      {isDropoffShown && <DropoffFields isCharter={isCharter} />}
     </>
   );
 }

@@ -33,7 +33,7 @@ function ImageViewer({ uri, onClose }: { uri: string; onClose: () => void }) {
         <ScrollView horizontal scrollEnabled={isZoomed}>
           <Image
             source={{ uri }}
-            alt={t('title.image')}
+            accessibilityLabel={t('title.image')}
             allowDownscaling={false}
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}
             style={{ width, height: width / aspectRatio }}
@@ -54,7 +54,7 @@ export function OriginalImage({ uri }: { uri: string }) {
         onPress={() => setIsOpen(true)}
         className="flex-row items-center gap-3"
       >
-        <Image source={{ uri }} alt={t('title.image')} style={styles.thumbnail} />
+        <Image source={{ uri }} accessibilityLabel={t('title.image')} style={styles.thumbnail} />
         <Text variant="callout" weight="semibold" color="accent" className="flex-1">
           {t('viewImage')}
         </Text>

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { addDaysToKey, type DayKey } from '@/shared/lib/time/day-key';
+import { addDaysToKey, type DayKey } from '../../src/shared/lib/time/day-key';
 
 export const TIME_ZONE = 'Asia/Taipei';
 process.env.TZ = TIME_ZONE;

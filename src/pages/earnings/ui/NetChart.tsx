@@ -5,6 +5,7 @@ import Svg, { Line, Rect } from 'react-native-svg';
 import { useMoneyFormatter } from '@/entities/settings';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
+import { joinParts } from '@/shared/lib/text';
 import type { DayKey } from '@/shared/lib/time';
 import { Pressable, Text, useThemeColors } from '@/shared/ui';
 
@@ -16,6 +17,7 @@ const VALUE_WIDTH = 120;
 const AXIS_LABEL_WIDTH = 44;
 const EMPTY_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 26;
+const UNSELECTED_OPACITY = 0.22;
 const DAYS_PER_WEEK = 7;
 
 type Days = Earnings['days'];
@@ -45,10 +47,35 @@ function findBestDay(days: Days): DayKey | undefined {
   return best.net > 0 ? best.day : undefined;
 }
 
+interface BarLabelProps {
+  bar: ReturnType<typeof layOutBars>['bars'][number];
+  chartWidth: number;
+  isWeek: boolean;
+}
+
+/** A month's bars are narrower than the label, so it names the day and sits above all of them. */
+function BarLabel({ bar, chartWidth, isWeek }: BarLabelProps) {
+  const { formatShortDay } = useFormatters();
+  const left = bar.centerX - VALUE_WIDTH / 2;
+  const centred = { left, width: VALUE_WIDTH, alignItems: 'center' } as const;
+  const edge = left < 0 ? { left: 0 } : { right: 0 };
+  const isAtEdge = !isWeek && (left < 0 || left + VALUE_WIDTH > chartWidth);
+  return (
+    <View
+      className="absolute"
+      style={[isAtEdge ? edge : centred, { top: isWeek ? bar.y - VALUE_HEIGHT + 2 : 2 }]}
+    >
+      <Text variant="caption" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {joinParts([!isWeek && formatShortDay(bar.day), formatAmount(bar.net)])}
+      </Text>
+    </View>
+  );
+}
+
 /** Net income by day. The best day is selected until a bar is tapped. */
 export function NetChart({ days }: { days: Days }) {
   const { t } = useTranslation('earnings');
-  const { formatDay, formatShortDay, formatWeekday } = useFormatters();
+  const { formatDay, formatWeekday } = useFormatters();
   const formatMoney = useMoneyFormatter();
   const colors = useThemeColors();
   const [width, setWidth] = useState(0);
@@ -57,11 +84,6 @@ export function NetChart({ days }: { days: Days }) {
   const selectedDay = days.some(({ day }) => day === tappedDay) ? tappedDay : findBestDay(days);
   const selected = bars.find(({ day }) => day === selectedDay);
   const isWeek = days.length === DAYS_PER_WEEK;
-
-  function getBarColor({ day, net }: Days[number]): string {
-    if (net < 0) return day === selectedDay ? colors.danger : colors['danger-tint'];
-    return day === selectedDay ? colors.accent : colors['accent-tint'];
-  }
 
   return (
     <View
@@ -79,7 +101,8 @@ export function NetChart({ days }: { days: Days }) {
             width={barWidth}
             height={bar.height}
             rx={Math.min(barWidth / 4, bar.height / 2)}
-            fill={getBarColor(bar)}
+            fill={bar.net < 0 ? colors.danger : colors.accent}
+            opacity={bar === selected ? 1 : UNSELECTED_OPACITY}
           />
         ))}
       </Svg>
@@ -98,22 +121,7 @@ export function NetChart({ days }: { days: Days }) {
             </View>
           ))}
       </View>
-      {selected && (
-        <View
-          className="absolute items-center"
-          style={{
-            top: isWeek ? selected.y - VALUE_HEIGHT + 2 : 0,
-            left: isWeek
-              ? selected.centerX - VALUE_WIDTH / 2
-              : Math.min(Math.max(selected.centerX - VALUE_WIDTH / 2, 0), width - VALUE_WIDTH),
-            width: VALUE_WIDTH,
-          }}
-        >
-          <Text variant="caption" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {`${isWeek ? '' : `${formatShortDay(selected.day)} · `}${formatAmount(selected.net)}`}
-          </Text>
-        </View>
-      )}
+      {selected && <BarLabel bar={selected} chartWidth={width} isWeek={isWeek} />}
       <View className="absolute inset-0 flex-row">
         {days.map(({ day, net }) => (
           <Pressable

@@ -1,3 +1,4 @@
+export * from './model/approach';
 export * from './model/connection';
 export * from './model/delay-tolerance';
 export { CONFLICT_WINDOW_MS } from './model/find-connections';

@@ -56,6 +56,10 @@ export function createSettingsChange(accountId: string, fields: Partial<Settings
   return createChange(settingsCollection, accountId, fields);
 }
 
+export function getHome({ homeText, homeLat, homeLng }: Settings) {
+  return homeText ? { text: homeText, lat: homeLat, lng: homeLng } : null;
+}
+
 export function useSettings(): Settings {
   return useLocalState(selectSettings);
 }

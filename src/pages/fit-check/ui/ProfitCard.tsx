@@ -1,14 +1,13 @@
 import { View } from 'react-native';
 
-import { useMoneyFormatter, useSettings } from '@/entities/settings';
-import { estimateCost, type Connection, type Trip } from '@/entities/trip';
+import { getHome, useMoneyFormatter, useSettings } from '@/entities/settings';
+import { estimateCost, findApproach, type Connection, type Trip } from '@/entities/trip';
 import { useRouteEstimate } from '@/features/schedule';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib/text';
 import { Card, Text, TitleBlock } from '@/shared/ui';
 
 import type { AmountsControl } from '../model/amounts-form';
-import { findEmptyDrive } from '../model/empty-drive';
 import { AmountField } from './AmountField';
 
 interface BreakdownProps {
@@ -23,16 +22,17 @@ function Breakdown({ trip, connections, fare, cost, costPerKm }: BreakdownProps)
   const { t } = useTranslation('fitCheck');
   const { formatKm } = useFormatters();
   const formatMoney = useMoneyFormatter();
-  const emptyDrive = findEmptyDrive(trip, connections, useSettings());
-  const { estimate } = useRouteEstimate(emptyDrive?.waypoints ?? []);
-  const emptyKm = emptyDrive?.waypoints.length === 0 ? 0 : estimate?.km;
+  const home = getHome(useSettings());
+  const approach = findApproach(trip, connections, home);
+  const { estimate } = useRouteEstimate(approach ? [approach.origin, approach.destination] : []);
+  const emptyDriveLabel = t(approach?.origin === home ? 'profit.emptyFrom.home' : 'profit.emptyFrom.trip');
 
   const deductions: { label: string; amount: number | null }[] = [
     { label: t('cost.estimate'), amount: cost },
-    emptyDrive && emptyKm !== undefined
+    estimate
       ? {
-          label: joinParts([t(`profit.emptyFrom.${emptyDrive.from}`), formatKm(emptyKm)]),
-          amount: estimateCost(emptyKm, costPerKm, 0),
+          label: joinParts([emptyDriveLabel, formatKm(estimate.km)]),
+          amount: estimateCost(estimate.km, costPerKm, 0),
         }
       : { label: t('profit.emptyUnknown'), amount: null },
     ...(trip.commissionAmount ? [{ label: t('profit.commission'), amount: trip.commissionAmount }] : []),

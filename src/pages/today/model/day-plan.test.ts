@@ -1,8 +1,8 @@
 import { buildSchedule, buildTrip, toInstant } from '@test/builders/trip';
 
-import { createTripIndex, listTripConnections, type TimedTrip, type TripFields } from '@/entities/trip';
+import { createTripIndex, findApproach, listTripConnections, type TimedTrip, type TripFields } from '@/entities/trip';
 
-import { findApproach, findFeaturedTrip, findShortRest, getLeaveByAt, listOverdueTrips } from './day-plan';
+import { findFeaturedTrip, findShortRest, getLeaveByAt, listOverdueTrips } from './day-plan';
 
 const TOMORROW = '2027-01-16';
 const HOME = { text: 'Home', lat: 25, lng: 121 };

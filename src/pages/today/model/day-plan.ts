@@ -1,10 +1,7 @@
 import {
-  getDestination,
   getEndAt,
-  getOrigin,
   isScheduled,
-  type Connection,
-  type Stop,
+  type Approach,
   type TimedTrip,
   type TripIndex,
 } from '@/entities/trip';
@@ -24,8 +21,6 @@ const MINIMUM_REST_MS = 6 * HOUR_MS;
 const MORNING_START_MINUTE = 3 * 60;
 const EARLY_END_MINUTE = 9 * 60;
 const OVERDUE_PERIOD_MS = 30 * DAY_MS;
-/** With more free time than this, the driver is assumed to go home between trips. */
-const RETURN_HOME_GAP_MIN = 4 * 60;
 
 /** The trip in progress, or else the next one of today or of the coming hours. */
 export function findFeaturedTrip(index: TripIndex, now: number): TimedTrip | undefined {
@@ -77,28 +72,6 @@ export function findShortRest(index: TripIndex, now: number): { startAt: number;
   const rest = { startAt: Math.max(...nightEnds), endAt: firstMorningTrip.pickupAt };
   // A negative rest is an overlap, which has its own badge.
   return rest.endAt >= rest.startAt && rest.endAt - rest.startAt < MINIMUM_REST_MS ? rest : null;
-}
-
-export interface Approach {
-  origin: Stop;
-  destination: Stop;
-  /** When the driver is free to leave; null from home. */
-  freeAt: number | null;
-}
-
-/** The empty drive to the pick-up of `trip`: from the last drop-off, or from home after a long break. */
-export function findApproach(
-  trip: TimedTrip,
-  connections: readonly Connection[],
-  home: Stop | null,
-): Approach | null {
-  const previous = connections
-    .filter(({ later, gapMin }) => later.id === trip.id && gapMin < RETURN_HOME_GAP_MIN)
-    .sort((first, second) => first.gapMin - second.gapMin)[0]?.earlier;
-  const origin = previous ? getDestination(previous) : home;
-  const destination = getOrigin(trip);
-  const freeAt = previous && previous.status !== 'completed' ? getEndAt(previous) : null;
-  return origin && destination ? { origin, destination, freeAt } : null;
 }
 
 /** Includes the buffer, as far as the previous trip leaves time for it. */

@@ -8,7 +8,11 @@ test.beforeEach(async ({ page, account, openApp }) => {
   await page.getByRole('button', { name: 'Fit check' }).click();
 });
 
-test('a pasted order that clashes is moved to a time that fits and saved with all its details', async ({ page, t, account }) => {
+test('a pasted order that clashes is moved to a time that fits and saved with all its details', async ({
+  page,
+  t,
+  account,
+}) => {
   await pasteOrder(page, t, '16/1 05:30 Neihu to Taoyuan Airport T2, flight BR198, 3 pax 4 bags, NT$1200');
   await expect(getVisibleText(page, 'Overlaps by 15 min')).toBeVisible();
 
@@ -22,7 +26,13 @@ test('a pasted order that clashes is moved to a time that fits and saved with al
   await expect
     .poll(() => account.pullTrips())
     .toContainEqual(
-      expect.objectContaining({ flightNo: 'BR198', paxCount: 3, luggageCount: 4, fare: '1200.00', costs: '40.00' }),
+      expect.objectContaining({
+        flightNo: 'BR198',
+        paxCount: 3,
+        luggageCount: 4,
+        fare: '1200.00',
+        costs: '40.00',
+      }),
     );
 });
 

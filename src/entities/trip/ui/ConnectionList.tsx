@@ -6,7 +6,7 @@ import { toDayKey } from '@/shared/lib/time';
 import { Card, Text } from '@/shared/ui';
 
 import type { Connection } from '../model/connection';
-import { compareByPickup, type TimedTrip } from '../model/interval';
+import { compareByPickup, isEndGuessed, type TimedTrip } from '../model/interval';
 import { ConnectionLine } from './ConnectionLine';
 import { useEndTimeFormatter, useRouteFormatter } from './TripRoute';
 
@@ -30,7 +30,7 @@ function TripRow({ trip, isOnOtherDay, tag }: TripRowProps) {
           </Text>
         )}
         <Text variant="callout" weight="bold" isTabular>
-          {`${formatTime(trip.pickupAt)}–${formatEndTime(trip)}`}
+          {`${formatTime(trip.pickupAt)}${isEndGuessed(trip) ? ' – ' : '–'}${formatEndTime(trip)}`}
         </Text>
       </View>
       <Text variant="callout" numberOfLines={2} className="flex-1">

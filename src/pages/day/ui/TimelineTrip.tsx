@@ -21,7 +21,7 @@ import { Icon, Pressable, Text, TONE_BACKGROUNDS, TONE_COLORS, type Tone } from 
 
 import type { TripBlock } from '../model/timeline-blocks';
 
-/** From this length a block has room for wrapped lines, and its end may be off screen. */
+/** From this length a block has room for four lines, and its end may be off screen. */
 const TALL_BLOCK_MS = 1.5 * HOUR_MS;
 
 interface TimelineTripProps {
@@ -66,7 +66,7 @@ export function TimelineTrip(props: TimelineTripProps) {
   const { title, detail } = useBlockText(props);
   const restingTone: Tone = isTripOver(block.trip, useNow()) ? 'neutral' : 'accent';
   const tone = conflict ? CONFLICT_STYLES[conflict].tone : restingTone;
-  const lineCount = block.end - block.start >= TALL_BLOCK_MS ? 2 : 1;
+  const durationMs = block.end - block.start;
 
   return (
     <Pressable
@@ -81,14 +81,14 @@ export function TimelineTrip(props: TimelineTripProps) {
         <Text
           variant="label"
           color={tone === 'neutral' ? 'secondary' : TONE_COLORS[tone]}
-          numberOfLines={lineCount}
+          numberOfLines={durationMs >= HOUR_MS ? 2 : 1}
           className="flex-1"
         >
           {title}
         </Text>
         {conflict && <Icon name={CONFLICT_STYLES[conflict].icon} size={15} color={TONE_COLORS[tone]} />}
       </View>
-      <Text variant="caption" color="secondary" numberOfLines={lineCount}>
+      <Text variant="caption" color="secondary" numberOfLines={durationMs >= TALL_BLOCK_MS ? 2 : 1}>
         {detail}
       </Text>
     </Pressable>

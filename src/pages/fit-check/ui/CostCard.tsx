@@ -19,23 +19,24 @@ interface CostCardProps {
 }
 
 export function CostCard({ estimate, cost, control }: CostCardProps) {
-  const { t } = useTranslation('fitCheck');
-  const { formatKm, formatDuration, formatNumber } = useFormatters();
+  const { t } = useTranslation(['fitCheck', 'format']);
+  const { formatDuration, formatNumber } = useFormatters();
   const formatMoney = useMoneyFormatter();
   const { costPerKm } = useSettings();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // Unlike formatKm it keeps the decimal, so that the formula gives the cost above it.
+  const formatDistance = (km: number) => t('format:km', { value: formatNumber(km) });
 
   function formatFormula(rate: string): string {
     if (!estimate) return t('cost.rate', { rate });
-    // Unrounded, so that the formula gives the cost above it.
-    return t('cost.formula', { distance: formatNumber(estimate.km), rate });
+    return t('cost.formula', { distance: formatDistance(estimate.km), rate });
   }
 
   return (
     <Card className="gap-3">
       <StatRow
         stats={[
-          { label: t('cost.distance'), value: estimate ? formatKm(estimate.km) : UNKNOWN_VALUE },
+          { label: t('cost.distance'), value: estimate ? formatDistance(estimate.km) : UNKNOWN_VALUE },
           {
             label: t(estimate?.isApproximate ? 'cost.approximateDrive' : 'cost.drive'),
             value: estimate ? formatDuration(estimate.durationMin) : UNKNOWN_VALUE,

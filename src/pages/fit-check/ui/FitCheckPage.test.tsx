@@ -2,7 +2,7 @@ import { buildTrip, toInstant } from '@test/builders/trip';
 import { enterAddress } from '@test/enter-address';
 import { mockApi, respondWithError } from '@test/mocks/api';
 import { renderScreen, setCurrentTime } from '@test/render-screen';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 type Setup = Parameters<typeof renderScreen>[1];
 
@@ -43,7 +43,7 @@ async function pasteOrders(order: object, ...additionalOrders: object[]) {
     { trips, settings: { costPerKm: 500 } },
   );
   services.device.clipboardText = 'message';
-  fireEvent.press(screen.getByRole('button', { name: 'Paste order' }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Paste order' })));
 }
 
 beforeEach(() => {
@@ -87,6 +87,14 @@ describe('money', () => {
     await checkTrip('11:00');
     fireEvent.changeText(screen.getByLabelText('Tolls'), '４０');
     expect(await screen.findByText('NT$240')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [451, 'NT$180'],
+    [31, 'NT$12.40'],
+  ])('at %i hundredths per km shows the cost as %s', async (costPerKm, expected) => {
+    await checkTrip('11:00', { settings: { costPerKm } });
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
   it('shows no cost while the tolls are not an amount', async () => {

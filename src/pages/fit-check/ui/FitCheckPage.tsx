@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { ParsedOrder } from '@/entities/capture';
 import { useSettings } from '@/entities/settings';
-import { ConnectionList, estimateCost, listWaypoints } from '@/entities/trip';
+import { ConnectionList, listWaypoints } from '@/entities/trip';
 import { useTranslation } from '@/shared/i18n';
 import { formatMoneyInput } from '@/shared/lib/money';
 import { useToday } from '@/shared/lib/time';
@@ -11,6 +11,7 @@ import { Button, Screen, StackHeader, useLeaveGuard } from '@/shared/ui';
 
 import { useAmountsForm } from '../model/amounts-form';
 import { buildPrefill, changePickupAt, createCandidate } from '../model/candidate';
+import { estimateRoundedCost } from '../model/rounded-cost';
 import { useFitResult } from '../model/useFitResult';
 import { usePastedOrders } from '../model/usePastedOrders';
 import { CostCard } from './CostCard';
@@ -38,7 +39,7 @@ export function FitCheckPage() {
   const fare = amounts?.fare ?? null;
   const cost =
     estimate && amounts && costPerKm !== null
-      ? estimateCost(estimate.km, costPerKm, amounts.tolls ?? 0)
+      ? estimateRoundedCost(estimate.km, costPerKm, amounts.tolls ?? 0)
       : null;
   const pastedOrder = pasteState.kind === 'pasted' ? pasteState.orders[pasteState.index] : undefined;
 

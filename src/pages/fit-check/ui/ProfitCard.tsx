@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 
 import { getHome, useMoneyFormatter, useSettings } from '@/entities/settings';
-import { estimateCost, findApproach, type Connection, type Trip } from '@/entities/trip';
+import { findApproach, type Connection, type Trip } from '@/entities/trip';
 import { useRouteEstimate } from '@/features/schedule';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib/text';
 import { Card, Text, TitleBlock } from '@/shared/ui';
 
 import type { AmountsControl } from '../model/amounts-form';
+import { estimateRoundedCost } from '../model/rounded-cost';
 import { AmountField } from './AmountField';
 
 interface BreakdownProps {
@@ -32,7 +33,7 @@ function Breakdown({ trip, connections, fare, cost, costPerKm }: BreakdownProps)
     estimate
       ? {
           label: joinParts([emptyDriveLabel, formatKm(estimate.km)]),
-          amount: estimateCost(estimate.km, costPerKm, 0),
+          amount: estimateRoundedCost(estimate.km, costPerKm, 0),
         }
       : { label: t('profit.emptyUnknown'), amount: null },
     ...(trip.commissionAmount ? [{ label: t('profit.commission'), amount: trip.commissionAmount }] : []),

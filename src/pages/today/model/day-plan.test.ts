@@ -1,6 +1,12 @@
 import { buildSchedule, buildTrip, toInstant } from '@test/builders/trip';
 
-import { createTripIndex, findApproach, listTripConnections, type TimedTrip, type TripFields } from '@/entities/trip';
+import {
+  createTripIndex,
+  findApproach,
+  listTripConnections,
+  type TimedTrip,
+  type TripFields,
+} from '@/entities/trip';
 
 import { findFeaturedTrip, findShortRest, getLeaveByAt, listOverdueTrips } from './day-plan';
 

@@ -1,10 +1,4 @@
-import {
-  getEndAt,
-  isScheduled,
-  type Approach,
-  type TimedTrip,
-  type TripIndex,
-} from '@/entities/trip';
+import { getEndAt, isScheduled, type Approach, type TimedTrip, type TripIndex } from '@/entities/trip';
 import {
   addDaysToKey,
   combineDayAndTime,

@@ -12,7 +12,7 @@ interface DayNumberProps {
 }
 
 function getColor({ day, today, isSelected }: DayNumberProps): TextColor {
-  if (isSelected) return day === today ? 'on-accent' : 'canvas';
+  if (isSelected) return 'canvas';
   if (day === today) return 'accent';
   return day < today ? 'muted' : 'primary';
 }
@@ -27,7 +27,7 @@ export function DayNumber(props: DayNumberProps) {
       collapsable={false}
       className={clsx(
         'h-8 w-8 items-center justify-center rounded-full',
-        isSelected ? (isToday ? 'bg-accent' : 'bg-primary') : isToday && 'bg-accent-tint',
+        isSelected ? 'bg-primary' : isToday && 'bg-accent-tint',
       )}
     >
       <Text

@@ -32,7 +32,7 @@ export function AmountField({ control, name, warning }: AmountFieldProps) {
       error={fieldState.error?.message}
       warning={warning}
       style={{ textAlign: 'right' }}
-      className="w-[44%]"
+      className="w-[40%]"
     />
   );
 }

@@ -16,8 +16,8 @@ CONFIDENCE_BY_REASON: dict[ReasonCode, float] = {
     "date_rolled_over": 0.4,
 }
 PLACE_FIELDS = ("origin_text", "dest_text", "stops")
-# In these fields a misread character still gives a well-formed value.
-OCR_SENSITIVE_FIELDS = (*PLACE_FIELDS, "passenger_name", "passenger_phone", "flight_no", "sign_text")
+# OCR marks the characters that it doubts, but it misreads the rare characters of names without doubt.
+OCR_SENSITIVE_FIELDS = ("passenger_name",)
 TRIP_FIELDS = (*PLACE_FIELDS, "pickup_at", "pickup_date", "direction", "airport", "flight_no", "fare")
 
 
@@ -31,12 +31,16 @@ def apply_order_doubts(readings: Readings, input_kind: InputKind, is_only_order:
         return _doubt_fields(readings, "speech_recognition", *readings)
     # An incomplete order may be a part of its neighbor that was cut off.
     if not is_only_order and not _is_complete(readings):
-        readings = _doubt_fields(readings, "inferred", *TRIP_FIELDS)
+        readings = doubt_trip(readings)
     return (
         _doubt_fields(readings, "text_recognition", *OCR_SENSITIVE_FIELDS)
         if input_kind == "image"
         else readings
     )
+
+
+def doubt_trip(readings: Readings) -> Readings:
+    return _doubt_fields(readings, "inferred", *TRIP_FIELDS)
 
 
 def _doubt_fields(readings: Readings, reason_code: ReasonCode, *field_names: str) -> Readings:

@@ -51,9 +51,17 @@ class _Cutter:
                 return earlier_index
             if slot in TIME_SLOTS and fact.topic in TIME_SLOTS and self._are_list_items(earlier, token):
                 return earlier_index
+        if fact.topic == "amendment":
+            return self._find_time_on_earlier_line(token)
         first_index = min(self._slot_indexes.values(), default=index)
         starts_return_leg = fact.value == "return_leg" and "leg" not in self._slot_indexes
         return first_index if starts_return_leg and index - first_index > MAX_LEG_PREFIX_LENGTH else None
+
+    def _find_time_on_earlier_line(self, token: Token) -> int | None:
+        indexes = (self._slot_indexes.get(slot) for slot in TIME_SLOTS)
+        return next(
+            (at for at in indexes if at is not None and self._tokens[at].line_index < token.line_index), None
+        )
 
     def _are_list_items(self, earlier: Token, token: Token) -> bool:
         lines = {earlier.line_index, token.line_index}

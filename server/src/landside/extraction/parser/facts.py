@@ -5,7 +5,7 @@ from datetime import date
 from typing import NamedTuple
 
 from landside.extraction.parser.calendar import resolve_date
-from landside.extraction.parser.tokens import Kind, Token, look_up_tag
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains, group_tokens, look_up_tag, select
 
 SLOTS_BY_TIME_ROLE: dict[str | None, str] = {
     None: "time",
@@ -31,7 +31,6 @@ TOPICS_BY_KIND = {
 }
 TOPICS_BY_TAG = {
     "charter": "charter",
-    "cancel": "cancel",
     "same_place": "same_place",
     "fetch": "airport",
     "deliver": "airport",
@@ -42,7 +41,7 @@ TOPICS_BY_TAG = {
 class Fact(NamedTuple):
     topic: str
     # Set for the topics of which an order has one value, its slots:
-    # date, time, flight_time, flight, direction and leg.
+    # date, time, flight_time, flight, direction, leg and amendment.
     value: Hashable = None
 
 
@@ -53,7 +52,17 @@ def collect_facts(tokens: list[Token], today: date) -> Facts:
     facts = (
         (token, _find_slot(token, today) or _find_topic(token)) for token in tokens if not token.is_superseded
     )
-    return {token: fact for token, fact in facts if fact}
+    cues = filter(None, map(_find_amendment_cue, group_tokens(tokens, Gap.LINE)))
+    amendment_facts = {cue: Fact("amendment", cue.line_index) for cue in cues}
+    return {token: fact for token, fact in facts if fact} | amendment_facts
+
+
+def _find_amendment_cue(line: list[Token]) -> Token | None:
+    """Return the cue of a line that changes or cancels a trip that it names: 1/20 王小姐 改成 05:30."""
+    cues = [cue for cue in select(line, "change", "cancel") if not cue.is_a("weak_change") and not cue.label]
+    has_subject = contains(line, Kind.DATE, Kind.NAME, Kind.TIME, Kind.FLIGHT)
+    is_own_item = has_subject and line[0].kind is not Kind.LABEL and not contains(line, "corrects_other_line")
+    return cues[0] if cues and is_own_item else None
 
 
 def _find_slot(token: Token, today: date) -> Fact | None:

@@ -62,8 +62,8 @@ def _classify_order(
 
 
 def _drop_guessed_route(readings: Readings) -> Readings:
-    """A change without a place must not replace the trip's direction and airport with guesses."""
-    if readings.keys() & PLACE_FIELDS:
+    """A change to part of a trip must not replace the trip's direction and airport with guesses."""
+    if readings.keys() & PLACE_FIELDS and get_value(readings, "direction") != "other":
         return readings
     return {
         name: reading
@@ -81,8 +81,9 @@ def _replaces(later: ClassifiedOrder, order: ClassifiedOrder) -> bool:
     if order.intent == "cancel":
         return False
     if later.intent == "cancel":
-        stated_fields = [name for name in TRIP_FIELDS if name in later.old_readings]
-        return "pickup_at" in stated_fields and _agree(later.old_readings, order.readings, *stated_fields)
+        stated_fields = later.old_readings.keys() & {"pickup_date", *TRIP_FIELDS, *PASSENGER_FIELDS}
+        is_identified = not stated_fields.isdisjoint(("pickup_at", "flight_no", "passenger_name"))
+        return is_identified and _agree(later.old_readings, order.readings, *stated_fields)
     if not _agree(later.readings, order.readings, "direction", *PASSENGER_FIELDS):
         return False
     is_resent = later.intent == "update" and bool(later.readings.keys() & PASSENGER_FIELDS)

@@ -30,6 +30,17 @@ def complete_round_trip(orders: list[Order], readings: list[Readings]) -> None:
         leg.update({name: other_leg[name] for name in shared_fields if name in other_leg and name not in leg})
         _complete_places(leg, other_leg)
         _complete_airport(leg, other_leg)
+    _review_shared_fare(*readings)
+
+
+def _review_shared_fare(outbound: Readings, inbound: Readings) -> None:
+    """A single price may be that of both legs together."""
+    fares = [leg["fare"] for leg in (outbound, inbound) if "fare" in leg]
+    if len({fare.token for fare in fares}) != 1 or _is_priced_per_leg(inbound):
+        return
+    for leg in (outbound, inbound):
+        if "fare" in leg:
+            leg["fare"] = leg["fare"].doubt("inferred", round(leg["fare"].value / 2, 2))
 
 
 def _is_priced_per_leg(leg: Readings) -> bool:

@@ -76,23 +76,27 @@ def _differ(first: Segment, second: Segment, slot: str) -> bool:
 
 def _are_distinct(first: Segment, second: Segment) -> bool:
     common_topics = first.topics & second.topics
+    if _is_separate_amendment(first, second):
+        return True
     if not (first.has(*SCHEDULE_TOPICS) and second.has(*SCHEDULE_TOPICS)):
         return _differ(first, second, "flight") and "person" in common_topics
     if first.has("charter"):
         return _is_new_after_charter(first, second)
     is_return = second.slots.get("leg") == "return_leg" != first.slots.get("leg")
-    is_later_cancellation = second.has("cancel") and not first.has("cancel") and "time" in common_topics
-    if (
-        is_return
-        or is_later_cancellation
-        or _differ(first, second, "flight")
-        or _differ(first, second, "direction")
-    ):
+    if is_return or _differ(first, second, "flight") or _differ(first, second, "direction"):
         return True
     has_own_line_or_date = second.tokens[0].gap_before >= Gap.LINE or second.has("date")
     if not has_own_line_or_date and not (_is_whole_trip(first) and _is_whole_trip(second)):
         return False
     return _have_separate_schedules(first, second) and _has_route(first) and _has_route(second)
+
+
+def _is_separate_amendment(first: Segment, second: Segment) -> bool:
+    if second.tokens[0].gap_before < Gap.LINE:
+        return False
+    if second.has("amendment"):
+        return first.has("amendment", *TIME_TOPICS)
+    return first.has("amendment") and _differ(first, second, "date") and _has_route(second)
 
 
 def _is_new_after_charter(charter: Segment, second: Segment) -> bool:
@@ -122,7 +126,10 @@ def _have_separate_schedules(first: Segment, second: Segment) -> bool:
         and abs((second_day - first_day).days) > 1
     ):
         return all(segment.has(*TIME_TOPICS, "flight", "direction") for segment in (first, second))
-    return first.has(*TIME_TOPICS) and second.has(*TIME_TOPICS) and {"place", "airport"} <= common_topics
+    has_flight = first.has("flight", "airport", "direction") or second.has("flight", "airport", "direction")
+    is_other_day = _differ(first, second, "date") and not has_flight
+    is_other_trip = is_other_day or {"place", "airport"} <= common_topics
+    return is_other_trip and first.has(*TIME_TOPICS) and second.has(*TIME_TOPICS)
 
 
 def _has_route(segment: Segment) -> bool:

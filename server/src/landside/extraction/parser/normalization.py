@@ -48,12 +48,22 @@ SPELLING_REWRITES = (
     (re.compile(r"\(emoji\)"), " "),
     *((re.compile(rf"\({name}\)"), str(digit)) for digit, name in enumerate(DIGIT_NAMES)),
     (re.compile(r"\bd/o\b"), "drop off"),
+    (
+        re.compile(r"(?<=\b(?:tpe|tsa|khh|lhr|jfk|hkg|nrt|hnd))t(?=\d\b)"),
+        " t",
+    ),  # OCR drops the space of TPE T1.
     (re.compile(r"\bo(?=\d:[\do]{2})|(?<=\d:\d)o\b|(?<=\b\d)o(?=:\d\d)"), "0"),  # OCR reads 05:30 as O5:3O.
     (re.compile(r"\ba(?= (?:hundred|thousand)\b)"), "one"),
     (
         re.compile(r"(?<=[a-z])-(?=(?:one|two|three|four|five|six|seven|eight|nine|first|second|thir|fif))"),
         " ",
     ),
+)
+# Where only a number fits, a transcript's "to" and "for" are "two" and "four".
+NUMBER_POSITION = r"(?:(?<=\bat ){0}|(?<=(?<!th )terminal ){0}|(?<!\bis )\b{0}(?= (?:{1}|hours)\b))\b"
+HOMOPHONE_REWRITES = tuple(
+    (re.compile(NUMBER_POSITION.format(spelling, "|".join(sorted(COUNT_NOUNS)))), number)
+    for spelling, number in (("too?", "two"), ("for", "four"))
 )
 # In double-spaced text, a blank line means no more than a line break.
 SINGLE_LINE_BREAK_PATTERN = re.compile(r"[^\n]\n[^\n]")
@@ -101,10 +111,14 @@ class NormalizedText:
         return self.replace_ranges((*match.span(), replacement) for match in pattern.finditer(self.text))
 
 
-def normalize_text(original: str) -> NormalizedText:
+def normalize_text(original: str, is_speech: bool = False) -> NormalizedText:
     """Fold width, case, Han variants, whitespace and English number words."""
     normalized = _fold_characters(original)
-    for pattern, replacement in (*SPELLING_REWRITES, *WHITESPACE_REWRITES):
+    for pattern, replacement in (
+        *SPELLING_REWRITES,
+        *WHITESPACE_REWRITES,
+        *(HOMOPHONE_REWRITES if is_speech else ()),
+    ):
         normalized = normalized.rewrite_matches(pattern, replacement)
     if not SINGLE_LINE_BREAK_PATTERN.search(normalized.text.strip()):
         normalized = normalized.rewrite_matches(DOUBLE_LINE_BREAK_PATTERN, "\n")

@@ -37,7 +37,7 @@ def parse_orders(text: str, context: ParseContext) -> list[ExtractedOrder]:
 
 
 def tokenize_text(text: str, context: ParseContext) -> Message:
-    message = Message(normalize_text(text), context)
+    message = Message(normalize_text(text, is_speech=context.input_kind == "speech"), context)
     mask_noise(message)
     recognize_labels(message)
     recognize_tokens(message)

@@ -58,12 +58,17 @@ def _lacks_schedule(tokens: list[Token]) -> bool:
 
 
 def _split_heading(tokens: list[Token]) -> tuple[list[Token], list[Token]]:
-    length = sum(map(len, takewhile(_lacks_schedule, group_tokens(tokens, Gap.SENTENCE))))
-    return (tokens[:length], tokens[length:]) if length < len(tokens) else ([], tokens)
+    """Split before the first sentence with a time or a flight or, in an order without those, a date."""
+    kinds = (Kind.DATE,) if _lacks_schedule(tokens) else (Kind.TIME, Kind.FLIGHT)
+    heading = takewhile(lambda sentence: not contains(sentence, *kinds), group_tokens(tokens, Gap.SENTENCE))
+    length = sum(map(len, heading)) % len(tokens)
+    return tokens[:length], tokens[length:]
 
 
 def _find_closing_lines(first_body: list[Token], last_body: list[Token]) -> list[Token]:
     """Return the end of the last order that applies to all orders, as the first has no such part."""
+    if _lacks_schedule(last_body):
+        return []
     sentences = list(takewhile(_lacks_schedule, reversed(group_tokens(last_body, Gap.SENTENCE))))
     closing = [token for sentence in reversed(sentences) for token in sentence]
     if closing and not _lacks_schedule(group_tokens(first_body, Gap.SENTENCE)[-1]):

@@ -14,10 +14,10 @@ PLACE_SUFFIX_TAGS = load_tags("place_suffixes")
 ROUTE_CUES = ("to", "from", "located", "arrow")
 
 HAN_VALUE = r"{han}{2,5}?(?: ?{title_after})?(?=等\x00|(?!{han}))"
-LATIN_VALUE = r"(?:[a-z]+, ?)?[a-z][a-z.'/ -]{0,38}[a-z](?![a-z\d])"
+LATIN_VALUE = r"(?:[a-z]+, ?)?[a-z][a-z.'/& -]{0,38}[a-z](?![a-z\d])"
 KANA_OR_HANGUL_VALUE = r"[\u3040-\u30ff\uac00-\ud7af][\u3040-\u30ff\uac00-\ud7af ]{1,11}"
 LABELED_VALUE_PATTERN = compile_pattern(rf"{HAN_VALUE}|{LATIN_VALUE}|{KANA_OR_HANGUL_VALUE}")
-VALUE_END_PATTERN = compile_pattern(r" (?:[-/]|{name_terminator})(?: |$)")
+VALUE_END_PATTERN = compile_pattern(r" (?:[-/]|{name_terminator})(?: (?!mrs)|$)")
 INTRODUCED_NAME_PATTERN = compile_pattern(
     r"{name_introduction}(?P<name>{surname}{han}{1,2}?)(?=(?!{han})|电话|手机|[他她我])"
 )

@@ -37,7 +37,7 @@ def _replace_run(message: Message, run: list[Token]) -> list[Token]:
     if _has_name(parts):
         return [_build_place(message, parts), *run[len(parts) :]]
     # "The hotel" is one that the message names elsewhere.
-    for part in select(parts, "hotel"):
+    for part in select(parts, "hotel", "venue"):
         part.add_tags("same_place")
     return run
 

@@ -17,7 +17,15 @@ def find_airport(order: Order, places: list[Token]) -> Token | None:
         if implied := [place for place in namesakes if _stands_for_airport(place, order, places)]:
             return max(implied, key=lambda place: (is_beside_flight_cue(place), _is_shorthand(place)))
     unnamed = (airport for airport in order.find_tokens(Kind.AIRPORT) if not airport.value)
-    return next(filter(_is_in_route, unnamed), None)
+    return next(filter(_is_in_route, unnamed), None) or _find_foreign_airport(order, places)
+
+
+def _find_foreign_airport(order: Order, places: list[Token]) -> Token | None:
+    """Accept an airport abroad if nothing places the trip in the driver's country."""
+    if contains(places, "known_area", "landmark", "street_name"):
+        return None
+    route_ends = [airport for airport in order.select(Kind.AIRPORT) if airport.value and airport.role]
+    return next((airport for airport in route_ends if not _is_far_end(airport)), None)
 
 
 def is_beside_flight_cue(place: Token) -> bool:
@@ -44,12 +52,15 @@ def _is_local(airport: Token) -> bool:
     return airport.value is not None and (is_route_end or not airport.is_a("abroad"))
 
 
+def _is_far_end(airport: Token) -> bool:
+    """Match "BA1326 from Edinburgh" and "flying to LAX"."""
+    is_about_flight = airport.left.follows(Kind.FLIGHT, "flight", "arrival") or airport.follows("departure")
+    return airport.follows("from", "to") and is_about_flight
+
+
 def _rank_airport(airport: Token) -> tuple[bool, bool, bool]:
     is_route_end = airport.has_label("pickup", "dropoff", "airport") or airport.precedes(Kind.TERMINAL)
-    # "BA1326 from Edinburgh", "flying to LAX"
-    is_about_flight = airport.left.follows(Kind.FLIGHT, "flight", "arrival") or airport.follows("departure")
-    is_far_end = airport.follows("from", "to") and is_about_flight
-    return is_route_end, not is_far_end, airport.role is not None
+    return is_route_end, not _is_far_end(airport), airport.role is not None
 
 
 def _is_in_route(airport: Token) -> bool:

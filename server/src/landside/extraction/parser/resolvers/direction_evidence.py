@@ -53,7 +53,7 @@ def list_weights(
         place = max(places, key=score_place)
         weight = LABELED_PLACE_WEIGHT if has_place_label(place) else ROUTE_CUE_WEIGHT
         yield weight * PLACE_SIGNS_BY_ROLE.get(place.role, 0.0)
-    yield from _weigh_circumstances(order)
+    yield from _weigh_circumstances(order, airport)
 
 
 def _compare_tags(tokens: list[Token], positive_tag: str, negative_tag: str) -> int:
@@ -119,10 +119,12 @@ def _weigh_airport(airport: Token, places: list[Token]) -> float:
     return ROUTE_CUE_WEIGHT * sign + WORD_ORDER_WEIGHT * word_order
 
 
-def _weigh_circumstances(order: Order) -> Iterator[float]:
+def _weigh_circumstances(order: Order, airport: Token | None) -> Iterator[float]:
     yield WORD_ORDER_WEIGHT * order.has("sign", Kind.SIGN)
     yield FLIGHT_CUE_WEIGHT * order.has("after_landing")
-    far_ends = [place for place in order.select("abroad") if place.role in ("origin", "dest")]
+    far_ends = [
+        place for place in order.select("abroad") if place.role in ("origin", "dest") and place is not airport
+    ]
     yield from (ROUTE_CUE_WEIGHT * AIRPORT_SIGNS_BY_ROLE[place.role] for place in far_ends[:1])
     times = order.select(Kind.TIME)
     pickup_hours = [time.value.hour for time in times if time.role in ("pickup", None)]

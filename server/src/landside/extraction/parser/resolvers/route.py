@@ -57,8 +57,14 @@ def _find_fallback_places(order: Order, airport: Token | None) -> list[Token]:
     for layer in order.layers[1:]:
         if places := _exclude_airport(list_places(layer), airport):
             return places
+    if other_airports := [other for other in order.select(Kind.AIRPORT) if _is_other_airport(other, airport)]:
+        return other_airports[:1]
     is_return_leg = len(order.layers) > 1 and order.has("return_leg", "same_place")
     return [] if is_return_leg else _exclude_airport(list_unmarked_places(order.tokens), airport)
+
+
+def _is_other_airport(other: Token, airport: Token | None) -> bool:
+    return airport is not None and other.value not in (None, airport.value) and not other.is_a("abroad")
 
 
 def _plan_charter(order: Order, places: list[Token], airport: Token | None) -> Itinerary:

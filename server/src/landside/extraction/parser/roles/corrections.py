@@ -41,7 +41,7 @@ def mark_superseded_values(tokens: list[Token]) -> None:
 
 def _supersede(old: Token, new: Token) -> None:
     old.is_superseded = True
-    new.add_tags("corrected")
+    new.add_tags("corrected", *(["corrects_other_line"] if old.line_index != new.line_index else []))
     if new.kind is not Kind.TIME or new.role in (None, "range_end", "reach"):
         new.role = old.role
     if new.kind is Kind.TIME and new.value.period is None and not new.value.is_24_hour:
@@ -84,9 +84,18 @@ def _list_new_values(cue: Token) -> list[Token]:
 
 def _apply_change(cue: Token) -> None:
     for new in _list_new_values(cue):
-        old = _find_old_value(new, select(cue.list_before(MAX_LOOKBACK_LENGTH, Gap.PARAGRAPH), new.kind))
+        old = _find_old_value(new, select(_list_amended_tokens(cue), new.kind))
         if old and not _describe_different_trips(old, new):
             _supersede(old, new)
+
+
+def _list_amended_tokens(cue: Token) -> list[Token]:
+    """A line that names a date or a passenger of its own is not about the lines above it."""
+    line = cue.list_before(MAX_LOOKBACK_LENGTH, Gap.SENTENCE)
+    earlier = cue.list_before(MAX_LOOKBACK_LENGTH, Gap.PARAGRAPH)
+    known_texts = {token.text for token in earlier[len(line) :]}
+    has_own_subject = any(token.text not in known_texts for token in select(line, Kind.DATE, Kind.NAME))
+    return line if has_own_subject and not cue.label and cue.kind is not Kind.LABEL else earlier
 
 
 def _find_old_value(new: Token, candidates: list[Token]) -> Token | None:

@@ -24,6 +24,9 @@ contexts = st.fixed_dictionaries(
         ),
         "locale": st.sampled_from(["zh-TW", "zh-Hant-HK", "en-GB", "en_US", "en", ""]),
         "input_kind": st.sampled_from(["text", "image", "speech"]),
+        "now": st.sampled_from(
+            ["2027-01-12 09:00", "2028-02-29 23:59", "1900-01-01 12:00", "8999-12-31 00:00"]
+        ),
     }
 )
 

@@ -3,15 +3,16 @@
 from dataclasses import replace
 from datetime import datetime, timedelta
 
-from landside.extraction.parser.calendar import DAY, HALF_DAY
+from landside.extraction.parser.calendar import DAY, HALF_DAY, MAX_LEAP_YEAR_DISTANCE
 from landside.extraction.parser.context import ParseContext
 from landside.extraction.parser.reading import Reading, Readings
 from landside.extraction.parser.resolvers.instants import InstantReader
 from landside.extraction.parser.resolvers.time_selection import TripTimes, select_times
 from landside.extraction.parser.splitting import Order
 from landside.extraction.parser.tokens import Kind, contains
+from landside.schemas import MAX_INSTANT, MIN_INSTANT
 
-Instant = Reading[datetime]
+InstantReading = Reading[datetime]
 
 # The time from pick-up to departure, or from landing to pick-up.
 MIN_FLIGHT_LEAD = timedelta(hours=-1)
@@ -19,12 +20,16 @@ MAX_FLIGHT_LEAD = timedelta(hours=8)
 LEAD_SIGNS_BY_DIRECTION: dict[str | None, int] = {"to_airport": 1, "from_airport": -1}
 MIN_CHARTER_DURATION = timedelta(hours=2)
 MAX_TIME_COUNT = 20
+# Any date that resolves from these years is within the range of `Instant`.
+CAPTURE_YEARS = range(MIN_INSTANT.year + 1, MAX_INSTANT.year - MAX_LEAP_YEAR_DISTANCE)
 
 
 def resolve_schedule(
     context: ParseContext, order: Order, direction: str | None, previous: Readings
 ) -> Readings:
     """`pickup_date` is present whenever the day is known; the output drops it if `pickup_at` is too."""
+    if context.today.year not in CAPTURE_YEARS:
+        return {}
     times = select_times(
         order.select(Kind.TIME)[:MAX_TIME_COUNT], direction, order.has(Kind.FLIGHT, "flight")
     )
@@ -48,8 +53,8 @@ def resolve_schedule(
 
 
 def _align_with_flight(
-    reader: InstantReader, pickup: Instant, flight: Instant, sign: int
-) -> tuple[Instant, Instant]:
+    reader: InstantReader, pickup: InstantReading, flight: InstantReading, sign: int
+) -> tuple[InstantReading, InstantReading]:
     """Use the usual lead between pick-up and flight to settle the half of the day, and midnight."""
 
     def is_plausible(pickup_at: datetime, flight_at: datetime) -> bool:
@@ -71,7 +76,7 @@ def _align_with_flight(
     return pickup, Reading(flight.value + sign * DAY, flight.token, "inferred", flight.value)
 
 
-def _list_half_days(instant: Instant) -> list[Instant]:
+def _list_half_days(instant: InstantReading) -> list[InstantReading]:
     if instant.reason_code == "half_day_guessed" and instant.alternative:
         return [instant, replace(instant, value=instant.alternative, alternative=instant.value)]
     return [instant]
@@ -88,14 +93,14 @@ def _find_delay_after_landing(order: Order) -> timedelta:
     return timedelta()
 
 
-def _apply_doubts(pickup: Instant, times: TripTimes, reader: InstantReader) -> Instant:
+def _apply_doubts(pickup: InstantReading, times: TripTimes, reader: InstantReader) -> InstantReading:
     rivals = filter(None, map(reader.read_instant, times.rivals))
     is_guessed = times.is_pickup_guessed and times.pickup is not None
     is_certain = not is_guessed and not reader.has_unused_date(times.pickup, times.flight, times.end)
     return pickup.contest(rival.value for rival in rivals).doubt_unless(is_certain)
 
 
-def _read_end(end: Instant | None, pickup: Instant) -> Instant | None:
+def _read_end(end: InstantReading | None, pickup: InstantReading) -> InstantReading | None:
     """An end that is not after the pick-up is in the other half of the day, or after midnight."""
     if end is None:
         return None
@@ -104,7 +109,7 @@ def _read_end(end: Instant | None, pickup: Instant) -> Instant | None:
     return Reading(end_at, end.token, end.reason_code) if end_at > pickup.value else None
 
 
-def _add_duration(order: Order, pickup: Instant, direction: str | None) -> Instant | None:
+def _add_duration(order: Order, pickup: InstantReading, direction: str | None) -> InstantReading | None:
     durations = [token for token in order.select(Kind.DURATION) if token.value >= MIN_CHARTER_DURATION]
     # The hours of a charter over several days are those of each day.
     day_count = len({token.value.month_days for token in order.select(Kind.DATE)} - {()})

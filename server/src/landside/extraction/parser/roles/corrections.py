@@ -83,8 +83,10 @@ def _list_new_values(cue: Token) -> list[Token]:
 
 
 def _apply_change(cue: Token) -> None:
-    for new in _list_new_values(cue):
-        old = _find_old_value(new, select(_list_amended_tokens(cue), new.kind))
+    new_values = _list_new_values(cue)
+    amended_tokens = _list_amended_tokens(cue) if new_values else []
+    for new in new_values:
+        old = _find_old_value(new, select(amended_tokens, new.kind))
         if old and not _describe_different_trips(old, new):
             _supersede(old, new)
 

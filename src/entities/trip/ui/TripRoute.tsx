@@ -23,6 +23,17 @@ export function useRouteFormatter(): (trip: Pick<TripFields, 'originText' | 'des
   return (trip) => `${trip.originText ?? t('unknownOrigin')} → ${trip.destText ?? t('unknownDestination')}`;
 }
 
+/** The origin's ring and the destination's square, joined by a line. `className` sets the spacing. */
+export function RouteMarkers({ className }: { className: string }) {
+  return (
+    <View className={clsx('items-center', className)}>
+      <View className="h-2 w-2 rounded-full border-2 border-muted" />
+      <View className="w-0.5 flex-1 rounded-full bg-border" />
+      <View className="h-2 w-2 rounded-sm bg-primary" />
+    </View>
+  );
+}
+
 /** The two lines of a trip card: times, places and the fare. */
 export function TripRoute({ trip }: { trip: TripFields }) {
   const { t } = useTranslation('trip');
@@ -42,11 +53,7 @@ export function TripRoute({ trip }: { trip: TripFields }) {
           {isTimed(trip) && formatEndTime(trip)}
         </Text>
       </View>
-      <View className="items-center gap-0.5 py-1.5">
-        <View className="h-2 w-2 rounded-full border-2 border-muted" />
-        <View className="w-0.5 flex-1 rounded-full bg-border" />
-        <View className="h-2 w-2 rounded-sm bg-primary" />
-      </View>
+      <RouteMarkers className="gap-0.5 py-1.5" />
       <View className="flex-1 gap-1.5 pl-1.5">
         <View className="flex-row gap-3">
           <Text

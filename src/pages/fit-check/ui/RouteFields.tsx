@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { getDestination, getOrigin } from '@/entities/trip';
+import { getDestination, getOrigin, RouteMarkers } from '@/entities/trip';
 import { AddressSearch } from '@/features/place-search';
 import { useTranslation } from '@/shared/i18n';
 import { FieldMessage, IconButton, Pressable, Text } from '@/shared/ui';
@@ -43,11 +43,7 @@ export function RouteFields({ candidate, onChange, warning }: RouteFieldsProps) 
           warning ? 'border-warning-dot bg-warning-tint' : 'border-border bg-card',
         )}
       >
-        <View className="items-center gap-1 py-[19px]">
-          <View className="h-2 w-2 rounded-full border-2 border-muted" />
-          <View className="w-0.5 flex-1 rounded-full bg-border" />
-          <View className="h-2 w-2 rounded-sm bg-primary" />
-        </View>
+        <RouteMarkers className="gap-1 py-[19px]" />
         <View className="flex-1 pl-3.5">
           {renderPlace('origin')}
           <View className="h-px bg-hairline" />

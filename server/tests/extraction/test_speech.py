@@ -10,7 +10,7 @@ from landside.extraction.speech.sphinx import SphinxTranscriber
 from tests.support.media import encode_audio, generate_tone, post_extract
 
 MANDARIN_PATH = Path(__file__).parent / "fixtures" / "mandarin.m4a"
-ORDER = "Pick up tomorrow at six thirty in the morning from the Hilton going to Songshan airport, three passengers."
+ORDER = "Tomorrow at six thirty in the morning from the Hilton going to Songshan airport, three passengers."
 
 
 def test_reads_a_spoken_order_with_every_field_flagged(signed_in_client):

@@ -28,6 +28,7 @@ _CORRECTIONS = [
         (r"(?<=\d{3})一(?=\d{3})", "-"),
         # Place names that are misread as non-words.
         ("桃轅", "桃園"),
+        ("新蔣", "新莊"),
         ("中靂", "中壢"),
     )
 ]

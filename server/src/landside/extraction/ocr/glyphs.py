@@ -5,9 +5,13 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
+from landside.extraction.errors import ExtractionError
+from landside.extraction.limits import MAX_TEXT_LENGTH
 from landside.extraction.ocr.geometry import Box
 from landside.extraction.ocr.page import Page
 
+# A Chinese character has about two glyphs.
+_MAX_GLYPH_COUNT = 2 * MAX_TEXT_LENGTH
 _MIN_INK = 60
 _MIN_AREA = 6
 _MIN_LETTER_HEIGHT = 10
@@ -25,6 +29,8 @@ class Glyph:
 def find_glyphs(page: Page) -> list[Glyph]:
     mask = (page.ink >= _MIN_INK).astype(np.uint8)
     boxes = _find_boxes(mask)
+    if len(boxes) > _MAX_GLYPH_COUNT:
+        raise ExtractionError("text_too_long")
     text_height = measure_text_height(boxes)
     _erase_rules(mask, page, text_height)
     if page.is_screenshot:

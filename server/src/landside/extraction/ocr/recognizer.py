@@ -1,6 +1,7 @@
 """The built-in `TextRecognizer`."""
 
 from concurrent.futures import ThreadPoolExecutor
+from itertools import repeat
 
 from landside.extraction.ocr.chat import drop_bubble_times, find_bubble_ids, select_message_lines
 from landside.extraction.ocr.glyphs import Glyph, find_glyphs, measure_text_height
@@ -14,6 +15,7 @@ from landside.extraction.ocr.voting import merge_readings
 from landside.extraction.recognition import Pixels, RecognizedText
 
 _READING_TEXT_HEIGHTS = (27, 38)
+_MAX_LINE_COUNT_FOR_TWO_READINGS = 150
 
 
 class TesseractRecognizer:
@@ -26,7 +28,7 @@ class TesseractRecognizer:
         if not lines:
             return RecognizedText("")
         strips = [draw_strip(page, line, text_height) for line in lines]
-        readings = _read_twice(strips, text_height, _select_model(locale))
+        readings = _read_lines(strips, text_height, _select_model(locale))
         return assemble_text(lines, readings, {key: page.regions[key] for key in bubble_ids}, page.width)
 
 
@@ -41,12 +43,19 @@ def _separate_text(image: Pixels) -> tuple[Page, list[Glyph]]:
     return page, find_glyphs(page)
 
 
-def _read_twice(strips: list[Pixels], text_height: int, model: str) -> list[list[Character]]:
-    def read_at_height(height: int) -> list[list[Character]]:
-        return read_strips([scale_strip(strip, height / text_height) for strip in strips], model)
+def _read_lines(strips: list[Pixels], text_height: int, model: str) -> list[list[Character]]:
+    """Read every line at two scales, or, when that would take too long, each half of them once."""
+
+    def read_at_height(selected_strips: list[Pixels], height: int) -> list[list[Character]]:
+        return read_strips([scale_strip(strip, height / text_height) for strip in selected_strips], model)
 
     with ThreadPoolExecutor() as executor:
-        first, second = executor.map(read_at_height, _READING_TEXT_HEIGHTS)
+        if len(strips) <= _MAX_LINE_COUNT_FOR_TWO_READINGS:
+            first, second = executor.map(read_at_height, (strips, strips), _READING_TEXT_HEIGHTS)
+        else:
+            halves = strips[: len(strips) // 2], strips[len(strips) // 2 :]
+            top, bottom = executor.map(read_at_height, halves, repeat(_READING_TEXT_HEIGHTS[0]))
+            first = second = top + bottom
     return list(map(merge_readings, first, second))
 
 

@@ -23,6 +23,9 @@ def draw_strip(page: Page, line: Line, text_height: int) -> Pixels:
             _draw_chevron(strip, box.shift_by(-area.left, -area.top), text_height, glyph.contrast)
         else:
             strip[box.shift_by(-area.left, -area.top).slices] = page.ink[box.slices]
+    first_box = min(glyph.box for glyph in line.glyphs)
+    if _is_circled_number(page.ink[first_box.slices] > line.contrast / 3, text_height):
+        strip[_expand_box(first_box, page).shift_by(-area.left, -area.top).slices] = 0
     return cast(Pixels, cv2.bitwise_not(cv2.convertScaleAbs(strip, alpha=255 / line.contrast)))
 
 
@@ -59,3 +62,14 @@ def _draw_chevron(strip: Pixels, box: Box, text_height: int, contrast: int) -> N
     offsets = np.array([[-radius, -radius], [radius, 0], [-radius, radius]])
     points = (offsets + np.array([box.center_x, box.center_y])).astype(np.int32)
     cv2.polylines(strip, [points], False, (contrast,), max(1, text_height // 14), cv2.LINE_AA)
+
+
+def _is_circled_number(mask: NDArray[np.bool_], text_height: int) -> bool:
+    """A ring with something in it. Tesseract reads ① as digits, which join the time after it."""
+    height, width = mask.shape
+    if height < 0.8 * text_height or abs(width - height) > 0.08 * height:
+        return False
+    rows, columns = np.indices(mask.shape)
+    radii = np.hypot((rows + 0.5) / height - 0.5, (columns + 0.5) / width - 0.5)
+    is_ring = mask[(radii > 0.46) & (radii < 0.49)].mean() > 0.7 and not mask[radii > 0.55].any()
+    return bool(is_ring and mask[radii < 0.25].any())

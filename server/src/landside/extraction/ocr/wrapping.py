@@ -9,7 +9,7 @@ from landside.extraction.ocr.geometry import Box
 
 _LABEL = re.compile(r"[^\W\d][\w /.&#()'-]{0,22}?(?<!\d):")
 # A bullet, a list number, or the time that starts a dispatch line.
-_LIST_ITEM = re.compile(r"[-*•>【\[#]|\d{1,2}[.)、](?!\d)|\d{4}(?=[ 接送])(?! \d)")
+_LIST_ITEM = re.compile(r"[-*•>【\[#]|\d{1,2}[.)、](?!\d)|\d{4}(?=[ 接送])(?! \d)|\d\d:\d\d ?\w{2,4}[接送]")
 _FIRST_TOKEN = re.compile(r"[!-,.-~]+-?|.[,。、!?)]?")
 _ADDRESS_END = re.compile(r"[號号樓楼]$")
 _ADDRESS_CONTINUATION = re.compile(r"[\d之(]|.[樓楼]")
@@ -62,11 +62,11 @@ def _list_message_separators(lines: list[PlacedText], right_limit: int) -> list[
 
 def _is_full(previous: PlacedText, current: PlacedText, right_limit: int) -> bool:
     """A line is full if the next line's first word would not have fitted on it."""
-    first_token = _FIRST_TOKEN.match(current.text)
-    column_width = previous.box.width / _count_columns(previous.text)
+    first_token = match[0] if (match := _FIRST_TOKEN.match(current.text)) else ""
+    # A Latin word needs a space too, and its letters can be wider than the line's average.
+    column_count = _count_columns(first_token) + (2.5 if first_token.isascii() else 1)
     return (
-        previous.box.right + column_width * (_count_columns(first_token[0] if first_token else "") + 1)
-        > right_limit
+        previous.box.right + column_count * previous.box.width / _count_columns(previous.text) > right_limit
     )
 
 

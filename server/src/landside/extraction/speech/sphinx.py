@@ -48,9 +48,7 @@ def _create_decoder() -> Decoder:
         lmctl=str(MODEL_DIRECTORY / "orders.lmctl"),
         lmname="orders",
         dict=str(MODEL_DIRECTORY / "orders.dict"),
-        # Wide beams with few active states gave the fewest word errors for the time.
-        beam=1e-60,
-        pbeam=1e-60,
+        # The default search is too slow for a 3-minute recording, and no more accurate.
         maxhmmpf=1500,
         topn=2,
         loglevel="FATAL",

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { usePassengers } from '@/entities/passenger';
 import { useSettings, type Settings } from '@/entities/settings';
@@ -14,6 +14,7 @@ const PASSENGER_OPTION_LIMIT = 3;
 /** While typing, past addresses leave room for the server's suggestions above the keyboard. */
 const PAST_OPTION_LIMITS = { typing: 3, browsing: 8 };
 
+const NO_TRIPS: ReadonlyMap<string, Trip> = new Map();
 const pastAddressCache = new WeakMap<ReadonlyMap<string, Trip>, PastAddresses>();
 
 function getPastAddresses(trips: ReadonlyMap<string, Trip>): PastAddresses {
@@ -57,7 +58,8 @@ function mergeDuplicateOptions(options: readonly AddressOption[]): AddressOption
 
 /** The passenger's addresses, the driver's other past addresses, then the server's suggestions. */
 export function useAddressOptions(query: string, passengerId: string | null) {
-  const pastAddresses = getPastAddresses(useTrips());
+  // Indexing a long history takes several frames, so the search is shown first.
+  const pastAddresses = getPastAddresses(useDeferredValue(useTrips(), NO_TRIPS));
   const passengerAddresses = usePassengerAddresses(passengerId);
   const settings = useSettings();
   const { options: placeOptions, ...status } = usePlaceSuggestions(query);

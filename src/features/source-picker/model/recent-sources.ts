@@ -5,7 +5,7 @@ import { useTrips, type Trip } from '@/entities/trip';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 
 /** The sources that are not archived, ordered by when a trip of theirs was last added. */
-export function listRecentSources(sources: Sources, trips: Iterable<Trip>): Source[] {
+function listRecentSources(sources: Sources, trips: Iterable<Trip>): Source[] {
   const lastUsedAtByLinkedId = new Map<string, number>();
   for (const { sourceId, createdAt } of trips) {
     if (sourceId !== null && createdAt > (lastUsedAtByLinkedId.get(sourceId) ?? -1)) {

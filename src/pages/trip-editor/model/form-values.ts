@@ -23,7 +23,7 @@ export const MONEY_FIELDS = [
   'costs',
   'cancellationFee',
 ] as const;
-export const NUMBER_FIELDS = ['estKm', 'estDurationMin', 'actualKm'] as const;
+const NUMBER_FIELDS = ['estKm', 'estDurationMin', 'actualKm'] as const;
 const CHOICE_FIELDS = [
   'direction',
   'stops',

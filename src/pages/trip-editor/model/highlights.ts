@@ -7,7 +7,7 @@ import { COUNT_LIMITS } from './form-schema';
 import type { FormPatch } from './dependent-values';
 import { MONEY_FIELDS, TEXT_FIELDS, type FieldName } from './form-values';
 
-export interface Highlight {
+interface Highlight {
   reason: HintReasonCode | 'landing_time';
   /** The key of the words in the message. */
   spanField: OrderField;

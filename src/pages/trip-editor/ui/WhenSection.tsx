@@ -102,7 +102,6 @@ export function WhenSection() {
           name="pickupMinute"
           initialValue={times.flightMinute}
           warning={isAfterTakeoff ? t('afterTakeoff') : undefined}
-          onClear={canClear ? () => changeValues({ pickupMinute: null }) : undefined}
         />
       </FieldRow>
       {isDeparture && pickupAt === null && <PickupSuggestion flightAt={flightAt} />}

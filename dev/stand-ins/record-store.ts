@@ -1,11 +1,23 @@
-import { clear, createStore, del, getMany, promisifyRequest, setMany, values } from 'idb-keyval';
+import { clear, del, getMany, promisifyRequest, setMany, type UseStore } from 'idb-keyval';
 
 import type { RecordKey, RecordRow, RecordStore } from '@/shared/device';
 
 const toDatabaseKey = ({ collection, id }: RecordKey) => [collection, id];
 
+const STORE_NAME = 'records';
+const END_TIME_INDEX = 'indexedEndTime';
+
+/** Has an index on the end time, as the phone's database does. */
+async function openDatabase(accountId: string): Promise<UseStore> {
+  const request = indexedDB.open(`records-${accountId}`);
+  request.onupgradeneeded = () =>
+    request.result.createObjectStore(STORE_NAME).createIndex(END_TIME_INDEX, END_TIME_INDEX);
+  const database = await promisifyRequest(request);
+  return async (mode, callback) => callback(database.transaction(STORE_NAME, mode).objectStore(STORE_NAME));
+}
+
 export async function openRecordStore(accountId: string): Promise<RecordStore> {
-  const store = createStore(`records-${accountId}`, 'records');
+  const store = await openDatabase(accountId);
 
   function readPage(limit: number, afterKey?: RecordKey): Promise<RecordRow[]> {
     const range = afterKey ? IDBKeyRange.lowerBound(toDatabaseKey(afterKey), true) : null;
@@ -13,10 +25,10 @@ export async function openRecordStore(accountId: string): Promise<RecordStore> {
   }
 
   return {
-    async readRecentRows(cutoff) {
-      const rows = await values<RecordRow>(store);
-      return rows.filter(({ endTime }) => endTime === null || endTime >= cutoff);
-    },
+    readRecentRows: (cutoff) =>
+      store('readonly', (records) =>
+        promisifyRequest(records.index(END_TIME_INDEX).getAll(IDBKeyRange.lowerBound(cutoff))),
+      ),
 
     async readHistoryRows(cutoff, limit, afterKey) {
       const rows: RecordRow[] = [];
@@ -35,7 +47,8 @@ export async function openRecordStore(accountId: string): Promise<RecordStore> {
 
     writeRows: (rows) =>
       setMany(
-        rows.map((row) => [toDatabaseKey(row), row]),
+        // IndexedDB leaves null out of an index.
+        rows.map((row) => [toDatabaseKey(row), { ...row, [END_TIME_INDEX]: row.endTime ?? Infinity }]),
         store,
       ),
     deleteRow: (key) => del(toDatabaseKey(key), store),

@@ -6,7 +6,7 @@ import { sourceCollection } from '@/entities/source';
 import { createUnsavedTrip, getTripIndex, tripCollection, type TripInput } from '@/entities/trip';
 import type { Extraction } from '@/features/order-extraction';
 import { findDuplicateTrip } from '@/features/order-matching';
-import { buildTripChanges, getSaveContext, getSourceDefaults, toTripInput } from '@/features/save-trip';
+import { getSourceDefaults, saveTrips, toTripInput } from '@/features/save-trip';
 import { getRouteFields, listTripLegs } from '@/features/schedule';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 import type { LocalStore } from '@/shared/storage';
@@ -68,7 +68,7 @@ async function fillDraft(
     ...fill,
     ...Object.fromEntries(estimates),
   };
-  await store.commit(buildTripChanges([{ tripId, fields }], getSaveContext(store, createId)));
+  await saveTrips(store, createId, [{ tripId, fields }]);
   const hints = Object.fromEntries(Object.entries(order.hints).filter(([field]) => field in fill));
   return { ...order, tripId, hints, outcome: 'filled' };
 }
@@ -108,6 +108,8 @@ export async function applyExtraction(
   extraction: Extraction,
 ): Promise<void> {
   const { store, createId, loadRoutes } = context;
+  // Done first, so that no edit can slip in between reading the draft and saving it.
+  await store.loadHistory();
   const newOrders = extraction.orders.map((order) => createOrder(order, createId()));
   const routes = await loadRoutes(listTripLegs(createUnsavedTrip(captureId, newOrders[0]?.fields ?? {})));
   // This write follows any touched fields that are still being stored, so the draft is read after it.

@@ -2,4 +2,4 @@ export { linkPassenger } from './model/link-passenger';
 export { getSourceDefaults } from './model/link-source';
 export { buildTripChanges, type TripEdit } from './model/trip-changes';
 export { pickChangedInput, toTripInput } from './model/trip-input';
-export { getSaveContext, useSaveTrips } from './model/useSaveTrips';
+export { getSaveContext, saveTrips, useSaveTrips } from './model/useSaveTrips';

@@ -22,6 +22,8 @@ interface CollectionOptions<T> {
   fieldGroups?: readonly (readonly (keyof RecordFields<T> & string)[])[];
   /** The instant at which the record ends. Records that ended long ago load after launch; null loads first. */
   getEndTime?(record: T): number | null;
+  /** Fields that hold the id of another record, which then loads at launch together with this one. */
+  references?: Partial<Record<keyof T & string, CollectionName>>;
 }
 
 export interface Collection<T extends BaseRecord, Name extends CollectionName = CollectionName> {
@@ -29,6 +31,7 @@ export interface Collection<T extends BaseRecord, Name extends CollectionName = 
   defaults: Fields;
   fieldGroups: readonly (readonly string[])[];
   getEndTime(record: T): number | null;
+  references: Partial<Record<string, CollectionName>>;
 }
 
 export type SyncedCollection<T extends BaseRecord> = Collection<T, SyncedCollectionName>;
@@ -49,9 +52,9 @@ export function defineCollection<T extends BaseRecord>(
 export function defineCollection<T extends BaseRecord>(
   name: CollectionName,
   defaults: Fields,
-  { fieldGroups = [], getEndTime = () => null }: CollectionOptions<T> = {},
+  { fieldGroups = [], getEndTime = () => null, references = {} }: CollectionOptions<T> = {},
 ): Collection<T> {
-  return { name, defaults, fieldGroups, getEndTime };
+  return { name, defaults, fieldGroups, getEndTime, references };
 }
 
 export function formatRecordKey(collection: CollectionName, id: string): string {

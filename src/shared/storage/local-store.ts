@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStore, RecordKey, RecordRow, RecordStore } from '@/shared/device';
+import type { KeyValueStore, RecordKey, RecordStore } from '@/shared/device';
 
 import type { Change, QueuedChange } from './change';
 import { ChangeQueue, type ChangeRevisions } from './change-queue';
@@ -52,6 +52,7 @@ export class LocalStore {
   private readonly queueListeners = new Set<() => void>();
   /** Not stored: after a restart the Undo button is gone, so the deletion is pushed at once. */
   private readonly undoTimers = new Map<QueuedChange, ReturnType<typeof setTimeout>>();
+  private lastHistoryKey: RecordKey | undefined;
   private isClosed = false;
 
   constructor(options: LocalStoreOptions) {
@@ -139,15 +140,17 @@ export class LocalStore {
     const recentKeys = this.cache.loadRows(await this.recordStore.readRecentRows(this.recentCutoff));
     const queuedKeys = this.queue.getChanges();
     await this.cache.loadMissingRecords(queuedKeys);
-    this.publish([...recentKeys, ...queuedKeys], syncState);
+    let keys: RecordKey[] = [...recentKeys, ...queuedKeys];
+    do {
+      this.publish(keys, syncState);
+      keys = await this.cache.loadReferencedRecords(keys);
+    } while (keys.length > 0);
   }
 
   /** Loads the remaining records in chunks; each read yields to the UI and to waiting writes. */
   async loadHistory(): Promise<void> {
-    let lastKey: RecordKey | undefined;
     while (!this.isClosed && !this.state.getState().isHistoryLoaded) {
-      const rows = await this.runExclusive(() => this.loadHistoryChunk(lastKey));
-      lastKey = rows.at(-1);
+      await this.runExclusive(() => this.loadHistoryChunk());
     }
   }
 
@@ -199,12 +202,16 @@ export class LocalStore {
     });
   }
 
-  private async loadHistoryChunk(lastKey: RecordKey | undefined): Promise<RecordRow[]> {
-    if (this.isClosed) return [];
-    const rows = await this.recordStore.readHistoryRows(this.recentCutoff, HISTORY_CHUNK_SIZE, lastKey);
+  private async loadHistoryChunk(): Promise<void> {
+    if (this.isClosed || this.state.getState().isHistoryLoaded) return;
+    const rows = await this.recordStore.readHistoryRows(
+      this.recentCutoff,
+      HISTORY_CHUNK_SIZE,
+      this.lastHistoryKey,
+    );
     this.publish(this.cache.loadRows(rows));
+    this.lastHistoryKey = rows.at(-1);
     if (rows.length < HISTORY_CHUNK_SIZE) this.state.setState({ isHistoryLoaded: true });
-    return rows;
   }
 
   private async ensureLoaded(keys: RecordKey[]): Promise<void> {

@@ -43,6 +43,13 @@ export class RecordCache {
     return this.loadRows(await this.recordStore.readRows(missingKeys));
   }
 
+  /** Loads the records that those of `keys` refer to and that are not yet in memory, and returns their keys. */
+  loadReferencedRecords(keys: RecordKey[]): Promise<RecordKey[]> {
+    return this.loadMissingRecords(
+      keys.flatMap(({ collection, id }) => this.getTable(collection).listReferencedKeys(id)),
+    );
+  }
+
   /** Recomputes the live records of `keys`, and returns a function that notifies their listeners. */
   refreshRecords(keys: RecordKey[]): () => void {
     const results = [...this.tables].map(([name, table]) => {

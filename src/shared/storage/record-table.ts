@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { RecordRow } from '@/shared/device';
+import type { RecordKey, RecordRow } from '@/shared/device';
 
 import type { QueuedChange } from './change';
 import type { BaseRecord, Collection, Fields } from './collection';
@@ -85,6 +85,15 @@ export class RecordTable {
   }
 
   /** `fieldTimestamps` stays on disk: only recovery from a server restore needs it. */
+  /** Returns the keys of the records that the live record with this id refers to. */
+  listReferencedKeys(id: string): RecordKey[] {
+    const record = this.live.get(id);
+    return Object.entries(this.collection.references).flatMap(([fieldName, collection]) => {
+      const referencedId = record?.[fieldName];
+      return collection && typeof referencedId === 'string' ? [{ collection, id: referencedId }] : [];
+    });
+  }
+
   loadRow(row: RecordRow): void {
     const record = parseRecordRow(row);
     delete record.fieldTimestamps;

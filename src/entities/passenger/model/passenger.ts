@@ -15,12 +15,17 @@ export interface Passenger {
 
 export type Passengers = ReadonlyMap<string, Passenger>;
 
-export const passengerCollection = defineCollection<Passenger>('passengers', {
-  name: null,
-  phone: null,
-  notes: null,
-  mergedIntoId: null,
-});
+export const passengerCollection = defineCollection<Passenger>(
+  'passengers',
+  {
+    name: null,
+    phone: null,
+    notes: null,
+    mergedIntoId: null,
+  },
+  // Only the passengers of recent trips load at launch.
+  { getEndTime: () => 0, references: { mergedIntoId: 'passengers' } },
+);
 
 /** A phone number identifies a passenger; a name alone never does. */
 export function findPassengerByPhone(passengers: Passengers, phone: string): Passenger | undefined {

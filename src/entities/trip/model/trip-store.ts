@@ -22,6 +22,7 @@ export const tripCollection = defineCollection<Trip>('trips', EMPTY_TRIP_FIELDS,
     ['destText', 'destLat', 'destLng'],
     ['sourceId', 'sourceType', 'sourceName'],
   ],
+  references: { passengerId: 'passengers' },
   // Drafts and a trip in progress appear on Today whatever their date, so they load at launch.
   getEndTime: (trip) =>
     isTimed(trip) && trip.status !== 'in_progress' && trip.status !== 'pending' ? getEndAt(trip) : null,

@@ -17,9 +17,19 @@ export function getSaveContext(store: LocalStore, createId: () => string): SaveC
   };
 }
 
-/** Returns a function that saves `edits` in one commit. If it rejects, nothing has changed. */
+/** Saves `edits` in one commit. If it rejects, nothing has changed. */
+export async function saveTrips(
+  store: LocalStore,
+  createId: () => string,
+  edits: readonly TripEdit[],
+): Promise<void> {
+  // The owner of a phone number may be among the passengers that load after launch.
+  if (edits.some(({ fields }) => fields.passengerPhone || fields.passengerId)) await store.loadHistory();
+  await store.commit(buildTripChanges(edits, getSaveContext(store, createId)));
+}
+
 export function useSaveTrips(): (edits: readonly TripEdit[]) => Promise<void> {
   const store = useLocalStore();
   const { createId } = useDeviceServices();
-  return (edits) => store.commit(buildTripChanges(edits, getSaveContext(store, createId)));
+  return (edits) => saveTrips(store, createId, edits);
 }

@@ -3,7 +3,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { useCurrency, useSettings, type Settings } from '@/entities/settings';
+import { getHome, useCurrency, useSettings, type Settings } from '@/entities/settings';
 import type { Stop } from '@/entities/trip';
 import { AddressField } from '@/features/place-search';
 import { useTranslation } from '@/shared/i18n';
@@ -20,11 +20,8 @@ const formSchema = z.object({
 
 type FormValues = z.infer<typeof formSchema>;
 
-function toFormValues({ homeText, homeLat, homeLng, costPerKm }: Settings): FormValues {
-  return {
-    home: homeText ? { text: homeText, lat: homeLat, lng: homeLng } : null,
-    costPerKm: formatMoneyInput(costPerKm),
-  };
+function toFormValues(settings: Settings): FormValues {
+  return { home: getHome(settings), costPerKm: formatMoneyInput(settings.costPerKm) };
 }
 
 function Welcome() {

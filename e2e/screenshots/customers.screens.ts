@@ -110,6 +110,6 @@ test('Customers with long text and a debt to a source', async ({
   await pressButton(page, t('edit'));
   await page.getByRole('textbox', { name: t('customers:form.sourceName') }).fill('north dispatch');
   await captureScreen('source-editor');
-  await getVisibleText(page, t('delete')).scrollIntoViewIfNeeded();
+  await page.getByText(t('delete'), { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen('source-editor-end');
 });

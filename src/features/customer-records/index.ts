@@ -2,6 +2,7 @@ export { createCustomerFilter, getFoldedName } from './model/customer-search';
 export {
   type BalanceTotals,
   getLedgerTime,
+  isClosed,
   listTripsUpToMonth,
   splitByMonth,
   sumBalance,
@@ -23,3 +24,4 @@ export { CustomerHeading } from './ui/CustomerHeading';
 export { DeletionRow } from './ui/DeletionRow';
 export { MergePicker } from './ui/MergePicker';
 export { UnavailableCustomerScreen } from './ui/UnavailableCustomerScreen';
+export { MonthStepper } from './ui/MonthStepper';

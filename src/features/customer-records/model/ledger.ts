@@ -26,6 +26,10 @@ export function getLedgerTime(trip: Trip): number {
   return trip.pickupAt ?? (trip.pickupDate === null ? trip.createdAt : getDayStart(trip.pickupDate));
 }
 
+export function isClosed({ status }: Trip): boolean {
+  return status === 'completed' || status === 'cancelled';
+}
+
 export function sortOldestFirst(trips: readonly Trip[]): Trip[] {
   return trips
     .map((trip) => ({ trip, time: getLedgerTime(trip) }))

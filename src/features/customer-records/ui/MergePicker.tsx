@@ -60,7 +60,7 @@ export function MergePicker<T extends Customer>({
         }
         footer={
           <>
-            <Text variant="footnote" color="muted" className="w-full">
+            <Text variant="footnote" color="muted" className="w-full pb-1">
               {target
                 ? t('merge.effect', { duplicate: getLabel(duplicate), target: getLabel(target) })
                 : t('merge.prompt')}

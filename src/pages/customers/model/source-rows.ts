@@ -1,6 +1,6 @@
 import { listDistinctSources, type Source, type Sources } from '@/entities/source';
-import { sumTrips, type Trip } from '@/entities/trip';
-import { getFoldedName, getLedgerTime, sumBalance } from '@/features/customer-records';
+import { getNetAmount, getSourceBalance, isEarned, type Trip } from '@/entities/trip';
+import { getFoldedName, getLedgerTime } from '@/features/customer-records';
 import type { SourceType } from '@/shared/api';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 import {
@@ -61,18 +61,21 @@ export function getPeriodRange(period: Period, today: DayKey): TimeRange | null 
   return getDayRange(month, getMonthEnd(month));
 }
 
+function buildSourceRow(group: SourceGroup, range: TimeRange | null): SourceRow {
+  const totals = { tripCount: 0, net: 0, balance: 0 };
+  for (const trip of group.trips) {
+    const isInPeriod =
+      range === null || (getLedgerTime(trip) >= range.start && getLedgerTime(trip) < range.end);
+    if (isInPeriod) totals.tripCount += 1;
+    if (!isEarned(trip)) continue;
+    if (isInPeriod) totals.net += getNetAmount(trip);
+    totals.balance += getSourceBalance(trip);
+  }
+  return { ...group, ...totals };
+}
+
 export function buildSourceRows(groups: readonly SourceGroup[], range: TimeRange | null): SourceRow[] {
-  return groups.map((group) => {
-    const periodTrips = range
-      ? group.trips.filter((trip) => getLedgerTime(trip) >= range.start && getLedgerTime(trip) < range.end)
-      : group.trips;
-    return {
-      ...group,
-      tripCount: periodTrips.length,
-      net: sumTrips(periodTrips).net,
-      balance: sumBalance(group.trips).balance,
-    };
-  });
+  return groups.map((group) => buildSourceRow(group, range));
 }
 
 /** Balances sort by size in either direction. Trips without a source record come last. */

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { usePassengers } from '@/entities/passenger';
@@ -73,9 +74,14 @@ export function PassengerList({ header, query, addAction }: CustomerListProps) {
     const isMatch = createCustomerFilter(query);
     return sortedRows.filter(({ passenger }) => isMatch(passenger));
   }, [sortedRows, query]);
+  const listRef = useRef<FlashListRef<PassengerRow>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [query]);
 
   return (
     <ListScreen
+      listRef={listRef}
       header={header}
       data={rows}
       keyExtractor={({ passenger }) => passenger.id}

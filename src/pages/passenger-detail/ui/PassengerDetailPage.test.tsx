@@ -32,7 +32,7 @@ it('owes only the passenger’s part of completed trips', async () => {
 
 it('totals the completed trips', async () => {
   await renderPassenger([TRIP, UPCOMING_TRIP]);
-  expect(screen.getByTestId('passenger-totals')).toHaveTextContent(/^1Trips1,100Fares/);
+  expect(screen.getByTestId('passenger-totals')).toHaveTextContent(/^1Completed1,100Fares/);
 });
 
 it('books the latest trip again', async () => {

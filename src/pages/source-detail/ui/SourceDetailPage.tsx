@@ -6,14 +6,15 @@ import type { Trip } from '@/entities/trip';
 import {
   getLedgerTime,
   splitByMonth,
+  MonthStepper,
   UnavailableCustomerScreen,
   useContactActions,
   useSourceTrips,
 } from '@/features/customer-records';
 import { useFormatters, useTranslation } from '@/shared/i18n';
-import { addMonthsToKey, getMonthStart, toDayKey, useToday, type DayKey } from '@/shared/lib/time';
+import { getMonthStart, toDayKey, useToday, type DayKey } from '@/shared/lib/time';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
-import { Button, EmptyState, IconButton, PeriodStepper, StackHeader } from '@/shared/ui';
+import { Button, EmptyState, IconButton, StackHeader } from '@/shared/ui';
 import { TripLedgerScreen, usePassengerLine } from '@/widgets/trip-ledger';
 
 import { MonthStats } from './MonthStats';
@@ -64,11 +65,7 @@ function SourceLedger({ source, trips, initialMonth }: SourceLedgerProps) {
         <>
           <SourceSummary source={source} trips={trips} onEdit={openEditor} />
           <View className="-mx-3 -my-2">
-            <PeriodStepper
-              title={formatMonth(month)}
-              onPrevious={() => setMonth(addMonthsToKey(month, -1))}
-              onNext={() => setMonth(addMonthsToKey(month, 1))}
-            />
+            <MonthStepper month={month} onChange={setMonth} />
           </View>
           {monthTrips.length > 0 && <MonthStats trips={monthTrips} />}
         </>

@@ -105,7 +105,7 @@ it('cannot delete a source whose merged source has a trip', async () => {
     sources: [AGENCY, { ...FLEET, mergedIntoId: AGENCY.id }],
     trips: [{ ...TRIP, sourceId: FLEET.id }],
   });
-  expect(screen.getByText('Can’t be deleted while it has a trip')).toBeOnTheScreen();
+  expect(screen.getByText('Has a trip, so can’t be deleted')).toBeOnTheScreen();
 });
 
 it('deletes a source together with those merged into it', async () => {

@@ -24,11 +24,13 @@ function getRemark(trip: Trip): string | null {
   return trip.fare === null ? t('trip:missing.fare') : null;
 }
 
-/** "Fare 1,300 · Commission −130" */
+/** "Fare 1,300 · Commission −130"; empty when the balance is simply the fare. */
 export function formatBreakdown(line: StatementLine): string {
   const deductions = AMOUNT_NAMES.filter((name) => name !== 'fare' && line[name] !== 0);
+  const remark = getRemark(line.trip);
+  if (remark === null && deductions.length === 0) return '';
   return joinParts([
-    `${getRemark(line.trip) ?? t('column.fare')}\u00A0${formatAmount(line.fare)}`,
+    `${remark ?? t('column.fare')}\u00A0${formatAmount(line.fare)}`,
     ...deductions.map((name) => `${t(`column.${name}`)}\u00A0${formatAmount(line[name])}`),
   ]);
 }
@@ -61,6 +63,7 @@ export function formatStatementText(
   const { formatMonth, formatShortDay, formatTime } = getFormatters();
   const formatLine = (line: StatementLine) => {
     const { pickupAt, passengerId, flightNo, originText, destText } = line.trip;
+    const breakdown = formatBreakdown(line);
     return [
       joinParts([
         formatShortDay(getLedgerTime(line.trip)),
@@ -69,7 +72,7 @@ export function formatStatementText(
         flightNo,
       ]),
       `${originText ?? '?'} → ${destText ?? '?'}`,
-      `${formatBreakdown(line)} = ${formatAmount(line.balance)}`,
+      `${breakdown ? `${breakdown} =` : t('column.fare')} ${formatAmount(line.balance)}`,
     ].join('\n');
   };
   const summaryLines = [

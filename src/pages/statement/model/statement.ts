@@ -1,5 +1,5 @@
 import { getBilledAmount, getSourceBalance, isEarned, type Trip } from '@/entities/trip';
-import { splitByMonth, sumBalance } from '@/features/customer-records';
+import { isClosed, splitByMonth, sumBalance } from '@/features/customer-records';
 import type { DayKey } from '@/shared/lib/time';
 
 export const AMOUNT_NAMES = ['fare', 'passengerPart', 'commission', 'settled'] as const;
@@ -55,6 +55,6 @@ export function buildStatement(trips: readonly Trip[], month: DayKey): Statement
   const lines = monthTrips.filter(isEarned).map(buildLine);
   const totals = sumLines(lines);
   const carriedBalance = sumBalance(earlierTrips).balance;
-  const openTrips = monthTrips.filter(({ status }) => status !== 'completed' && status !== 'cancelled');
+  const openTrips = monthTrips.filter((trip) => !isClosed(trip));
   return { month, lines, totals, carriedBalance, closingBalance: carriedBalance + totals.balance, openTrips };
 }

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { useSource, type Source } from '@/entities/source';
 import type { Trip } from '@/entities/trip';
-import { UnavailableCustomerScreen, useSourceTrips } from '@/features/customer-records';
-import { useFormatters, useTranslation } from '@/shared/i18n';
+import { MonthStepper, UnavailableCustomerScreen, useSourceTrips } from '@/features/customer-records';
+import { useTranslation } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib/text';
-import { addMonthsToKey, getMonthStart, type DayKey } from '@/shared/lib/time';
+import { getMonthStart, type DayKey } from '@/shared/lib/time';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
-import { Button, EmptyState, ListGroupItem, ListScreen, PeriodStepper, StackHeader } from '@/shared/ui';
+import { Button, EmptyState, ListGroupItem, ListScreen, StackHeader } from '@/shared/ui';
 import { LedgerRow, usePassengerLine } from '@/widgets/trip-ledger';
 
 import { buildStatement } from '../model/statement';
@@ -26,7 +26,6 @@ function StatementPreview({
   initialMonth: DayKey;
 }) {
   const { t } = useTranslation('statement');
-  const { formatMonth } = useFormatters();
   const navigation = useAppNavigation();
   const formatPassengerLine = usePassengerLine();
   const [month, setMonth] = useState(initialMonth);
@@ -41,11 +40,7 @@ function StatementPreview({
         <>
           <StackHeader title={joinParts([t('title'), source.name])} onBack={navigation.goBack} />
           <View className="px-1">
-            <PeriodStepper
-              title={formatMonth(month)}
-              onPrevious={() => setMonth(addMonthsToKey(month, -1))}
-              onNext={() => setMonth(addMonthsToKey(month, 1))}
-            />
+            <MonthStepper month={month} onChange={setMonth} />
           </View>
         </>
       }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useMoneyFormatter } from '@/entities/settings';
 import type { Source } from '@/entities/source';
-import { getLedgerTime } from '@/features/customer-records';
+import { getEndAt, isTimed } from '@/entities/trip';
 import { useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
 import { useNow } from '@/shared/lib/time';
@@ -18,7 +18,7 @@ export function StatementWarnings({ statement }: { statement: Statement }) {
   const navigation = useAppNavigation();
   const now = useNow();
   const warnings = [
-    { name: 'overdue', trips: statement.openTrips.filter((trip) => getLedgerTime(trip) < now) },
+    { name: 'overdue', trips: statement.openTrips.filter((trip) => isTimed(trip) && getEndAt(trip) <= now) },
     {
       name: 'missingFare',
       trips: statement.lines

@@ -44,7 +44,12 @@ export const customers = defineNamespace({
       message: 'These trips are on no statement. Open one and choose its source to include it.',
       empty: 'These trips all have a source now',
     },
-    ledger: { open: 'Not completed yet', past: 'Past trips', commissionDue: 'You owe {{amount}}' },
+    ledger: {
+      unpaid: 'To collect',
+      open: 'Not completed yet',
+      past: 'Past trips',
+      commissionDue: 'You owe {{amount}}',
+    },
     form: {
       sourceName: 'Name',
       phone: 'Phone',
@@ -64,8 +69,8 @@ export const customers = defineNamespace({
       done: 'Merged into “{{name}}”',
     },
     deletion: {
-      hasTrips_one: 'Can’t be deleted while it has a trip',
-      hasTrips_other: 'Can’t be deleted while it has {{count}} trips',
+      hasTrips_one: 'Has a trip, so can’t be deleted',
+      hasTrips_other: 'Has {{count}} trips, so can’t be deleted',
       title: 'Delete “{{name}}”?',
       message: 'The contact details and notes are removed from all your phones.',
       done: '“{{name}}” deleted',
@@ -104,7 +109,7 @@ export const customers = defineNamespace({
       message: '這些行程不在任何對帳單上。打開行程並選擇來源，就會列入。',
       empty: '這些行程都已指定來源',
     },
-    ledger: { open: '尚未完成', past: '過去的行程', commissionDue: '待回金 {{amount}}' },
+    ledger: { unpaid: '待收款', open: '尚未完成', past: '過去的行程', commissionDue: '待回金 {{amount}}' },
     form: {
       sourceName: '名稱',
       phone: '電話',

@@ -3,7 +3,7 @@ import { defineNamespace } from '../define-namespace';
 export const passenger = defineNamespace({
   en: {
     owes: 'They owe you',
-    owesHint: 'Open an unpaid trip to record a payment.',
+    owesHint: 'Open a trip below to record a payment.',
     fares: 'Fares',
     empty: { title: 'No trips yet', message: 'Their trips and what they have paid will appear here.' },
     booking: {

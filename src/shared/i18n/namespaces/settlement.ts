@@ -9,8 +9,8 @@ export const settlement = defineNamespace({
     offsetHint: 'The fares and the commission cancel out, so no money changes hands.',
     remainder: {
       none: 'This clears the selected trips.',
-      received: 'They will still owe {{amount}}. The oldest trips are cleared first.',
-      paid: 'You will still owe {{amount}}. The oldest trips are cleared first.',
+      received: 'They will still owe {{amount}}. Oldest trips clear first.',
+      paid: 'You will still owe {{amount}}. Oldest trips clear first.',
     },
     useFullAmount: 'Use the full {{amount}}',
     error: {
@@ -26,8 +26,7 @@ export const settlement = defineNamespace({
     waiting: {
       title_one: '1 trip is waiting for its passenger',
       title_other: '{{count}} trips are waiting for their passengers',
-      message:
-        'Left out, so that this payment can’t clear what a passenger owes. Record the passenger’s payment first, at the end of the list.',
+      message: 'Left out so this payment can’t clear a passenger’s debt. Record their payment below first.',
       passengerOwes: 'Passenger still owes {{amount}}',
       caption: 'Left out',
       action: 'Record the passenger’s payment',

@@ -13,7 +13,7 @@ export const source = defineNamespace({
       unpaidCommission: 'Commission you owe',
       passengerDebt: 'Separately, passengers still owe you {{amount}}.',
     },
-    stats: { trips: 'Trips', net: 'Net', netPerKm: 'Net per km', cancelled: 'Cancelled' },
+    stats: { trips: 'Completed', net: 'Net', netPerKm: 'Net per km', cancelled: 'Cancelled' },
     empty: {
       title: 'No trips yet',
       message: 'Choose this source on a trip, and its fares and commission add up here.',

@@ -2,9 +2,9 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { usePassengers } from '@/entities/passenger';
-import { useRouteFormatter, type Trip } from '@/entities/trip';
+import type { Trip } from '@/entities/trip';
 import { getLedgerTime } from '@/features/customer-records';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 import { formatAmount } from '@/shared/lib/money';
 import { joinParts } from '@/shared/lib/text';
@@ -45,10 +45,30 @@ function LedgerDate({ time }: { time: number }) {
   );
 }
 
+/** One line when both places fit; otherwise one line each, so that a long origin cannot hide the destination. */
+function LedgerRoute({ trip }: { trip: Trip }) {
+  const { t } = useTranslation('trip');
+  const isCancelled = trip.status === 'cancelled';
+  const places = [trip.originText ?? t('unknownOrigin'), `→ ${trip.destText ?? t('unknownDestination')}`];
+  return (
+    <View className="flex-row flex-wrap gap-x-1">
+      {places.map((place, index) => (
+        <Text
+          key={index}
+          weight="semibold"
+          color={isCancelled ? 'muted' : 'primary'}
+          numberOfLines={1}
+          className={clsx('max-w-full', isCancelled && 'line-through')}
+        >
+          {place}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 /** A trip as one line of an account: date, route and amount. */
 export function LedgerRow({ trip, details, amount, caption, isChecked, onPress }: LedgerRowProps) {
-  const formatRoute = useRouteFormatter();
-  const isCancelled = trip.status === 'cancelled';
   return (
     <Pressable
       testID="ledger-row"
@@ -68,14 +88,7 @@ export function LedgerRow({ trip, details, amount, caption, isChecked, onPress }
       )}
       <LedgerDate time={getLedgerTime(trip)} />
       <View className="flex-1 gap-0.5">
-        <Text
-          weight="semibold"
-          color={isCancelled ? 'muted' : 'primary'}
-          numberOfLines={2}
-          className={clsx(isCancelled && 'line-through')}
-        >
-          {formatRoute(trip)}
-        </Text>
+        <LedgerRoute trip={trip} />
         {details.filter(Boolean).map((detail, index) => (
           <Text key={index} variant="footnote" color="muted">
             {detail}

@@ -14,47 +14,20 @@ import { formatAmount } from '@/shared/lib/money';
 import { useAppNavigation } from '@/shared/navigation';
 import { ListGroupItem, ListScreen, SectionTitle } from '@/shared/ui';
 
+import { buildLedgerRows, type LedgerOwner } from '../model/ledger-rows';
 import { LedgerRow } from './LedgerRow';
-
-type Row =
-  | { kind: 'title'; id: 'open' | 'past'; tripCount: number }
-  | { kind: 'trip'; id: string; trip: Trip; isFirst: boolean; isLast: boolean };
 
 interface TripLedgerScreenProps {
   /** Oldest first. */
   trips: readonly Trip[];
-  /** A source's ledger starts with the past trips and marks unpaid commission; a passenger's starts with the open ones. */
-  owner: 'source' | 'passenger';
+  /** A source's ledger marks unpaid commission; a passenger's starts with the trips that they owe. */
+  owner: LedgerOwner;
   formatDetail: (trip: Trip) => string;
   header: ReactNode;
   /** Scrolls with the list, above it. */
   summary: ReactNode;
   emptyState: ReactElement;
   footer?: ReactNode;
-}
-
-function buildSection(id: 'open' | 'past', trips: Trip[], hasTitle = true): Row[] {
-  const titleRows: Row[] =
-    hasTitle && trips.length > 0 ? [{ kind: 'title', id, tripCount: trips.length }] : [];
-  return titleRows.concat(
-    trips.map((trip, index) => ({
-      kind: 'trip',
-      id: trip.id,
-      trip,
-      isFirst: index === 0,
-      isLast: index === trips.length - 1,
-    })),
-  );
-}
-
-function buildRows(trips: readonly Trip[], owner: TripLedgerScreenProps['owner']): Row[] {
-  const isPast = ({ status }: Trip) => status === 'completed' || status === 'cancelled';
-  const pastRows = buildSection('past', trips.filter(isPast).reverse(), owner === 'passenger');
-  const openRows = buildSection(
-    'open',
-    trips.filter((trip) => !isPast(trip)),
-  );
-  return owner === 'source' ? pastRows.concat(openRows) : openRows.concat(pastRows);
 }
 
 /** A customer's page: a summary above a virtualised list of their trips. */
@@ -68,7 +41,7 @@ export function TripLedgerScreen({
 }: TripLedgerScreenProps) {
   const { t } = useTranslation(['customers', 'trip']);
   const navigation = useAppNavigation();
-  const rows = useMemo(() => buildRows(trips, owner), [trips, owner]);
+  const rows = useMemo(() => buildLedgerRows(trips, owner), [trips, owner]);
 
   function getCaption(trip: Trip) {
     if (!isEarned(trip)) return { text: t(`trip:status.${trip.status}`), color: 'muted' } as const;

@@ -9,6 +9,7 @@ from joserfc import jwt
 from joserfc.jwk import KeySet, OctKey, RSAKey
 
 from landside.auth import identity
+from landside.auth.codes import MAX_ATTEMPTS
 from landside.auth.identity import OidcIdentityVerifier, build_providers
 from tests.support.config import build_config
 
@@ -166,3 +167,15 @@ def test_provider_without_a_client_id_is_unavailable(database_url):
 
     with pytest.raises(identity.ProviderUnavailableError, match="No client id"):
         verifier.verify_id_token("google", "token", NONCE)
+
+
+def test_deleting_an_account_keeps_the_attempt_count_of_an_unproven_address(client):
+    guess = {"email": "driver@example.com", "code": "wrong"}
+    client.post("/auth/code/request", json={"email": guess["email"]})
+    for _ in range(MAX_ATTEMPTS):
+        client.post("/auth/code/verify", json=guess)
+    token = sign_in_with(client, email=guess["email"]).json["token"]
+
+    client.delete("/account", headers={"Authorization": f"Bearer {token}"})
+
+    assert client.post("/auth/code/verify", json=guess).json["code"] == "too_many_attempts"

@@ -24,6 +24,8 @@ module.exports = {
     // Each weight is its own family; a font weight on top of it makes Android use the system font.
     fontWeight: {},
     extend: {
+      // NativeWind's phone preset has a width of this name, so `border-hairline` would also outline a view.
+      borderWidth: { hairline: undefined },
       fontFamily: tokens.fontFamilies,
       borderRadius: mapValues(tokens.radii, (radius) => `${radius}px`),
     },

@@ -9,6 +9,7 @@ export async function reconcileReminders(
   notifications: Notifications,
   planned: readonly ScheduledNotification[],
   now: number,
+  signal?: AbortSignal,
 ): Promise<void> {
   const plannedById = new Map(planned.map((reminder) => [reminder.id, reminder]));
   const scheduledById = new Map(
@@ -20,6 +21,7 @@ export async function reconcileReminders(
   }
   // A due reminder stays while Android delays it, but is never scheduled again: it would fire twice.
   for (const reminder of planned) {
+    if (signal?.aborted) return;
     if (reminder.fireAtMs > now && !isSameReminder(reminder, scheduledById.get(reminder.id))) {
       await notifications.schedule(reminder);
     }

@@ -1,7 +1,7 @@
 import { buildTrip, toInstant } from '@test/builders/trip';
 import { createFakeServices } from '@test/fakes';
 import { renderScreen, setCurrentTime } from '@test/render-screen';
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createSettingsChange } from '@/entities/settings';
 import { createTripChange, tripCollection, type Trip } from '@/entities/trip';
@@ -90,4 +90,13 @@ it('schedules the nearest 60 of 200 confirmed trips', async () => {
   );
   const { listScheduled } = await startApp([...trips].reverse());
   expect((await listScheduled()).map(({ tripId }) => tripId)).toEqual(trips.slice(0, 60).map(({ id }) => id));
+});
+
+it('schedules no further reminder once the account is closed', async () => {
+  const services = createFakeServices();
+  const schedule = jest.spyOn(services.notifications, 'schedule');
+  schedule.mockImplementation(async () => screen.unmount());
+  await renderScreen('Today', { trips: [trip, buildTrip({ pickupAt: toInstant('15:00') })], services });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(schedule).toHaveBeenCalledTimes(1);
 });

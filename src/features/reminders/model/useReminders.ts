@@ -16,8 +16,8 @@ const UPDATE_DELAY_MS = 200;
 function startReminders(services: DeviceServices, store: LocalStore, language: Language): () => void {
   const { notifications, appLifecycle, crashReporting } = services;
   const runExclusive = createMutex();
+  const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let isStopped = false;
   let hasRequestedPermission = false;
 
   async function isPermitted(isNeeded: boolean): Promise<boolean> {
@@ -33,7 +33,8 @@ function startReminders(services: DeviceServices, store: LocalStore, language: L
     await notifications.configureChannel(i18n.getFixedT(language, 'reminders')('channel'));
     const reminders = (await isPermitted(planned.length > 0)) ? planned : [];
     // After a sign-out, the reminders have been cleared and must stay so.
-    if (!isStopped) await reconcileReminders(notifications, reminders, Date.now());
+    const { signal } = controller;
+    if (!signal.aborted) await reconcileReminders(notifications, reminders, Date.now(), signal);
   }
 
   function requestUpdate(): void {
@@ -51,7 +52,7 @@ function startReminders(services: DeviceServices, store: LocalStore, language: L
   requestUpdate();
 
   return () => {
-    isStopped = true;
+    controller.abort();
     clearTimeout(timer);
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };

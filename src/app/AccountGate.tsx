@@ -57,7 +57,8 @@ export function AccountGate({ children }: { children: ReactNode }) {
   // After a 401 the screens stay mounted under Sign-in, so that a half-filled form is not lost.
   return (
     <View key={account?.accountId} className="flex-1">
-      <View aria-hidden={isSignInRequested} className="flex-1">
+      {/* A flattened view would move the native navigator to a new parent whenever aria-hidden changes. */}
+      <View aria-hidden={isSignInRequested} collapsable={false} className="flex-1">
         {children}
       </View>
       {isSignInRequested && (

@@ -63,7 +63,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen name="PassengerDetail" component={PassengerDetailPage} />
         <Stack.Screen name="PassengerEditor" component={PassengerEditorPage} />
         <Stack.Screen name="PickupSign" component={PickupSignPage} options={{ animation: 'fade' }} />
-        <Stack.Screen name="Day" component={DayPage} />
+        {/* On iOS 26, a swipe anywhere goes back by default, which would take the week strip's swipe. */}
+        <Stack.Screen name="Day" component={DayPage} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="FitCheck" component={FitCheckPage} />
         <Stack.Screen name="SyncStatus" component={SyncStatusPage} />
       </Stack.Navigator>

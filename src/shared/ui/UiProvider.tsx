@@ -22,22 +22,23 @@ import { type ThemePreference, ThemeProvider, useThemeColors, useThemeScheme } f
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 
-function SystemChrome() {
+function ThemedStatusBar() {
+  return <StatusBar style={useThemeScheme() === 'dark' ? 'light' : 'dark'} />;
+}
+
+function DateTimePickerHost() {
   const { dateTimePicker } = useDeviceServices();
   const { t } = useTranslation();
   const colors = useThemeColors();
   const colorScheme = useThemeScheme();
   return (
-    <>
-      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <dateTimePicker.Host
-        confirmLabel={t('done')}
-        cancelLabel={t('cancel')}
-        languageTag={useLanguage()}
-        colorScheme={colorScheme}
-        colors={{ background: colors.card, text: colors.primary, accent: colors.accent }}
-      />
-    </>
+    <dateTimePicker.Host
+      confirmLabel={t('done')}
+      cancelLabel={t('cancel')}
+      languageTag={useLanguage()}
+      colorScheme={colorScheme}
+      colors={{ background: colors.card, text: colors.primary, accent: colors.accent }}
+    />
   );
 }
 
@@ -51,22 +52,30 @@ interface UiProviderProps {
  * toasts are drawn above the navigator, so screens use the card presentation and not a native modal.
  */
 export function UiProvider({ themePreference = 'system', children }: UiProviderProps) {
-  const { crashReporting } = useDeviceServices();
+  const { crashReporting, screen } = useDeviceServices();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   if (!areFontsLoaded && !fontError) return null;
+
+  function handleRenderError(error: unknown): void {
+    crashReporting.captureError(error);
+    // After an error in the first render, the splash screen would cover the fallback for good.
+    screen.hideSplash();
+  }
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeProvider preference={themePreference}>
-            <ErrorBoundary onError={(error) => crashReporting.captureError(error)}>
+            {/* The status bar that mounts last wins, so a screen's own must follow this one. */}
+            <ThemedStatusBar />
+            <ErrorBoundary onError={handleRenderError}>
               <ConfirmProvider>
                 <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
               </ConfirmProvider>
             </ErrorBoundary>
             <ToastHost />
-            <SystemChrome />
+            <DateTimePickerHost />
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

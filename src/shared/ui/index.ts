@@ -44,6 +44,7 @@ export { useLeaveGuard } from './overlays/useLeaveGuard';
 export type { Action } from './primitives/action';
 export { Icon, type IconName, IconTile } from './primitives/Icon';
 export { Pressable } from './primitives/Pressable';
+export { PrivateImage } from './primitives/PrivateImage';
 export { Spinner } from './primitives/Spinner';
 export { Text, type TextColor } from './primitives/Text';
 export { EmptyState } from './states/EmptyState';

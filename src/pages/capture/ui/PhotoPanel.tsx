@@ -1,9 +1,17 @@
-import { Image } from 'expo-image';
 import { View } from 'react-native';
 
 import { useDeviceServices, type ImageSource, type LocalFile } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
-import { ActionTile, Banner, Button, Card, EmptyState, IconButton, showErrorToast } from '@/shared/ui';
+import {
+  ActionTile,
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  IconButton,
+  PrivateImage,
+  showErrorToast,
+} from '@/shared/ui';
 
 import { usePermissionDenial } from '../model/usePermissionDenial';
 
@@ -49,7 +57,7 @@ export function PhotoPanel({ image, onChange }: PhotoPanelProps) {
       {image ? (
         <>
           <Card variant="soft" isFlush className="overflow-hidden p-3">
-            <Image
+            <PrivateImage
               source={{ uri: image.uri }}
               alt={t('photo.preview')}
               contentFit="contain"

@@ -1,10 +1,9 @@
-import { Image } from 'expo-image';
 import { View } from 'react-native';
 
 import { useCaptureFile, type Capture } from '@/entities/capture';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib/text';
-import { Icon, IconTile, Text } from '@/shared/ui';
+import { Icon, IconTile, PrivateImage, Text } from '@/shared/ui';
 
 const THUMBNAIL_SIZE = 48;
 const THUMBNAIL_STYLE = { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: 14 };
@@ -22,7 +21,7 @@ export function CapturePreview({ capture, title }: { capture: Capture; title?: s
   return (
     <View className="flex-row items-center gap-3">
       {kind === 'image' && file ? (
-        <Image
+        <PrivateImage
           source={{ uri: file.uri }}
           alt=""
           recyclingKey={capture.id}

@@ -46,6 +46,8 @@ export function SegmentedControl<Value extends string | number>({
             className="min-h-11 shrink grow py-1"
           >
             <View
+              // Android drops the corner radius of a view that gains a background after it has mounted.
+              collapsable={false}
               className={clsx(
                 'grow flex-row items-center justify-center gap-1.5 rounded-[9px] py-1',
                 options.length > 4 ? 'px-1' : 'px-3',

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import type { Option } from '../controls/option';
@@ -22,7 +22,15 @@ interface SelectProps<Value> extends FieldProps {
 
 const styles = StyleSheet.create({
   hidden: { display: 'none' },
-  list: { ...SHADOWS.floating, borderRadius: 12, borderWidth: 1, marginVertical: 4, overflow: 'hidden' },
+  list: {
+    ...SHADOWS.floating,
+    // Dropdown adds Android's status bar height to a position that, edge to edge, already includes it.
+    top: -(StatusBar.currentHeight ?? 0),
+    borderRadius: 12,
+    borderWidth: 1,
+    marginVertical: 4,
+    overflow: 'hidden',
+  },
 });
 
 function OptionRow({

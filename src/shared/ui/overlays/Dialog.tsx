@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, Platform, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Text } from '../primitives/Text';
@@ -15,12 +15,14 @@ interface DialogProps {
 
 /** Shown for as long as it is mounted. */
 export function Dialog({ title, message, onClose, children }: DialogProps) {
+  // iOS does not present a modal while another fades out, so a second dialog in a row would never appear.
+  const isAnimated = !useReducedMotion() && Platform.OS !== 'ios';
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={isAnimated ? 'fade' : 'none'}
       aria-label={title}
       onRequestClose={onClose}
     >

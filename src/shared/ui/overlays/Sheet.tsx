@@ -21,7 +21,7 @@ interface SheetHeadingProps {
 
 export interface SheetProps extends SheetHeadingProps {
   isOpen: boolean;
-  /** Called on a swipe down, a tap outside or Android's back button. It must set isOpen to false. */
+  /** Called on a swipe down, a tap outside, Android's back button or navigation. It must set isOpen to false. */
   onClose: () => void;
   /** A row of buttons after the content. Give each `className="grow"`. */
   footer?: ReactNode;

@@ -1,4 +1,8 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { renderUi } from '@test/render-ui';
 
@@ -44,6 +48,24 @@ describe('Sheet', () => {
     screen.rerender(<Sheet title="Conflicts" isOpen={false} onClose={onClose} />);
     expect(onClose).not.toHaveBeenCalled();
   });
+
+  it('calls onClose when another screen is pushed', () => {
+    const onClose = jest.fn();
+    const Stack = createNativeStackNavigator();
+    const navigationRef = createNavigationContainerRef();
+    renderUi(
+      <NavigationContainer ref={navigationRef}>
+        <Stack.Navigator>
+          <Stack.Screen name="Tabs">
+            {() => <Sheet title="Conflicts" isOpen onClose={onClose} />}
+          </Stack.Screen>
+          <Stack.Screen name="Drafts">{() => null}</Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>,
+    );
+    act(() => navigationRef.navigate('Drafts'));
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('showToast', () => {
@@ -55,6 +77,23 @@ describe('showToast', () => {
     fireEvent.press(undoButton);
     fireEvent.press(undoButton);
     expect(undo).toHaveBeenCalledTimes(1);
+  });
+
+  it('stays above the keyboard', () => {
+    const keyboard = {
+      isVisible: true,
+      height: 300,
+      duration: 0,
+      timestamp: 0,
+      target: 0,
+      type: 'default',
+      appearance: 'light',
+    } as const;
+    jest.mocked(useKeyboardState).mockImplementation((selector) => selector?.(keyboard));
+    renderUi(<></>);
+    act(() => showToast({ message: 'Could not save' }));
+    const { bottom } = StyleSheet.flatten(screen.getByLabelText('Notifications').props.style);
+    expect(bottom).toBeGreaterThan(keyboard.height);
   });
 
   it('closes after durationMs', async () => {

@@ -1,5 +1,6 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type RefObject, useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
 /** Drives the imperative BottomSheetModal from isOpen, and closes it on Android's back button. */
@@ -9,6 +10,7 @@ export function useSheetPresentation(
 ): { modalRef: RefObject<BottomSheetModal | null>; handleDismiss: () => void } {
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const navigation = useContext(NavigationContext);
   const requestClose = useEffectEvent(onClose);
 
   useEffect(() => {
@@ -30,6 +32,11 @@ export function useSheetPresentation(
     });
     return () => subscription.remove();
   }, [isOpen]);
+
+  // A reminder tap or an incoming share pushes a screen, which would open underneath the sheet.
+  useEffect(() => {
+    if (isOpen) return navigation?.addListener('blur', () => requestClose());
+  }, [isOpen, navigation]);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;

@@ -1,9 +1,17 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useTranslation } from '@/shared/i18n';
-import { FullScreenModal, Icon, IconButton, Pressable, Screen, StackHeader, Text } from '@/shared/ui';
+import {
+  FullScreenModal,
+  Icon,
+  IconButton,
+  Pressable,
+  PrivateImage,
+  Screen,
+  StackHeader,
+  Text,
+} from '@/shared/ui';
 
 const ZOOM_SCALE = 2.5;
 
@@ -31,7 +39,7 @@ function ImageViewer({ uri, onClose }: { uri: string; onClose: () => void }) {
         }
       >
         <ScrollView horizontal scrollEnabled={isZoomed}>
-          <Image
+          <PrivateImage
             source={{ uri }}
             accessibilityLabel={t('title.image')}
             allowDownscaling={false}
@@ -54,7 +62,7 @@ export function OriginalImage({ uri }: { uri: string }) {
         onPress={() => setIsOpen(true)}
         className="flex-row items-center gap-3"
       >
-        <Image source={{ uri }} accessibilityLabel={t('title.image')} style={styles.thumbnail} />
+        <PrivateImage source={{ uri }} accessibilityLabel={t('title.image')} style={styles.thumbnail} />
         <Text variant="callout" weight="semibold" color="accent" className="flex-1">
           {t('viewImage')}
         </Text>

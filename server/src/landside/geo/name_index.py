@@ -36,7 +36,8 @@ class NameIndex(Generic[Value]):
         tokens = list(TOKEN_PATTERN.finditer(folded_text))
         previous_end = 0
         for index, token in enumerate(tokens):
-            if token.start() >= previous_end and (match := self._match_longest(tokens, index)):
+            is_known = token[0] in self._key_prefixes or token[0] in self.values_by_key
+            if is_known and token.start() >= previous_end and (match := self._match_longest(tokens, index)):
                 previous_end = match.end
                 yield match
 

@@ -80,6 +80,8 @@ def _find_slot(token: Token, today: date) -> Fact | None:
 
 
 def _find_topic(token: Token) -> Fact | None:
+    if token.kind is Kind.PLACE and (token.role == "via" or token.is_a("sequenced")):
+        return Fact("stop")
     if token.kind is Kind.PLACE:
         has_evidence = token.tags - {"abroad", "linked"} or token.role in ("origin", "dest", "fetched")
         return (

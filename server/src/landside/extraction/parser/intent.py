@@ -63,7 +63,7 @@ def _classify_order(
 
 def _drop_guessed_route(readings: Readings) -> Readings:
     """A change to part of a trip must not replace the trip's direction and airport with guesses."""
-    if readings.keys() & PLACE_FIELDS and get_value(readings, "direction") != "other":
+    if len(readings.keys() & PLACE_FIELDS) >= (2 if get_value(readings, "direction") == "other" else 1):
         return readings
     return {
         name: reading

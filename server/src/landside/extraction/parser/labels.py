@@ -22,7 +22,9 @@ CHOICES = ({"arrival", "departure"}, {"from_airport", "to_airport"})
 UNKNOWN_WORDS_PATTERN = compile_pattern(r"(?:{han}{1,5}|(?:[ /][a-z]{1,12}){1,2})(?= ?:)")
 PADDING = r"(?:\(s\))?[ .#?*\]]{0,3}"
 COLON_PATTERN = compile_pattern(rf"(?: ?\([^()\n]{{1,30}}\))?{PADDING}:>? ?")
-LINE_SEPARATOR_PATTERN = compile_pattern(rf"{PADDING}(?:[|=]>?|-?[>→▶►]{{1,2}}|(?<= )- |(?<={{han}})/|$) ?")
+LINE_SEPARATOR_PATTERN = compile_pattern(
+    rf"{PADDING}(?:[|=]>?|(?<=\?)|-?[>→▶►]{{1,2}}|(?<= )- |(?<={{han}})/|$) ?"
+)
 BARE_SEPARATOR_PATTERN = compile_pattern(r" ?- ?| |(?<={han})(?=[\d+$])")
 SHORT_LABEL_PATTERN = compile_pattern(r"^{bullet}(?P<label>{short_label})(?:(?<![接送])-|:(?!\d)) ?")
 EMOJI_PATTERN = compile_pattern(r"{label_emoji}")
@@ -85,18 +87,27 @@ def _find_label_end(text: str, phrase: Phrase, is_form: bool) -> int | None:
         return None
     if is_han(text[phrase.start]):
         return separator.end() if _is_bare_han_label(text, phrase, separator[0]) else None
-    return separator.end() if _is_bare_latin_label(phrase, separator[0], is_form) else None
+    return separator.end() if _is_bare_latin_label(text, phrase, separator[0], is_form) else None
 
 
-def _is_bare_latin_label(phrase: Phrase, separator: str, is_form: bool) -> bool:
+def _follows_number(text: str, phrase: Phrase) -> bool:
+    return text[max(0, phrase.start - 2) : phrase.start].strip().isdecimal()
+
+
+def _is_bare_latin_label(text: str, phrase: Phrase, separator: str, is_form: bool) -> bool:
     if not phrase.tags <= PROSE_TAGS:
-        return phrase.starts_line or separator == " - "
+        return phrase.starts_line or (separator == " - " and not _follows_number(text, phrase))
     is_form_line = is_form and not phrase.tags <= SENTENCE_OPENER_TAGS
     return phrase.starts_line and (is_form_line or {"pickup", "address"} <= phrase.tags)
 
 
 def _is_bare_han_label(text: str, phrase: Phrase, separator: str) -> bool:
-    is_counted_noun = not separator and not phrase.tags.isdisjoint(COUNTED_TAGS)
+    is_unit = (
+        "luggage" in phrase.tags
+        and _follows_number(text, phrase)
+        and not text[phrase.end + 1 : phrase.end + 2].isdecimal()
+    )
+    is_counted_noun = is_unit or (not separator and not phrase.tags.isdisjoint(COUNTED_TAGS))
     if phrase.end - phrase.start == 1 or is_counted_noun or "specified" in phrase.tags:
         return False
     if phrase.starts_line and separator:

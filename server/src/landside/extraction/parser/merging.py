@@ -85,6 +85,8 @@ def _are_distinct(first: Segment, second: Segment) -> bool:
     is_return = second.slots.get("leg") == "return_leg" != first.slots.get("leg")
     if is_return or _differ(first, second, "flight") or _differ(first, second, "direction"):
         return True
+    if second.has("stop") and not second.has("place", "date"):
+        return False
     has_own_line_or_date = second.tokens[0].gap_before >= Gap.LINE or second.has("date")
     if not has_own_line_or_date and not (_is_whole_trip(first) and _is_whole_trip(second)):
         return False
@@ -95,7 +97,7 @@ def _is_separate_amendment(first: Segment, second: Segment) -> bool:
     if second.tokens[0].gap_before < Gap.LINE:
         return False
     if second.has("amendment"):
-        return first.has("amendment", *TIME_TOPICS)
+        return second.has("date", "person") if first.has("amendment") else first.has(*TIME_TOPICS)
     return first.has("amendment") and _differ(first, second, "date") and _has_route(second)
 
 

@@ -38,6 +38,7 @@ CHARACTER_REPLACEMENTS = {
 DIGIT_NAMES = ("zero", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
 COUNT_NOUNS = frozenset({"people", "passengers", "pax", "adults", "bags", "suitcases", "cases"})
 
+DIGIT_EMOJI_PATTERN = re.compile(rf"\(({'|'.join(DIGIT_NAMES)})\)")
 WORD_PATTERN = re.compile(r"[a-z]+|[^a-z ]+")
 WHITESPACE_REWRITES = (
     (re.compile(r"  +"), " "),
@@ -46,8 +47,9 @@ WHITESPACE_REWRITES = (
 SPELLING_REWRITES = (
     (re.compile(r"\(\$\)"), "$"),
     (re.compile(r"\(emoji\)"), " "),
-    *((re.compile(rf"\({name}\)"), str(digit)) for digit, name in enumerate(DIGIT_NAMES)),
     (re.compile(r"\bd/o\b"), "drop off"),
+    # The period of an abbreviation ends no sentence.
+    (re.compile(r"\.(?:(?<=\b(?:arr|dep|flt|tel|mob|est)\.)|(?<=\bapprox\.))"), " "),
     (
         re.compile(r"(?<=\b(?:tpe|tsa|khh|lhr|jfk|hkg|nrt|hnd))t(?=\d\b)"),
         " t",
@@ -114,6 +116,7 @@ class NormalizedText:
 def normalize_text(original: str, is_speech: bool = False) -> NormalizedText:
     """Fold width, case, Han variants, whitespace and English number words."""
     normalized = _fold_characters(original)
+    normalized = normalized.replace_ranges(_find_digit_emoji(normalized.text))
     for pattern, replacement in (
         *SPELLING_REWRITES,
         *WHITESPACE_REWRITES,
@@ -172,6 +175,11 @@ def _find_number_words(text: str) -> Iterator[Replacement]:
         # A lone "o" is a letter more often than a zero: "o'clock", "the O2".
         if first_word[0] != "o" or first_word is not last_word:
             yield first_word.start(), last_word.end(), number.text
+
+
+def _find_digit_emoji(text: str) -> Iterator[Replacement]:
+    """LINE pastes its digit emoji as "(one)(four)"."""
+    return ((*match.span(), str(DIGIT_NAMES.index(match[1]))) for match in DIGIT_EMOJI_PATTERN.finditer(text))
 
 
 def _find_repeated_digits(text: str) -> Iterator[Replacement]:

@@ -18,6 +18,7 @@ from landside.extraction.parser.recognizers.relative_dates import recognize_rela
 from landside.extraction.parser.recognizers.signs import recognize_signs, recognize_unquoted_signs
 from landside.extraction.parser.recognizers.sources import recognize_sources
 from landside.extraction.parser.recognizers.times import recognize_times
+from landside.extraction.parser.recognizers.timestamps import discard_timestamps
 from landside.extraction.parser.recognizers.vehicles import recognize_vehicles
 
 # These read the unclaimed text.
@@ -43,7 +44,13 @@ TEXT_RECOGNIZERS = (
     recognize_remaining_text,
 )
 # These read a token's neighbors.
-TOKEN_RECOGNIZERS = (recognize_names, recognize_unquoted_signs, classify_bare_numbers, assemble_places)
+TOKEN_RECOGNIZERS = (
+    recognize_names,
+    recognize_unquoted_signs,
+    classify_bare_numbers,
+    discard_timestamps,
+    assemble_places,
+)
 
 
 def recognize_tokens(message: Message) -> None:

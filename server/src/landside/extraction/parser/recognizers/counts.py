@@ -67,7 +67,7 @@ PASSENGER_PATTERNS = (
     ("party", r"{party_word} ?[*x:]? ?(?P<count>{small})(?! ?[点号月千百万])口?"),
     ("party", r"(?=[ *x])(?:(?<={han}) ?[*x]|(?<=[a-z]{2}) x ?)(?P<count>\d)(?![\d:/])"),
     ("party", r"(?P<count>\d)(?<![a-z\d]\d)p\b"),
-    ("party", r"(?:[我他]们|我[跟和]|客人){han}{0,4}?(?P<count>{small})个(?!{han})"),
+    ("party", r"(?:[我他]们|我[跟和]|客人){han}{0,4}?(?P<count>{small})个(?=[去到回从]|(?!{han}))"),
     ("adult", r"{digit_ahead}(?P<count>{small})大(?!{han})"),
 )
 COMPILED_PASSENGER_PATTERNS = [(tag, compile_pattern(template)) for tag, template in PASSENGER_PATTERNS]

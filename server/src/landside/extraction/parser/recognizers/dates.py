@@ -13,7 +13,7 @@ MONTH_FIRST_REGIONS = frozenset({"US", "TW", "CN", "JP", "KR", "PH", "CA"})
 MAX_DAYS_BY_MONTH = (31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31)
 
 LEADING_YEAR = r"(?P<year>20\d\d|1[01]\d)"
-TRAILING_YEAR = r"(?:,? ?(?P<year>20[2-4]\d|20 [23]\d)(?!:?\d| ?hrs))?"
+TRAILING_YEAR = r"(?:[,/-]? ?(?P<year>20[2-4]\d|20 [23]\d|(?<=[a-z/-])[23]\d)(?!:?\d| ?hrs))?"
 HAN_MONTH_DAY = r"(?P<month>\d\d?|{han_small}|元) ?月 ?(?P<day>\d\d?|{han_small})(?: ?[日号])?"
 LATIN_DAY = r"(?:the )?(?P<day>[0-3]?\d){ordinal_suffix}?"
 NOT_A_TIME = r"(?![:.]?\d| ?(?:[ap]\.? ?m\b|o'? ?clock|(?=[a-z]){passenger_unit}))"
@@ -21,10 +21,10 @@ MONTH_DAY_PATTERNS = (
     compile_pattern(rf"(?<!\d){LEADING_YEAR} ?([/.-]) ?(?P<month>\d\d?) ?\2 ?(?P<day>\d\d?)(?!\d)t?"),
     compile_pattern(rf"(?=[民元\d{{han_digits}}])(?:(?:民国)?{LEADING_YEAR} ?年 ?)?{HAN_MONTH_DAY}"),
     compile_pattern(
-        rf"(?=[t\d])(?<![\d:.]){LATIN_DAY}(?: of |[ -])?(?P<month>{{month}})"
+        rf"(?=[t\d])(?<![\d:.]){LATIN_DAY}(?: of |[ /-])?(?P<month>{{month}})"
         rf"(?! \d\d?{{ordinal_suffix}}){TRAILING_YEAR}"
     ),
-    compile_pattern(rf"(?P<month>{{month}})\.? ?{LATIN_DAY}{NOT_A_TIME}{TRAILING_YEAR}"),
+    compile_pattern(rf"(?P<month>{{month}})[./-]? ?{LATIN_DAY}{NOT_A_TIME}{TRAILING_YEAR}"),
     compile_pattern(r"(?P<year>20(?<![\w+-]20)[23]\d)(?P<month>[01]\d)(?P<day>[0-3]\d)(?![\d-])"),
 )
 FIRST = r"(?=\d){number_start}(?P<first>\d\d?)"

@@ -4,7 +4,7 @@ from itertools import takewhile
 
 from landside.extraction.parser.label_values import has_place_label
 from landside.extraction.parser.message import Match, Message
-from landside.extraction.parser.tokens import Gap, Kind, Token, build_token
+from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, build_token
 from landside.extraction.parser.vocabulary import compile_pattern, load_tag_index, load_tags, load_terms
 
 MAX_WORD_COUNT = 3
@@ -148,7 +148,8 @@ def _find_shape_tag(words: list[Token], is_given_name: bool) -> str | None:
     first, last = words[0], words[-1]
     if is_given_name and len(words) > 1:
         return "full_name"
-    if is_given_name and not first.previous.is_latin:
+    is_last_word = first.next is EDGE and first.gap_before >= Gap.SENTENCE
+    if is_given_name and (is_last_word or not first.previous.is_latin):
         return "bare"
     # "collect Priyanka Rao from", "a car for Priyanka Rao"
     is_object = first.follows("beneficiary") or (first.follows("pickup") and last.precedes("from", "located"))

@@ -26,7 +26,12 @@ def may_start_run(token: Token) -> bool:
 
 
 def may_end_run(token: Token) -> bool:
-    return is_part(token) or (token.kind is Kind.NUMBER and has_place_label(token))
+    is_last_character = (
+        token.is_a("final_character")
+        and token.follows(Kind.TEXT, max_gap=Gap.NONE)
+        and token.gap_after > Gap.NONE
+    )
+    return is_part(token) or is_last_character or (token.kind is Kind.NUMBER and has_place_label(token))
 
 
 def _is_character_of_name(token: Token) -> bool:

@@ -12,7 +12,7 @@ MAX_DAY_OF_MONTH = 31
 
 DAY_OF_MONTH_PATTERNS = (
     compile_pattern(
-        r"(?P<offset>{month_offset})?(?<![\d第])(?P<day>\d\d?(?=日)|{small}(?=号))[号日](?![游包线车道公航])"
+        r"(?=[这下本\d{han_digits}])(?P<offset>{month_offset})?(?<![\d第])(?P<day>\d\d?(?=日)|{small}(?=号))[号日](?![游包线车道公航])"
     ),
     compile_pattern(
         r"(?=\d)(?:(?<=the )|(?<=day )|(?<=on ))(?P<day>\d\d?){ordinal_suffix}(?! {ordinal_noun})"

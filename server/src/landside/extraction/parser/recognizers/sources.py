@@ -2,7 +2,13 @@
 
 from landside.extraction.parser.message import Match, Message
 from landside.extraction.parser.tokens import Kind, Token, build_token
-from landside.extraction.parser.vocabulary import compile_pattern, get_term_value, is_keyword, load_tag_index
+from landside.extraction.parser.vocabulary import (
+    compile_pattern,
+    get_term_value,
+    is_keyword,
+    load_tag_index,
+    load_terms,
+)
 from landside.geo.gazetteer import find_airport_mentions
 
 PLATFORM_PATTERN = compile_pattern(r"{booking_platform}(?:旅游|旅行社?|\.com)?")
@@ -17,7 +23,9 @@ SENDER_LABELS = frozenset({"ignore", "pickup", "source"})
 def recognize_sources(message: Message) -> None:
     """Sources are also read from masked text, such as a sender's address or an order id."""
     values = message.find_labeled_values(LABELED_VALUE_PATTERN, "source")
-    message.sources += [Token(Kind.SOURCE, *value.span()) for _, value in values]
+    message.sources += [
+        Token(Kind.SOURCE, *value.span()) for label, value in values if label.tags <= {"source", "name"}
+    ]
     platforms = PLATFORM_PATTERN.finditer(message.text)
     message.sources += [
         build_token(Kind.SOURCE, match.span(), "platform", value="agency") for match in platforms
@@ -33,6 +41,9 @@ def _read_company(message: Message, suffix: Match) -> Token | None:
         return None
     # 桃園機場接送 is a service, not a company.
     if find_airport_mentions(stem[0] + suffix[0], message.context.country_code):
+        return None
+    is_bracketed = message.text.endswith("[", 0, stem.start()) and message.text.startswith("]", suffix.end())
+    if suffix[0] in load_terms("weak_company_suffix") and not is_bracketed:
         return None
     return Token(Kind.SOURCE, stem.start(), suffix.end(), get_term_value("company_suffix", suffix[0]))
 

@@ -23,11 +23,16 @@ DIGITAL_PATTERNS = (
 )
 DOTTED_PATTERN = compile_pattern(rf"{START}(?<![$£€]){HOUR}\.{MINUTE}(?!\.?\d)")
 
-HAN_HOUR = r"{digit_ahead}(?P<hour>\d\d?|{han_small}|零) ?(?:点钟?|时(?![间租]))"
+HAN_HOUR = r"{digit_ahead}(?<!第)(?P<hour>\d\d?|{han_small}|零) ?(?:点钟?|时(?![间租]))"
 # A space may separate the minutes only where they cannot be a count: 9 點 25, 9點 25到.
 HAN_MINUTE_GAP = r"(?: (?=\d\d ?[分到落起抵的])|(?<= 点) )?"
 HAN_MINUTE = r"(?P<minute>[0-5]\d(?!\d)|{small}(?=分)|零{han_small}|(?=[二三四五]?十){han_small})(?: ?分)?"
 RELATIVE_MINUTE = r"(?:(?P<word>{minute_word})|\b(?P<minute>5|10|20|25)(?: minutes)?)"
+# Cantonese counts minutes in fives: 6點3 is 06:15.
+CANTONESE_PATTERN = compile_pattern(
+    rf"{HAN_HOUR}(?P<fives>\d(?!\d)|[一二三四五六七八九])(?:个字|(?![十分人位个件]))"
+)
+CANTONESE_REGIONS = ("HK", "MO")
 SPOKEN_PATTERNS = (
     compile_pattern(rf"{HAN_HOUR}(?: ?(?P<word>{{minute_word}})|{HAN_MINUTE_GAP}{HAN_MINUTE}|整)?"),
     compile_pattern(rf"{RELATIVE_MINUTE} (?P<relation>past|after|to) (?P<hour>1?\d)\b(?![:.]\d){MERIDIEM}?"),
@@ -68,6 +73,8 @@ DURATION_PATTERN = compile_pattern(
 def recognize_times(message: Message) -> None:
     message.claim_matches(_read_digital_time, *DIGITAL_PATTERNS)
     message.claim_matches(_read_duration, DURATION_PATTERN)
+    if message.context.country_code in CANTONESE_REGIONS:
+        message.claim_matches(_read_spoken_time, CANTONESE_PATTERN)
     message.claim_matches(_read_spoken_time, *SPOKEN_PATTERNS)
     message.claim_matches(_read_dotted_time, DOTTED_PATTERN)
     message.claim_matches(_read_number_pair, NUMBER_PAIR_PATTERN)
@@ -82,6 +89,8 @@ def _parse_clock(match: Match) -> tuple[int, int] | None:
     minute = parse_integer(minute_text if "十" in minute_text else read_digits(minute_text))
     if word := groups.get("word"):
         minute = int(get_term_value("minute_word", word))
+    if fives := groups.get("fives"):
+        minute = 5 * int(read_digits(fives))
     if hour is None or minute is None or hour > 24 or minute >= 60:
         return None
     return ((hour - 1) or 12, 60 - minute) if groups.get("relation") == "to" and hour else (hour, minute)

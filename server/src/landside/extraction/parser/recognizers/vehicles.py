@@ -23,7 +23,9 @@ def recognize_vehicles(message: Message) -> None:
 
 def _read_labeled_value(label: Token, value: Match) -> Token | None:
     """Read the whole value, which may have no known vehicle word: "Standard"."""
-    if label.tags - {"vehicle", "service"} or NO_PREFERENCE_PATTERN.match(value[0]):
+    if label.tags - {"vehicle", "service", "specified", "name", "change"} or NO_PREFERENCE_PATTERN.match(
+        value[0]
+    ):
         return None
     has_other_values = OTHER_VALUE_PATTERN.search(value[0]) and VEHICLE_PATTERN.search(value[0])
     return None if has_other_values else Token(Kind.VEHICLE, *value.span())

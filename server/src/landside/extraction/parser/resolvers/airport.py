@@ -44,7 +44,7 @@ def is_certain_airport(token: Token) -> bool:
 
 
 def _is_shorthand(place: Token) -> bool:
-    return place.text in load_terms("airport_shorthand")
+    return place.text.endswith(tuple(load_terms("airport_shorthand")))
 
 
 def _is_local(airport: Token) -> bool:
@@ -77,7 +77,8 @@ def _stands_for_airport(place: Token, order: Order, places: list[Token]) -> bool
     shared_places = [other for layer in order.layers[1:] for other in list_places(layer)]
     if all(other.text == place.text for other in places + shared_places):
         return False
-    if place.precedes("from_airport") or place.follows("to_airport"):
+    is_heading = place.follows("from_airport", max_gap=Gap.CLAUSE) and place.gap_after >= Gap.LINE
+    if place.precedes("from_airport") or place.follows("to_airport") or (is_heading and _is_shorthand(place)):
         return True
     if order.has("point_to_point", "charter") or _is_shorthand_district(place):
         return False

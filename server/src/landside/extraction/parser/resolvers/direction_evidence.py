@@ -13,6 +13,7 @@ LABELED_AIRPORT_WEIGHT = 8.0
 DIRECTION_WORD_WEIGHT = 7.0
 RETURN_LEG_WEIGHT = 5.0
 FLIGHT_CUE_WEIGHT = 4.0
+HEADING_WEIGHT = 3.5
 LABELED_PLACE_WEIGHT = 3.5
 ROUTE_CUE_WEIGHT = 3.0
 WEAK_CUE_WEIGHT = 2.0
@@ -45,6 +46,8 @@ def list_weights(
     yield (flight_cue_weight := _weigh_flight_cues(order))
     verbs = list_shorthand_verbs(order)
     verb_sign = _compare_tags(verbs, "fetch", "deliver")
+    # An airport in a heading says nothing about one item's direction.
+    airport = airport if airport in order.tokens else None
     if airport:
         yield _weigh_airport(airport, places)
     if verb_sign and not (airport or flight_cue_weight):
@@ -71,7 +74,7 @@ def _weigh_direction_words(order: Order, previous_direction: str | None) -> Iter
     if previous_direction and order.has("return_leg", "same_place"):
         yield -RETURN_LEG_WEIGHT * SIGNS_BY_DIRECTION.get(previous_direction, 0)
     elif not order.has(*DIRECTION_TAGS):
-        yield ROUTE_CUE_WEIGHT * _compare_tags(order.find_tokens(*DIRECTION_TAGS), *DIRECTION_TAGS)
+        yield HEADING_WEIGHT * _compare_tags(order.find_tokens(*DIRECTION_TAGS), *DIRECTION_TAGS)
 
 
 def _weigh_flight_cues(order: Order) -> float:

@@ -40,7 +40,9 @@ def plan_local_trip(places: list[Token]) -> Itinerary:
     if len(places) < 2:
         place = next(iter(places), None)
         return Itinerary(dest=place) if place and place.role == "dest" else Itinerary(place)
-    origin = max(places, key=lambda place: (place.role == "origin", _rank(place, "origin")))
+    origin = max(
+        places, key=lambda place: (place.role == "origin" and bool(place.tags), _rank(place, "origin"))
+    )
     others = [place for place in places if place is not origin]
     best = max(others, key=lambda place: _rank(place, "dest") + ROLE_BONUS * (place.role == "dest"))
     if origin.role is None and best.role is None and best.start < origin.start:
@@ -98,7 +100,8 @@ def _rank(place: Token, role: str) -> float:
 
 
 def _is_stop(place: Token) -> bool:
-    return place.role == "via" and (score_place(place) >= CONFIDENT_SCORE or place.left.text == "via")
+    is_evident = score_place(place) >= CONFIDENT_SCORE or place.left.text == "via"
+    return is_evident and (place.role == "via" or place.is_a("sequenced"))
 
 
 def _list_ends(chain: list[Token]) -> list[Token]:

@@ -17,6 +17,7 @@ SCORES_BY_TAG = {
     "known_area": 2.5,
     "area": 2.0,
 }
+CITY_PENALTY = 0.25
 LABEL_SCORE = 5.0
 CUE_SCORE = 2.0
 OTHER_LABEL_PENALTY = 2.5
@@ -31,6 +32,8 @@ def score_place(place: Token) -> float:
     if len(place.text) < 2 or place.is_a("abroad"):
         return 0.0
     shape_score = max((SCORES_BY_TAG.get(tag, 0.0) for tag in place.tags), default=0.0)
+    # A bare city is often the region that a district beside it lies in.
+    shape_score -= CITY_PENALTY * (place.is_a("city") and shape_score == SCORES_BY_TAG["known_area"])
     return shape_score + _score_label(place) + _score_cue(place)
 
 

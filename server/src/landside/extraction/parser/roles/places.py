@@ -44,6 +44,7 @@ def assign_place_roles(tokens: list[Token]) -> None:
         place.role = _find_role(place, before, after)
         traits = {
             "linked": before.is_a(*LINK_CUES),
+            "sequenced": before.is_a("then"),
             "on_arrow": before.is_a("arrow") or after.is_a("arrow"),
             "beside_direction": place.follows(*DIRECTION_CUES) or place.precedes(*DIRECTION_CUES),
             "final": _is_final(place, before, after),
@@ -129,7 +130,8 @@ def _find_role(place: Token, before: Token, after: Token) -> str | None:
     if has_place_label(place):
         is_route_label = {"pickup", "dropoff"} <= place.label
         return None if is_route_label else look_up_tag(place.label, ROLES_BY_LABEL)
-    return "origin" if after.is_a("deliver", "to_airport") or _leads_to_place(after) else role
+    is_delivered_from = place.kind is Kind.PLACE and after.is_a("deliver", "to_airport")
+    return "origin" if is_delivered_from or _leads_to_place(after) else role
 
 
 def _describes_previous_place(verb: Token, before: Token) -> bool:
@@ -140,7 +142,7 @@ def _describes_previous_place(verb: Token, before: Token) -> bool:
 
 
 def _leads_to_place(cue: Token) -> bool:
-    if not cue.is_a("to", "arrow"):
+    if not cue.is_a("to", "arrow", "deliver"):
         return False
     places = select(cue.list_after(3, Gap.LINE), Kind.PLACE, Kind.AIRPORT, Kind.TERMINAL)
     return any(not place.is_a("abroad") for place in places)

@@ -84,7 +84,6 @@ export class RecordTable {
     return updates;
   }
 
-  /** `fieldTimestamps` stays on disk: only recovery from a server restore needs it. */
   /** Returns the keys of the records that the live record with this id refers to. */
   listReferencedKeys(id: string): RecordKey[] {
     const record = this.live.get(id);
@@ -94,6 +93,7 @@ export class RecordTable {
     });
   }
 
+  /** `fieldTimestamps` stays on disk: only recovery from a server restore needs it. */
   loadRow(row: RecordRow): void {
     const record = parseRecordRow(row);
     delete record.fieldTimestamps;

@@ -1,6 +1,6 @@
 import type { ParsedOrder } from '@/entities/capture';
 import type { Passengers } from '@/entities/passenger';
-import type { Trip } from '@/entities/trip';
+import type { Trip, TripStatus } from '@/entities/trip';
 import { DAY_MS } from '@/shared/lib/time';
 
 import { compareIdentity, compareValues, getOrderDay, listTripsOnDay, type MatchContext } from './identity';
@@ -8,9 +8,10 @@ import { compareIdentity, compareValues, getOrderDay, listTripsOnDay, type Match
 type MatchFields = ParsedOrder['matchFields'];
 
 const SEARCH_PERIOD_MS = 400 * DAY_MS;
+const OPEN_STATUSES: readonly TripStatus[] = ['pending', 'confirmed', 'in_progress'];
 
-export interface TargetTrips {
-  /** The open trips that the message can refer to, the likeliest first. */
+interface TargetTrips {
+  /** The trips that the message can refer to, the likeliest first. */
   candidates: Trip[];
   /** Set when one candidate agrees with the message better than every other. */
   match: Trip | undefined;
@@ -25,18 +26,19 @@ function countAgreements(matchFields: MatchFields, trip: Trip, passengers: Passe
   return [phone, passenger, flight].filter((comparison) => comparison === 'same').length + Number(isSameTime);
 }
 
-/** Finds the trip that a change or a cancellation, received at `capturedAt`, refers to. */
+/** Finds the trip, among those with one of `statuses`, that a message received at `capturedAt` refers to. */
 export function findTargetTrips(
   matchFields: MatchFields,
   capturedAt: number,
   { index, passengers }: MatchContext,
+  statuses = OPEN_STATUSES,
 ): TargetTrips {
   const day = getOrderDay(matchFields);
   const trips = day
     ? listTripsOnDay(index, day)
     : [...index.listBetween(capturedAt - DAY_MS, capturedAt + SEARCH_PERIOD_MS), ...index.listUntimed()];
   const ranking = trips
-    .filter(({ status }) => status !== 'completed' && status !== 'cancelled')
+    .filter(({ status }) => statuses.includes(status))
     .flatMap((trip) => {
       const agreementCount = countAgreements(matchFields, trip, passengers);
       return agreementCount === null || (agreementCount === 0 && !day) ? [] : [{ trip, agreementCount }];

@@ -47,7 +47,9 @@ export function useCaptureFlow({ inputs, source, day, isRecording }: FlowOptions
       if (name) navigation.dispatch(StackActions.push(name, params));
     } else {
       allowLeave();
-      navigation.dispatch(name ? StackActions.replace(name, params) : StackActions.pop());
+      const action = name ? StackActions.replace(name, params) : StackActions.pop();
+      // Without a target the action applies to the top page, which may be a share that arrived meanwhile.
+      navigation.dispatch({ ...action, target: navigation.getState().key });
     }
   }
 

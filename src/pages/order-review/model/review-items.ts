@@ -38,20 +38,24 @@ export function createReviewItem(
   }
 
   const { candidates, match } = findTargetTrips(order.matchFields, capture.capturedAt, context);
-  const trip = chosenTripId ? candidates.find(({ id }) => id === chosenTripId) : match;
+  const isRepeatedCancellation = order.intent === 'cancel' && candidates.length === 0;
+  const defaultTrip = isRepeatedCancellation
+    ? findTargetTrips(order.matchFields, capture.capturedAt, context, ['cancelled']).match
+    : match;
+  const trip = chosenTripId ? candidates.find(({ id }) => id === chosenTripId) : defaultTrip;
   if (!trip) return { ...indexedOrder, kind: 'unmatched', candidates };
 
   const current = toTripInput(trip, resolveMergedRecord(context.passengers, trip.passengerId));
   const matched = { ...indexedOrder, trip, current, candidates };
   return order.intent === 'cancel'
-    ? { ...matched, kind: 'cancellation', update: { status: 'cancelled' } }
+    ? { ...matched, kind: 'cancellation', update: trip.status === 'cancelled' ? {} : { status: 'cancelled' } }
     : { ...matched, kind: 'change', update: getTripUpdate(current, order) };
 }
 
 /** Whether the calendar already holds what the order says. */
 export function isAlreadySaved(item: ReviewItem): boolean {
   if (item.kind === 'new') return item.duplicate !== undefined;
-  return item.kind === 'change' && Object.keys(item.update).length === 0;
+  return item.kind !== 'unmatched' && Object.keys(item.update).length === 0;
 }
 
 /** A duplicate can be ticked, since two bookings can look alike. */

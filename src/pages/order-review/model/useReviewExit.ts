@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { captureCollection, listWaitingOrders, setOrderOutcomes } from '@/entities/capture';
 import { tripCollection } from '@/entities/trip';
@@ -18,6 +18,7 @@ export function useReviewExit(captureId: string, items: readonly ReviewItem[]) {
   const store = useLocalStore();
   const { crashReporting } = useDeviceServices();
   const confirm = useConfirm();
+  const wasAskedRef = useRef(false);
 
   const dismissItems = (dismissedItems: readonly ReviewItem[]) =>
     setOrderOutcomes(store, captureId, assignOutcome(dismissedItems, 'dismissed'));
@@ -33,8 +34,9 @@ export function useReviewExit(captureId: string, items: readonly ReviewItem[]) {
   const handleLeave = useEffectEvent(() => {
     const waitingItems = listWaitingItems();
     const count = waitingItems.filter((item) => !isAlreadySaved(item)).length;
-    if (count > 0) showToast({ message: t('keptToast', { count }), icon: 'document-text' });
-    else if (waitingItems.length > 0) dismissItems(waitingItems).catch(crashReporting.captureError);
+    if (count > 0 && !wasAskedRef.current)
+      showToast({ message: t('keptToast', { count }), icon: 'document-text' });
+    if (count === 0 && waitingItems.length > 0) dismissItems(waitingItems).catch(crashReporting.captureError);
   });
   useEffect(() => navigation.addListener('beforeRemove', () => handleLeave()), [navigation]);
 
@@ -52,6 +54,7 @@ export function useReviewExit(captureId: string, items: readonly ReviewItem[]) {
         isDestructive: true,
       }));
     if (isDiscarded) await dismissItems(waitingItems).catch(() => showErrorToast(t('common:saveFailed')));
+    wasAskedRef.current = true;
     navigation.goBack();
   }
 

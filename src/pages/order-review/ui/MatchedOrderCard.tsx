@@ -78,8 +78,10 @@ export function MatchedOrderCard({
         ])}
       </Text>
       <BadgeRow>
-        {isCancellation && <Badge tone="danger" icon="close-circle" label={t('cancellation.badge')} />}
-        {isUpToDate && <Badge icon="copy" label={t('change.upToDate')} />}
+        {isCancellation && !isUpToDate && (
+          <Badge tone="danger" icon="close-circle" label={t('cancellation.badge')} />
+        )}
+        {isUpToDate && <Badge icon="copy" label={t(`${kind}.upToDate`)} />}
         {!isCancellation && !isUpToDate && trip.pickupAt !== null && (
           <VerdictBadge isChange trip={trip} tickedTrips={tickedTrips} />
         )}

@@ -150,6 +150,11 @@ describe('changes and cancellations', () => {
     await waitFor(() => expect(listTrips()).toMatchObject([{ status: 'confirmed' }]));
   });
 
+  it('marks the cancellation of a trip that is already cancelled', async () => {
+    await renderReview([cancellation], [{ ...WANG_TRIP, status: 'cancelled' }]);
+    expect(screen.getByText('Already cancelled')).toBeOnTheScreen();
+  });
+
   it('opens a change that matches no trip as a new one', async () => {
     await renderReview([change]);
     await press('Add as a new trip');

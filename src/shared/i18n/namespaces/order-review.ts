@@ -42,7 +42,12 @@ export const orderReview = defineNamespace({
       unnamed: 'Change to a trip',
       upToDate: 'Already up to date',
     },
-    cancellation: { named: 'Cancel {{name}}’s trip', unnamed: 'Cancel a trip', badge: 'Cancellation' },
+    cancellation: {
+      named: 'Cancel {{name}}’s trip',
+      unnamed: 'Cancel a trip',
+      badge: 'Cancellation',
+      upToDate: 'Already cancelled',
+    },
     changeDescription: '{{label}}: from {{oldText}} to {{newText}}',
     empty: 'Not set',
     fields: {
@@ -131,7 +136,12 @@ export const orderReview = defineNamespace({
       otherOrder: '{{time}} 的訂單',
     },
     change: { named: '{{name}}的行程異動', unnamed: '行程異動', upToDate: '行程已是最新' },
-    cancellation: { named: '取消{{name}}的行程', unnamed: '取消行程', badge: '取消通知' },
+    cancellation: {
+      named: '取消{{name}}的行程',
+      unnamed: '取消行程',
+      badge: '取消通知',
+      upToDate: '這趟已經取消',
+    },
     changeDescription: '{{label}}：由{{oldText}}改為{{newText}}',
     empty: '未填',
     fields: {

@@ -71,6 +71,17 @@ it('clears the coordinates of a replaced address', () => {
   });
 });
 
+it('keeps the direction when a new address alone implies none', () => {
+  expect(
+    getUpdate({ direction: 'to_airport' }, { originText: 'Neihu', direction: 'other' }),
+  ).not.toHaveProperty('direction');
+});
+
+it('does not move an evening pick-up to the flight day that names the trip', () => {
+  const trip = { pickupAt: toInstant('23:30', '2027-01-14'), flightAt: toInstant('02:30') };
+  expect(getUpdate(trip, { pickupDate: '2027-01-15', paxCount: 2 })).not.toHaveProperty('pickupAt');
+});
+
 it('adds a note to the existing notes', () => {
   expect(getUpdate({ notes: 'Gate B' }, { notes: 'One more bag' }).notes).toBe('Gate B\nOne more bag');
 });

@@ -26,7 +26,10 @@ function readNewTimes(
   { fields, matchFields, spans }: ParsedOrder,
 ): Pick<OrderFields, keyof Times> {
   const isDateWritten = spans.pickupDate !== undefined || getOrderDay(matchFields) !== null;
-  if (isDateWritten || (fields.pickupAt ?? fields.flightAt ?? fields.dropoffAt) === undefined) return fields;
+  if (isDateWritten || (fields.pickupAt ?? fields.flightAt ?? fields.dropoffAt) === undefined) {
+    // A date that only names the trip is not a new date.
+    return fields.pickupDate === getOrderDay(matchFields) ? { ...fields, pickupDate: undefined } : fields;
+  }
   const reference =
     trip.pickupAt ?? (trip.pickupDate === null ? null : getDayStart(trip.pickupDate) + DAY_MS / 2);
   return {
@@ -86,10 +89,23 @@ export function getTripUpdate(trip: TripInput, order: ParsedOrder): Partial<Trip
     destLng = null,
     ...rest
   } = order.fields;
-  const { passengerName, notes, specialNeeds, orderText, sourceName, sourceType, ...otherFields } = rest;
+  const {
+    passengerName,
+    notes,
+    specialNeeds,
+    orderText,
+    sourceName,
+    sourceType,
+    direction,
+    airport,
+    ...otherFields
+  } = rest;
   const values: Partial<TripInput> = {
     ...otherFields,
     ...getNewTimes(trip, order),
+    // The parser infers these two from the few words of a change, so an inferred value replaces nothing.
+    ...(direction && direction !== 'other' && !order.hints.direction && { direction }),
+    ...(airport && !order.hints.airport && { airport }),
     ...(isNewText(trip.originText, originText) && { originText, originLat, originLng }),
     ...(isNewText(trip.destText, destText) && { destText, destLat, destLng }),
     ...(isNewText(trip.passengerName, passengerName, isSameName) && { passengerName }),

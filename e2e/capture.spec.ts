@@ -89,6 +89,19 @@ test('a list of ten is reviewed on one screen and saved together', async ({ page
   );
 });
 
+test('a list of a hundred renders only the cards in view and saves them all', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await openApp();
+  await extractText(page, buildOrderList(100, 4));
+  await expect(getOrderCards(page).first()).toContainText('Fits');
+  expect(await getOrderCards(page).count()).toBeLessThan(30);
+  await getButton(page, 'Save 100 trips').click();
+  await expect.poll(async () => (await account.pullTrips()).length).toBe(100);
+});
+
 test('an order that is edited during review is saved with the edit', async ({ page, account, openApp }) => {
   await openApp();
   await extractText(page, buildOrderList(2));
@@ -168,9 +181,10 @@ test('a photo draft survives a restart and is then read by itself', async ({ pag
   await saveOfflinePhotoDraft(page);
   await expect(getButton(page, /1 draft to finish/)).toBeVisible();
   await page.context().setOffline(false);
-  await page.goto('about:blank');
+  await page.reload();
+  await expect(getButton(page, /1 draft to finish/)).toBeVisible();
   await page.unroute('**/extract');
-  await page.goto('/');
+  await page.clock.fastForward('00:30');
   await expectServerTrips(account, [{ status: 'pending', flightNo: 'BR198' }]);
 });
 

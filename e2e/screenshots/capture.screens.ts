@@ -87,6 +87,23 @@ test('Capture with denied permissions', async ({ page, t, openApp, captureScreen
   await captureScreen('capture-camera-denied');
 });
 
+test('A draft that cannot be read', async ({ page, t, openApp, captureScreen }) => {
+  await openApp();
+  await getButton(page, t('today:addTrip')).click();
+  await page.getByRole('textbox').fill('a'.repeat(20_001));
+  await captureScreen('capture-too-long');
+  await page.getByRole('textbox').fill('OK, thanks');
+  await getButton(page, t('capture:extract')).click();
+  await expect(getVisibleText(page, t('extraction:no_order.title'))).toBeVisible();
+  await captureScreen('capture-no-order');
+  await getButton(page, t('capture:saveAsDraft')).click();
+  await getButton(page, new RegExp(t('today:draftCount', { count: 1 }))).click();
+  await captureScreen('drafts-failed');
+  await getButton(page, t('drafts:delete')).click();
+  await getButton(page, t('common:delete')).click();
+  await captureScreen('drafts-empty');
+});
+
 test('Order review and Drafts', async ({ page, t, locale, account, openApp, captureScreen }) => {
   const isChinese = locale === 'zh-TW';
   const places = isChinese ? { originText: '中和', destText: '桃園機場第一航廈' } : { originText: 'Zhonghe' };

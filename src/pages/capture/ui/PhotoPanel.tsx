@@ -13,9 +13,9 @@ import {
   showErrorToast,
 } from '@/shared/ui';
 
+import { usePanelHeight } from '../model/usePanelHeight';
 import { usePermissionDenial } from '../model/usePermissionDenial';
 
-const PREVIEW_STYLE = { width: '100%', height: 300 } as const;
 const IMAGE_SOURCES = ['gallery', 'camera'] as const;
 
 interface PhotoPanelProps {
@@ -26,6 +26,7 @@ interface PhotoPanelProps {
 export function PhotoPanel({ image, onChange }: PhotoPanelProps) {
   const { t } = useTranslation(['capture', 'common']);
   const { imagePicker, clipboard, links } = useDeviceServices();
+  const height = usePanelHeight();
   const denials = { camera: usePermissionDenial('camera'), gallery: usePermissionDenial('gallery') };
 
   async function pickImage(source: ImageSource): Promise<void> {
@@ -59,9 +60,9 @@ export function PhotoPanel({ image, onChange }: PhotoPanelProps) {
           <Card variant="soft" isFlush className="overflow-hidden p-3">
             <PrivateImage
               source={{ uri: image.uri }}
-              alt={t('photo.preview')}
+              accessibilityLabel={t('photo.preview')}
               contentFit="contain"
-              style={PREVIEW_STYLE}
+              style={{ height }}
             />
             <IconButton
               icon="trash-outline"

@@ -4,15 +4,9 @@ import { useDeviceServices, type LocalFile } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
 import { Banner, Button, Card, showErrorToast, showToast, TextInput } from '@/shared/ui';
 
-/** Past the maximum the input scrolls, so that the buttons under a long list stay in view. */
-const INPUT_STYLE = {
-  flex: 0,
-  flexBasis: 'auto',
-  minHeight: 220,
-  maxHeight: 300,
-  paddingHorizontal: 16,
-  paddingTop: 16,
-} as const;
+import { usePanelHeight } from '../model/usePanelHeight';
+
+const INPUT_STYLE = { flex: 0, flexBasis: 'auto', paddingHorizontal: 16, paddingTop: 16 } as const;
 
 interface TextPanelProps {
   text: string;
@@ -25,6 +19,7 @@ interface TextPanelProps {
 export function TextPanel({ text, isDictating, onChange, onImagePasted }: TextPanelProps) {
   const { t } = useTranslation(['capture', 'common']);
   const { clipboard } = useDeviceServices();
+  const height = usePanelHeight();
 
   async function paste(): Promise<void> {
     const copiedText = await clipboard.readText();
@@ -60,7 +55,7 @@ export function TextPanel({ text, isDictating, onChange, onImagePasted }: TextPa
           placeholder={t('text.placeholder')}
           value={text}
           onChangeText={onChange}
-          style={INPUT_STYLE}
+          style={[INPUT_STYLE, { height }]}
         />
         <View className="flex-row gap-2 p-3">
           <Button

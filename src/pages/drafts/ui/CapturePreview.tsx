@@ -23,7 +23,7 @@ export function CapturePreview({ capture, title }: { capture: Capture; title?: s
       {kind === 'image' && file ? (
         <PrivateImage
           source={{ uri: file.uri }}
-          alt=""
+          accessibilityLabel={t('kinds.image')}
           recyclingKey={capture.id}
           contentPosition="top"
           style={THUMBNAIL_STYLE}

@@ -58,7 +58,7 @@ export function OrderReviewPage() {
   );
 
   const footer = (
-    <View className="grow gap-1">
+    <View className="w-full gap-1">
       {tickedItems.some(({ kind }) => kind === 'new') && (
         <Checkbox
           label={t('confirmToo')}

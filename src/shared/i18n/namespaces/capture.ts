@@ -86,8 +86,7 @@ export const capture = defineNamespace({
     fileUnreadable: '無法開啟這個檔案，請改選其他檔案。',
     text: {
       label: '訂單訊息',
-      placeholder:
-        '貼上或輸入訂單，多張訂單、改單、取消都可以。\n\n1/19 06:30 桃機二航接機 到信義區 BR198 3人',
+      placeholder: '貼上訂單，多張、改單、取消都可以。\n\n1/19 06:30 桃機接機到信義 BR198 3人',
       paste: '貼上',
       nothingToPaste: '沒有可貼上的內容，請先複製訊息。',
       cleared: '已清除文字',
@@ -126,8 +125,8 @@ export const capture = defineNamespace({
         title: '未開啟麥克風權限',
         message: '請到「設定」允許使用麥克風才能錄音。你仍然可以匯入音訊檔，或改用文字。',
       },
-      camera: { title: '未開啟相機權限', message: '允許後才能拍攝訂單，也可以改用文字。' },
-      gallery: { title: '未開啟照片權限', message: '允許後才能選擇截圖，也可以改用文字。' },
+      camera: { title: '未開啟相機權限', message: '允許後才能拍照，或改用文字。' },
+      gallery: { title: '未開啟照片權限', message: '允許後才能選圖，或改用文字。' },
     },
   },
 });

@@ -33,7 +33,7 @@ export const drafts = defineNamespace({
     extractedToast: '草稿已辨識完成，請到草稿檢查。',
     delete: '刪除這份草稿',
     emptyTitle: '沒有待完成的草稿',
-    emptyMessage: '資料不齊的行程和還沒確認的訂單會放在這裡。',
+    emptyMessage: '資料不齊或還沒確認的訂單會放在這裡。',
     addOrder: '新增訂單',
   },
 });

@@ -1,9 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import type { ExtractResponse } from '@/shared/api';
-
 import { chooseFile, denyPermissions, getButton, getOrderCards, SCREENSHOT_PATH } from '../support/capture';
-import { API_URL, START_TIME, TIME_ZONE } from '../support/environment';
 import { expect, getVisibleText, toInstant } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';
 
@@ -25,25 +20,6 @@ const MESSAGES = {
     '1/25 李先生 取消',
   ],
 };
-
-/** Extracts each line by itself, so that the cards do not depend on how the server splits a message. */
-async function extractLines(
-  page: Page,
-  token: string,
-  locale: string,
-  lines: string[],
-): Promise<ExtractResponse> {
-  const orders: ExtractResponse[] = [];
-  for (const text of lines) {
-    const multipart = { text, locale, timeZone: TIME_ZONE, capturedAt: START_TIME };
-    const response = await page.request.post(`${API_URL}/extract`, {
-      headers: { Authorization: `Bearer ${token}` },
-      multipart,
-    });
-    orders.push({ ...(await response.json()), spans: {} });
-  }
-  return { ...orders[0]!, additionalOrders: orders.slice(1), text: lines.join('\n') };
-}
 
 test('Capture with each input', async ({ page, t, locale, addDemoData, openApp, captureScreen }) => {
   await addDemoData();
@@ -113,10 +89,7 @@ test('Order review and Drafts', async ({ page, t, locale, account, openApp, capt
   await account.addTrip({ ...places, pickupAt: toInstant('12:00', 4), estDurationMin: 45 });
   await openApp();
   await getButton(page, t('today:addTrip')).click();
-  const language = isChinese ? 'zh-TW' : 'en';
-  const json = await extractLines(page, account.token, language, MESSAGES[language]);
-  await page.route('**/extract', (route) => route.fulfill({ json }), { times: 1 });
-  await page.getByRole('textbox').fill(json.text);
+  await page.getByRole('textbox').fill(MESSAGES[isChinese ? 'zh-TW' : 'en'].join('\n\n'));
   await getButton(page, t('capture:extract')).click();
   await getOrderCards(page).nth(1).getByRole('checkbox').click();
   await expect(getVisibleText(page, t('orderReview:verdict.checking'))).toHaveCount(0);

@@ -10,7 +10,7 @@ export interface MatchContext {
 }
 
 /** `unknown` means that at least one side has no value. */
-export type Comparison = 'same' | 'different' | 'unknown';
+type Comparison = 'same' | 'different' | 'unknown';
 
 type Identity = Partial<Pick<TripInput, 'passengerName' | 'passengerPhone' | 'flightNo'>>;
 

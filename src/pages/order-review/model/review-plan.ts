@@ -10,7 +10,7 @@ export interface PlannedEdit extends TripEdit {
   trip: Trip;
 }
 
-export interface EstimateContext {
+interface EstimateContext {
   routes: Routes;
   airportWaitMin: number;
 }

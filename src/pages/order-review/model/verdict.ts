@@ -8,7 +8,7 @@ import {
   type Trip,
 } from '@/entities/trip';
 
-export type Verdict =
+type Verdict =
   | { kind: ConflictKind; connection: Connection; otherTrip: TimedTrip }
   /** No conflict was found, but a drive or the trip's own length is unknown. */
   | { kind: 'no_route' | 'no_end' }

@@ -19,7 +19,7 @@ export interface SearchEntry {
 
 /** Survives folding and cannot be typed, so no match spans two fields. */
 const FIELD_SEPARATOR = '\u0000';
-const CHUNK_SIZE = 500;
+const CHUNK_SIZE = 2000;
 
 const foldedTextByTrip = new WeakMap<Trip, string>();
 

@@ -16,8 +16,8 @@ CONFIDENCE_BY_REASON: dict[ReasonCode, float] = {
     "date_rolled_over": 0.4,
 }
 PLACE_FIELDS = ("origin_text", "dest_text", "stops")
-# OCR marks the characters that it doubts, but it misreads the rare characters of names without doubt.
-OCR_SENSITIVE_FIELDS = ("passenger_name",)
+# OCR marks the characters that it doubts, but it misreads rare characters in proper names without doubt.
+OCR_SENSITIVE_FIELDS = (*PLACE_FIELDS, "passenger_name")
 TRIP_FIELDS = (*PLACE_FIELDS, "pickup_at", "pickup_date", "direction", "airport", "flight_no", "fare")
 
 

@@ -1,4 +1,4 @@
-const BaseEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const BaseEnvironment = require(require('jest-expo/ios/jest-preset').testEnvironment);
 
 /** Runs a test file in the zone named by its `@time-zone` pragma. A test's own `process.env` is a copy. */
 module.exports = class TimeZoneEnvironment extends BaseEnvironment {

@@ -48,7 +48,7 @@ export { PrivateImage } from './primitives/PrivateImage';
 export { Spinner } from './primitives/Spinner';
 export { Text, type TextColor } from './primitives/Text';
 export { EmptyState } from './states/EmptyState';
-export { ErrorState, OfflineState } from './states/FailureStates';
+export { ErrorState } from './states/FailureStates';
 export { Skeleton, SkeletonList } from './states/Skeleton';
 export {
   type ColorName,

@@ -15,7 +15,6 @@ export const ui = defineNamespace({
       keepEditing: 'Keep editing',
     },
     error: { title: 'Something went wrong', message: 'Your trips are safe on this phone.' },
-    offline: { title: 'You’re offline', message: 'Check your connection and try again.' },
     crash: {
       title: 'This screen stopped working',
       message: 'Your saved trips are safe on this phone. Try again to carry on.',
@@ -35,7 +34,6 @@ export const ui = defineNamespace({
       keepEditing: '繼續編輯',
     },
     error: { title: '發生問題', message: '你的行程仍安全存在這支手機上。' },
-    offline: { title: '目前沒有網路', message: '請檢查連線後再試一次。' },
     crash: {
       title: '這個畫面無法運作',
       message: '已儲存的行程都還在這支手機上，請再試一次。',

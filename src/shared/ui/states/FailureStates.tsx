@@ -16,7 +16,6 @@ interface FailureStateProps {
 
 const APPEARANCES = {
   error: { icon: 'alert-circle-outline', tone: 'danger' },
-  offline: { icon: 'cloud-offline-outline', tone: 'neutral' },
   crash: { icon: 'construct-outline', tone: 'danger' },
 } as const;
 
@@ -41,10 +40,6 @@ function FailureState({
 
 export function ErrorState(props: FailureStateProps) {
   return <FailureState kind="error" {...props} />;
-}
-
-export function OfflineState(props: FailureStateProps) {
-  return <FailureState kind="offline" {...props} />;
 }
 
 export function CrashFallback({ onRetry }: { onRetry: () => void }) {

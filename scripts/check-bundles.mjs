@@ -19,8 +19,19 @@ const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platfor
 const bytecodeArguments = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 execFileSync(
   'npx',
-  ['expo', 'export', ...platformArguments, ...bytecodeArguments, '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
-  { stdio: ['ignore', 'ignore', 'inherit'], env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.example.com' } },
+  [
+    'expo',
+    'export',
+    ...platformArguments,
+    ...bytecodeArguments,
+    '--source-maps',
+    '--output-dir',
+    OUTPUT_DIRECTORY,
+  ],
+  {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.example.com' },
+  },
 );
 
 for (const platform of PLATFORMS) {

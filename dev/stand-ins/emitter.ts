@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/shared/device';
 
-export interface Emitter<Event> {
+interface Emitter<Event> {
   emit(event: Event): void;
   subscribe(listener: (event: Event) => void): Unsubscribe;
 }

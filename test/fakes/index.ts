@@ -1,2 +1,2 @@
-export { FAKE_AUDIO, FAKE_IMAGE } from './files';
+export { FAKE_IMAGE } from './files';
 export { createFakeServices, type FakeServices } from './services';

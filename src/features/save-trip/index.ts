@@ -1,5 +1,5 @@
 export { linkPassenger } from './model/link-passenger';
 export { getSourceDefaults } from './model/link-source';
-export { buildTripChanges, type TripEdit } from './model/trip-changes';
+export { type TripEdit } from './model/trip-changes';
 export { pickChangedInput, toTripInput } from './model/trip-input';
 export { getSaveContext, saveTrips, useSaveTrips } from './model/useSaveTrips';

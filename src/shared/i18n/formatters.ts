@@ -41,7 +41,7 @@ function createFormatters(language: Language) {
   };
 }
 
-export type Formatters = ReturnType<typeof createFormatters>;
+type Formatters = ReturnType<typeof createFormatters>;
 
 const FORMATTERS: Record<Language, Formatters> = {
   en: createFormatters('en'),

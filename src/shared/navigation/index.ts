@@ -4,7 +4,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 /** The app layer declares the routes, because their parameters use entity types. */
 type Routes = { [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name] };
 
-export type AppNavigation = NativeStackNavigationProp<Routes>;
+type AppNavigation = NativeStackNavigationProp<Routes>;
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();

@@ -1,4 +1,4 @@
-export { deleteAccountKeys, formatAccountKey } from './account-keys';
+export { deleteAccountKeys } from './account-keys';
 export { type Change, createChange, expandFieldGroups, type QueuedChange } from './change';
 export { defineCollection, type Fields, formatRecordKey, SYNCED_COLLECTION_NAMES } from './collection';
 export { isDeepEqual } from './is-deep-equal';

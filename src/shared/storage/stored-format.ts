@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const FORMAT_VERSION = 1;
 
-export class StorageFormatError extends Error {
+class StorageFormatError extends Error {
   override name = 'StorageFormatError';
 }
 

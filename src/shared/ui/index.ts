@@ -35,8 +35,7 @@ export { ListScreen, Screen, type ScreenScrollRef } from './layout/Screen';
 export { SwipeArea } from './layout/SwipeArea';
 export { TabBar, type TabItem } from './layout/TabBar';
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
-export { useConfirm, useConfirmDiscard } from './overlays/confirm';
-export { Dialog } from './overlays/Dialog';
+export { useConfirm } from './overlays/confirm';
 export { FullScreenModal } from './overlays/FullScreenModal';
 export { Sheet } from './overlays/Sheet';
 export { showErrorToast, showToast } from './overlays/toast';
@@ -50,14 +49,6 @@ export { Text, type TextColor } from './primitives/Text';
 export { EmptyState } from './states/EmptyState';
 export { ErrorState } from './states/FailureStates';
 export { Skeleton, SkeletonList } from './states/Skeleton';
-export {
-  type ColorName,
-  FONT_FAMILIES,
-  SHADOWS,
-  type ThemeColors,
-  type ThemePreference,
-  useThemeColors,
-  useThemeScheme,
-} from './theme/theme';
+export { FONT_FAMILIES, useThemeColors, useThemeScheme } from './theme/theme';
 export { type Tone, TONE_BACKGROUNDS, TONE_COLORS } from './theme/tones';
 export { UiProvider } from './UiProvider';

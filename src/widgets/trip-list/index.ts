@@ -1,5 +1,5 @@
 export type { DayRow } from './model/day-rows';
-export { useDayTrips, type DayTrips } from './model/useDayTrips';
+export { useDayTrips } from './model/useDayTrips';
 export { DayActions } from './ui/DayActions';
 export { DayRowItem } from './ui/DayRowItem';
 export { TripCard } from './ui/TripCard';

@@ -18,7 +18,7 @@ const parseStoredPreferences = createStoredValueParser(storedPreferencesSchema);
 type StoredPreferences = z.infer<typeof storedPreferencesSchema>;
 
 /** The choices that belong to this phone and are not synced. */
-export interface Preferences extends StoredPreferences {
+interface Preferences extends StoredPreferences {
   mapApp: MapApp;
   updatePreferences(update: Partial<StoredPreferences>): Promise<void>;
 }

@@ -29,7 +29,7 @@ export interface Settings {
 
 const FALLBACK_CURRENCY = 'TWD';
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   costPerKm: null,
   bufferMin: 20,
   currency: null,

@@ -27,11 +27,7 @@ export interface Connection {
 
 const SEVERITY: Record<ConflictKind, number> = { tight: 1, unreachable: 2, overlap: 3 };
 
-export function classifyGap(gap: {
-  gapMin: number;
-  neededMin: number;
-  bufferMin: number;
-}): ConflictKind | null {
+function classifyGap(gap: { gapMin: number; neededMin: number; bufferMin: number }): ConflictKind | null {
   if (gap.gapMin < 0) return 'overlap';
   if (gap.gapMin < gap.neededMin) return 'unreachable';
   if (gap.gapMin < gap.neededMin + gap.bufferMin) return 'tight';

@@ -30,10 +30,7 @@ function listTripsInWindow(index: TripIndex, startAt: number, endAt: number): Ti
   return index.listBetween(startAt - marginMs, endAt + marginMs).filter(isScheduled);
 }
 
-export function getWorstConflicts(
-  connections: readonly Connection[],
-  now: number,
-): Map<string, ConflictKind> {
+function getWorstConflicts(connections: readonly Connection[], now: number): Map<string, ConflictKind> {
   const conflictByTripId = new Map<string, ConflictKind>();
   for (const connection of connections) {
     if (connection.kind === null || !isActiveConflict(connection, now)) continue;

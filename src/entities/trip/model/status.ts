@@ -3,7 +3,7 @@ import type { TripFields, TripStatus } from './trip';
 export type StatusAction = 'confirm' | 'start' | 'complete' | 'cancel' | 'reopen';
 export type RequiredField = (typeof REQUIRED_FIELDS)[number];
 
-export type StatusChange =
+type StatusChange =
   | { result: 'allowed'; status: TripStatus }
   | { result: 'incomplete'; missingFields: RequiredField[] }
   | { result: 'forbidden' };

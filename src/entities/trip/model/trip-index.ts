@@ -11,7 +11,7 @@ export interface TripIndex {
   listUntimed(): Trip[];
 }
 
-export interface MutableTripIndex extends TripIndex {
+interface MutableTripIndex extends TripIndex {
   replaceTrip(previous: Trip | undefined, next: Trip | undefined): void;
 }
 

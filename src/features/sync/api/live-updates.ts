@@ -4,7 +4,7 @@ import type { ApiClient } from '@/shared/api';
 
 const MAX_RECONNECTION_DELAY_MS = 60_000;
 
-export interface LiveUpdates {
+interface LiveUpdates {
   connect(): void;
   disconnect(): void;
 }

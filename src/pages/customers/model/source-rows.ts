@@ -18,7 +18,7 @@ export const PERIODS = ['allTime', 'thisMonth', 'lastMonth', 'thisYear'] as cons
 export type SourceSort = (typeof SOURCE_SORTS)[number];
 export type Period = (typeof PERIODS)[number];
 
-export interface SourceGroup {
+interface SourceGroup {
   key: string;
   /** Null for the trips of `type` that are linked to no source record. */
   source: Source | null;

@@ -1,7 +1,7 @@
 import { getReceivable, isEarned, type Trip } from '@/entities/trip';
 
 export type ReceivableKind = 'due' | 'upcoming';
-export type Receivables = Record<ReceivableKind, { total: number; trips: Trip[] }>;
+type Receivables = Record<ReceivableKind, { total: number; trips: Trip[] }>;
 
 /** Every trip with money outstanding, whatever its date. Due ones are newest first, upcoming ones soonest first. */
 export function listReceivables(trips: ReadonlyMap<string, Trip>): Receivables {

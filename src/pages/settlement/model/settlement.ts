@@ -8,7 +8,7 @@ import {
 } from '@/entities/trip';
 import { sortOldestFirst, sumBalance } from '@/features/customer-records';
 
-export interface Allocation {
+interface Allocation {
   tripId: string;
   /** Only the fields that change. */
   fields: Partial<Pick<TripFields, 'amountPaid' | 'commissionPaidAmount'>>;

@@ -11,7 +11,7 @@ import { toDayKey } from '@/shared/lib/time';
 import { AMOUNT_NAMES, type Amounts, type Statement, type StatementLine } from './statement';
 
 /** The shared documents go to the source, so they omit costs, net, notes and phone numbers. */
-export interface StatementContext {
+interface StatementContext {
   sourceName: string;
   currency: string;
   passengers: Passengers;

@@ -7,7 +7,7 @@ import tokens from './tokens.json';
 export type ColorScheme = 'light' | 'dark';
 export type ThemePreference = ColorScheme | 'system';
 export type ColorName = keyof typeof tokens.colors.light;
-export type ThemeColors = Record<ColorName, string>;
+type ThemeColors = Record<ColorName, string>;
 
 export const SHADOWS = {
   card: { boxShadow: tokens.shadows.card },

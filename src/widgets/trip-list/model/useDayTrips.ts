@@ -6,7 +6,7 @@ import { getDayRange, type DayKey } from '@/shared/lib/time';
 
 import { buildDayRows, type DayRow } from './day-rows';
 
-export interface DayTrips {
+interface DayTrips {
   range: ScheduleRange;
   /** The day's trips that are not cancelled, those without a time last. */
   activeTrips: Trip[];

@@ -38,6 +38,8 @@ class WrittenTime:
     period: str | None = None
     # True if the spelling is one that the 24-hour clock uses, such as 05:30.
     is_24_hour: bool = False
+    # A certain hour written nearby, which makes one half of the day more likely than the other.
+    neighbor_hour: int | None = None
 
 
 def resolve_date(written: WrittenDate, today: date, trip_date: date | None = None) -> Reading[date] | None:
@@ -116,15 +118,22 @@ def _resolve_weekday(written: WrittenDate, anchor: date) -> Reading[date]:
 def resolve_time(written: WrittenTime, default_period: str | None = None) -> Reading[timedelta]:
     """Return the time since the start of the written day: 24 hours for 晚上12點."""
     hour, period = written.hour, written.period
-    if hour > 12 or hour == 0:
+    if hour > 12 or hour == 0 or (written.is_24_hour and not period):
         return Reading(_build_offset(24 if hour == 0 and period == "evening" else hour, written))
-    if period is None and (written.is_24_hour or default_period is None):
-        if written.is_24_hour:
-            return Reading(_build_offset(hour, written))
-        guess = hour if hour >= FIRST_MORNING_HOUR else hour + 12
-        other = _build_offset((guess + 12) % 24, written)
-        return Reading(_build_offset(guess, written), reason_code="half_day_guessed", alternative=other)
-    return Reading(_build_offset(_convert_hour(hour, period or default_period or ""), written))
+    if period := period or default_period:
+        return Reading(_build_offset(_convert_hour(hour, period), written))
+    guess = _guess_hour(written)
+    return Reading(
+        _build_offset(guess, written), None, "half_day_guessed", _build_offset((guess + 12) % 24, written)
+    )
+
+
+def _guess_hour(written: WrittenTime) -> int:
+    usual_hour = written.hour if written.hour >= FIRST_MORNING_HOUR else written.hour + 12
+    neighbor_hour = written.neighbor_hour
+    if neighbor_hour is None:
+        return usual_hour
+    return min(usual_hour, (usual_hour + 12) % 24, key=lambda hour: abs(hour - neighbor_hour))
 
 
 def _build_offset(hour: int, written: WrittenTime) -> timedelta:

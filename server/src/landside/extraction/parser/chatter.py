@@ -30,9 +30,10 @@ def count_chatter(order: Order, readings: Readings) -> int:
     return min(len(words) + (is_past and bool(words)), MAX_CHATTER_COUNT)
 
 
-def has_enough_evidence(order: Order, readings: Readings) -> bool:
+def measure_evidence_margin(order: Order, readings: Readings) -> float:
+    """Return by how much the evidence exceeds the least that an order has."""
     if "direction" not in readings:
-        return False
+        return -MIN_EVIDENCE
     has_time = "pickup_at" in readings or "flight_at" in readings
     has_service: bool = get_value(readings, "direction") != "other"
     is_form = len(order.select(Kind.LABEL)) >= MIN_FORM_LABEL_COUNT
@@ -42,7 +43,7 @@ def has_enough_evidence(order: Order, readings: Readings) -> bool:
     evidence = (
         field_evidence + has_time + has_service + is_form - CHATTER_PENALTY * count_chatter(order, readings)
     )
-    return evidence >= (MIN_EVIDENCE if has_time or "pickup_date" in readings else MIN_UNSCHEDULED_EVIDENCE)
+    return evidence - (MIN_EVIDENCE if has_time or "pickup_date" in readings else MIN_UNSCHEDULED_EVIDENCE)
 
 
 def _is_stray(reading: Reading[object]) -> bool:

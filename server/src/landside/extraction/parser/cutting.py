@@ -29,10 +29,16 @@ class _Cutter:
         self._lines_with_place = {token.line_index for token, fact in facts.items() if fact.topic == "place"}
         # The index of the token that last filled each slot of the current segment.
         self._slot_indexes: dict[str, int] = {}
+        # The offset of the latest paragraph or list item.
+        self._block_start = 0
         self._leading_topics = self._list_leading_topics()
 
     def find_boundaries(self) -> Iterator[int]:
         for index, token in enumerate(self._tokens):
+            if token.gap_before is Gap.PARAGRAPH or (
+                token.gap_before is Gap.LINE and token.is_a("list_marker")
+            ):
+                self._block_start = token.start
             fact = self._facts.get(token)
             if fact is None or fact.value is None:
                 continue
@@ -65,7 +71,8 @@ class _Cutter:
 
     def _are_list_items(self, earlier: Token, token: Token) -> bool:
         lines = {earlier.line_index, token.line_index}
-        return len(lines) == 2 and lines <= self._lines_with_place and not token.label
+        is_new_block = self._block_start > earlier.start
+        return len(lines) == 2 and (is_new_block or (lines <= self._lines_with_place and not token.label))
 
     def _choose_boundary(self, conflict_index: int, index: int) -> int:
         """Return the index at which the order of the token at `index` starts."""

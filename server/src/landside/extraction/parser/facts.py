@@ -31,6 +31,7 @@ TOPICS_BY_KIND = {
 }
 TOPICS_BY_TAG = {
     "charter": "charter",
+    "goes_back": "goes_back",
     "same_place": "same_place",
     "fetch": "airport",
     "deliver": "airport",
@@ -80,6 +81,8 @@ def _find_slot(token: Token, today: date) -> Fact | None:
 
 
 def _find_topic(token: Token) -> Fact | None:
+    if token.kind is Kind.PLACE and len(token.text) == 1:
+        return None
     if token.kind is Kind.PLACE and (token.role == "via" or token.is_a("sequenced")):
         return Fact("stop")
     if token.kind is Kind.PLACE:

@@ -9,7 +9,8 @@ from landside.extraction.parser.amendments import (
     restore_old_order,
     states_new_value,
 )
-from landside.extraction.parser.chatter import count_chatter, has_enough_evidence
+from landside.extraction.parser.chatter import count_chatter, measure_evidence_margin
+from landside.extraction.parser.confidence import doubt_trip
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.reading import Readings, get_value
 from landside.extraction.parser.resolvers import resolve_order
@@ -17,6 +18,7 @@ from landside.extraction.parser.splitting import Order
 from landside.extraction.parser.tokens import Token
 from landside.extraction.schemas import Intent
 
+MIN_CONFIDENT_MARGIN = 2.5
 PLACE_FIELDS = ("origin_text", "dest_text")
 TRIP_FIELDS = ("pickup_at", "flight_no", *PLACE_FIELDS)
 PASSENGER_FIELDS = ("passenger_name", "passenger_phone")
@@ -53,7 +55,10 @@ def _classify_order(
     if is_cancelled_item or is_cancelled(order):
         is_about_trip = bool(readings) or not count_chatter(order, readings)
         return ClassifiedOrder("cancel", order.tokens, {}, readings) if is_about_trip else None
-    is_order = has_enough_evidence(order, readings)
+    evidence_margin = measure_evidence_margin(order, readings)
+    is_order = evidence_margin >= 0
+    if evidence_margin < MIN_CONFIDENT_MARGIN and count_chatter(order, readings):
+        readings = doubt_trip(readings)
     change = find_change_cue(order) if readings.keys() & CHANGEABLE_FIELDS else None
     if change and (is_order or (states_new_value(change) and not count_chatter(order, readings))):
         old_readings = resolve_order(message, restore_old_order(order), {})

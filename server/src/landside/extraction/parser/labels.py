@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from landside.extraction.parser.label_phrases import Phrase, find_phrases
 from landside.extraction.parser.label_values import assign_label_values
 from landside.extraction.parser.message import Match, Message
+from landside.extraction.parser.tables import find_table_labels
 from landside.extraction.parser.tokens import Kind, Tags, Token, build_token
 from landside.extraction.parser.vocabulary import compile_pattern, get_term_value, is_han, load_tags
 
@@ -31,10 +32,14 @@ EMOJI_PATTERN = compile_pattern(r"{label_emoji}")
 
 
 def recognize_labels(message: Message) -> None:
+    cell_labels = list(find_table_labels(message))
     message.claim_matches(_read_short_label, SHORT_LABEL_PATTERN)
     message.claim_tokens(_find_word_labels(message))
     message.claim_matches(_read_emoji, EMOJI_PATTERN)
     assign_label_values(message, sorted(message.tokens, key=lambda label: label.start))
+    for label in cell_labels:
+        message.set_label(label.value, label.tags)
+    message.claim_tokens(cell_labels)
 
 
 def _read_short_label(_: Message, match: Match) -> Token:

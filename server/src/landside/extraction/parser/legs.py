@@ -1,4 +1,4 @@
-"""Stage 8: completes the two legs of a round trip from each other."""
+"""Stage 8: completes the legs of a round trip or a bundle from each other."""
 
 from landside.extraction.parser.reading import Reading, Readings, get_value
 from landside.extraction.parser.recognizers.place_runs import SPECIFIC_TAGS
@@ -22,7 +22,9 @@ PLACE_FIELDS_BY_DIRECTION = {
 }
 
 
-def complete_round_trip(orders: list[Order], readings: list[Readings]) -> None:
+def complete_legs(orders: list[Order], readings: list[Readings]) -> None:
+    if len(orders) > 1 and (orders[0].has("bundle") or orders[-1].has("bundle")):
+        _complete_bundle(orders, readings)
     if len(orders) != 2 or not _is_round_trip(orders, *readings):
         return
     for leg, other_leg in (readings, readings[::-1]):
@@ -31,6 +33,21 @@ def complete_round_trip(orders: list[Order], readings: list[Readings]) -> None:
         _complete_places(leg, other_leg)
         _complete_airport(leg, other_leg)
     _review_shared_fare(*readings)
+
+
+def _complete_bundle(orders: list[Order], readings: list[Readings]) -> None:
+    """One car drives all the trips of a bundle, and a price that they share is that of all together."""
+    last = readings[-1]
+    is_one_price = (
+        "fare" in last
+        and all(leg.get("fare") == last["fare"] for leg in readings)
+        and not _is_priced_per_leg(last)
+    )
+    for leg in readings:
+        if "vehicle_type" in last:
+            leg.setdefault("vehicle_type", last["vehicle_type"])
+        if is_one_price:
+            leg["fare"] = leg["fare"].doubt("inferred", round(leg["fare"].value / len(orders), 2))
 
 
 def _review_shared_fare(outbound: Readings, inbound: Readings) -> None:

@@ -5,12 +5,14 @@ from dataclasses import dataclass
 from datetime import date
 
 from landside.extraction.parser.facts import Facts
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains
+from landside.extraction.parser.tokens import Gap, Kind, Tags, Token, contains, select
 
 TIME_TOPICS = frozenset({"time", "flight_time"})
 SCHEDULE_TOPICS = TIME_TOPICS | {"date"}
 SERVICE_TOPICS = frozenset({"airport", "direction", "charter", "flight"})
 DETAIL_TOPICS = SERVICE_TOPICS | {"flight_time", "amount", "person", "count"}
+HEADING_TOPICS = frozenset({"direction", "leg"})
+MIN_FORM_LABEL_COUNT = 2
 MAX_RETURN_LEG_LENGTH = 40
 
 
@@ -20,6 +22,7 @@ class Segment:
     slots: dict[str, Hashable]
     topics: set[str]
     place_count: int
+    labels: set[Tags]
 
     def has(self, *topics: str) -> bool:
         return not self.topics.isdisjoint(topics)
@@ -29,6 +32,7 @@ class Segment:
         self.slots = other.slots | self.slots if self.has(*TIME_TOPICS) else self.slots | other.slots
         self.tokens += other.tokens
         self.topics |= other.topics
+        self.labels |= other.labels
         self.place_count += other.place_count
 
 
@@ -36,12 +40,34 @@ def build_segment(tokens: list[Token], facts: Facts) -> Segment:
     own_facts = [facts[token] for token in tokens if token in facts]
     slots = {fact.topic: fact.value for fact in reversed(own_facts) if fact.value is not None}
     topics = [fact.topic for fact in own_facts]
-    return Segment(tokens, slots, set(topics), topics.count("place"))
+    return Segment(
+        tokens,
+        slots,
+        set(topics),
+        topics.count("place"),
+        {label.tags for label in select(tokens, Kind.LABEL)},
+    )
 
 
 def merge_segments(segments: list[Segment]) -> list[Segment]:
     """Merge within paragraphs first, so that each part of an order joins its own order."""
-    return _merge_across(_merge_across(segments, Gap.LINE), Gap.PARAGRAPH)
+    return _merge_across(_merge_across(_attach_headings(segments), Gap.LINE), Gap.PARAGRAPH)
+
+
+def _attach_headings(segments: list[Segment]) -> list[Segment]:
+    """Join a line such as 回國 to the segment below it."""
+    attached: list[Segment] = []
+    for segment in segments:
+        if (
+            attached
+            and attached[-1].topics <= HEADING_TOPICS
+            and attached[-1].topics
+            and segment.has(*SCHEDULE_TOPICS)
+        ):
+            attached[-1].absorb(segment)
+        else:
+            attached.append(segment)
+    return attached
 
 
 def _merge_across(segments: list[Segment], max_gap: Gap) -> list[Segment]:
@@ -83,14 +109,24 @@ def _are_distinct(first: Segment, second: Segment) -> bool:
     if first.has("charter"):
         return _is_new_after_charter(first, second)
     is_return = second.slots.get("leg") == "return_leg" != first.slots.get("leg")
-    if is_return or _differ(first, second, "flight") or _differ(first, second, "direction"):
+    # A connecting flight has neither a date nor a time of its own.
+    is_other_flight = _differ(first, second, "flight") and (second.has("date") or first.has(*TIME_TOPICS))
+    if is_return or is_other_flight or _differ(first, second, "direction"):
         return True
+    if _are_parts_of_one_form(first, second):
+        return False
     if second.has("stop") and not second.has("place", "date"):
         return False
     has_own_line_or_date = second.tokens[0].gap_before >= Gap.LINE or second.has("date")
     if not has_own_line_or_date and not (_is_whole_trip(first) and _is_whole_trip(second)):
         return False
     return _have_separate_schedules(first, second) and _has_route(first) and _has_route(second)
+
+
+def _are_parts_of_one_form(first: Segment, second: Segment) -> bool:
+    """Two forms repeat their labels."""
+    has_labels = min(len(first.labels), len(second.labels)) >= MIN_FORM_LABEL_COUNT
+    return has_labels and len(first.labels & second.labels) < MIN_FORM_LABEL_COUNT
 
 
 def _is_separate_amendment(first: Segment, second: Segment) -> bool:
@@ -108,12 +144,17 @@ def _is_new_after_charter(charter: Segment, second: Segment) -> bool:
     return charter.has(*TIME_TOPICS) and (has_own_service or has_own_price)
 
 
+def _has_both_ends(segment: Segment) -> bool:
+    return segment.place_count + segment.has("airport", "direction", "flight") >= 2
+
+
 def _is_whole_trip(segment: Segment) -> bool:
     """Prose that gives a second time on the same day is usually still about one trip."""
-    end_count = segment.place_count + segment.has("airport", "direction")
     has_start = contains(segment.tokens[:MAX_RETURN_LEG_LENGTH], "from", "pickup")
-    returns_to_start = has_start and segment.has("same_place") and not segment.has("airport")
-    return segment.has("time") and (end_count >= 2 or returns_to_start)
+    returns_to_start = (
+        segment.has("goes_back") or (has_start and segment.has("same_place"))
+    ) and not segment.has("airport")
+    return segment.has("time") and (_has_both_ends(segment) or returns_to_start)
 
 
 def _have_separate_schedules(first: Segment, second: Segment) -> bool:
@@ -130,7 +171,7 @@ def _have_separate_schedules(first: Segment, second: Segment) -> bool:
         return all(segment.has(*TIME_TOPICS, "flight", "direction") for segment in (first, second))
     has_flight = first.has("flight", "airport", "direction") or second.has("flight", "airport", "direction")
     is_other_day = _differ(first, second, "date") and not has_flight
-    is_other_trip = is_other_day or {"place", "airport"} <= common_topics
+    is_other_trip = is_other_day or all(_has_both_ends(segment) for segment in (first, second))
     return is_other_trip and first.has(*TIME_TOPICS) and second.has(*TIME_TOPICS)
 
 
@@ -142,4 +183,4 @@ def _has_route(segment: Segment) -> bool:
         return detail_count + segment.place_count > 1 or (is_list_item and first.is_a(Kind.TIME, Kind.DATE))
     is_scheduled = segment.has("date") and segment.has(*TIME_TOPICS)
     is_described = is_scheduled or (is_list_item and detail_count > 1)
-    return segment.has("same_place") or (segment.has(*SERVICE_TOPICS) and is_described)
+    return segment.has("same_place", "goes_back") or (segment.has(*SERVICE_TOPICS) and is_described)

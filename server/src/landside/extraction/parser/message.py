@@ -104,7 +104,7 @@ class Message:
 
     def link_tokens(self, tokens: Iterable[Token]) -> None:
         """Make `tokens` the message's tokens, and give each its text, label, position and neighbors."""
-        self.tokens = sorted(tokens, key=attrgetter("start"))
+        self.tokens = sorted(tokens, key=attrgetter("start", "end"))
         previous = EDGE
         for token in self.tokens:
             token.text = self.text[token.start : token.end]

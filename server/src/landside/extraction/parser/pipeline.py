@@ -6,7 +6,7 @@ from landside.extraction.parser.calendar import convert_to_clock, resolve_date, 
 from landside.extraction.parser.context import ParseContext
 from landside.extraction.parser.intent import classify_orders
 from landside.extraction.parser.labels import recognize_labels
-from landside.extraction.parser.legs import complete_round_trip
+from landside.extraction.parser.legs import complete_legs
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.noise import mask_noise
 from landside.extraction.parser.normalization import normalize_text
@@ -30,7 +30,7 @@ def parse_orders(text: str, context: ParseContext) -> list[ExtractedOrder]:
     readings: list[Readings] = []
     for order in orders:
         readings.append(resolve_order(message, order, readings[-1] if readings else {}))
-    complete_round_trip(orders, readings)
+    complete_legs(orders, readings)
     classified = classify_orders(message, orders, readings)
     builder = OrderBuilder(message, is_only_order=len(orders) == 1)
     return [builder.build_order(order) for order in classified]

@@ -7,7 +7,7 @@ from landside.extraction.parser.vocabulary import compile_pattern, is_keyword
 from landside.geo.gazetteer import PlaceKind, PlaceMention, find_place_mentions
 
 NUMBER = r"(?:\d{1,4}(?:[-之]\d{1,3})?|{han_number}(?:之{han_small})?)"
-NUMBERED_UNITS = rf"(?:{NUMBER} ?{{address_unit}} ?){{1,5}}(?:之{{small}}|\d{{1,2}}f\b)?(?<! )"
+NUMBERED_UNITS = rf"(?:{NUMBER} ?{{address_unit}}(?!(?<=号楼)下) ?){{1,5}}(?:之{{small}}|\d{{1,2}}f\b)?(?<! )"
 HOUSE_NUMBER_PATTERNS = (
     compile_pattern(rf"(?<=[路街道段巷弄村里邻站]) ?{NUMBERED_UNITS}"),
     compile_pattern(
@@ -16,7 +16,7 @@ HOUSE_NUMBER_PATTERNS = (
     compile_pattern(r"(?=\d)(?<={han})(?<!月)(?:\d{3,4}号|\d\d?-\d\d?-\d\d?(?!\d))"),
     # A unit and a house number that cannot be a date: 3/45 Ocean St.
     compile_pattern(r"\d(?<![\d/]\d)\d?/(?:3[2-9]|[4-9]\d|[1-9]\d\d)(?= [a-z]{3})(?! (?:cash|net|pax))"),
-    compile_pattern(r"{address_number_word}\.? ?#?\d{1,4}[a-z]?\b(?=[, ])"),
+    compile_pattern(r"{address_number_word}\.? ?#?\d{1,4}[a-z]?\b(?=,| \D)"),
 )
 LABELED_NUMBER_PATTERNS = (
     compile_pattern(rf"{{digit_ahead}}(?<![月\d]){NUMBER}号"),
@@ -24,7 +24,7 @@ LABELED_NUMBER_PATTERNS = (
 )
 UK_POSTCODE = r"\b[a-z]{1,2}\d[a-z\d]? ?\d(?![ap]m)[abd-hjlnp-uw-z]{2}\b"
 POSTCODE_PATTERNS = {
-    "GB": compile_pattern(rf"{UK_POSTCODE}|{{postcode_area}}\d[a-z\d]?\b"),
+    "GB": compile_pattern(rf"{UK_POSTCODE}|{{postcode_area}}\d[a-z\d]?\b(?<!w[469](?= \d{{4}}))"),
     "US": compile_pattern(r"(?<=[ ,])[a-z]{2},? \d{5}\b"),
     "AU": compile_pattern(r"{australian_state}(?: \d{4})?\b"),
     "SG": compile_pattern(r"(?:\bs\(?|singapore )\d{6}\b\)?|#\d\d-\d{2,4}"),

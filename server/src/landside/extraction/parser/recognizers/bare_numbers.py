@@ -96,7 +96,7 @@ def _read_clock(token: Token, leads_route: bool, has_time: bool) -> WrittenTime 
 
 def _is_bare_hour(token: Token) -> bool:
     """Match "at 7" and "7 tomorrow", but not "at 7 Oak Gate"."""
-    is_cued = token.follows("hour_preposition", Kind.PERIOD) or token.precedes(Kind.DATE, Kind.PERIOD)
+    is_cued = token.follows("hour_preposition", Kind.PERIOD) or token.precedes(Kind.PERIOD)
     is_complete = not token.precedes(Kind.TEXT, Kind.NUMBER, *PLACE_WORD_TAGS)
     return 1 <= token.value <= 12 and is_complete and (is_cued or token.has_label("time"))
 
@@ -110,14 +110,18 @@ def _is_time(token: Token, leads_route: bool, has_time: bool) -> bool:
     if has_place_label(token) or token.has_label(*MONEY_TAGS) or token.follows(*PRICE_TAGS):
         return False
     if leads_route and not token.follows(Kind.VEHICLE):
-        return True
+        return has_four_digits or token.gap_before >= Gap.LINE
     return has_four_digits and (_has_time_cue(token) or _is_unlikely_amount(token, has_time))
 
 
 def _has_time_cue(token: Token) -> bool:
     ends_range = token.follows("arrow") and token.left.follows(Kind.TIME)
     precedes_cue = token.precedes("arrival", "departure") or token.precedes("pickup", max_gap=Gap.NONE)
-    return ends_range or precedes_cue or token.follows("arrival", "departure", "change", "pickup")
+    # In 板橋上車 1000, the verb belongs to the place.
+    follows_cue = token.follows("arrival", "departure", "change", "pickup") and not token.left.follows(
+        Kind.TIME, Kind.TEXT, *PLACE_WORD_TAGS
+    )
+    return ends_range or precedes_cue or follows_cue
 
 
 def _is_unlikely_amount(token: Token, has_time: bool) -> bool:

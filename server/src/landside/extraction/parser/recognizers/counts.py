@@ -25,6 +25,7 @@ CHILD_SEAT_PAIR_PATTERN = compile_pattern(
 )
 CHILD_SEAT_PATTERNS = (
     compile_pattern(rf"{{child_seat_word}}{TIMES_COUNT}"),
+    compile_pattern(r"(?<![\d张个]){child_seat_word}(?P<count>\d)(?![\d:/人位件大点]){measure_word}?"),
     compile_pattern(rf"{COUNT_OF}(?:{{seat_style}} ?)?{{child_seat_word}}"),
     compile_pattern(rf"{{child_seat_word}}{TRAILING_COUNT}(?! [a-z]){{measure_word}}?"),
     compile_pattern(r"{child_seat_word}|(?<=[+ ])安(?: ?[*x]?(?P<count>\d)(?!\d))?(?!{han})"),
@@ -72,7 +73,7 @@ PASSENGER_PATTERNS = (
 )
 COMPILED_PASSENGER_PATTERNS = [(tag, compile_pattern(template)) for tag, template in PASSENGER_PATTERNS]
 IMPLIED_PARTY_PATTERN = compile_pattern(
-    r"(?P<couple>{couple_phrase})|{solo_phrase}(?![们和跟\x00]| and (?:my|the|\d [^bsc]))"
+    r"(?P<couple>{couple_phrase})(?![家那])|{solo_phrase}(?![们和跟\x00]| and (?:my|the|\d [^bsc]))"
 )
 
 

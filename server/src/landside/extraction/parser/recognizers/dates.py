@@ -34,9 +34,9 @@ NUMERIC_PATTERNS = (
     compile_pattern(rf"(?!24/7){FIRST} ?/ ?(?P<second>\d\d?){NOT_A_COUNT}[日号]?"),
 )
 # 1.15 and 1-15 also spell times, amounts and ranges, so they need one of the contexts below.
-DOTTED_PATTERN = compile_pattern(rf"(?<![a-z$£/-]){FIRST}[.-](?P<second>\d\d?)(?![:.-]?\d| ?[ap]m)[日号]?")
+DOTTED_PATTERN = compile_pattern(rf"(?<![a-z$£-]){FIRST}[.-](?P<second>\d\d?)(?![:.-]?\d| ?[ap]m)[日号]?")
 DATE_CONTEXT_PATTERN = compile_pattern(
-    r"(?<=[日号])| ?(?:\(?{week_word}|\({weekday_numeral}\)|{period}|\d\d?[:点]|\d{4}\b)"
+    r"(?<=[日号])|[ /,|]{0,2}(?:\(?{week_word}|\({weekday_numeral}\)|{period}|\d\d?[:点]|\d{4}\b)"
 )
 COMPACT_PATTERN = compile_pattern(
     r"(?=\d)(?<![\w/:.-])(?P<year>[23]\d|1[01]\d)?(?P<month>[01]\d)(?P<day>[0-3]\d)(?![\w:/-])"
@@ -85,7 +85,7 @@ def _is_month_first(message: Message, match: Match) -> bool:
 
 
 def _read_numeric(message: Message, match: Match) -> Token | None:
-    if message.has_label(match.start(), "count", "luggage"):
+    if message.has_label(match.start(), "count", "luggage", "adult", "child"):
         return None
     numbers = int(match["first"]), int(match["second"])
     month, day = numbers if _is_month_first(message, match) else numbers[::-1]

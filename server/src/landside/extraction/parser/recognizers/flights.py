@@ -25,7 +25,7 @@ BARE_NUMBER_PATTERN = compile_pattern(rf"{{digit_ahead}}(?<![a-z\d]){DIGITS}")
 AIRLINE_PATTERN = compile_pattern(r"(?P<name>{airline})(?P<suffix> ?{airline_suffix})?")
 CODE_CUE_PATTERN = compile_pattern(r"(?:{flight_word}|{airline}|\bon)(?:是| is)?[ #:]{0,2}\Z")
 NUMBER_CUE_PATTERN = compile_pattern(r"(?:航班|班机|flight|flt)(?: number| no|号)?(?:是| is)?[ #:.]{0,3}\Z")
-AIRLINE_CUE_PATTERN = compile_pattern(r"(?:flying |[搭坐])\Z")
+AIRLINE_CUE_PATTERN = compile_pattern(r"(?:flying |[搭坐]|[\d点半分]的)\Z")
 VALUE_END_PATTERN = compile_pattern(r"[ 的]?\x00|[ ,]*$")
 
 

@@ -8,17 +8,25 @@ from landside.extraction.parser.vocabulary import compile_pattern
 ITEM_NUMBER = r"(?<![^\n \x00])(?:\(?[1-9]\d?\)|[1-9]\d?[.、](?!\d(?![\d\x00]{3})))"
 BEFORE_VALUE = r"(?= ?[:\]\x00-])"
 SYMBOL_PATTERNS = (
-    (("list_marker",), compile_pattern(rf"(?=[(\d]){ITEM_NUMBER}|^(?:[-•·*] |#\d\d?\b|[a-e]\) )")),
+    (
+        ("list_marker",),
+        compile_pattern(rf"(?=[(\d]){ITEM_NUMBER}|^(?:[-•·*] |#\d\d?\b|[a-e]\) |{{item_word}} ?#?\d\d?:)"),
+    ),
     (("outbound_leg",), compile_pattern(rf"^{{bullet}}{{outbound_heading}}{BEFORE_VALUE}")),
     (("return_leg",), compile_pattern(rf"^{{bullet}}{{return_heading}}{BEFORE_VALUE}")),
     (("arrow", "round_trip"), compile_pattern(r"[⇄⇆↔⇔]|<-{0,2}>")),
     (("arrow",), compile_pattern(r"(?=[-=>→~])(?<!^)(?:[-=]{0,2}[>→]{1,3}|~)")),
     (("and", "after"), compile_pattern(r"\+")),
     (("and",), compile_pattern(r"、|/(?<=[\x00{han_range}]/)(?=[\x00{han_range}])")),
-    (("title_before",), compile_pattern(r"{title_before}(?:\.| ?(?:and|&) ?mrs\.?)?(?= ?[a-z\x00])")),
+    (
+        ("title_before",),
+        compile_pattern(r"{title_before}(?:\.| ?(?:and|&) ?(?:mrs\.?|missus))?(?= ?[a-z\x00])"),
+    ),
     (("title_after",), compile_pattern(r"(?={title_after})(?:(?<={han})|(?<={han} )){title_after}")),
 )
 SHORT_TITLE_PATTERN = compile_pattern(r"{surname}(?P<title>{short_title})(?![共计价部站路街医院平])")
+# The letter of a list id such as A01 is no word.
+CODE_PATTERN = compile_pattern(r"\b[a-w]\d{1,3}\b")
 HYPHEN_PATTERN = compile_pattern(r"-(?<![\n-]-)-?(?!-)")
 COMPOUND_WORD_PATTERN = compile_pattern(r"(?<=[a-z\d])-[a-z\d](?<!\d{4}-\d)")
 NUMBER_PATTERN = compile_pattern(r"(?=\d)(?<![a-z\d]){decimal}(?![a-z])")
@@ -31,9 +39,10 @@ def recognize_keywords(message: Message) -> None:
             [build_token(Kind.KEYWORD, match.span(), *tags) for match in message.find_matches(pattern)]
         )
     message.claim_tokens(_find_route_hyphens(message))
-    message.claim_matches(_read_short_title, SHORT_TITLE_PATTERN)
+    message.claim_matches(_read_code, CODE_PATTERN)
     terms = message.find_terms("cues", "stop_words", "places")
     message.claim_tokens(build_token(Kind.KEYWORD, (term.start, term.end), *term.values) for term in terms)
+    message.claim_matches(_read_short_title, SHORT_TITLE_PATTERN)
 
 
 def _find_route_hyphens(message: Message) -> list[Token]:
@@ -46,6 +55,10 @@ def _find_route_hyphens(message: Message) -> list[Token]:
         if value_edges.intersection(match.span())
         or not COMPOUND_WORD_PATTERN.match(message.text, match.start())
     ]
+
+
+def _read_code(_: Message, match: Match) -> Token:
+    return Token(Kind.TEXT, *match.span())
 
 
 def _read_short_title(_: Message, match: Match) -> Token:

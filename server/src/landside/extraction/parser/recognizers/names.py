@@ -4,8 +4,9 @@ from itertools import takewhile
 
 from landside.extraction.parser.label_values import has_place_label
 from landside.extraction.parser.message import Match, Message
-from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, build_token
+from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, build_token, select
 from landside.extraction.parser.vocabulary import compile_pattern, load_tag_index, load_tags, load_terms
+from landside.geo.gazetteer import find_place_mentions
 
 MAX_WORD_COUNT = 3
 NAME_LABELS = load_tags("name_labels")
@@ -17,10 +18,15 @@ HAN_VALUE = r"{han}{2,5}?(?: ?{title_after})?(?=等\x00|(?!{han}))"
 LATIN_VALUE = r"(?:[a-z]+, ?)?[a-z][a-z.'/& -]{0,38}[a-z](?![a-z\d])"
 KANA_OR_HANGUL_VALUE = r"[\u3040-\u30ff\uac00-\ud7af][\u3040-\u30ff\uac00-\ud7af ]{1,11}"
 LABELED_VALUE_PATTERN = compile_pattern(rf"{HAN_VALUE}|{LATIN_VALUE}|{KANA_OR_HANGUL_VALUE}")
+# 研發協理 康哲瑋
+NAME_AFTER_TITLE_PATTERN = compile_pattern(r"(?<=[理长任总事书师]) {surname}{han}{1,2}(?!{han})")
 VALUE_END_PATTERN = compile_pattern(r" (?:[-/]|{name_terminator})(?: (?!mrs)|$)")
 INTRODUCED_NAME_PATTERN = compile_pattern(
     r"{name_introduction}(?P<name>{surname}{han}{1,2}?)(?=(?!{han})|电话|手机|[他她我])"
 )
+FULL_NAME = r"(?P<name>{surname}(?!{han}?{title_after}){han}{2})"
+RELATED_NAME_PATTERN = compile_pattern(rf"{{relation}} ?{FULL_NAME}(?![路街区站])")
+NAME_BEFORE_PHONE_PATTERN = compile_pattern(rf"(?<!{{han}}){FULL_NAME}[ (]{{0,2}}\Z")
 HAN_NAME_PATTERN = compile_pattern(r"{surname}{han}{1,2}")
 HAN_NAME_END_PATTERN = compile_pattern(r"{surname}{han}{0,2}\Z")
 LATIN_WORD_PATTERN = compile_pattern(r"[a-z][a-z'-]*")
@@ -33,6 +39,24 @@ def recognize_stated_names(message: Message) -> None:
     message.claim_matches(
         lambda _, match: build_token(Kind.NAME, match.span("name"), "cued"), INTRODUCED_NAME_PATTERN
     )
+    message.claim_matches(_read_related_name, RELATED_NAME_PATTERN)
+    message.claim_tokens(
+        [_read_name_before_phone(message, phone) for phone in select(message.tokens, Kind.PHONE)]
+    )
+
+
+def _read_related_name(_: Message, match: Match) -> Token | None:
+    keywords = load_tag_index("cues", "stop_words").find_matches(match["name"])
+    has_keyword = any(word.end - word.start > 1 or "connector" not in word.values for word in keywords)
+    return None if has_keyword else build_token(Kind.NAME, match.span("name"), "cued")
+
+
+def _read_name_before_phone(message: Message, phone: Token) -> Token | None:
+    match = message.search_before(phone.start, NAME_BEFORE_PHONE_PATTERN)
+    if not match or not message.is_unclaimed(*match.span()) or find_place_mentions(match["name"], "TW"):
+        return None
+    name = _read_related_name(message, match)
+    return name and build_token(Kind.NAME, match.span("name"), "beside_phone")
 
 
 def _is_name_label(label: Token) -> bool:
@@ -41,6 +65,7 @@ def _is_name_label(label: Token) -> bool:
 
 
 def _read_labeled_value(value: Match) -> Token | None:
+    value = NAME_AFTER_TITLE_PATTERN.match(value.string, value.end(), value.endpos) or value
     name = VALUE_END_PATTERN.split(value[0])[0].rstrip()
     if not name or _is_common_phrase(name):
         return None
@@ -97,14 +122,17 @@ def _read_titled_name(title: Token) -> Token | None:
 
 def _find_context_tag(first: Token, last: Token) -> str | None:
     """Return how the neighbors mark the words from `first` to `last` as a name, if they do."""
-    if first.follows("name", "surname"):
+    if first.previous.is_a("sign_off") and (
+        last.gap_after >= Gap.LINE or last.precedes(Kind.PHONE, max_gap=Gap.CLAUSE)
+    ):
+        return "signature"
+    if first.follows("name", "surname", max_gap=Gap.SPACE if first is last else Gap.CLAUSE):
         return "weakly_cued" if first.follows("weak_name") else "cued"
     if last.precedes(Kind.PHONE, "phone", max_gap=Gap.CLAUSE):
         return "beside_phone"
     if first.follows(Kind.PHONE, max_gap=Gap.CLAUSE) and last.gap_after >= Gap.SPACE:
         return "beside_phone"
-    is_signed = first.previous.is_a("sign_off") or _is_signing_dash(first.previous)
-    return "signature" if is_signed and last.gap_after >= Gap.LINE else None
+    return "signature" if _is_signing_dash(first.previous) and last.gap_after >= Gap.LINE else None
 
 
 def _is_signing_dash(token: Token) -> bool:

@@ -77,7 +77,10 @@ def _is_inside_venue_name(token: Token) -> bool:
     """Match the common character of 大有飯店."""
     following = token.list_after(2, Gap.NONE)
     is_attached = token.gap_before is Gap.NONE and token.previous.is_a(Kind.TEXT, "known_area")
-    return token.is_a("name_character") and is_attached and contains(following, "hotel", "venue")
+    is_in_name = token.is_a("name_character") or (
+        token.is_a("filler") and token.previous.follows("arrow", "and")
+    )
+    return is_in_name and is_attached and contains(following, "hotel", "venue")
 
 
 def _continues_prose_run(run: list[Token], token: Token, separator: str) -> bool:

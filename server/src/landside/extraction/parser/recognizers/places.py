@@ -12,6 +12,7 @@ from landside.extraction.parser.recognizers.place_runs import (
 from landside.extraction.parser.tokens import Gap, Kind, Token, build_token, contains, select
 
 MAX_RUN_LENGTH = 40
+MAX_PARENTHESIS_REST_LENGTH = 4
 # An airport's code or short name is not part of a hotel's name.
 MAX_CODE_LENGTH = 3
 
@@ -50,12 +51,12 @@ def _has_name(parts: list[Token]) -> bool:
 
 def _build_place(message: Message, parts: list[Token]) -> Token:
     tags = PART_TAGS.intersection(tag for part in parts if is_part(part) for tag in part.tags)
-    if not all(part.is_a("abroad") for part in parts):
+    if not parts[0].is_a("abroad") or tags != {"abroad"} or (parts[0].is_latin and len(parts) > 1):
         tags -= {"abroad"}
     start, end = parts[0].start, parts[-1].end
     has_open_parenthesis = message.text.count("(", start, end) > message.text.count(")", start, end)
-    if has_open_parenthesis and message.text.startswith(")", end):
-        end += 1
+    if has_open_parenthesis:
+        end = message.text.find(")", end, end + MAX_PARENTHESIS_REST_LENGTH) + 1 or end
     return Token(Kind.PLACE, start, end, parts[0].value if len(parts) == 1 else None, tags)
 
 

@@ -9,7 +9,7 @@ from landside.extraction.parser.tokens import Kind, Token
 from landside.extraction.parser.vocabulary import compile_pattern, find_term_value, get_term_value
 
 START = r"(?=\d){number_start}"
-MERIDIEM = r"(?: ?(?P<meridiem>[ap])(?:\.m\b\.?| ?m\b|\b(?<=\d[ap])))"
+MERIDIEM = r"(?: ?(?P<meridiem>[ap])(?:\.m\b\.?| ?m\b|\b(?<=:\d\d[ap])))"
 HOUR = r"(?P<hour>[0-2]?\d)"
 MINUTE = r"(?P<minute>[0-5]\d)"
 SECONDS = r"(?::[0-5]\d)"
@@ -34,11 +34,17 @@ CANTONESE_PATTERN = compile_pattern(
 )
 CANTONESE_REGIONS = ("HK", "MO")
 SPOKEN_PATTERNS = (
+    # Radio digits: 洞六么洞 is 06:10.
+    compile_pattern(
+        r"(?=[洞么幺两])(?<!{han_digit})(?=.{0,3}[洞么幺拐])(?P<hour>{han_digit}{2})(?P<minute>{han_digit}{2})"
+    ),
     compile_pattern(rf"{HAN_HOUR}(?: ?(?P<word>{{minute_word}})|{HAN_MINUTE_GAP}{HAN_MINUTE}|整)?"),
     compile_pattern(rf"{RELATIVE_MINUTE} (?P<relation>past|after|to) (?P<hour>1?\d)\b(?![:.]\d){MERIDIEM}?"),
     compile_pattern(rf"(?P<word>half) (?P<hour>1?\d)\b{MERIDIEM}?"),
     compile_pattern(rf"{START}(?P<hour>[01]?\d)(?:[. ]?{SPOKEN_MINUTE})?{MERIDIEM}"),
-    compile_pattern(rf"{START}(?P<hour>1?\d)(?:[. ]{SPOKEN_MINUTE})?(?: ?o'? ?clock|(?= {{period_phrase}}))"),
+    compile_pattern(
+        rf"{START}(?P<hour>1?\d)(?:[. ]{SPOKEN_MINUTE})?(?: ?o'? ?clock|-?ish|(?= {{period_phrase}}))"
+    ),
 )
 IDIOM_PREFIX_PATTERN = compile_pattern(r"(?:[早晚快慢多少好大小这那有差]|便宜)\Z")
 # After a time, 兩點送 means two pick-up points.
@@ -60,7 +66,7 @@ STREET_NAME_PATTERN = compile_pattern(r" (?!from|at|in|on|pick|to)(?:\w+ ){1,2}{
 NAMED_HOUR_PATTERN = compile_pattern(r"(?:12 ?)?(?P<name>{named_hour})")
 PERIOD_BEFORE_PATTERN = compile_pattern(r"(?P<period>{period}|\b[ap]m)(?:,? ?{approximation})? ?\Z")
 PERIOD_AFTER_PATTERN = compile_pattern(
-    r" (?:this |tomorrow |(?:on )?{weekday} )?(?P<period>(?=[a-z]){period})"
+    r" (?:this |that |tomorrow |(?:on )?{weekday} )?(?P<period>(?=[a-z]){period})"
 )
 PERIOD_PATTERN = compile_pattern(r"{period}(?! (?:market|view|tour|club))")
 GREETING_PREFIX_PATTERN = compile_pattern(r"(?:^|good |[.!] )\Z")
@@ -82,11 +88,14 @@ def recognize_times(message: Message) -> None:
     message.claim_matches(_read_period, PERIOD_PATTERN)
 
 
+def _parse_numeral(text: str) -> int | None:
+    return parse_integer(read_digits(text) if {"十", "廿", "卅"}.isdisjoint(text) else text)
+
+
 def _parse_clock(match: Match) -> tuple[int, int] | None:
     groups = match.groupdict()
-    hour = parse_integer(groups["hour"])
-    minute_text = groups.get("minute") or "0"
-    minute = parse_integer(minute_text if "十" in minute_text else read_digits(minute_text))
+    hour = _parse_numeral(groups["hour"])
+    minute = _parse_numeral(groups.get("minute") or "0")
     if word := groups.get("word"):
         minute = int(get_term_value("minute_word", word))
     if fives := groups.get("fives"):

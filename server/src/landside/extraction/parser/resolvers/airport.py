@@ -74,6 +74,11 @@ def _is_in_route(airport: Token) -> bool:
 def _stands_for_airport(place: Token, order: Order, places: list[Token]) -> bool:
     if is_certain_airport(place):
         return True
+    is_landed_at = (
+        place.follows("reach") and place.left.follows(Kind.TIME, Kind.FLIGHT) and order.has(Kind.FLIGHT)
+    )
+    if is_landed_at and _is_shorthand(place) and not place.precedes("pickup"):
+        return True
     shared_places = [other for layer in order.layers[1:] for other in list_places(layer)]
     if all(other.text == place.text for other in places + shared_places):
         return False

@@ -125,11 +125,17 @@ def _weigh_airport(airport: Token, places: list[Token]) -> float:
 def _weigh_circumstances(order: Order, airport: Token | None) -> Iterator[float]:
     yield WORD_ORDER_WEIGHT * order.has("sign", Kind.SIGN)
     yield FLIGHT_CUE_WEIGHT * order.has("after_landing")
+    if not order.has("arrival", "departure", "return_leg"):
+        yield WORD_ORDER_WEIGHT * _compare_tags(
+            order.layers[-2] if len(order.layers) > 1 else [], "arrival", "departure"
+        )
     far_ends = [
         place for place in order.select("abroad") if place.role in ("origin", "dest") and place is not airport
     ]
     yield from (ROUTE_CUE_WEIGHT * AIRPORT_SIGNS_BY_ROLE[place.role] for place in far_ends[:1])
     times = order.select(Kind.TIME)
+    # Whoever is met at the airport says when; a passenger who leaves may not know yet.
+    yield -WEAK_CUE_WEIGHT * (not times and not order.has("arrival", "from_airport", "return_leg"))
     pickup_hours = [time.value.hour for time in times if time.role in ("pickup", None)]
     flight_hours = [time.value.hour for time in times if time.role in ("flight", "beside_flight")]
     if pickup_hours and flight_hours:

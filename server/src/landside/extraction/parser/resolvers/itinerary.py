@@ -3,7 +3,12 @@
 from dataclasses import dataclass, field
 
 from landside.extraction.parser.label_values import has_place_label
-from landside.extraction.parser.resolvers.place_scores import CONFIDENT_SCORE, score_place
+from landside.extraction.parser.resolvers.place_scores import (
+    CONFIDENT_SCORE,
+    has_evidence,
+    is_bare_city,
+    score_place,
+)
 from landside.extraction.parser.tokens import Gap, Kind, Token, contains
 
 ROLE_BONUS = 2.0
@@ -26,6 +31,16 @@ class Itinerary:
 def plan_transfer(places: list[Token], role: str) -> Itinerary:
     """Choose the end of an airport transfer that is not the airport; `role` says which end that is."""
     candidates = [place for place in places if _weigh_role(place, role) > -OPPOSITE_LABEL_PENALTY]
+    # A bare city often only heads the districts in it.
+    if any(
+        place.is_a("known_area") and not is_bare_city(place) and _weigh_role(place, role) >= 0
+        for place in candidates
+    ):
+        candidates = [
+            place
+            for place in candidates
+            if not is_bare_city(place) or place.precedes("and") or place.follows("and")
+        ]
     if not candidates:
         return Itinerary()
     best = max(candidates, key=lambda place: _rank(place, role))
@@ -40,19 +55,28 @@ def plan_local_trip(places: list[Token]) -> Itinerary:
     if len(places) < 2:
         place = next(iter(places), None)
         return Itinerary(dest=place) if place and place.role == "dest" else Itinerary(place)
-    origin = max(
-        places, key=lambda place: (place.role == "origin" and bool(place.tags), _rank(place, "origin"))
-    )
+    origin = max(places, key=_rank_local_origin)
     others = [place for place in places if place is not origin]
     best = max(others, key=lambda place: _rank(place, "dest") + ROLE_BONUS * (place.role == "dest"))
-    if origin.role is None and best.role is None and best.start < origin.start:
+    if origin.role in (None, "dest") and best.role == origin.role and best.start < origin.start:
         origin, best = best, origin
     dest = _list_ends([place for place in _find_chain(places, best) if place is not origin])[-1]
     linked = _find_chain(places, origin) + _find_chain(places, best)
     stops = [
         place for place in places if place not in (origin, dest) and (place in linked or _is_stop(place))
     ]
-    return Itinerary(origin, dest, stops, _find_rival(places, [origin, dest, *stops], best, "dest"))
+    is_reversed = origin.role != "origin" and dest.start < origin.start
+    rival = (
+        dest
+        if is_reversed or origin.role == "dest"
+        else _find_rival(places, [origin, dest, *stops], best, "dest")
+    )
+    return Itinerary(origin, dest, stops, rival)
+
+
+def _rank_local_origin(place: Token) -> tuple[bool, bool, float]:
+    is_evident = has_evidence(place) or place.is_a("on_arrow")
+    return is_evident and place.role == "origin", is_evident and place.role != "dest", _rank(place, "origin")
 
 
 def plan_charter(places: list[Token]) -> Itinerary:
@@ -78,7 +102,8 @@ def _find_charter_start(places: list[Token]) -> Token | None:
     ]
     cued = [place for role in ("origin", "located", "fetched") for place in places if place.role == role]
     leading = [place for place in places[:1] if not place.role and not place.has_label("route", "service")]
-    return next(iter(labeled or cued or leading), None)
+    candidates = labeled + cued + [place for place in places if place.follows(Kind.TIME)][:1] + leading
+    return next(iter([*filter(has_evidence, candidates), *candidates]), None)
 
 
 def _is_sight(place: Token, origin: Token | None) -> bool:
@@ -86,7 +111,10 @@ def _is_sight(place: Token, origin: Token | None) -> bool:
         place.is_a("linked") or place.precedes("and") or place.follows(Kind.TIME) or place.has_label("route")
     )
     is_later_landmark = origin is not None and place.start > origin.start and place.is_a("landmark", "venue")
-    return is_listed or is_later_landmark or place.role in ("via", "dest", "origin")
+    is_cued = place.role == "via" or (
+        place.role in ("dest", "origin") and (has_evidence(place) or place.follows("to", "then"))
+    )
+    return is_listed or is_later_landmark or is_cued
 
 
 def _weigh_role(place: Token, role: str) -> float:
@@ -100,7 +128,7 @@ def _rank(place: Token, role: str) -> float:
 
 
 def _is_stop(place: Token) -> bool:
-    is_evident = score_place(place) >= CONFIDENT_SCORE or place.left.text == "via"
+    is_evident = (has_evidence(place) and score_place(place) >= CONFIDENT_SCORE) or place.left.text == "via"
     return is_evident and (place.role == "via" or place.is_a("sequenced"))
 
 

@@ -11,14 +11,16 @@ EXPLAINED_TIME_ROLES = ("deadline", "range_end")
 
 def has_leftovers(message: Message, order: Order, readings: Readings) -> bool:
     direction = get_value(readings, "direction")
-    if direction == "other" and order.has(Kind.AIRPORT, "flight", "arrival", "departure"):
+    flight_words = order.select(Kind.AIRPORT, "flight", "arrival", "departure")
+    if direction == "other" and any(word.kind is not Kind.LABEL for word in flight_words):
         return True
     # A charter's itinerary has more times and places than there are fields.
     is_transfer = direction != "charter"
     has_unused_value = is_transfer and (
         _has_unused_time(order, readings) or _has_unused_place(message, order, readings)
     )
-    return has_unused_value or _has_stray_number(order)
+    has_loose_house_number = any(part.kind is Kind.KEYWORD for part in order.select("house_number"))
+    return has_unused_value or has_loose_house_number or _has_stray_number(order)
 
 
 def _has_unused_time(order: Order, readings: Readings) -> bool:
@@ -50,7 +52,9 @@ def _has_unused_place(message: Message, order: Order, readings: Readings) -> boo
 def _has_stray_number(order: Order) -> bool:
     """A number beside the schedule or the route may be a part of it that was not recognized."""
     numbers = (
-        number for number in order.select(Kind.NUMBER) if not number.has_label("notes", "phone", "booker")
+        number
+        for number in order.select(Kind.NUMBER)
+        if number.gap_before < Gap.LINE and not number.has_label("notes", "phone", "booker")
     )
     return any(
         contains(number.list_around(2, Gap.CLAUSE), Kind.DATE, Kind.TIME, Kind.FLIGHT, Kind.AMOUNT)

@@ -21,6 +21,7 @@ CONFIDENT_NAME_SCORE = 3.0
 BOOKER_PENALTY = 3.5
 COMPANY_PENALTY = 2.0
 MAX_NAME_LENGTH = 80
+MAX_OPENING_LENGTH = 200
 
 SURNAME_PATTERN = compile_pattern(r"{surname}")
 DRIVER_NAME_PATTERN = compile_pattern(r".{1,3}{driver_title}")
@@ -28,14 +29,27 @@ DRIVER_NAME_PATTERN = compile_pattern(r".{1,3}{driver_title}")
 
 def resolve_passenger(message: Message, order: Order) -> Readings:
     readings: Readings = {}
-    names = next(filter(None, map(_list_names, order.layers)), [])
+    layers = [names for names in map(_list_names, order.layers) if names]
+    names = next(
+        (names for names in layers if not all(name.is_a("signature") for name in names)),
+        layers[0] if layers else [],
+    )
     name = max(names, key=_score_name, default=EDGE)
+    if name.is_a("signature") and _names_other_passenger(message):
+        return {}
     if name is not EDGE:
         reading = Reading(message.get_display_text(name)[:MAX_NAME_LENGTH], name)
         readings["passenger_name"] = reading.doubt_unless(_score_name(name) >= CONFIDENT_NAME_SCORE)
     if phone := _read_phone(order, name):
         readings["passenger_phone"] = phone
     return readings
+
+
+def _names_other_passenger(message: Message) -> bool:
+    """The writer who signs a message for several trips is not the passenger of the last one."""
+    return any(
+        _score_name(name) >= CONFIDENT_NAME_SCORE for name in _list_names(message.tokens[:MAX_OPENING_LENGTH])
+    )
 
 
 def _list_names(tokens: list[Token]) -> list[Token]:

@@ -1,6 +1,7 @@
 """Separates real places from other unknown words."""
 
 from landside.extraction.parser.label_values import has_place_label
+from landside.extraction.parser.recognizers.place_runs import SPECIFIC_TAGS
 from landside.extraction.parser.tokens import Gap, Kind, Token, select
 from landside.extraction.parser.vocabulary import load_tags
 
@@ -17,11 +18,13 @@ SCORES_BY_TAG = {
     "known_area": 2.5,
     "area": 2.0,
 }
-CITY_PENALTY = 0.25
+MAX_HAN_CITY_LENGTH = 3
+MAX_LATIN_CITY_LENGTH = 10
 LABEL_SCORE = 5.0
 CUE_SCORE = 2.0
 OTHER_LABEL_PENALTY = 2.5
 OTHER_LABELS = load_tags("non_place_labels")
+ROUTE_WORDS = ("from", "to", "via", "then", "pickup", "dropoff", "fetch", "deliver")
 # Real orders name a few places. The bound keeps the pairwise comparisons linear in the text's length.
 MAX_CANDIDATE_COUNT = 30
 
@@ -32,22 +35,43 @@ def score_place(place: Token) -> float:
     if len(place.text) < 2 or place.is_a("abroad"):
         return 0.0
     shape_score = max((SCORES_BY_TAG.get(tag, 0.0) for tag in place.tags), default=0.0)
-    # A bare city is often the region that a district beside it lies in.
-    shape_score -= CITY_PENALTY * (place.is_a("city") and shape_score == SCORES_BY_TAG["known_area"])
     return shape_score + _score_label(place) + _score_cue(place)
 
 
 def _score_label(place: Token) -> float:
     if has_place_label(place):
-        starts_value = place.follows(Kind.LABEL, max_gap=Gap.LINE) or place.is_a("linked")
-        return LABEL_SCORE if starts_value else CUE_SCORE
+        return LABEL_SCORE if _starts_value(place) else CUE_SCORE
     return -OTHER_LABEL_PENALTY if place.has_label(*OTHER_LABELS) and not place.has_label("emoji") else 0.0
 
 
 def _score_cue(place: Token) -> float:
-    if place.role not in (None, "located") or place.is_a("on_arrow", "beside_direction"):
+    if place.is_a("on_arrow", "beside_direction"):
+        return CUE_SCORE
+    if place.role not in (None, "located") and (has_evidence(place) or _is_beside_route_word(place)):
         return CUE_SCORE
     return CUE_SCORE / 2 if place.role or place.is_a("linked") else 0.0
+
+
+def is_bare_city(place: Token) -> bool:
+    is_short = len(place.text) <= (MAX_LATIN_CITY_LENGTH if place.is_latin else MAX_HAN_CITY_LENGTH)
+    return is_short and place.is_a("city") and not place.is_a(*SPECIFIC_TAGS) and not place.label
+
+
+def has_evidence(place: Token) -> bool:
+    """Tell whether the words themselves, or their label, mark a place."""
+    return place.is_a(Kind.AIRPORT, *SCORES_BY_TAG) or (has_place_label(place) and _starts_value(place))
+
+
+def _starts_value(place: Token) -> bool:
+    return place.follows(Kind.LABEL, max_gap=Gap.LINE) or place.is_a("linked")
+
+
+def _is_beside_route_word(place: Token) -> bool:
+    is_introduced = (
+        place.follows(*ROUTE_WORDS, "located", Kind.TIME, Kind.DATE, Kind.PASSENGERS)
+        or place.gap_before > Gap.SPACE
+    )
+    return place.follows(*ROUTE_WORDS) or (is_introduced and not place.precedes("filler"))
 
 
 def list_places(tokens: list[Token]) -> list[Token]:

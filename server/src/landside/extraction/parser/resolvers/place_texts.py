@@ -35,7 +35,9 @@ def _get_text(message: Message, *parts: Token) -> str:
 def _read_end(message: Message, place: Token, companion: Token | None, rival: Token | None) -> Reading[str]:
     parts = sorted([place, companion], key=lambda part: part.start) if companion else [place]
     reading = Reading(_get_text(message, *parts), place)
-    return reading.contest([_get_text(message, rival)]) if rival and rival is not companion else reading
+    if rival is None or rival is companion:
+        return reading
+    return reading.contest([_get_text(message, rival)]).doubt("inferred")
 
 
 def _find_companion(place: Token, places: list[Token]) -> Token | None:

@@ -98,6 +98,8 @@ def _read_flight(order: Order) -> Readings:
     if terminal := order.find_token(Kind.TERMINAL):
         readings["terminal"] = Reading(terminal.value, terminal)
     if flights := order.select(Kind.FLIGHT):
-        flight = max(flights, key=lambda token: token.has_label("flight"))
+        # Of connecting flights, the last one lands here.
+        is_last_flight = order.has("connection") and order.has("arrival", "reach", "from_airport")
+        flight = flights[-1] if is_last_flight else max(flights, key=lambda token: token.has_label("flight"))
         readings["flight_no"] = Reading(flight.value, flight).contest(other.value for other in flights)
     return readings

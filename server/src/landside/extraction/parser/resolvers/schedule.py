@@ -35,6 +35,12 @@ def resolve_schedule(
     )
     reader = InstantReader(context, order, previous.get("pickup_date"))
     pickup, flight = reader.read_instant(times.pickup), reader.read_instant(times.flight)
+    if pickup and "pickup_at" in previous:
+        # Orders are listed in time order, so "back at 5" after 08:00 is 17:00.
+        later_options = (
+            option for option in _list_half_days(pickup) if option.value > previous["pickup_at"].value
+        )
+        pickup = next(later_options, pickup)
     if pickup and flight and direction in LEAD_SIGNS_BY_DIRECTION:
         pickup, flight = _align_with_flight(reader, pickup, flight, LEAD_SIGNS_BY_DIRECTION[direction])
     elif flight and direction == "from_airport":

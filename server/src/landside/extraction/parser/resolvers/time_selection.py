@@ -118,7 +118,13 @@ def _guess_pickup(times: list[Token], flights: list[Token], has_flight: bool) ->
             return first
     if flights and _may_be_pickup(flights[0], has_flight):
         return flights[0]
-    return next((time for time in _select_roles(times, "reach") if not time.follows("deadline")), None)
+    deadlines = [
+        time
+        for time in _select_roles(times, "deadline")
+        if not contains(time.list_around(4), Kind.AIRPORT, "flight", "arrival")
+    ]
+    reach_times = [time for time in _select_roles(times, "reach") if not time.follows("deadline")]
+    return next(iter(reach_times + deadlines), None)
 
 
 def _may_be_pickup(time: Token, has_flight: bool) -> bool:
@@ -126,7 +132,9 @@ def _may_be_pickup(time: Token, has_flight: bool) -> bool:
     if time.role == "beside_flight":
         return time.follows(Kind.FLIGHT, Kind.DATE)
     is_car_departure = time.has_label("departure") and not has_flight
-    return is_car_departure or (time.is_a("weak_departure") and time.precedes("from"))
+    return is_car_departure or (
+        time.is_a("weak_departure") and time.precedes("from") and not time.right.precedes(Kind.AIRPORT)
+    )
 
 
 def _select_local_times(times: list[Token], has_flight: bool) -> TripTimes:

@@ -16,7 +16,7 @@ ROLES = (
     "bundle",
 )
 POSTFIX_ROLES = frozenset({"surcharge", "deposit", "payout", "total", "bundle"})
-MAX_CHILD_SEAT_FEE = 500
+MAX_FEE = 500
 
 
 def assign_amount_roles(tokens: list[Token]) -> None:
@@ -40,9 +40,9 @@ def _find_label_role(amount: Token) -> str | None:
 
 def _is_added_fee(amount: Token) -> bool:
     """Match 安椅200, 舉牌+200 and the second amount of 1100+100."""
-    is_seat_fee = amount.follows(Kind.CHILD_SEATS, max_gap=Gap.NONE) and amount.value < MAX_CHILD_SEAT_FEE
+    is_fee = amount.follows(Kind.CHILD_SEATS, "sign", max_gap=Gap.NONE) and amount.value < MAX_FEE
     is_added = amount.left.text == "+" and amount.left.follows(Kind.AMOUNT, Kind.CHILD_SEATS, "sign")
-    return is_seat_fee or is_added or amount.follows("sign", max_gap=Gap.NONE)
+    return is_fee or is_added
 
 
 def _find_role_before(amount: Token) -> str | None:

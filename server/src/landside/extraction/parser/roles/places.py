@@ -120,8 +120,11 @@ def _find_role(place: Token, before: Token, after: Token) -> str | None:
     role = look_up_tag(before.tags, ROLES_BY_PRECEDING_CUE)
     if place.has_label("via") or role == "via":
         return "via"
-    is_described_after = _describes_previous_place(after, before)
-    if is_described_after and after.is_a("pickup", "fetch"):
+    starts_next_leg = role == "dest" and place.precedes(Kind.TIME, Kind.DATE)
+    is_described_after = _describes_previous_place(after, before) and not starts_next_leg
+    if (is_described_after and after.is_a("pickup", "fetch")) or (
+        after.is_a("carry") and not starts_next_leg
+    ):
         return None if before.is_a("then", "arrow") else "origin"
     if role in ("origin", "dest"):
         return role
@@ -138,7 +141,10 @@ def _describes_previous_place(verb: Token, before: Token) -> bool:
     """Chinese verbs follow their place, as in 板橋上車 and 到板橋 pick up."""
     if verb.is_latin:
         return before.is_a("come_to")
-    return verb.gap_before is Gap.NONE or before is EDGE or before.is_a("located")
+    is_awaited = before.is_a("located") or (
+        before.is_a("come_to") and not verb.precedes(Kind.PLACE, Kind.AIRPORT)
+    )
+    return verb.gap_before is Gap.NONE or before is EDGE or is_awaited
 
 
 def _leads_to_place(cue: Token) -> bool:

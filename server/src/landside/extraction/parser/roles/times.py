@@ -5,8 +5,11 @@ follows the flight number. "reach" is the time of 九點到, which a flight or a
 """
 
 from collections.abc import Iterator
+from dataclasses import replace
+from datetime import timedelta
 from typing import NamedTuple
 
+from landside.extraction.parser.calendar import resolve_time
 from landside.extraction.parser.tokens import Gap, Kind, Token, contains, look_up_tag, select
 
 ROLES_BY_LABEL = {
@@ -24,6 +27,7 @@ ROLES_BY_CUE = {
     "end": "end",
     "pickup": "pickup",
     "fetch": "pickup",
+    "event": "deadline",
     "flight": "flight",
 }
 
@@ -43,6 +47,7 @@ TRANSPARENT_TRAITS = (
     "connector",
 )
 TRANSPARENT_COST = 0.3
+MAX_NEIGHBOR_DISTANCE = 24
 MAX_COST = 6.0
 MAX_FLIGHT_WORD_COST = 3.0
 MAX_FOLLOWING_LATIN_COST = 1.5
@@ -66,6 +71,20 @@ def assign_time_roles(tokens: list[Token]) -> None:
     _link_cues([time for time in times if time.role is None])
     for time in times:
         time.role = _apply_label(time)
+    for time in times:
+        _note_neighbor_hour(time)
+
+
+def _note_neighbor_hour(time: Token) -> None:
+    """In 晚上11點的飛機，8點出門, the second time is in the evening too."""
+    if time.role in ("end", "range_end") or not resolve_time(time.value).reason_code:
+        return
+    for neighbors in (time.list_before, time.list_after):
+        nearest = select(neighbors(MAX_NEIGHBOR_DISTANCE, Gap.LINE), Kind.TIME, Kind.DATE, "return_leg")[:1]
+        offsets = [resolve_time(other.value) for other in select(nearest, Kind.TIME)]
+        if offsets and not offsets[0].reason_code:
+            time.value = replace(time.value, neighbor_hour=offsets[0].value // timedelta(hours=1))
+            return
 
 
 def _ends_range(token: Token) -> bool:
@@ -79,7 +98,7 @@ def _find_adjacent_role(time: Token) -> str | None:
         return "end"
     if _is_deadline(time):
         return "end" if contains(time.list_before(5), "end", "dropoff") else "deadline"
-    if time.precedes("attributive") and time.right.precedes(Kind.FLIGHT):
+    if time.precedes("attributive") and time.right.precedes(Kind.FLIGHT, "flight"):
         return "flight"
     if time.precedes("reach"):
         return "pickup" if _is_meeting_place(time.right.right) else "reach"
@@ -88,7 +107,11 @@ def _find_adjacent_role(time: Token) -> str | None:
 
 
 def _is_deadline(time: Token) -> bool:
-    has_cue = time.follows("deadline") or time.precedes("deadline", max_gap=Gap.NONE)
+    has_cue = time.follows("deadline") or (
+        time.precedes("deadline")
+        and not time.right.is_latin
+        and not time.right.precedes(Kind.PLACE, max_gap=Gap.NONE)
+    )
     return has_cue and not time.left.follows("pickup") and not time.precedes("departure")
 
 
@@ -141,6 +164,8 @@ def _find_cue_role(token: Token) -> str | None:
 
 def _may_describe(cue: Token, role: str, is_before: bool, cost: float) -> bool:
     """A cue that follows the time at a distance usually starts a phrase of its own."""
+    if role == "deadline":
+        return cost < MAX_FOLLOWING_LATIN_COST
     if role == "pickup" or (is_before and role != "flight"):
         return True
     if is_before:

@@ -1,0 +1,58 @@
+"""Tables, in which a heading row labels the cells below it."""
+
+import re
+from collections.abc import Iterator
+
+from landside.extraction.parser.message import Match, Message
+from landside.extraction.parser.tokens import Kind, Tags, Token
+from landside.extraction.parser.vocabulary import compile_pattern, load_tag_index
+
+MIN_COLUMN_COUNT = 3
+MAX_HEADING_LENGTH = 160
+
+LINE_PATTERN = compile_pattern(r"^.+$")
+CELL_PATTERNS = {
+    separator: re.compile(rf"(?:^|(?<=[{separator}])) ?([^{separator}\n]*)", re.MULTILINE)
+    for separator in "|,"
+}
+
+
+def find_table_labels(message: Message) -> Iterator[Token]:
+    """Mask each heading row, and yield a label without text at the start of each cell below it."""
+    separator, columns = "", list[Tags]()
+    heading_ranges = []
+    for line in message.find_matches(LINE_PATTERN):
+        if heading := _read_heading(line[0]):
+            separator, columns = heading
+            heading_ranges.append(line.span())
+        elif columns and line[0].count(separator) == len(columns) - 1:
+            yield from _label_cells(line, separator, columns)
+    message.mask_ranges(heading_ranges)
+
+
+def _read_heading(line: str) -> tuple[str, list[Tags]] | None:
+    if len(line) > MAX_HEADING_LENGTH or ":" in line or any(map(str.isdecimal, line)):
+        return None
+    for separator in CELL_PATTERNS:
+        cells = line.split(separator)
+        columns = [_read_column(cell.strip()) for cell in cells] if len(cells) >= MIN_COLUMN_COUNT else []
+        if sum(map(bool, columns)) >= max(MIN_COLUMN_COUNT, len(cells) - 2):
+            return separator, columns
+    return None
+
+
+def _read_column(cell: str) -> Tags:
+    words = list(load_tag_index("labels").find_matches(cell))
+    is_label = bool(words) and words[0].start == 0 and words[-1].end >= len(cell) - 1
+    return (
+        frozenset(tag for word in words for tag in word.values) - {"neutral", "lodging"}
+        if is_label
+        else frozenset()
+    )
+
+
+def _label_cells(line: Match, separator: str, columns: list[Tags]) -> Iterator[Token]:
+    cells = CELL_PATTERNS[separator].finditer(line.string, *line.span())
+    for cell, tags in zip(cells, columns, strict=False):
+        if tags and cell[1]:
+            yield Token(Kind.LABEL, cell.start(1), cell.start(1), cell.span(1), tags)

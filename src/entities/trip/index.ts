@@ -2,6 +2,7 @@ export * from './model/approach';
 export * from './model/connection';
 export * from './model/delay-tolerance';
 export { CONFLICT_WINDOW_MS } from './model/find-connections';
+export * from './model/flight-no';
 export * from './model/interval';
 export * from './model/missing-info';
 export * from './model/money';

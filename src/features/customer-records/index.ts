@@ -1,8 +1,6 @@
 export { createCustomerFilter, getFoldedName } from './model/customer-search';
 export {
   type BalanceTotals,
-  getLedgerTime,
-  isClosed,
   listTripsUpToMonth,
   splitByMonth,
   sumBalance,
@@ -17,7 +15,7 @@ export {
   createPhoneSchema,
   pickEditedFields,
 } from './model/contact-form';
-export { useContactActions, usePassengerLabel, usePhoneFormatter } from './model/contact';
+export { usePassengerLabel } from './model/usePassengerLabel';
 export { useCustomerActions } from './model/useCustomerActions';
 export { ContactFields, FormTextField } from './ui/ContactFields';
 export { CustomerHeading } from './ui/CustomerHeading';

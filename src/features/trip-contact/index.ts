@@ -1,1 +1,2 @@
+export { useLinkActions } from './model/useLinkActions';
 export { useTripContact } from './ui/useTripContact';

@@ -6,6 +6,7 @@ export { type LocalState, selectRecords } from './local-state';
 export { createLocalStore, type LocalStore, type PulledRecord, UNDO_WINDOW_MS } from './local-store';
 export {
   LocalStoreContext,
+  useIsHistoryLoaded,
   useIsLoadedSince,
   useLocalState,
   useLocalStore,

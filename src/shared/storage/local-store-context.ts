@@ -17,6 +17,10 @@ export function useLocalState<T>(selector: (state: LocalState) => T): T {
   return useStore(useLocalStore().state, selector);
 }
 
+export function useIsHistoryLoaded(): boolean {
+  return useLocalState((state) => state.isHistoryLoaded);
+}
+
 /** Whether every record that ends at or after `instant` is in memory. */
 export function useIsLoadedSince(instant: number): boolean {
   const { recentCutoff } = useLocalStore();

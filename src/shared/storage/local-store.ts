@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStore, RecordKey, RecordStore } from '@/shared/device';
+import { DAY_MS } from '@/shared/lib/time';
 
 import type { Change, QueuedChange } from './change';
 import { ChangeQueue, type ChangeRevisions } from './change-queue';
@@ -21,7 +22,7 @@ import { createSyncStateRow, INITIAL_SYNC_STATE, readSyncState, type SyncState }
 export const UNDO_WINDOW_MS = 5000;
 /** Covers the toast's entrance and exit, during which Undo can still be tapped. */
 const UNDO_GRACE_MS = 1000;
-const RECENT_PERIOD_MS = 45 * 24 * 60 * 60 * 1000;
+const RECENT_PERIOD_MS = 45 * DAY_MS;
 const HISTORY_CHUNK_SIZE = 500;
 
 interface LocalStoreOptions {

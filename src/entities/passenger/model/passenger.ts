@@ -1,4 +1,6 @@
+import { useDeviceServices } from '@/shared/device';
 import { resolveMergedRecord } from '@/shared/lib/merge';
+import { formatPhone } from '@/shared/lib/phone';
 import { defineCollection, selectRecords, useLocalState, useRecords } from '@/shared/storage';
 
 export interface Passenger {
@@ -44,4 +46,10 @@ export function usePassenger(passengerId: string | null): Passenger | undefined 
   return useLocalState((state) =>
     resolveMergedRecord(selectRecords(state, passengerCollection), passengerId),
   );
+}
+
+/** Returns a function that formats an E.164 number for the device's region. */
+export function usePhoneFormatter(): (phone: string) => string {
+  const { getLocale } = useDeviceServices();
+  return (phone) => formatPhone(phone, getLocale().regionCode);
 }

@@ -1,8 +1,9 @@
 import { type ApiClient, refreshSession } from '@/shared/api';
+import { DAY_MS } from '@/shared/lib/time';
 
 import type { Session } from '../model/session';
 
-const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const RENEWAL_INTERVAL_MS = DAY_MS;
 
 /** The client only ever sends `accountId`'s token, so a late request cannot reach the next account. */
 export function createAccountClient(baseUrl: string, session: Session, accountId: string): ApiClient {

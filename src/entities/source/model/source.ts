@@ -1,5 +1,5 @@
 import type { PaymentMethod, SourceType } from '@/shared/api';
-import { findDuplicateRecord, listDistinctRecords, resolveMergedRecord } from '@/shared/lib/merge';
+import { findDuplicateRecord, resolveMergedRecord } from '@/shared/lib/merge';
 import { foldText } from '@/shared/lib/text';
 import { defineCollection, selectRecords, useLocalState, useRecords } from '@/shared/storage';
 
@@ -66,11 +66,6 @@ export function findDuplicateSource(
 ): Source | undefined {
   const foldedName = foldText(name);
   return findDuplicateRecord(sources, ownId, (source) => foldText(source.name) === foldedName);
-}
-
-/** The sources that were not merged into another one, archived ones included. */
-export function listDistinctSources(sources: Sources): Source[] {
-  return listDistinctRecords(sources);
 }
 
 export function getDefaultCommission(source: Source, fare: number | null): number | null {

@@ -1,4 +1,5 @@
 import { getSpareMin, type Connection } from './connection';
+import { isClosed } from './status';
 import type { Trip } from './trip';
 
 export interface DelayTolerance {
@@ -10,8 +11,7 @@ export interface DelayTolerance {
 
 /** Whether the trip is an arrival whose flight can still be delayed. */
 export function isDelayable(trip: Trip): boolean {
-  const isOpen = trip.status !== 'completed' && trip.status !== 'cancelled';
-  return isOpen && trip.direction === 'from_airport' && trip.pickupAt !== null;
+  return !isClosed(trip) && trip.direction === 'from_airport' && trip.pickupAt !== null;
 }
 
 /** Null unless `trip` is a delayable arrival and `connections` holds a trip after it. */

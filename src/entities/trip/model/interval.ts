@@ -1,4 +1,4 @@
-import { MINUTE_MS, toDayKey, type DayKey } from '@/shared/lib/time';
+import { type DayKey, MINUTE_MS, shiftInstant, toDayKey } from '@/shared/lib/time';
 
 import type { Trip, TripFields } from './trip';
 
@@ -46,11 +46,11 @@ export function shiftTimes(
   trip: TripFields,
   shiftMin: number,
 ): Pick<TripFields, 'flightAt' | 'pickupAt' | 'dropoffAt'> {
-  const shiftInstant = (instant: number | null) => (instant === null ? null : instant + shiftMin * MINUTE_MS);
+  const shiftMs = shiftMin * MINUTE_MS;
   return {
-    flightAt: shiftInstant(trip.flightAt),
-    pickupAt: shiftInstant(trip.pickupAt),
-    dropoffAt: shiftInstant(trip.dropoffAt),
+    flightAt: shiftInstant(trip.flightAt, shiftMs),
+    pickupAt: shiftInstant(trip.pickupAt, shiftMs),
+    dropoffAt: shiftInstant(trip.dropoffAt, shiftMs),
   };
 }
 

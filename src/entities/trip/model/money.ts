@@ -3,6 +3,7 @@ import type { TripFields } from './trip';
 export type PaymentStatus = 'unpaid' | 'partial' | 'paid' | 'overpaid';
 
 type Billing = Pick<TripFields, 'status' | 'fare' | 'cancellationFee' | 'amountPaid'>;
+type SplitBilling = Billing & Pick<TripFields, 'passengerPayableAmount'>;
 
 /** The fare, or the fee of a cancelled trip. Null when there is no amount to count. */
 export function getBilledAmount(trip: Billing): number | null {
@@ -23,11 +24,15 @@ export function getReceivable(trip: Billing): number {
   return Math.max((getBilledAmount(trip) ?? 0) - (trip.amountPaid ?? 0), 0);
 }
 
-/** What the passenger still owes. Payments cover the passenger's part first. */
-export function getAmountToCollect(trip: Billing & Pick<TripFields, 'passengerPayableAmount'>): number {
+/** The part of the billed amount that the passenger pays; the source pays the rest. */
+export function getPassengerPart(trip: SplitBilling): number {
   const billedAmount = getBilledAmount(trip) ?? 0;
-  const passengerPart = Math.min(trip.passengerPayableAmount ?? billedAmount, billedAmount);
-  return Math.max(passengerPart - (trip.amountPaid ?? 0), 0);
+  return Math.min(trip.passengerPayableAmount ?? billedAmount, billedAmount);
+}
+
+/** What the passenger still owes. Payments cover the passenger's part first. */
+export function getAmountToCollect(trip: SplitBilling): number {
+  return Math.max(getPassengerPart(trip) - (trip.amountPaid ?? 0), 0);
 }
 
 /** Whether the trip counts in earnings and source balances. */

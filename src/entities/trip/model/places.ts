@@ -1,4 +1,4 @@
-import { foldText } from '@/shared/lib/text';
+import { isSameText } from '@/shared/lib/text';
 
 import type { Stop, TripFields } from './trip';
 
@@ -37,5 +37,5 @@ export function isSameAddress(earlier: TripFields, later: TripFields): boolean {
     earlier.terminal !== null &&
     later.terminal !== null &&
     earlier.terminal !== later.terminal;
-  return !isKnownOtherTerminal && foldText(earlier.destText) === foldText(later.originText);
+  return !isKnownOtherTerminal && isSameText(earlier.destText, later.originText);
 }

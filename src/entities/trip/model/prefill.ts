@@ -1,11 +1,4 @@
-import type { Direction, TripFields } from './trip';
-
-const RETURN_DIRECTIONS: Record<Direction, Direction> = {
-  to_airport: 'from_airport',
-  from_airport: 'to_airport',
-  charter: 'charter',
-  other: 'other',
-};
+import { reverseDirection, type TripFields } from './trip';
 
 /** What carries over to another booking. Times, the flight, payments and the order message do not. */
 const REUSABLE_FIELDS = [
@@ -45,7 +38,7 @@ export function buildDuplicatePrefill(trip: TripFields): Partial<TripFields> {
 export function buildReturnPrefill(trip: TripFields): Partial<TripFields> {
   return {
     ...buildDuplicatePrefill(trip),
-    direction: trip.direction && RETURN_DIRECTIONS[trip.direction],
+    direction: reverseDirection(trip.direction),
     originText: trip.destText,
     originLat: trip.destLat,
     originLng: trip.destLng,

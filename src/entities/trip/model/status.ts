@@ -26,6 +26,10 @@ export function isDraft(trip: TripFields): boolean {
   return trip.status === 'pending' && listMissingRequiredFields(trip).length > 0;
 }
 
+export function isClosed({ status }: Pick<TripFields, 'status'>): boolean {
+  return status === 'completed' || status === 'cancelled';
+}
+
 /** The actions that the trip's status offers, the main one first. */
 export function listStatusActions(trip: TripFields, now: number): StatusAction[] {
   switch (trip.status) {

@@ -1,5 +1,7 @@
+import { getDayStart } from '@/shared/lib/time';
+
 import { getBilledAmount, getDistanceKm, getReceivable, getTotalCosts, isEarned } from './money';
-import type { TripFields } from './trip';
+import { type Trip, type TripFields } from './trip';
 
 /** Amounts and kilometres cover only completed trips and cancellation fees. */
 export interface TripTotals {
@@ -34,4 +36,9 @@ export function sumTrips(trips: Iterable<TripFields>): TripTotals {
 export function getNetPerKm(trips: readonly TripFields[]): number | null {
   const { net, km } = sumTrips(trips.filter((trip) => trip.fare !== null && getDistanceKm(trip) > 0));
   return km > 0 ? Math.round(net / km) : null;
+}
+
+/** An undated draft can be cancelled with a fee, so it falls back to `createdAt` and still belongs to a month. */
+export function getLedgerTime(trip: Trip): number {
+  return trip.pickupAt ?? (trip.pickupDate === null ? trip.createdAt : getDayStart(trip.pickupDate));
 }

@@ -128,6 +128,11 @@ export function isAirportTrip({ direction }: Pick<TripFields, 'direction'>): boo
   return direction === 'to_airport' || direction === 'from_airport';
 }
 
+export function reverseDirection(direction: Direction | null): Direction | null {
+  if (direction === 'to_airport') return 'from_airport';
+  return direction === 'from_airport' ? 'to_airport' : direction;
+}
+
 /** A trip that is not stored yet, for checking it against the schedule. */
 export function createUnsavedTrip(id: string, fields: Partial<TripFields>): Trip {
   return { ...EMPTY_TRIP_FIELDS, ...fields, id, createdAt: 0, updatedAt: 0 };

@@ -1,10 +1,9 @@
+import { parsePhoneQuery } from '@/shared/lib/phone';
 import { foldText } from '@/shared/lib/text';
 
 import type { Customer } from './customer';
 
 type Searchable = Pick<Customer, 'name' | 'phone'>;
-
-const PHONE_QUERY = /^[+(]*\d[\d().-]*$/;
 
 // A record keeps its identity until it changes, so each name is folded once.
 const foldedNames = new WeakMap<Searchable, string>();
@@ -21,8 +20,7 @@ export function getFoldedName(customer: Searchable): string {
 /** Matches part of a name, or part of a phone number in national or international form. */
 export function createCustomerFilter(query: string): (customer: Searchable) => boolean {
   const foldedQuery = foldText(query);
-  // E.164 omits the leading zero of a national number.
-  const digits = PHONE_QUERY.test(foldedQuery) ? foldedQuery.replace(/\D/g, '').replace(/^0+/, '') : null;
+  const digits = parsePhoneQuery(foldedQuery);
   return (customer) =>
     getFoldedName(customer).includes(foldedQuery) ||
     (digits !== null && customer.phone !== null && customer.phone.includes(digits));

@@ -5,29 +5,21 @@ import { useSources } from '@/entities/source';
 import {
   getAmountToCollect,
   getFareOwedBySource,
+  getLedgerTime,
   getUnpaidCommission,
   isEarned,
-  useTrips,
   type Trip,
+  useTrips,
 } from '@/entities/trip';
 import { listMergedIds } from '@/shared/lib/merge';
-import { getDayRange, getDayStart, getMonthEnd, getMonthStart, type DayKey } from '@/shared/lib/time';
-import { useLocalState } from '@/shared/storage';
+import { getDayRange, getMonthEnd, getMonthStart, type DayKey } from '@/shared/lib/time';
+import { useIsHistoryLoaded } from '@/shared/storage';
 
 export interface BalanceTotals {
   unpaidFare: number;
   unpaidCommission: number;
   /** Positive when the source owes the driver. */
   balance: number;
-}
-
-/** An undated draft can be cancelled with a fee, so it falls back to `createdAt` and still belongs to a month. */
-export function getLedgerTime(trip: Trip): number {
-  return trip.pickupAt ?? (trip.pickupDate === null ? trip.createdAt : getDayStart(trip.pickupDate));
-}
-
-export function isClosed({ status }: Trip): boolean {
-  return status === 'completed' || status === 'cancelled';
 }
 
 export function sortOldestFirst(trips: readonly Trip[]): Trip[] {
@@ -80,7 +72,7 @@ function useLinkedTrips(
   id: string | undefined,
 ): Trip[] | null {
   const trips = useTrips();
-  const isHistoryLoaded = useLocalState((state) => state.isHistoryLoaded);
+  const isHistoryLoaded = useIsHistoryLoaded();
   return useMemo(() => {
     if (id === undefined || !isHistoryLoaded) return null;
     const ids = new Set<string | null>(listMergedIds(records, id));

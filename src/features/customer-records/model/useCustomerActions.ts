@@ -1,10 +1,11 @@
+import { usePhoneFormatter } from '@/entities/passenger';
 import { useCommit, useDeletion } from '@/shared/commit';
 import { useTranslation } from '@/shared/i18n';
 import { listMergedIds } from '@/shared/lib/merge';
 import { useAppNavigation } from '@/shared/navigation';
 import { useLocalStore, type Change, type Fields } from '@/shared/storage';
 
-import { usePassengerLabel, usePhoneFormatter } from './contact';
+import { usePassengerLabel } from './usePassengerLabel';
 import { mergeContacts, type Customer } from './customer';
 
 /** The editor and the customer's page below it. */

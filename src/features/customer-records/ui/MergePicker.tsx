@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/shared/ui';
 
-import { usePassengerLabel } from '../model/contact';
+import { usePassengerLabel } from '../model/usePassengerLabel';
 import type { Customer } from '../model/customer';
 import { createCustomerFilter, getFoldedName } from '../model/customer-search';
 

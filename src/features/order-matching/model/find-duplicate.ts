@@ -1,15 +1,8 @@
 import type { Passengers } from '@/entities/passenger';
 import type { Trip, TripInput } from '@/entities/trip';
-import { foldText } from '@/shared/lib/text';
+import { foldText, isSameText } from '@/shared/lib/text';
 
-import {
-  compareIdentity,
-  compareValues,
-  getOrderDay,
-  isSameText,
-  listTripsOnDay,
-  type MatchContext,
-} from './identity';
+import { compareIdentity, compareValues, getOrderDay, listTripsOnDay, type MatchContext } from './identity';
 
 function isDuplicate(values: Partial<TripInput>, trip: Trip, passengers: Passengers): boolean {
   const { passenger, flight } = compareIdentity(values, trip, passengers);

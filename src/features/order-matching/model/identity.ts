@@ -1,7 +1,7 @@
 import type { Passengers } from '@/entities/passenger';
-import { getPickupDay, type Trip, type TripIndex, type TripInput } from '@/entities/trip';
+import { getPickupDay, isSameFlight, type Trip, type TripIndex, type TripInput } from '@/entities/trip';
 import { resolveMergedRecord } from '@/shared/lib/merge';
-import { foldText } from '@/shared/lib/text';
+import { containsChinese, isSameText } from '@/shared/lib/text';
 import { DAY_MS, getDayRange, toDayKey, type DayKey } from '@/shared/lib/time';
 
 export interface MatchContext {
@@ -18,7 +18,6 @@ const ENGLISH_TITLE = /^(mr|mrs|ms|miss|mister|missus|dr|doctor)\b\.?/;
 const CHINESE_TITLE = /(先生|小姐|女士|太太|經理|老師|醫師|董事長|總經理|董|總|姐|哥)$/;
 const MALE_TITLE = /^\s*(mr|mister)\b|先生\s*$/i;
 const FEMALE_TITLE = /^\s*(mrs|ms|miss|missus)\b|(小姐|女士|太太)\s*$/i;
-const HAN_CHARACTER = /[\u3400-\u9FFF]/;
 
 function listNameWords(name: string): string[] {
   const bareName = name.normalize('NFKC').toLowerCase().trim().replace(ENGLISH_TITLE, '');
@@ -33,9 +32,8 @@ export function isSameName(firstName: string, secondName: string): boolean {
   const names = [firstName, secondName];
   if ([MALE_TITLE, FEMALE_TITLE].every((title) => names.some((name) => title.test(name)))) return false;
   const [firstWords, secondWords] = [listNameWords(firstName), listNameWords(secondName)];
-  if (firstWords.length === 0 || secondWords.length === 0)
-    return foldText(firstName) === foldText(secondName);
-  if (HAN_CHARACTER.test(firstName) && HAN_CHARACTER.test(secondName)) {
+  if (firstWords.length === 0 || secondWords.length === 0) return isSameText(firstName, secondName);
+  if (containsChinese(firstName) && containsChinese(secondName)) {
     const [first, second] = [firstWords.join(''), secondWords.join('')];
     return first.startsWith(second) || second.startsWith(first);
   }
@@ -52,16 +50,6 @@ export function compareValues<Value>(
 ): Comparison {
   if (first === null || first === undefined || second === null || second === undefined) return 'unknown';
   return isSame(first, second) ? 'same' : 'different';
-}
-
-export function isSameText(first: string, second: string): boolean {
-  return foldText(first) === foldText(second);
-}
-
-/** Airlines print CI0005 for flight CI5. */
-function isSameFlight(first: string, second: string): boolean {
-  const removePadding = (flightNo: string) => foldText(flightNo).replace(/^(..)0+(?=\d)/, '$1');
-  return removePadding(first) === removePadding(second);
 }
 
 export function compareIdentity(

@@ -1,16 +1,21 @@
 import type { OrderFields, ParsedOrder } from '@/entities/capture';
 import { getPickupDay, type TripInput } from '@/entities/trip';
-import { combineDayAndTime, DAY_MS, getDayStart, getMinuteOfDay, toDayKey } from '@/shared/lib/time';
+import { isSameText } from '@/shared/lib/text';
+import {
+  combineDayAndTime,
+  DAY_MS,
+  getDayStart,
+  getMinuteOfDay,
+  shiftInstant,
+  toDayKey,
+} from '@/shared/lib/time';
+import { isDeepEqual } from '@/shared/storage';
 
-import { getOrderDay, isSameName, isSameText } from './identity';
+import { getOrderDay, isSameName } from './identity';
 
 type Times = Pick<TripInput, 'pickupAt' | 'pickupDate' | 'dropoffAt' | 'flightAt'>;
 
 const MAX_LONG_TEXT_LENGTH = 20_000;
-
-function shiftInstant(instant: number | null, shiftMs: number): number | null {
-  return instant === null ? null : instant + shiftMs;
-}
 
 /** A time written without a date means the occurrence that is nearest to the trip's old time. */
 function moveNear(instant: number | undefined, reference: number | null): number | undefined {
@@ -113,7 +118,7 @@ export function getTripUpdate(trip: TripInput, order: ParsedOrder): Partial<Trip
     specialNeeds: appendText(trip.specialNeeds, specialNeeds),
   };
   const changedEntries = Object.entries(values).filter(
-    ([field, value]) => JSON.stringify(value) !== JSON.stringify(trip[field as keyof TripInput]),
+    ([field, value]) => !isDeepEqual(value, trip[field as keyof TripInput]),
   );
   if (changedEntries.length === 0) return {};
   return { ...Object.fromEntries(changedEntries), orderText: appendText(trip.orderText, orderText) };

@@ -1,9 +1,9 @@
 import { useDeferredValue, useMemo } from 'react';
 
 import { usePassengers } from '@/entities/passenger';
-import { useSettings, type Settings } from '@/entities/settings';
+import { getHome, type Settings, useSettings } from '@/entities/settings';
 import { useTrips, type Trip } from '@/entities/trip';
-import { resolveMergedRecord } from '@/shared/lib/merge';
+import { listMergedIds } from '@/shared/lib/merge';
 import { foldText } from '@/shared/lib/text';
 
 import type { AddressOption } from './address-option';
@@ -28,16 +28,14 @@ function usePassengerAddresses(passengerId: string | null): PastAddresses {
   const passengers = usePassengers();
   return useMemo(() => {
     if (passengerId === null) return [];
-    const passengerIds = new Set(
-      [...passengers.keys()].filter((id) => resolveMergedRecord(passengers, id)?.id === passengerId),
-    );
+    const passengerIds = new Set(listMergedIds(passengers, passengerId));
     return listPastAddresses([...trips.values()].filter((trip) => passengerIds.has(trip.passengerId ?? '')));
   }, [trips, passengers, passengerId]);
 }
 
-function listHomeOptions({ homeText, homeLat, homeLng }: Settings, query: string): AddressOption[] {
-  if (!homeText || query === '' || !foldText(homeText).includes(foldText(query))) return [];
-  const address = { text: homeText, lat: homeLat, lng: homeLng };
+function listHomeOptions(settings: Settings, query: string): AddressOption[] {
+  const address = getHome(settings);
+  if (!address || query === '' || !foldText(address.text).includes(foldText(query))) return [];
   return [{ address, kind: 'home', detail: null, airportLocation: null }];
 }
 

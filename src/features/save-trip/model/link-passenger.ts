@@ -1,7 +1,7 @@
 import { findPassengerByPhone, type Passenger } from '@/entities/passenger';
 import type { TripInput } from '@/entities/trip';
 import { resolveMergedRecord } from '@/shared/lib/merge';
-import { foldText } from '@/shared/lib/text';
+import { isSameText } from '@/shared/lib/text';
 
 import type { SaveContext } from './save-context';
 
@@ -16,7 +16,7 @@ interface PassengerLink {
 }
 
 function isSameName(first: string | null, second: string | null): boolean {
-  return foldText(first ?? '') === foldText(second ?? '');
+  return isSameText(first ?? '', second ?? '');
 }
 
 function hasOtherTrips(passenger: Passenger, tripId: string, context: SaveContext): boolean {

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { listDistinctSources, useSources, type Source, type Sources } from '@/entities/source';
+import { useSources, type Source, type Sources } from '@/entities/source';
 import { useTrips, type Trip } from '@/entities/trip';
-import { resolveMergedRecord } from '@/shared/lib/merge';
+import { listDistinctRecords, resolveMergedRecord } from '@/shared/lib/merge';
 
 /** The sources that are not archived, ordered by when a trip of theirs was last added. */
 function listRecentSources(sources: Sources, trips: Iterable<Trip>): Source[] {
@@ -18,7 +18,7 @@ function listRecentSources(sources: Sources, trips: Iterable<Trip>): Source[] {
     lastUsedAtBySource.set(source, Math.max(usedAt, lastUsedAtBySource.get(source) ?? 0));
   }
   const getLastUsedAt = (source: Source) => lastUsedAtBySource.get(source) ?? source.updatedAt;
-  return listDistinctSources(sources)
+  return listDistinctRecords(sources)
     .filter((source) => !source.isArchived)
     .sort((first, second) => getLastUsedAt(second) - getLastUsedAt(first));
 }

@@ -1,7 +1,7 @@
 import type { TripFields } from '@/entities/trip';
 import { containsChinese } from '@/shared/lib/text';
 
-export interface NavigationTarget {
+interface NavigationTarget {
   kind: 'origin' | 'stop' | 'destination';
   address: string;
 }

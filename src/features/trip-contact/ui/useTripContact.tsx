@@ -1,19 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
 import { usePassenger } from '@/entities/passenger';
-import { usePreferences } from '@/entities/preferences';
 import type { Trip } from '@/entities/trip';
-import {
-  buildCallLink,
-  buildNavigationLink,
-  buildSmsLink,
-  useDeviceServices,
-  type Link,
-} from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
-import { ActionSheet, showErrorToast } from '@/shared/ui';
+import { ActionSheet } from '@/shared/ui';
 
-import { listNavigationTargets, type NavigationTarget } from '../model/navigation-targets';
+import { listNavigationTargets } from '../model/navigation-targets';
+import { useLinkActions } from '../model/useLinkActions';
 import { MessageSheet } from './MessageSheet';
 
 interface TripContact {
@@ -29,30 +22,20 @@ interface TripContact {
 
 export function useTripContact(trip: Trip): TripContact {
   const { t } = useTranslation('tripContact');
-  const { links, platform } = useDeviceServices();
-  const { mapApp } = usePreferences();
+  const { openMap, startCall, startMessage } = useLinkActions();
   const passenger = usePassenger(trip.passengerId);
   const [openSheet, setOpenSheet] = useState<'targets' | 'message' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const phone = passenger?.phone;
   const targets = listNavigationTargets(trip);
 
-  async function openLink(link: Link, appKind: 'map' | 'call' | 'message'): Promise<void> {
-    const result = await links.openLink(link);
-    if (result.kind === 'failed') showErrorToast(t(`linkFailed.${appKind}`));
-  }
-
-  function openMap({ address }: NavigationTarget): Promise<void> {
-    return openLink(buildNavigationLink(mapApp, address, platform), 'map');
-  }
-
   async function startNavigation(): Promise<void> {
     if (targets.length > 1) setOpenSheet('targets');
-    else if (targets[0]) await openMap(targets[0]);
+    else if (targets[0]) await openMap(targets[0].address);
   }
 
   async function callPassenger(): Promise<void> {
-    if (phone) await openLink(buildCallLink(phone), 'call');
+    if (phone) await startCall(phone);
   }
 
   const contactSheets = (
@@ -65,7 +48,7 @@ export function useTripContact(trip: Trip): TripContact {
           label: target.address,
           description: t(`target.${target.kind}`),
           icon: target.kind === 'destination' ? 'flag-outline' : 'location-outline',
-          onPress: () => openMap(target),
+          onPress: () => openMap(target.address),
         }))}
       />
       {phone ? (
@@ -74,7 +57,7 @@ export function useTripContact(trip: Trip): TripContact {
           passengerName={passenger.name}
           isOpen={openSheet === 'message'}
           onClose={closeSheet}
-          onSelect={(body) => openLink(buildSmsLink(phone, body, platform), 'message')}
+          onSelect={(body) => startMessage(phone, body)}
         />
       ) : null}
     </>

@@ -1,6 +1,6 @@
 import type { Passenger, Passengers } from '@/entities/passenger';
-import { getAmountToCollect, isEarned, type Trip } from '@/entities/trip';
-import { getFoldedName, getLedgerTime } from '@/features/customer-records';
+import { getAmountToCollect, getLedgerTime, isEarned, type Trip } from '@/entities/trip';
+import { getFoldedName } from '@/features/customer-records';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 
 export const PASSENGER_SORTS = ['recent', 'tripCount', 'debt', 'name'] as const;

@@ -1,8 +1,8 @@
-import { listDistinctSources, type Source, type Sources } from '@/entities/source';
-import { getNetAmount, getSourceBalance, isEarned, type Trip } from '@/entities/trip';
-import { getFoldedName, getLedgerTime } from '@/features/customer-records';
+import { type Source, type Sources } from '@/entities/source';
+import { getLedgerTime, getNetAmount, getSourceBalance, isEarned, type Trip } from '@/entities/trip';
+import { getFoldedName } from '@/features/customer-records';
 import type { SourceType } from '@/shared/api';
-import { resolveMergedRecord } from '@/shared/lib/merge';
+import { listDistinctRecords, resolveMergedRecord } from '@/shared/lib/merge';
 import {
   addMonthsToKey,
   getDayRange,
@@ -36,7 +36,7 @@ export interface SourceRow extends SourceGroup {
 /** Every source has a group, and every trip is in exactly one group. */
 export function groupTripsBySource(sources: Sources, trips: Iterable<Trip>): SourceGroup[] {
   const groups = new Map<string, SourceGroup>(
-    listDistinctSources(sources).map((source) => [
+    listDistinctRecords(sources).map((source) => [
       source.id,
       { key: source.id, source, type: source.type, trips: [] },
     ]),

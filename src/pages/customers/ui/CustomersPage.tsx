@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
-import { useLocalState } from '@/shared/storage';
+import { useIsHistoryLoaded } from '@/shared/storage';
 import { IconButton, LargeHeader, Screen, SearchField, SegmentedControl, SkeletonList } from '@/shared/ui';
 
 import { PassengerList } from './PassengerList';
@@ -14,7 +14,7 @@ const TABS = ['sources', 'passengers'] as const;
 export function CustomersPage() {
   const { t } = useTranslation(['customers', 'tabs']);
   const navigation = useAppNavigation();
-  const isHistoryLoaded = useLocalState((state) => state.isHistoryLoaded);
+  const isHistoryLoaded = useIsHistoryLoaded();
   const [tab, setTab] = useState<(typeof TABS)[number]>('sources');
   const [query, setQuery] = useState('');
   const addAction = {

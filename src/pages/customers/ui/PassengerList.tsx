@@ -2,9 +2,9 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { usePassengers } from '@/entities/passenger';
+import { usePassengers, usePhoneFormatter } from '@/entities/passenger';
 import { useTrips } from '@/entities/trip';
-import { createCustomerFilter, usePassengerLabel, usePhoneFormatter } from '@/features/customer-records';
+import { createCustomerFilter, usePassengerLabel } from '@/features/customer-records';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
 import { findFoldedRanges, joinParts } from '@/shared/lib/text';

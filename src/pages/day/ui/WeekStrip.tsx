@@ -4,10 +4,15 @@ import { View } from 'react-native';
 import { isScheduled, useTripIndex } from '@/entities/trip';
 import { useDeviceServices } from '@/shared/device';
 import { useFormatters } from '@/shared/i18n';
-import { addDaysToKey, getDayRange, listWeekDays, useToday, type DayKey } from '@/shared/lib/time';
+import {
+  addDaysToKey,
+  type DayKey,
+  DAYS_PER_WEEK,
+  getDayRange,
+  listWeekDays,
+  useToday,
+} from '@/shared/lib/time';
 import { DayNumber, Pressable, SwipeArea, Text } from '@/shared/ui';
-
-const DAYS_PER_WEEK = 7;
 
 interface WeekStripProps {
   selectedDay: DayKey;

@@ -6,7 +6,7 @@ import { useDeviceServices } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
 import { addDaysToKey, useToday, type DayKey } from '@/shared/lib/time';
 import { useAppNavigation } from '@/shared/navigation';
-import { useLocalState } from '@/shared/storage';
+import { useIsHistoryLoaded } from '@/shared/storage';
 import { Banner, LargeHeader, Screen, SegmentedControl, SkeletonList } from '@/shared/ui';
 
 import { listEarnedTrips, summarizeEarnings } from '../model/earnings';
@@ -70,7 +70,7 @@ function EarningsContent({ kind }: { kind: PeriodKind }) {
 
 export function EarningsPage() {
   const { t } = useTranslation('earnings');
-  const isHistoryLoaded = useLocalState((state) => state.isHistoryLoaded);
+  const isHistoryLoaded = useIsHistoryLoaded();
   const [kind, setKind] = useState<PeriodKind>('month');
   return (
     <Screen

@@ -6,7 +6,7 @@ import { useMoneyFormatter } from '@/entities/settings';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
 import { joinParts } from '@/shared/lib/text';
-import type { DayKey } from '@/shared/lib/time';
+import { type DayKey, DAYS_PER_WEEK } from '@/shared/lib/time';
 import { Pressable, Text, useThemeColors } from '@/shared/ui';
 
 import type { Earnings } from '../model/earnings';
@@ -18,7 +18,6 @@ const AXIS_LABEL_WIDTH = 44;
 const EMPTY_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 26;
 const UNSELECTED_OPACITY = 0.22;
-const DAYS_PER_WEEK = 7;
 
 type Days = Earnings['days'];
 
@@ -57,13 +56,13 @@ interface BarLabelProps {
 function BarLabel({ bar, chartWidth, isWeek }: BarLabelProps) {
   const { formatShortDay } = useFormatters();
   const left = bar.centerX - VALUE_WIDTH / 2;
-  const centred = { left, width: VALUE_WIDTH, alignItems: 'center' } as const;
+  const centered = { left, width: VALUE_WIDTH, alignItems: 'center' } as const;
   const edge = left < 0 ? { left: 0 } : { right: 0 };
   const isAtEdge = !isWeek && (left < 0 || left + VALUE_WIDTH > chartWidth);
   return (
     <View
       className="absolute"
-      style={[isAtEdge ? edge : centred, { top: isWeek ? bar.y - VALUE_HEIGHT + 2 : 2 }]}
+      style={[isAtEdge ? edge : centered, { top: isWeek ? bar.y - VALUE_HEIGHT + 2 : 2 }]}
     >
       <Text variant="caption" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {joinParts([!isWeek && formatShortDay(bar.day), formatAmount(bar.net)])}

@@ -9,23 +9,19 @@ import {
   getOrigin,
   getPickupDay,
   isTimed,
-  type Direction,
+  reverseDirection,
   type Stop,
   type Trip,
   type TripInput,
 } from '@/entities/trip';
 import type { AirportLocation } from '@/features/place-search';
-import { getDayStart, type DayKey } from '@/shared/lib/time';
+import { type DayKey, getDayStart, shiftInstant } from '@/shared/lib/time';
 
 /** The order that is being checked. It keeps every field of a pasted order, shown or not. */
 export type Candidate = Trip & Partial<TripInput>;
 export type RouteEnd = 'origin' | 'destination';
 
 const AIRPORT_DIRECTIONS = { origin: 'from_airport', destination: 'to_airport' } as const;
-const REVERSED_DIRECTIONS: Partial<Record<Direction, Direction>> = {
-  from_airport: 'to_airport',
-  to_airport: 'from_airport',
-};
 
 export function createCandidate(fields: Partial<TripInput>): Candidate {
   return createUnsavedTrip('fit-check', fields);
@@ -34,7 +30,7 @@ export function createCandidate(fields: Partial<TripInput>): Candidate {
 /** The drop-off moves with the pick-up. The flight keeps its time. */
 export function changePickupAt(candidate: Candidate, pickupAt: number): Candidate {
   const shiftMs = pickupAt - (candidate.pickupAt ?? pickupAt);
-  const dropoffAt = candidate.dropoffAt === null ? null : candidate.dropoffAt + shiftMs;
+  const dropoffAt = shiftInstant(candidate.dropoffAt, shiftMs);
   return { ...candidate, pickupAt, pickupDate: null, dropoffAt };
 }
 
@@ -75,13 +71,12 @@ export function changePlace(
 }
 
 export function swapPlaces(candidate: Candidate): Candidate {
-  const { direction } = candidate;
   return {
     ...candidate,
     ...toPlaceFields('origin', getDestination(candidate)),
     ...toPlaceFields('destination', getOrigin(candidate)),
     stops: [...candidate.stops].reverse(),
-    direction: direction && (REVERSED_DIRECTIONS[direction] ?? direction),
+    direction: reverseDirection(candidate.direction),
   };
 }
 

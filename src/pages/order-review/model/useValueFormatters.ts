@@ -1,8 +1,7 @@
+import { usePhoneFormatter } from '@/entities/passenger';
 import { useMoneyFormatter } from '@/entities/settings';
 import type { TripFields, TripInput } from '@/entities/trip';
-import { useDeviceServices } from '@/shared/device';
 import { useFormatters, useTranslation } from '@/shared/i18n';
-import { formatPhone } from '@/shared/lib/phone';
 import { toDayKey } from '@/shared/lib/time';
 
 const SHOWN_FIELDS = [
@@ -43,7 +42,7 @@ export function useValueFormatters() {
   const { t } = useTranslation(['orderReview', 'trip']);
   const { formatDay, formatTime, formatDayTime } = useFormatters();
   const formatMoney = useMoneyFormatter();
-  const { getLocale } = useDeviceServices();
+  const formatPhone = usePhoneFormatter();
 
   function formatWhen({
     pickupAt,
@@ -58,8 +57,7 @@ export function useValueFormatters() {
     if (Array.isArray(value)) return value.map(({ text }) => text).join(' → ') || null;
     if (field === 'direction') return trip.direction && t(`trip:direction.${trip.direction}`);
     if (field === 'paymentMethod') return trip.paymentMethod && t(`trip:paymentMethod.${trip.paymentMethod}`);
-    if (typeof value !== 'number')
-      return value && field === 'passengerPhone' ? formatPhone(value, getLocale().regionCode) : value;
+    if (typeof value !== 'number') return value && field === 'passengerPhone' ? formatPhone(value) : value;
     if (field === 'flightAt' || field === 'dropoffAt') {
       return trip.pickupAt && toDayKey(trip.pickupAt) === toDayKey(value)
         ? formatTime(value)

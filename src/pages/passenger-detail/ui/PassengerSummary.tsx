@@ -1,22 +1,17 @@
 import { View } from 'react-native';
 
-import type { Passenger } from '@/entities/passenger';
+import { type Passenger, usePhoneFormatter } from '@/entities/passenger';
 import { useMoneyFormatter } from '@/entities/settings';
 import { sumTrips, type Trip } from '@/entities/trip';
-import {
-  CustomerHeading,
-  sumPassengerDebt,
-  useContactActions,
-  usePassengerLabel,
-  usePhoneFormatter,
-} from '@/features/customer-records';
+import { CustomerHeading, sumPassengerDebt, usePassengerLabel } from '@/features/customer-records';
+import { useLinkActions } from '@/features/trip-contact';
 import { useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
 import { ActionTile, Banner, Card, HeroCard, StatRow, Text } from '@/shared/ui';
 
 function ContactTiles({ phone }: { phone: string }) {
   const { t } = useTranslation('tripContact');
-  const { startCall, startMessage } = useContactActions();
+  const { startCall, startMessage } = useLinkActions();
   return (
     <View className="flex-row gap-2">
       <ActionTile icon="call" label={t('call')} onPress={() => startCall(phone)} />

@@ -2,7 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
-import { passengerCollection, usePassenger, usePassengers, type Passenger } from '@/entities/passenger';
+import {
+  type Passenger,
+  passengerCollection,
+  usePassenger,
+  usePassengers,
+  usePhoneFormatter,
+} from '@/entities/passenger';
 import {
   ContactFields,
   DeletionRow,
@@ -13,7 +19,6 @@ import {
   useCustomerActions,
   usePassengerLabel,
   usePassengerTrips,
-  usePhoneFormatter,
 } from '@/features/customer-records';
 import { useCommit } from '@/shared/commit';
 import { useDeviceServices } from '@/shared/device';

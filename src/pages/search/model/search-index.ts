@@ -1,6 +1,6 @@
 import type { Passengers } from '@/entities/passenger';
 import type { Sources } from '@/entities/source';
-import type { Trip } from '@/entities/trip';
+import { stripFlightZeros, type Trip } from '@/entities/trip';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 import { foldText } from '@/shared/lib/text';
 import { getDayStart } from '@/shared/lib/time';
@@ -22,11 +22,6 @@ const FIELD_SEPARATOR = '\u0000';
 const CHUNK_SIZE = 2000;
 
 const foldedTextByTrip = new WeakMap<Trip, string>();
-
-/** CI004 and CI4 are one flight. */
-export function stripFlightZeros(flightNo: string): string {
-  return flightNo.replace(/^([a-z]\w|\d[a-z])0+(?=\d+$)/i, '$1');
-}
 
 function foldTripText(trip: Trip): string {
   let text = foldedTextByTrip.get(trip);

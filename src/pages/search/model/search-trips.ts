@@ -1,8 +1,9 @@
-import type { Trip, TripStatus } from '@/entities/trip';
+import { stripFlightZeros, type Trip, type TripStatus } from '@/entities/trip';
+import { parsePhoneQuery } from '@/shared/lib/phone';
 import { foldText } from '@/shared/lib/text';
 import { getDayRange, type DayKey } from '@/shared/lib/time';
 
-import { stripFlightZeros, type SearchEntry } from './search-index';
+import { type SearchEntry } from './search-index';
 
 export interface SearchFilters {
   status: TripStatus | null;
@@ -20,12 +21,15 @@ export interface SearchTerm {
   phoneDigits: string | null;
 }
 
-const PHONE_PATTERN = /^[\d+().-]{4,}$/;
+/** A shorter number would match most phone numbers. */
+const MIN_PHONE_QUERY_LENGTH = 4;
+const MIN_PHONE_DIGIT_COUNT = 3;
 
 function createTerm(typedText: string): SearchTerm {
   const text = foldText(typedText);
-  const phoneDigits = PHONE_PATTERN.test(text) ? text.replace(/\D/g, '').replace(/^0+/, '') : '';
-  return { text, phoneDigits: phoneDigits.length >= 3 ? phoneDigits : null };
+  const digits = parsePhoneQuery(text) ?? '';
+  const isPhoneQuery = text.length >= MIN_PHONE_QUERY_LENGTH && digits.length >= MIN_PHONE_DIGIT_COUNT;
+  return { text, phoneDigits: isPhoneQuery ? digits : null };
 }
 
 function filterByTerm(entries: readonly SearchEntry[], { text, phoneDigits }: SearchTerm): SearchEntry[] {

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { usePassengers } from '@/entities/passenger';
 import { useSources } from '@/entities/source';
 import { useTrips } from '@/entities/trip';
-import { useLocalState } from '@/shared/storage';
+import { useIsHistoryLoaded } from '@/shared/storage';
 
 import { buildSearchIndex, type SearchEntry } from './search-index';
 
@@ -12,7 +12,7 @@ export function useSearchIndex(): SearchEntry[] | null {
   const trips = useTrips();
   const passengers = usePassengers();
   const sources = useSources();
-  const isHistoryLoaded = useLocalState((state) => state.isHistoryLoaded);
+  const isHistoryLoaded = useIsHistoryLoaded();
   const [entries, setEntries] = useState<SearchEntry[] | null>(null);
 
   useEffect(() => {

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { listDistinctSources, useSources } from '@/entities/source';
+import { useSources } from '@/entities/source';
 import { TRIP_STATUSES } from '@/entities/trip';
 import { useFormatters, useTranslation } from '@/shared/i18n';
+import { listDistinctRecords } from '@/shared/lib/merge';
 import type { DayKey } from '@/shared/lib/time';
 import { ActionSheet, Button, Chip, ChipRow, DateField, Sheet } from '@/shared/ui';
 
@@ -90,7 +91,7 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
       />
       <ActionSheet
         {...getSheetProps('source')}
-        actions={[{ id: null, name: t('common:all') }, ...listDistinctSources(sources)].map(
+        actions={[{ id: null, name: t('common:all') }, ...listDistinctRecords(sources)].map(
           ({ id, name }) => ({
             label: name,
             isSelected: id === sourceId,

@@ -1,17 +1,20 @@
 import { View } from 'react-native';
 
-import { usePassenger } from '@/entities/passenger';
+import { usePassenger, usePhoneFormatter } from '@/entities/passenger';
 import { useSource } from '@/entities/source';
-import { getBilledAmount, StatusBadge, useRouteFormatter, type Trip } from '@/entities/trip';
-import { useDeviceServices } from '@/shared/device';
+import {
+  getBilledAmount,
+  StatusBadge,
+  stripFlightZeros,
+  type Trip,
+  useRouteFormatter,
+} from '@/entities/trip';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
-import { formatPhone } from '@/shared/lib/phone';
 import { findFoldedRanges, joinParts, type TextRange } from '@/shared/lib/text';
 import { useAppNavigation } from '@/shared/navigation';
 import { Card, HighlightedText, Text } from '@/shared/ui';
 
-import { stripFlightZeros } from '../model/search-index';
 import type { SearchTerm } from '../model/search-trips';
 
 const EXCERPT_LEAD_LENGTH = 16;
@@ -41,7 +44,7 @@ export function SearchResultCard({ trip, terms }: { trip: Trip; terms: readonly 
   const { formatDay, formatDayTime } = useFormatters();
   const formatRoute = useRouteFormatter();
   const navigation = useAppNavigation();
-  const { getLocale } = useDeviceServices();
+  const formatPhone = usePhoneFormatter();
   const passenger = usePassenger(trip.passengerId);
   const source = useSource(trip.sourceId);
   const amount = getBilledAmount(trip);
@@ -51,7 +54,7 @@ export function SearchResultCard({ trip, terms }: { trip: Trip; terms: readonly 
   const route = formatRoute(trip);
   const details = joinParts([
     passenger?.name,
-    isPhoneMatch && formatPhone(phone, getLocale().regionCode),
+    isPhoneMatch && formatPhone(phone),
     trip.flightNo,
     source?.name ?? trip.sourceName,
   ]);

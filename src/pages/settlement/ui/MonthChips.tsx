@@ -1,5 +1,5 @@
-import type { Trip } from '@/entities/trip';
-import { getLedgerTime, listTripsUpToMonth } from '@/features/customer-records';
+import { getLedgerTime, type Trip } from '@/entities/trip';
+import { listTripsUpToMonth } from '@/features/customer-records';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { getMonthStart, toDayKey } from '@/shared/lib/time';
 import { Chip, ChipRow } from '@/shared/ui';

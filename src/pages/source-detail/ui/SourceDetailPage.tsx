@@ -2,15 +2,14 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useSource, type Source } from '@/entities/source';
-import type { Trip } from '@/entities/trip';
+import { getLedgerTime, type Trip } from '@/entities/trip';
 import {
-  getLedgerTime,
   splitByMonth,
   MonthStepper,
   UnavailableCustomerScreen,
-  useContactActions,
   useSourceTrips,
 } from '@/features/customer-records';
+import { useLinkActions } from '@/features/trip-contact';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { getMonthStart, toDayKey, useToday, type DayKey } from '@/shared/lib/time';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
@@ -30,7 +29,7 @@ function SourceLedger({ source, trips, initialMonth }: SourceLedgerProps) {
   const { t } = useTranslation(['source', 'common', 'tripContact']);
   const { formatMonth } = useFormatters();
   const navigation = useAppNavigation();
-  const { startCall } = useContactActions();
+  const { startCall } = useLinkActions();
   const formatPassengerLine = usePassengerLine();
   const [month, setMonth] = useState(initialMonth);
   const { monthTrips } = useMemo(() => splitByMonth(trips, month), [trips, month]);

@@ -2,14 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
-import {
-  findDuplicateSource,
-  listDistinctSources,
-  sourceCollection,
-  useSource,
-  useSources,
-  type Source,
-} from '@/entities/source';
+import { findDuplicateSource, sourceCollection, useSource, useSources, type Source } from '@/entities/source';
 import {
   ContactFields,
   FormTextField,
@@ -21,6 +14,7 @@ import {
 import { useCommit } from '@/shared/commit';
 import { useDeviceServices } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
+import { listDistinctRecords } from '@/shared/lib/merge';
 import { foldText } from '@/shared/lib/text';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
 import { createChange } from '@/shared/storage';
@@ -106,7 +100,7 @@ function SourceForm({ source }: { source: Source | undefined }) {
       {source && isMerging && (
         <MergePicker
           duplicate={source}
-          candidates={listDistinctSources(sources)}
+          candidates={listDistinctRecords(sources)}
           initialTarget={duplicate}
           getSubtitle={({ type }) => t(`trip:sourceType.${type}`)}
           onMerge={(target) =>

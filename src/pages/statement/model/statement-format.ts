@@ -1,6 +1,5 @@
 import type { Passengers } from '@/entities/passenger';
-import type { Trip } from '@/entities/trip';
-import { getLedgerTime } from '@/features/customer-records';
+import { getLedgerTime, type Trip } from '@/entities/trip';
 import { getFormatters, i18n } from '@/shared/i18n';
 import { formatCsv, toCsvAmount, type CsvCell } from '@/shared/lib/csv';
 import { resolveMergedRecord } from '@/shared/lib/merge';

@@ -1,5 +1,12 @@
-import { getBilledAmount, getSourceBalance, isEarned, type Trip } from '@/entities/trip';
-import { isClosed, splitByMonth, sumBalance } from '@/features/customer-records';
+import {
+  getBilledAmount,
+  getPassengerPart,
+  getSourceBalance,
+  isClosed,
+  isEarned,
+  type Trip,
+} from '@/entities/trip';
+import { splitByMonth, sumBalance } from '@/features/customer-records';
 import type { DayKey } from '@/shared/lib/time';
 
 export const AMOUNT_NAMES = ['fare', 'passengerPart', 'commission', 'settled'] as const;
@@ -25,7 +32,7 @@ export interface Statement {
 
 function buildLine(trip: Trip): StatementLine {
   const fare = getBilledAmount(trip) ?? 0;
-  const passengerPart = 0 - Math.min(trip.passengerPayableAmount ?? fare, fare);
+  const passengerPart = 0 - getPassengerPart(trip);
   const commission = trip.status === 'completed' ? 0 - (trip.commissionAmount ?? 0) : 0;
   const balance = getSourceBalance(trip);
   return {

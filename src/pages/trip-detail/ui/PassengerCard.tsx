@@ -1,10 +1,8 @@
 import { View } from 'react-native';
 
-import { usePassenger, type Passenger } from '@/entities/passenger';
+import { type Passenger, usePassenger, usePhoneFormatter } from '@/entities/passenger';
 import type { Trip } from '@/entities/trip';
-import { useDeviceServices } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
-import { formatPhone } from '@/shared/lib/phone';
 import { useAppNavigation } from '@/shared/navigation';
 import { Badge, Card, Icon, IconText, Pressable, TitleBlock, type IconName } from '@/shared/ui';
 
@@ -20,11 +18,11 @@ function CountBadge({ icon, count, label }: { icon: IconName; count: number; lab
 
 function PassengerName({ passenger }: { passenger: Passenger }) {
   const { t } = useTranslation('trip');
-  const { regionCode } = useDeviceServices().getLocale();
+  const formatPhone = usePhoneFormatter();
   return (
     <TitleBlock
       title={passenger.name ?? t('unknownPassenger')}
-      subtitle={passenger.phone ? formatPhone(passenger.phone, regionCode) : t('missing.passengerPhone')}
+      subtitle={passenger.phone ? formatPhone(passenger.phone) : t('missing.passengerPhone')}
       weight="semibold"
     />
   );

@@ -1,4 +1,10 @@
-import { buildDuplicatePrefill, getReceivable, type StatusAction, type Trip } from '@/entities/trip';
+import {
+  buildDuplicatePrefill,
+  getReceivable,
+  isClosed,
+  type StatusAction,
+  type Trip,
+} from '@/entities/trip';
 import { useTranslation } from '@/shared/i18n';
 import { useNow } from '@/shared/lib/time';
 import { useAppNavigation } from '@/shared/navigation';
@@ -16,25 +22,25 @@ export function TripFooter({ trip, onStatusAction, onMarkPaid }: TripFooterProps
   const { t } = useTranslation(['tripDetail', 'tripStatus', 'payment']);
   const navigation = useAppNavigation();
   const action = getMainStatusAction(trip, useNow());
-  const isClosed = trip.status === 'completed' || trip.status === 'cancelled';
+  const isTripClosed = isClosed(trip);
   const leadingProps = { variant: 'primary', className: 'grow-[3]' } as const;
   const secondaryProps = { variant: 'secondary', className: 'grow' } as const;
 
   const paymentButton = getReceivable(trip) > 0 && (
     <Button
       label={t('payment:markPaid')}
-      {...(isClosed ? leadingProps : secondaryProps)}
+      {...(isTripClosed ? leadingProps : secondaryProps)}
       onPress={onMarkPaid}
     />
   );
   return (
     <>
-      {!isClosed && paymentButton}
+      {!isTripClosed && paymentButton}
       {action ? (
         <Button
           label={t(`tripStatus:action.${action}`)}
           icon={STATUS_ACTION_ICONS[action]}
-          {...(isClosed ? secondaryProps : leadingProps)}
+          {...(isTripClosed ? secondaryProps : leadingProps)}
           onPress={() => onStatusAction(action)}
         />
       ) : (
@@ -47,7 +53,7 @@ export function TripFooter({ trip, onStatusAction, onMarkPaid }: TripFooterProps
           }
         />
       )}
-      {isClosed && paymentButton}
+      {isTripClosed && paymentButton}
     </>
   );
 }

@@ -4,14 +4,15 @@ import { useMoneyFormatter } from '@/entities/settings';
 import { useSource } from '@/entities/source';
 import {
   ConflictBadge,
+  type ConflictKind,
   getAmountToCollect,
   getEndAt,
   getPickupDay,
+  isClosed,
   isTimed,
   StatusBadge,
-  useEndTimeFormatter,
-  type ConflictKind,
   type Trip,
+  useEndTimeFormatter,
 } from '@/entities/trip';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib/text';
@@ -42,7 +43,7 @@ function KeyFacts({ trip }: { trip: Trip }) {
   const { t } = useTranslation('tripDetail');
   const formatMoney = useMoneyFormatter();
   const amountToCollect = getAmountToCollect(trip);
-  if (trip.status === 'cancelled' || trip.status === 'completed') return null;
+  if (isClosed(trip)) return null;
   if (trip.fare === null && !trip.childSeats && !trip.specialNeeds) return null;
   return (
     <View className="flex-row flex-wrap gap-1.5 pt-1.5">

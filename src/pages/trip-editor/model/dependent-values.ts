@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { findSourceByName, type Source, type Sources } from '@/entities/source';
-import { estimateDurationMin, isAirportTrip, type Stop } from '@/entities/trip';
+import { estimateDurationMin, isAirportTrip, reverseDirection, type Stop } from '@/entities/trip';
 import type { AirportLocation } from '@/features/place-search';
 import { getSourceDefaults } from '@/features/save-trip';
 import { resolveMergedRecord } from '@/shared/lib/merge';
@@ -121,8 +121,7 @@ export function getReversePatch({ origin, destination, stops, direction }: FormV
     origin: destination,
     destination: origin,
     stops: [...stops].reverse(),
-    ...(direction === 'to_airport' && { direction: 'from_airport' }),
-    ...(direction === 'from_airport' && { direction: 'to_airport' }),
+    ...(isAirportTrip({ direction }) && { direction: reverseDirection(direction) }),
   };
 }
 

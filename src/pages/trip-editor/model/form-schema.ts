@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import type { Stop, TripStatus } from '@/entities/trip';
+import { normalizeFlightNo, type Stop, type TripStatus } from '@/entities/trip';
 import { i18n } from '@/shared/i18n';
 import { parseDecimal, parseMoney } from '@/shared/lib/money';
 import { parsePhone } from '@/shared/lib/phone';
 
 import { getDropoffDay, getFlightDay, toTripTimes } from './form-times';
-import { MONEY_FIELDS, normalizeFlightNo, type FieldName, type FormValues } from './form-values';
+import { MONEY_FIELDS, type FieldName, type FormValues } from './form-values';
 
 export const COUNT_LIMITS = {
   paxCount: { min: 1, max: 60 },

@@ -1,4 +1,11 @@
-import { getDestination, getOrigin, type Stop, type TripFields, type TripInput } from '@/entities/trip';
+import {
+  getDestination,
+  getOrigin,
+  normalizeFlightNo,
+  type Stop,
+  type TripFields,
+  type TripInput,
+} from '@/entities/trip';
 import { formatMoneyInput, parseDecimal, parseMoney } from '@/shared/lib/money';
 import { formatPhone, parsePhone } from '@/shared/lib/phone';
 
@@ -61,10 +68,6 @@ function mapFields<Field extends string, Value>(fields: readonly Field[], getVal
 
 function pickChoices(values: Pick<TripFields, (typeof CHOICE_FIELDS)[number]>): typeof values {
   return mapFields(CHOICE_FIELDS, (field) => values[field]) as typeof values;
-}
-
-export function normalizeFlightNo(text: string): string {
-  return text.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
 }
 
 function normalizeAirport(text: string): string {

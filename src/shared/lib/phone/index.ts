@@ -1,1 +1,1 @@
-export { formatPhone, parsePhone } from './phone';
+export { formatPhone, parsePhone, parsePhoneQuery } from './phone';

@@ -16,3 +16,9 @@ export function formatPhone(e164: string, region: string | null): string {
   if (!phone) return e164;
   return phone.country === region ? phone.formatNational() : phone.formatInternational();
 }
+
+/** The digits to look for in an E.164 number, which has no leading zero; null unless `query` is numeric. */
+export function parsePhoneQuery(query: string): string | null {
+  const text = query.normalize('NFKC').replace(/\s/g, '');
+  return /^[+(]*\d[\d().-]*$/.test(text) ? text.replace(/\D/g, '').replace(/^0+/, '') : null;
+}

@@ -14,6 +14,10 @@ export function foldText(text: string): string {
     .replace(/[‘’]/g, "'");
 }
 
+export function isSameText(first: string, second: string): boolean {
+  return foldText(first) === foldText(second);
+}
+
 /** Returns the ranges of the original text whose folded form equals the folded query. */
 export function findFoldedRanges(text: string, query: string): TextRange[] {
   const foldedQuery = foldText(query);

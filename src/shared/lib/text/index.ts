@@ -1,3 +1,3 @@
-export { findFoldedRanges, foldText, type TextRange } from './fold-text';
+export { findFoldedRanges, foldText, isSameText, type TextRange } from './fold-text';
 export { joinParts } from './join-parts';
 export { containsChinese } from './contains-chinese';

@@ -10,5 +10,6 @@ export {
   toDayKey,
 } from './day-key';
 export { addMonthsToKey, getMonthEnd, getMonthStart, listWeekDays } from './periods';
-export { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './units';
+export { shiftInstant } from './shift-instant';
+export { DAY_MS, DAYS_PER_WEEK, HOUR_MS, MINUTE_MS, SECOND_MS } from './units';
 export { useNow, useToday } from './useNow';

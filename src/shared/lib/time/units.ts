@@ -3,3 +3,5 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 /** 24 hours. A calendar day can be shorter or longer: step through days with addDaysToKey. */
 export const DAY_MS = 24 * HOUR_MS;
+
+export const DAYS_PER_WEEK = 7;

@@ -1,5 +1,4 @@
-import { getAmountToCollect, isEarned, type Trip } from '@/entities/trip';
-import { isClosed } from '@/features/customer-records';
+import { getAmountToCollect, isClosed, isEarned, type Trip } from '@/entities/trip';
 
 export type LedgerOwner = 'source' | 'passenger';
 

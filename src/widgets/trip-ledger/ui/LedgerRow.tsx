@@ -2,8 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { usePassengers } from '@/entities/passenger';
-import type { Trip } from '@/entities/trip';
-import { getLedgerTime } from '@/features/customer-records';
+import { getLedgerTime, type Trip } from '@/entities/trip';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 import { formatAmount } from '@/shared/lib/money';

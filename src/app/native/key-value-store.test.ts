@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 import { keyValueStore } from './key-value-store';
 
@@ -30,4 +31,9 @@ it('removes several keys', async () => {
 it('rejects on a read error', async () => {
   jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Row too big'));
   await expect(keyValueStore.multiGet(['queue/1'])).rejects.toThrow('Row too big');
+});
+
+it('refuses a value above 2 MB only on Android', async () => {
+  const [{ status }] = await Promise.allSettled([keyValueStore.set('queue/3', '機'.repeat(700_000))]);
+  expect(status).toBe(Platform.OS === 'android' ? 'rejected' : 'fulfilled');
 });

@@ -94,9 +94,12 @@ it('schedules the nearest 60 of 200 confirmed trips', async () => {
 
 it('schedules no further reminder once the account is closed', async () => {
   const services = createFakeServices();
-  const schedule = jest.spyOn(services.notifications, 'schedule');
-  schedule.mockImplementation(async () => screen.unmount());
-  await renderScreen('Today', { trips: [trip, buildTrip({ pickupAt: toInstant('15:00') })], services });
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  let finishScheduling = () => {};
+  const schedule = jest
+    .spyOn(services.notifications, 'schedule')
+    .mockImplementation(() => new Promise((resolve) => (finishScheduling = resolve)));
+  await startApp([trip, buildTrip({ pickupAt: toInstant('15:00') })], services);
+  screen.unmount();
+  await act(async () => finishScheduling());
   expect(schedule).toHaveBeenCalledTimes(1);
 });

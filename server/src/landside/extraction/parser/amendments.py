@@ -69,7 +69,10 @@ def is_cancelled(order: Order) -> bool:
         change.start > cue.start and states_new_value(change) for change in order.select("change")
     )
     cancels_extra = cue.follows(Kind.CHILD_SEATS, "sign") or cue.precedes(Kind.CHILD_SEATS, "sign")
-    return not is_rebooked and not cancels_extra
+    is_other_trip = contains(cue.list_before(MAX_CLAUSE_LENGTH, Gap.CLAUSE), "other_trip") and order.has(
+        Kind.TIME
+    )
+    return not (is_rebooked or cancels_extra or is_other_trip)
 
 
 def restore_old_order(order: Order) -> Order:

@@ -2,6 +2,7 @@
 
 from landside.extraction.parser.context import InputKind
 from landside.extraction.parser.reading import Reading, Readings, get_value
+from landside.extraction.parser.tokens import Kind
 from landside.extraction.schemas import ReasonCode
 
 READ_CONFIDENCE = 0.95
@@ -49,4 +50,8 @@ def _doubt_fields(readings: Readings, reason_code: ReasonCode, *field_names: str
 
 def _is_complete(readings: Readings) -> bool:
     has_dest = "dest_text" in readings or get_value(readings, "direction") == "charter"
-    return has_dest and "origin_text" in readings and "pickup_date" in readings
+    ends = (readings[name].token for name in ("origin_text", "dest_text") if name in readings)
+    has_stray_end = any(
+        end and end.kind is Kind.PLACE and not (end.tags or end.label or end.role) for end in ends
+    )
+    return has_dest and not has_stray_end and "origin_text" in readings and "pickup_date" in readings

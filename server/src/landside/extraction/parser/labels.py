@@ -22,7 +22,7 @@ CHOICES = ({"arrival", "departure"}, {"from_airport", "to_airport"})
 
 UNKNOWN_WORDS_PATTERN = compile_pattern(r"(?:{han}{1,5}|(?:[ /][a-z]{1,12}){1,2})(?= ?:)")
 PADDING = r"(?:\(s\))?[ .#?*\]]{0,3}"
-COLON_PATTERN = compile_pattern(rf"(?: ?\([^()\n]{{1,30}}\))?{PADDING}:>? ?")
+COLON_PATTERN = compile_pattern(rf"(?: ?\([^()\n]{{1,30}}\)| ?#?[1-9](?= ?:\D))?{PADDING}:>? ?")
 LINE_SEPARATOR_PATTERN = compile_pattern(
     rf"{PADDING}(?:[|=]>?|(?<=\?)|-?[>→▶►]{{1,2}}|(?<= )- |(?<={{han}})/|$) ?"
 )
@@ -112,7 +112,9 @@ def _is_bare_han_label(text: str, phrase: Phrase, separator: str) -> bool:
         and _follows_number(text, phrase)
         and not text[phrase.end + 1 : phrase.end + 2].isdecimal()
     )
-    is_counted_noun = is_unit or (not separator and not phrase.tags.isdisjoint(COUNTED_TAGS))
+    is_counted_noun = (is_unit and bool(separator)) or (
+        not separator and phrase.word_count == 1 and not phrase.tags.isdisjoint(COUNTED_TAGS)
+    )
     if phrase.end - phrase.start == 1 or is_counted_noun or "specified" in phrase.tags:
         return False
     if phrase.starts_line and separator:

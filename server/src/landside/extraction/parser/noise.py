@@ -15,12 +15,14 @@ TRIP_WORD_TAGS = load_tags("trip_words")
 STAMP_DATE = r"\d{1,4}[/.-]\d{1,2}(?:[/.-]\d{1,4})?"
 STAMP_TIME = r"{period}? ?\d{1,2}:\d\d(?::\d\d)?(?: ?[ap]\.?m\.?)?"
 SENDER = r"[^:\n]{1,30}:(?!\d)"
+QUOTE_HEADING_PATTERN = compile_pattern(r"^(?:> ?)?.{5,80}(?:wrote|写道):$")
+BODY_TIME_PATTERN = compile_pattern(r"^(?!{mail_date} ?:).*?\d(?::\d\d|点| ?[ap]m)")
 NOISE_PATTERNS = (
     # WhatsApp's prefixes on iOS and on Android.
     compile_pattern(rf"^\[(?:{STAMP_DATE},? )?{STAMP_TIME}(?:,? {STAMP_DATE})?\] ?{SENDER}"),
     compile_pattern(rf"^{STAMP_DATE}, {STAMP_TIME} - {SENDER}"),
     compile_pattern(rf"^{{read_receipt}} ?\d{{0,3}}(?: {STAMP_TIME})?$"),
-    compile_pattern(r"^on .{5,80} wrote:$"),
+    QUOTE_HEADING_PATTERN,
     compile_pattern(r"^{mail_party} ?:.{0,80}@[\w-]+\.\w.{0,80}$"),
     compile_pattern(r"(?:https?://|www\.)[!-~]+"),
     compile_pattern(r"(?<![a-z\d_.+-])[a-z\d_.+-]{1,64}@[a-z\d-]+\.[a-z.]+"),
@@ -43,11 +45,19 @@ SCHEDULE_PATTERN = compile_pattern(r"\d[/:点月]\d|\d{4}|{day_offset}")
 
 def mask_noise(message: Message) -> None:
     message.mask_ranges(_find_chat_log_prefixes(message))
+    message.mask_ranges(_find_superseded_mail(message))
     for pattern in MAIL_DATE_PATTERNS:
         message.mask_ranges(match.span("date") for match in message.find_matches(pattern))
     for pattern in NOISE_PATTERNS:
         message.mask_ranges(match.span() for match in message.find_matches(pattern))
     message.mask_ranges(_find_reposts(message))
+
+
+def _find_superseded_mail(message: Message) -> Iterator[Range]:
+    """A reply that states a time replaces the mail that it quotes."""
+    quote = QUOTE_HEADING_PATTERN.search(message.text)
+    if quote and BODY_TIME_PATTERN.search(message.text, 0, quote.start()):
+        yield quote.start(), len(message.text)
 
 
 def _find_reposts(message: Message) -> Iterator[Range]:

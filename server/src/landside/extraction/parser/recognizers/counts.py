@@ -34,7 +34,7 @@ CHILD_SEAT_PATTERNS = (
 SIZE_GROUPS = ("large", "medium", "small", "infant")
 LARGE_AND_MEDIUM = r"{digit_ahead}(?P<large>{small}) ?大[ +]?(?:(?P<medium>{small}) ?中)?"
 LARGE_AND_SMALL_PATTERN = compile_pattern(
-    rf"{LARGE_AND_MEDIUM}(?P<small>{{small}}) ?[小中](?![孩时朋])"
+    rf"{LARGE_AND_MEDIUM}(?P<small>{{small}}) ?(?:[小中](?![孩时朋])|婴儿?)"
     r"(?:(?P<infant>{small})婴儿?)?(?P<luggage>{luggage_word}(?! ?[*x]?{small}))?"
 )
 LUGGAGE_CUE_PATTERN = compile_pattern(r"(?:{luggage_word}|件)[ :(有是]{0,2}\Z")
@@ -66,7 +66,7 @@ PASSENGER_PATTERNS = (
     ("child", rf"{{child_word}}{TRAILING_COUNT}"),
     ("party", rf"(?!a){COUNT}(?:[x*] ?)?{{passenger_unit}}{NOT_A_PARTY}"),
     ("party", r"{party_word} ?[*x:]? ?(?P<count>{small})(?! ?[点号月千百万])口?"),
-    ("party", r"(?=[ *x])(?:(?<={han}) ?[*x]|(?<=[a-z]{2}) x ?)(?P<count>\d)(?![\d:/])"),
+    ("adult", r"(?=[ *x])(?:(?<={han}) ?[*x]|(?<=[a-z]{2}) x ?)(?P<count>\d)(?![\d:/])"),
     ("party", r"(?P<count>\d)(?<![a-z\d]\d)p\b"),
     ("party", r"(?:[我他]们|我[跟和]|客人){han}{0,4}?(?P<count>{small})个(?=[去到回从]|(?!{han}))"),
     ("adult", r"{digit_ahead}(?P<count>{small})大(?!{han})"),

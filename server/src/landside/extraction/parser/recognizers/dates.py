@@ -28,7 +28,7 @@ MONTH_DAY_PATTERNS = (
     compile_pattern(r"(?P<year>20(?<![\w+-]20)[23]\d)(?P<month>[01]\d)(?P<day>[0-3]\d)(?![\d-])"),
 )
 FIRST = r"(?=\d){number_start}(?P<first>\d\d?)"
-NOT_A_COUNT = r"(?!:?\d| ?(?:{passenger_unit}|{luggage_unit}|{luggage_word}))"
+NOT_A_COUNT = r"(?!:?\d| ?(?:{passenger_unit}|{luggage_unit}|{luggage_word}|{child_seat_word}))"
 NUMERIC_PATTERNS = (
     compile_pattern(rf"{FIRST}([/.-])(?P<second>\d\d?)\2(?P<year>20\d\d|[23]\d)(?!:?\d)"),
     compile_pattern(rf"(?!24/7){FIRST} ?/ ?(?P<second>\d\d?){NOT_A_COUNT}[日号]?"),
@@ -36,7 +36,7 @@ NUMERIC_PATTERNS = (
 # 1.15 and 1-15 also spell times, amounts and ranges, so they need one of the contexts below.
 DOTTED_PATTERN = compile_pattern(rf"(?<![a-z$£-]){FIRST}[.-](?P<second>\d\d?)(?![:.-]?\d| ?[ap]m)[日号]?")
 DATE_CONTEXT_PATTERN = compile_pattern(
-    r"(?<=[日号])|[ /,|]{0,2}(?:\(?{week_word}|\({weekday_numeral}\)|{period}|\d\d?[:点]|\d{4}\b)"
+    r"(?<=[日号])|[ /,|]{0,2}(?:\(?{week_word}|\({weekday_numeral}\)|(?={han}){period}|\d\d?[:点]|\d{4}\b)"
 )
 COMPACT_PATTERN = compile_pattern(
     r"(?=\d)(?<![\w/:.-])(?P<year>[23]\d|1[01]\d)?(?P<month>[01]\d)(?P<day>[0-3]\d)(?![\w:/-])"

@@ -14,7 +14,7 @@ NAME_LABEL_QUALIFIERS = load_tags("name_label_qualifiers")
 PLACE_SUFFIX_TAGS = load_tags("place_suffixes")
 ROUTE_CUES = ("to", "from", "located", "arrow")
 
-HAN_VALUE = r"{han}{2,5}?(?: ?{title_after})?(?=等\x00|(?!{han}))"
+HAN_VALUE = r"(?:{title_before}\.? ?)?{han}{2,5}?(?: {han}(?!{han}))?(?: ?{title_after})?(?=等\x00|(?!{han}))"
 LATIN_VALUE = r"(?:[a-z]+, ?)?[a-z][a-z.'/& -]{0,38}[a-z](?![a-z\d])"
 KANA_OR_HANGUL_VALUE = r"[\u3040-\u30ff\uac00-\ud7af][\u3040-\u30ff\uac00-\ud7af ]{1,11}"
 LABELED_VALUE_PATTERN = compile_pattern(rf"{HAN_VALUE}|{LATIN_VALUE}|{KANA_OR_HANGUL_VALUE}")
@@ -176,6 +176,8 @@ def _find_shape_tag(words: list[Token], is_given_name: bool) -> str | None:
     first, last = words[0], words[-1]
     if is_given_name and len(words) > 1:
         return "full_name"
+    if first.follows("article") and last.precedes("group_noun"):
+        return "bare"
     is_last_word = first.next is EDGE and first.gap_before >= Gap.SENTENCE
     if is_given_name and (is_last_word or not first.previous.is_latin):
         return "bare"

@@ -12,9 +12,8 @@ from landside.extraction.parser.vocabulary import compile_pattern
 
 MIN_DIGIT_COUNT = 8
 MAX_DIGIT_COUNT = 15
-# Validation is the parser's slowest step. These bounds leave room for three numbers in each of 100 orders.
+# Validation is the parser's slowest step. The bound leaves room for three numbers in each of 100 orders.
 MAX_RUN_COUNT = 300
-MAX_START_COUNT = 3
 # Countries whose national numbers are written without a trunk prefix although they have one.
 OPTIONAL_TRUNK_REGIONS = frozenset({"US", "CA", "CN"})
 
@@ -51,7 +50,10 @@ def _read_run(message: Message, run: Match) -> Token | None:
 
 
 def _list_group_ranges(groups: list[Match]) -> Iterator[tuple[Match, Match]]:
-    for start_index, first in enumerate(groups[:MAX_START_COUNT]):
+    # A number that is said digit by digit may follow several other digits, and starts with its zero.
+    zero_indexes = [index for index, group in enumerate(groups) if read_digits(group[0]).startswith("0")]
+    for start_index in sorted({0, 1, 2, *zero_indexes[:1]} & set(range(len(groups)))):
+        first = groups[start_index]
         digit_count = sum(len(group[0]) for group in groups[start_index:])
         for last in reversed(groups[start_index:]):
             if MIN_DIGIT_COUNT <= digit_count <= MAX_DIGIT_COUNT:

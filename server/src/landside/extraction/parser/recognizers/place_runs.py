@@ -20,7 +20,8 @@ def may_start_run(token: Token) -> bool:
         return True
     if not has_place_label(token) or token.is_a(*DIVIDER_TAGS):
         return False
-    starts_address = token.has_label("address") and token.follows(Kind.LABEL, max_gap=Gap.LINE)
+    is_name_start = token.has_label("address") or (token.is_latin and is_part(token.right))
+    starts_address = is_name_start and token.follows(Kind.LABEL, max_gap=Gap.LINE)
     is_common_word = token.is_a("filler", "connector")
     return token.kind is Kind.NUMBER or (is_common_word and (starts_address or _is_character_of_name(token)))
 

@@ -1,6 +1,6 @@
 """Terms of service, whose times and prices are not the trip's."""
 
-from landside.extraction.parser.message import Message
+from landside.extraction.parser.message import Match, Message
 from landside.extraction.parser.tokens import Kind, Token
 from landside.extraction.parser.vocabulary import compile_pattern
 
@@ -13,7 +13,13 @@ POLICY_PATTERNS = (
     # A price list: 安全座椅每張200.
     compile_pattern(r"{child_seat_word}?每[张个处点件] ?[加+]?\$?\d{2,4}"),
 )
+ROUTE_WORD_PATTERN = compile_pattern(r"[路街巷]|[饭酒]店|上车|接(?![单受])|载(?!\d)")
 
 
 def recognize_policies(message: Message) -> None:
-    message.claim_matches(lambda _, match: Token(Kind.REMARK, *match.span()), *POLICY_PATTERNS)
+    message.claim_matches(_read_policy, *POLICY_PATTERNS)
+
+
+def _read_policy(_: Message, match: Match) -> Token | None:
+    """請於 introduces a deadline for replying, but also the pick-up itself."""
+    return None if ROUTE_WORD_PATTERN.search(match[0]) else Token(Kind.REMARK, *match.span())

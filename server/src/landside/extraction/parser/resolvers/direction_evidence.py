@@ -112,7 +112,11 @@ def _weigh_airport(airport: Token, places: list[Token]) -> float:
     sign = AIRPORT_SIGNS_BY_ROLE.get(airport.role, 0.0)
     if airport.has_label("pickup", "dropoff") and airport.role in ("origin", "dest"):
         return LABELED_AIRPORT_WEIGHT * sign
-    if airport.follows("flown_from") or (airport.follows("from") and airport.left.follows("departure")):
+    if (
+        airport.follows("flown_from")
+        or airport.precedes("leaves_from")
+        or (airport.follows("from") and airport.left.follows("departure"))
+    ):
         return -ROUTE_CUE_WEIGHT
     # 從桃園飛 and 九點到桃園機場 are about the flight, not the car.
     is_reached = airport.follows("reach") and airport.left.follows(Kind.TIME)

@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 from datetime import date, datetime, timedelta
+from math import inf
 
 from landside.extraction.parser.calendar import DAY, HALF_DAY, resolve_date, resolve_time
 from landside.extraction.parser.context import ParseContext
@@ -25,7 +26,15 @@ class InstantReader:
         self._context = context
         self._order = order
         self._previous_day = previous_day
-        dates = order.select(Kind.DATE) or ([] if previous_day else order.find_tokens(Kind.DATE))
+        times = order.select(Kind.TIME)
+        # In "... at 11:30. I'll pay tonight", the date is not the trip's.
+        last_sentence_index = times[-1].sentence_index if times and previous_day else inf
+        own_dates = [
+            day
+            for day in order.select(Kind.DATE)
+            if day.value.day_offset != 0 or day.sentence_index <= last_sentence_index
+        ]
+        dates = own_dates or ([] if previous_day else order.find_tokens(Kind.DATE))
         self._days = {token: resolve_date(token.value, context.today) for token in dates[:MAX_DATE_COUNT]}
 
     def read_day(self, time: Token | None) -> Reading[date] | None:

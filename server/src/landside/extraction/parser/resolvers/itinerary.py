@@ -33,7 +33,7 @@ def plan_transfer(places: list[Token], role: str) -> Itinerary:
     candidates = [place for place in places if _weigh_role(place, role) > -OPPOSITE_LABEL_PENALTY]
     # A bare city often only heads the districts in it.
     if any(
-        place.is_a("known_area") and not is_bare_city(place) and _weigh_role(place, role) >= 0
+        has_evidence(place) and not is_bare_city(place) and _weigh_role(place, role) >= 0
         for place in candidates
     ):
         candidates = [

@@ -1,5 +1,7 @@
 """The passenger's name and phone, as distinct from those of the booker and the driver."""
 
+from rapidfuzz.distance import Levenshtein
+
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.reading import Reading, Readings
 from landside.extraction.parser.splitting import Order
@@ -20,6 +22,7 @@ NAME_SCORES = {
 CONFIDENT_NAME_SCORE = 3.0
 BOOKER_PENALTY = 3.5
 COMPANY_PENALTY = 2.0
+MAX_CORRECTED_DIGIT_COUNT = 3
 MAX_NAME_LENGTH = 80
 MAX_OPENING_LENGTH = 200
 
@@ -78,13 +81,24 @@ def _read_phone(order: Order, name: Token) -> Reading[str] | None:
     if not phones:
         return None
     scores = {phone: _score_phone(phone, name) for phone in phones}
-    phone = max(phones, key=scores.__getitem__)
+    phone = (
+        phones[-1]
+        if order.has("self_correction") and _are_alike(phones[0], phones[-1])
+        else max(phones, key=scores.__getitem__)
+    )
     rivals = [
-        other for other in phones if scores[other] == scores[phone] and other.line_index != phone.line_index
+        other
+        for other in phones
+        if scores[other] >= scores[phone] and phone not in (other.previous, other.next)
     ]
     may_be_others = any(token is not name for token in order.select(Kind.NAME, Kind.LABEL))
     is_certain = scores[phone] > 0 or (scores[phone] == 0 and not may_be_others)
     return Reading(phone.value, phone).contest(rival.value for rival in rivals).doubt_unless(is_certain)
+
+
+def _are_alike(first: Token, second: Token) -> bool:
+    """A corrected number differs from the wrong one in a few digits."""
+    return bool(Levenshtein.distance(first.value, second.value) <= MAX_CORRECTED_DIGIT_COUNT)
 
 
 def _find_owner(phone: Token) -> Token | None:

@@ -4,8 +4,10 @@ from landside.extraction.parser.message import Message
 from landside.extraction.parser.reading import Reading, Readings
 from landside.extraction.parser.resolvers.itinerary import Itinerary
 from landside.extraction.parser.resolvers.place_scores import CONFIDENT_SCORE, score_place
-from landside.extraction.parser.tokens import Gap, Kind, Token
+from landside.extraction.parser.tokens import Gap, Kind, Token, select
 
+PROSE_WINDOW_LENGTH = 12
+MIN_PROSE_FILLER_COUNT = 6
 MAX_STOP_COUNT = 20
 MAX_TEXT_LENGTH = 200
 
@@ -54,8 +56,16 @@ def _find_companion(place: Token, places: list[Token]) -> Token | None:
 
 
 def _is_certain(place: Token, places: list[Token]) -> bool:
+    if _is_in_prose(place) and not place.is_a("house_number", "postcode"):
+        return False
     is_only_area = places == [place] and place.is_a("known_area")
     return (is_only_area or score_place(place) >= CONFIDENT_SCORE) and not _may_be_fragment(place)
+
+
+def _is_in_prose(place: Token) -> bool:
+    """Among many common words, neither the extent of a name nor its role is sure."""
+    fillers = select(place.list_around(PROSE_WINDOW_LENGTH, Gap.LINE), "filler")
+    return len(fillers) >= MIN_PROSE_FILLER_COUNT and not place.label and not place.is_a("on_arrow")
 
 
 def _may_be_fragment(place: Token) -> bool:

@@ -37,6 +37,7 @@ def resolve_route(message: Message, order: Order, previous: Readings) -> Reading
         readings |= (_read_airport(message, airport) if airport else {}) | _read_flight(order)
     else:
         itinerary = plan_local_trip(places)
+        itinerary.origin = itinerary.origin or _find_shared_origin(order)
     return readings | read_itinerary(
         message, itinerary, places, is_direction_certain=not direction.reason_code
     )
@@ -61,6 +62,11 @@ def _find_fallback_places(order: Order, airport: Token | None) -> list[Token]:
         return other_airports[:1]
     is_return_leg = len(order.layers) > 1 and order.has("return_leg", "same_place")
     return [] if is_return_leg else _exclude_airport(list_unmarked_places(order.tokens), airport)
+
+
+def _find_shared_origin(order: Order) -> Token | None:
+    places = (place for layer in order.layers[2:] for place in list_places(layer))
+    return next((place for place in places if place.role in ("origin", "located")), None)
 
 
 def _is_other_airport(other: Token, airport: Token | None) -> bool:

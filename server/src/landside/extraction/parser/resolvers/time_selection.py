@@ -142,14 +142,15 @@ def _select_local_times(times: list[Token], has_flight: bool) -> TripTimes:
     if not starts:
         return TripTimes()
     # An itinerary may begin before the first time that has a pick-up cue.
-    pickup = min(starts[:1] + _select_roles(times, None)[:1], key=_get_offset)
+    pickup = min(starts[:1] + _select_roles(times, None)[:1], key=lambda time: time.start)
     flights = _select_roles(times, "arrival", "flight", "beside_flight") if has_flight else []
     ends = _select_roles(times, "end", "range_end")
-    if (
-        not ends
-        and times[-1] is not pickup
-        and contains(times[-1].list_after(3), "final", "dropoff", "same_place")
-    ):
+    if not ends and times[-1] is not pickup and _may_be_end(times[-1]):
         ends = times[-1:]
     flight, end = next(iter(flights), None), next(reversed(ends), None)
     return TripTimes(pickup, flight, end, is_pickup_guessed=pickup.role not in PICKUP_ROLES)
+
+
+def _may_be_end(time: Token) -> bool:
+    is_until = time.follows("range") or (time.follows(Kind.DATE) and time.left.follows("range"))
+    return is_until or contains(time.list_after(3), "final", "dropoff", "same_place")

@@ -1,7 +1,7 @@
 """Roles of places and airports: origin, dest, via, fetched (after 接) and located (after "at" or 在)."""
 
 from landside.extraction.parser.label_values import has_place_label
-from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, look_up_tag, select
+from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, contains, look_up_tag, select
 
 MAX_SKIPPED_TOKEN_COUNT = 5
 ROLES_BY_LABEL = {
@@ -126,6 +126,12 @@ def _find_role(place: Token, before: Token, after: Token) -> str | None:
         after.is_a("carry") and not starts_next_leg
     ):
         return None if before.is_a("then", "arrow") else "origin"
+    if (
+        before.is_a("reach")
+        and before.left.role == "pickup"
+        and contains(before.left.list_before(3), "request")
+    ):
+        return "origin"
     if role in ("origin", "dest"):
         return role
     if is_described_after and after.is_a("dropoff") and not after.precedes(Kind.PLACE):

@@ -101,7 +101,7 @@ def _find_adjacent_role(time: Token) -> str | None:
     if time.precedes("attributive") and time.right.precedes(Kind.FLIGHT, "flight"):
         return "flight"
     if time.precedes("reach"):
-        return "pickup" if _is_meeting_place(time.right.right) else "reach"
+        return "pickup" if _is_meeting_place(time, time.right.right) else "reach"
     flight_reaches = any(token.precedes("reach") for token in select(time.list_after(3), Kind.FLIGHT))
     return "reach" if flight_reaches and not time.precedes("fetch", "pickup") else None
 
@@ -115,11 +115,14 @@ def _is_deadline(time: Token) -> bool:
     return has_cue and not time.left.follows("pickup") and not time.precedes("departure")
 
 
-def _is_meeting_place(token: Token) -> bool:
-    """Match the place of 六點到板橋接, which the driver reaches rather than the flight."""
+def _is_meeting_place(time: Token, token: Token) -> bool:
+    """Match the place of 請你六點到板橋 and 六點到我家接, which the driver reaches rather than the flight."""
     is_place = token.kind is Kind.PLACE and token.value is None
     is_home = token.is_a("same_place", "filler") and token.gap_before is Gap.NONE
-    return (is_place or is_home) and contains(token.list_after(2), "pickup", "fetch")
+    is_requested = contains(time.list_before(3), "request") or contains(
+        token.list_after(2), "pickup", "fetch", "carry"
+    )
+    return (is_place or is_home) and is_requested
 
 
 def _link_cues(times: list[Token]) -> None:

@@ -19,7 +19,8 @@ CONFIDENCE_BY_REASON: dict[ReasonCode, float] = {
 PLACE_FIELDS = ("origin_text", "dest_text", "stops")
 # OCR marks the characters that it doubts, but it misreads rare characters in proper names without doubt.
 OCR_SENSITIVE_FIELDS = (*PLACE_FIELDS, "passenger_name")
-TRIP_FIELDS = (*PLACE_FIELDS, "pickup_at", "pickup_date", "direction", "airport", "flight_no", "fare")
+SCHEDULE_FIELDS = ("pickup_at", "pickup_date")
+TRIP_FIELDS = (*PLACE_FIELDS, *SCHEDULE_FIELDS, "direction", "airport", "flight_no", "fare")
 
 
 def get_confidence(reading: Reading[object]) -> float:
@@ -29,22 +30,22 @@ def get_confidence(reading: Reading[object]) -> float:
 def apply_order_doubts(readings: Readings, input_kind: InputKind, is_only_order: bool) -> Readings:
     """Add the doubts that concern a whole order rather than one value."""
     if input_kind == "speech":
-        return _doubt_fields(readings, "speech_recognition", *readings)
+        return doubt_fields(readings, "speech_recognition", *readings)
     # An incomplete order may be a part of its neighbor that was cut off.
     if not is_only_order and not _is_complete(readings):
         readings = doubt_trip(readings)
     return (
-        _doubt_fields(readings, "text_recognition", *OCR_SENSITIVE_FIELDS)
+        doubt_fields(readings, "text_recognition", *OCR_SENSITIVE_FIELDS)
         if input_kind == "image"
         else readings
     )
 
 
 def doubt_trip(readings: Readings) -> Readings:
-    return _doubt_fields(readings, "inferred", *TRIP_FIELDS)
+    return doubt_fields(readings, "inferred", *TRIP_FIELDS)
 
 
-def _doubt_fields(readings: Readings, reason_code: ReasonCode, *field_names: str) -> Readings:
+def doubt_fields(readings: Readings, reason_code: ReasonCode, *field_names: str) -> Readings:
     return readings | {name: readings[name].doubt(reason_code) for name in field_names if name in readings}
 
 

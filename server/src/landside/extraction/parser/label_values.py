@@ -10,6 +10,9 @@ DRIVER_BLOCK_TAGS = load_tags("driver_block_labels")
 LIST_ITEM = r"\d[.、)](?!\d)"
 ADDRESS_END = r"[^\n\x00:/]{0,30}(?:[路街巷弄号楼]|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}\b)"
 CONTINUATION_LINE_PATTERN = compile_pattern(rf"\n(?:{LIST_ITEM}|{ADDRESS_END}|\([^\n]*\)$)")
+DRIVER_HEADING_PATTERN = compile_pattern(
+    r"(?:司机|驾驶|driver)(?:资[料讯]|信息|如下| details| info)?\W{0,3}\n\Z"
+)
 FIRST_WORD_PATTERN = compile_pattern(r"\s*\S*")
 
 
@@ -57,7 +60,10 @@ def _mark_driver_blocks(message: Message, labels: list[Token]) -> None:
     block_end = None
     for label in labels:
         continues_block = block_end is not None and not message.text[block_end : label.start].strip()
-        is_in_block = label.tags <= DRIVER_BLOCK_TAGS and (continues_block or label.is_a("driver", "plate"))
+        starts_block = label.is_a("driver", "plate") or message.search_before(
+            label.start, DRIVER_HEADING_PATTERN
+        )
+        is_in_block = label.tags <= DRIVER_BLOCK_TAGS and bool(continues_block or starts_block)
         block_end = label.value[1] if is_in_block else None
         if is_in_block or label.is_a("ignore"):
             label.tags = frozenset({"ignore"})

@@ -2,6 +2,7 @@
 
 from landside.extraction.parser.reading import Reading, Readings, get_value
 from landside.extraction.parser.recognizers.place_runs import SPECIFIC_TAGS
+from landside.extraction.parser.resolvers.place_scores import has_evidence
 from landside.extraction.parser.splitting import Order
 from landside.extraction.parser.tokens import contains
 
@@ -101,7 +102,7 @@ def _is_vaguer(place: Reading[str], other: Reading[str]) -> bool:
     """One leg often shortens the address to its city, or has only a stray word in its place."""
     if place.value in other.value or not (place.token and other.token):
         return place.value in other.value
-    is_stray = not place.token.tags and not place.token.label
+    is_stray = not has_evidence(place.token) and not place.token.is_a("on_arrow")
     is_city = place.token.is_a("city") and not place.token.is_a(*SPECIFIC_TAGS)
     return is_stray or (is_city and other.token.is_a(*SPECIFIC_TAGS))
 

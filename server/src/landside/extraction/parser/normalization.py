@@ -48,6 +48,9 @@ SPELLING_REWRITES = (
     (re.compile(r"\(\$\)"), "$"),
     (re.compile(r"\(emoji\)"), " "),
     (re.compile(r"\bd/o\b"), "drop off"),
+    # The blanks and the dot leaders of a form.
+    (re.compile(r"_+(?![a-z\d_.]{0,64}@)"), " "),
+    (re.compile(r"\.(?<=[a-z ]\.)\.{3,}(?= ?\S)"), ":"),
     # The period of an abbreviation ends no sentence.
     (re.compile(r"\.(?:(?<=\b(?:arr|dep|flt|tel|mob|est)\.)|(?<=\bapprox\.))"), " "),
     (

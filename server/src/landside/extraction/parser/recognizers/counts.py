@@ -34,7 +34,7 @@ CHILD_SEAT_PATTERNS = (
 SIZE_GROUPS = ("large", "medium", "small", "infant")
 LARGE_AND_MEDIUM = r"{digit_ahead}(?P<large>{small}) ?大[ +]?(?:(?P<medium>{small}) ?中)?"
 LARGE_AND_SMALL_PATTERN = compile_pattern(
-    rf"{LARGE_AND_MEDIUM}(?P<small>{{small}}) ?(?:[小中](?![孩时朋])|婴儿?)"
+    rf"{LARGE_AND_MEDIUM}(?P<small>{{small}}) ?(?:[小中细](?![孩时朋路])|婴儿?)"
     r"(?:(?P<infant>{small})婴儿?)?(?P<luggage>{luggage_word}(?! ?[*x]?{small}))?"
 )
 LUGGAGE_CUE_PATTERN = compile_pattern(r"(?:{luggage_word}|件)[ :(有是]{0,2}\Z")

@@ -16,6 +16,7 @@ SYMBOL_PATTERNS = (
     (("return_leg",), compile_pattern(rf"^{{bullet}}{{return_heading}}{BEFORE_VALUE}")),
     (("arrow", "round_trip"), compile_pattern(r"[⇄⇆↔⇔]|<-{0,2}>")),
     (("arrow",), compile_pattern(r"(?=[-=>→~])(?<!^)(?:[-=]{0,2}[>→]{1,3}|~)")),
+    (("total",), compile_pattern(r"=(?<=\x00=|\d=)(?= ?[\d\x00])")),
     (("and", "after"), compile_pattern(r"\+")),
     (("and",), compile_pattern(r"、|/(?<=[\x00{han_range}]/)(?=[\x00{han_range}])")),
     (

@@ -116,7 +116,8 @@ def _continues_han_address(run: list[Token], token: Token) -> bool:
         return previous.is_a("street")
     if previous.text.endswith(("市", "县")) and token.text.endswith(("区", "乡", "镇")):
         return True
-    is_area = previous.is_a("known_area", "area") and not contains(run, *SPECIFIC_TAGS)
+    is_quarter = previous.is_a("landmark") and token.is_a("street_name")
+    is_area = is_quarter or (previous.is_a("known_area", "area") and not contains(run, *SPECIFIC_TAGS))
     is_venue = token.kind is Kind.TEXT and token.precedes(*SUFFIX_TAGS, max_gap=Gap.NONE)
     return is_area and (is_venue or token.is_a("hotel_brand", "street_name"))
 

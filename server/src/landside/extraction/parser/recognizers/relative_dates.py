@@ -10,13 +10,13 @@ from landside.extraction.parser.vocabulary import compile_pattern, get_term_valu
 
 MAX_DAY_OF_MONTH = 31
 
+# "for the second" is an item of a list.
+AFTER_DATE_WORD = r"(?!(?<=for the )[123]\D)(?:(?<=the )|(?<=day )|(?<=on ))"
 DAY_OF_MONTH_PATTERNS = (
     compile_pattern(
         r"(?=[这下本\d{han_digits}])(?P<offset>{month_offset})?(?<![\d第])(?P<day>\d\d?(?=日)|{small}(?=号))[号日](?![游包线车道公航])"
     ),
-    compile_pattern(
-        r"(?=\d)(?:(?<=the )|(?<=day )|(?<=on ))(?P<day>\d\d?){ordinal_suffix}(?! {ordinal_noun})"
-    ),
+    compile_pattern(rf"(?=\d){AFTER_DATE_WORD}(?P<day>\d\d?){{ordinal_suffix}}(?! {{ordinal_noun}})"),
 )
 # The first 下 of 記一下下禮拜二 belongs to the verb.
 WEEK = r"(?<!一(?=下下))(?P<week>{week_offset}) ?"

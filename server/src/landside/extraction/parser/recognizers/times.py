@@ -5,7 +5,7 @@ from datetime import timedelta
 from landside.extraction.parser.calendar import WrittenTime
 from landside.extraction.parser.message import Match, Message
 from landside.extraction.parser.numerals import parse_integer, read_digits
-from landside.extraction.parser.tokens import Kind, Token
+from landside.extraction.parser.tokens import Kind, Token, build_token
 from landside.extraction.parser.vocabulary import compile_pattern, find_term_value, get_term_value
 
 START = r"(?=\d){number_start}"
@@ -70,6 +70,7 @@ PERIOD_AFTER_PATTERN = compile_pattern(
 )
 PERIOD_PATTERN = compile_pattern(r"{period}(?! (?:market|view|tour|club))")
 GREETING_PREFIX_PATTERN = compile_pattern(r"(?:^|good |[.!] )\Z")
+CHARTER_HOURS_PATTERN = compile_pattern(r"包(?P<count>[3-9]|1[0-2])(?!\S)")
 DURATION_PATTERN = compile_pattern(
     r"{digit_ahead}(?P<count>(?<![\d.])\d\.5|{small})"
     r"(?:(?P<half>个半| and a half)? ?-?{hour_unit}| ?(?P<minutes>{minute_unit}))"
@@ -79,6 +80,7 @@ DURATION_PATTERN = compile_pattern(
 def recognize_times(message: Message) -> None:
     message.claim_matches(_read_digital_time, *DIGITAL_PATTERNS)
     message.claim_matches(_read_duration, DURATION_PATTERN)
+    message.claim_matches(_read_charter_hours, CHARTER_HOURS_PATTERN)
     if message.context.country_code in CANTONESE_REGIONS:
         message.claim_matches(_read_spoken_time, CANTONESE_PATTERN)
     message.claim_matches(_read_spoken_time, *SPOKEN_PATTERNS)
@@ -173,3 +175,7 @@ def _read_duration(_: Message, match: Match) -> Token:
     if match["minutes"]:
         return Token(Kind.DURATION, *match.span(), timedelta(minutes=count))
     return Token(Kind.DURATION, *match.span(), timedelta(hours=count + (0.5 if match["half"] else 0)))
+
+
+def _read_charter_hours(_: Message, match: Match) -> Token:
+    return build_token(Kind.DURATION, match.span(), "charter", value=timedelta(hours=int(match["count"])))

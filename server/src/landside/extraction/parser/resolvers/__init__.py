@@ -1,11 +1,11 @@
 """Stage 7: chooses each field's value among an order's tokens."""
 
-from landside.extraction.parser.confidence import doubt_trip
+from landside.extraction.parser.confidence import doubt_fields
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.reading import Readings, get_value
 from landside.extraction.parser.resolvers.counts import resolve_counts
 from landside.extraction.parser.resolvers.details import resolve_details
-from landside.extraction.parser.resolvers.leftovers import has_leftovers
+from landside.extraction.parser.resolvers.leftovers import list_affected_fields
 from landside.extraction.parser.resolvers.money import resolve_money
 from landside.extraction.parser.resolvers.passenger import resolve_passenger
 from landside.extraction.parser.resolvers.route import resolve_route
@@ -25,4 +25,4 @@ def resolve_order(message: Message, order: Order, previous: Readings) -> Reading
         **resolve_money(order, is_from_platform=any(source.is_a("platform") for source in message.sources)),
         **resolve_details(message, order),
     }
-    return doubt_trip(readings) if has_leftovers(message, order, readings) else readings
+    return doubt_fields(readings, "inferred", *set(list_affected_fields(message, order, readings)))

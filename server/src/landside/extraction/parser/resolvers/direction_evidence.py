@@ -6,7 +6,7 @@ from landside.extraction.parser.label_values import has_place_label
 from landside.extraction.parser.resolvers.airport import is_beside_flight_cue
 from landside.extraction.parser.resolvers.place_scores import score_place
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains, select
 from landside.extraction.schemas import Direction
 
 LABELED_AIRPORT_WEIGHT = 8.0
@@ -118,6 +118,9 @@ def _weigh_airport(airport: Token, places: list[Token]) -> float:
         or (airport.follows("from") and airport.left.follows("departure"))
     ):
         return -ROUTE_CUE_WEIGHT
+    # 桃機T1 送 at the end of a line is short for 送機.
+    if any(verb.gap_after >= Gap.LINE for verb in select(airport.list_after(2), "deliver")):
+        return -FLIGHT_CUE_WEIGHT
     # 從桃園飛 and 九點到桃園機場 are about the flight, not the car.
     is_reached = airport.follows("reach") and airport.left.follows(Kind.TIME)
     if is_reached or is_beside_flight_cue(airport) or airport.has_label("airport", "terminal"):

@@ -75,7 +75,7 @@ def plan_local_trip(places: list[Token]) -> Itinerary:
 
 
 def _rank_local_origin(place: Token) -> tuple[bool, bool, float]:
-    is_evident = has_evidence(place) or place.is_a("on_arrow")
+    is_evident = has_evidence(place) or place.is_a("on_arrow") or place.follows("from")
     return is_evident and place.role == "origin", is_evident and place.role != "dest", _rank(place, "origin")
 
 

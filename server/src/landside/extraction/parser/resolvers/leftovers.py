@@ -1,26 +1,40 @@
 """Finds the parts of an order that no field accounts for, a sign that it was misread."""
 
+from collections.abc import Iterator
+
+from landside.extraction.parser.confidence import PLACE_FIELDS, SCHEDULE_FIELDS, TRIP_FIELDS
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.reading import Readings, get_value
 from landside.extraction.parser.resolvers.place_scores import CONFIDENT_SCORE, list_places, score_place
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Gap, Kind, contains
+from landside.extraction.parser.tokens import Gap, Kind, select
 
 EXPLAINED_TIME_ROLES = ("deadline", "range_end")
+FIELDS_BY_NEIGHBOR_KIND = {
+    Kind.DATE: SCHEDULE_FIELDS,
+    Kind.TIME: SCHEDULE_FIELDS,
+    Kind.FLIGHT: ("flight_no",),
+    Kind.AMOUNT: ("fare",),
+}
 
 
-def has_leftovers(message: Message, order: Order, readings: Readings) -> bool:
+def list_affected_fields(message: Message, order: Order, readings: Readings) -> Iterator[str]:
+    """Yield the fields that a leftover may belong to."""
     direction = get_value(readings, "direction")
-    flight_words = order.select(Kind.AIRPORT, "flight", "arrival", "departure")
-    if direction == "other" and any(word.kind is not Kind.LABEL for word in flight_words):
-        return True
     # A charter's itinerary has more times and places than there are fields.
-    is_transfer = direction != "charter"
-    has_unused_value = is_transfer and (
-        _has_unused_time(order, readings) or _has_unused_place(message, order, readings)
+    has_unused_time = direction != "charter" and _has_unused_time(order, readings)
+    has_unused_place = direction != "charter" and _has_unused_place(message, order, readings)
+    has_flight_word = any(
+        word.kind is not Kind.LABEL for word in order.select(Kind.AIRPORT, "flight", "arrival", "departure")
     )
-    has_loose_house_number = any(part.kind is Kind.KEYWORD for part in order.select("house_number"))
-    return has_unused_value or has_loose_house_number or _has_stray_number(order)
+    # A time and a place together may be a second trip.
+    if (has_unused_time and has_unused_place) or (direction == "other" and has_flight_word):
+        yield from TRIP_FIELDS
+    if has_unused_time:
+        yield from SCHEDULE_FIELDS
+    if has_unused_place or any(part.kind is Kind.KEYWORD for part in order.select("house_number")):
+        yield from PLACE_FIELDS
+    yield from _list_fields_beside_numbers(order)
 
 
 def _has_unused_time(order: Order, readings: Readings) -> bool:
@@ -31,32 +45,19 @@ def _has_unused_time(order: Order, readings: Readings) -> bool:
 
 
 def _has_unused_place(message: Message, order: Order, readings: Readings) -> bool:
-    texts = [
-        get_value(readings, "origin_text"),
-        get_value(readings, "dest_text"),
-        *(get_value(readings, "stops") or []),
-    ]
-    used_text = " ".join(filter(None, texts))
+    end_texts = [get_value(readings, "origin_text"), get_value(readings, "dest_text")]
+    used_text = " ".join(filter(None, end_texts + (get_value(readings, "stops") or [])))
     # A city or an unknown word is usually the far end of the flight.
-    places = (
-        place
-        for place in list_places(order.tokens)
-        if place.is_a("street", "hotel", "hotel_brand", "landmark")
-    )
+    places = select(list_places(order.tokens), "street", "hotel", "hotel_brand", "landmark")
     return any(
         score_place(place) >= CONFIDENT_SCORE and message.get_display_text(place) not in used_text
         for place in places
     )
 
 
-def _has_stray_number(order: Order) -> bool:
-    """A number beside the schedule or the route may be a part of it that was not recognized."""
-    numbers = (
-        number
-        for number in order.select(Kind.NUMBER)
-        if number.gap_before < Gap.LINE and not number.has_label("notes", "phone", "booker")
-    )
-    return any(
-        contains(number.list_around(2, Gap.CLAUSE), Kind.DATE, Kind.TIME, Kind.FLIGHT, Kind.AMOUNT)
-        for number in numbers
-    )
+def _list_fields_beside_numbers(order: Order) -> Iterator[str]:
+    """A stray number may be a part of its neighbor that was not recognized."""
+    for number in order.select(Kind.NUMBER):
+        if number.gap_before < Gap.LINE and not number.has_label("notes", "phone", "booker"):
+            for neighbor in number.list_around(2, Gap.CLAUSE):
+                yield from FIELDS_BY_NEIGHBOR_KIND.get(neighbor.kind, ())

@@ -113,8 +113,7 @@ def _guess_pickup(times: list[Token], flights: list[Token], has_flight: bool) ->
     """Find the pick-up among times whose cue may describe the car as well as the flight."""
     if len(flights) > 1:
         first, second = sorted(flights[:2], key=lambda time: time.start)
-        is_certain_flight = first.role == "departure" and not first.is_a("weak_departure") and not first.label
-        if _is_earlier(first, second) and not is_certain_flight:
+        if _is_earlier(first, second):
             return first
     if flights and _may_be_pickup(flights[0], has_flight):
         return flights[0]

@@ -53,7 +53,9 @@ def _find_role_before(amount: Token) -> str | None:
             break
         # A single character, such as 回 or 含, has other meanings unless the amount follows it directly.
         may_apply = cue is amount.left or len(cue.text) > 1 or cue.is_a("collect")
-        is_postfix = cue.is_latin and cue.follows(Kind.AMOUNT) and not cue.is_a("inclusion")
+        is_postfix = (
+            cue.is_latin and cue.text != "=" and cue.follows(Kind.AMOUNT) and not cue.is_a("inclusion")
+        )
         if may_apply and not is_postfix and (role := _find_role(cue.tags)):
             return role
     return None

@@ -156,7 +156,12 @@ def _describes_previous_place(verb: Token, before: Token) -> bool:
 def _leads_to_place(cue: Token) -> bool:
     if not cue.is_a("to", "arrow", "deliver"):
         return False
-    places = select(cue.list_after(3, Gap.LINE), Kind.PLACE, Kind.AIRPORT, Kind.TERMINAL)
+    places = select(
+        cue.list_after(3, Gap.CLAUSE if cue.is_a("deliver") else Gap.LINE),
+        Kind.PLACE,
+        Kind.AIRPORT,
+        Kind.TERMINAL,
+    )
     return any(not place.is_a("abroad") for place in places)
 
 

@@ -73,6 +73,17 @@ export function getDefaultCommission(source: Source, fare: number | null): numbe
   return fare === null ? null : Math.round((fare * source.commissionPercent) / 100);
 }
 
+/** The commission of `trip` at `newFare`. A percentage follows the fare unless the driver set another amount. */
+export function getCommissionUpdate(
+  source: Source | undefined,
+  trip: { fare: number | null; commissionAmount: number | null },
+  newFare: number,
+): { commissionAmount?: number | null } {
+  if (!source?.commissionPercent || trip.commissionAmount !== getDefaultCommission(source, trip.fare))
+    return {};
+  return { commissionAmount: getDefaultCommission(source, newFare) };
+}
+
 /** Includes merged records, which `resolveMergedRecord` follows. */
 export function useSources(): Sources {
   return useRecords(sourceCollection);

@@ -4,6 +4,8 @@ import type { DayKey } from '@/shared/lib/time';
 export const TRIP_STATUSES = ['pending', 'confirmed', 'in_progress', 'completed', 'cancelled'] as const;
 export const DIRECTIONS = ['to_airport', 'from_airport', 'charter', 'other'] as const;
 
+export const MAX_DISTANCE_KM = 20_000;
+
 export type TripStatus = (typeof TRIP_STATUSES)[number];
 export type Direction = (typeof DIRECTIONS)[number];
 

@@ -1,4 +1,5 @@
 import { getOrderValues, type Capture, type IndexedOrder, type Order } from '@/entities/capture';
+import { getCommissionUpdate, type Sources } from '@/entities/source';
 import type { Trip, TripInput } from '@/entities/trip';
 import {
   findDuplicateTrip,
@@ -24,12 +25,21 @@ export type UnmatchedItem = IndexedOrder & { kind: 'unmatched'; candidates: Trip
 
 export type ReviewItem = NewItem | MatchedItem | UnmatchedItem;
 
+function getChangeUpdate(trip: TripInput, order: Order, sources: Sources): Partial<TripInput> {
+  const update = getTripUpdate(trip, order);
+  if (typeof update.fare !== 'number' || order.fields.commissionAmount !== undefined) return update;
+  return {
+    ...update,
+    ...getCommissionUpdate(resolveMergedRecord(sources, trip.sourceId), trip, update.fare),
+  };
+}
+
 /** `chosenTripId` is the driver's answer when the message fits several trips. */
 export function createReviewItem(
   capture: Capture,
   indexedOrder: IndexedOrder,
   chosenTripId: string | undefined,
-  context: MatchContext,
+  context: MatchContext & { sources: Sources },
 ): ReviewItem {
   const { order } = indexedOrder;
   if (order.intent === 'create') {
@@ -49,7 +59,7 @@ export function createReviewItem(
   const matched = { ...indexedOrder, trip, current, candidates };
   return order.intent === 'cancel'
     ? { ...matched, kind: 'cancellation', update: trip.status === 'cancelled' ? {} : { status: 'cancelled' } }
-    : { ...matched, kind: 'change', update: getTripUpdate(current, order) };
+    : { ...matched, kind: 'change', update: getChangeUpdate(current, order, context.sources) };
 }
 
 /** Whether the calendar already holds what the order says. */

@@ -4,6 +4,7 @@ import { listWaitingOrders, useCapture } from '@/entities/capture';
 import { usePassengers } from '@/entities/passenger';
 import { useRoutes } from '@/entities/route';
 import { useSettings } from '@/entities/settings';
+import { useSources } from '@/entities/source';
 import { useTripIndex, useTrips, type Trip } from '@/entities/trip';
 import { listTripLegs, useRoutePrefetch } from '@/features/schedule';
 
@@ -23,6 +24,7 @@ export function useOrderReview(captureId: string) {
   const trips = useTrips();
   const index = useTripIndex();
   const passengers = usePassengers();
+  const sources = useSources();
   const routes = useRoutes();
   const { airportWaitMin } = useSettings();
   const [tickByOrderIndex, setTickByOrderIndex] = useState<Record<number, boolean>>({});
@@ -31,9 +33,9 @@ export function useOrderReview(captureId: string) {
   const items = useMemo(() => {
     if (!capture) return [];
     return listWaitingOrders(capture, trips).map((entry) =>
-      createReviewItem(capture, entry, tripIdByOrderIndex[entry.orderIndex], { index, passengers }),
+      createReviewItem(capture, entry, tripIdByOrderIndex[entry.orderIndex], { index, passengers, sources }),
     );
-  }, [capture, trips, index, passengers, tripIdByOrderIndex]);
+  }, [capture, trips, index, passengers, sources, tripIdByOrderIndex]);
 
   const plannedTrips = useMemo(
     () => items.map((item) => planEdit(item, { routes, airportWaitMin })?.trip),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { normalizeFlightNo, type Stop, type TripStatus } from '@/entities/trip';
+import { MAX_DISTANCE_KM, normalizeFlightNo, type Stop, type TripStatus } from '@/entities/trip';
 import { i18n } from '@/shared/i18n';
 import { parseDecimal, parseMoney } from '@/shared/lib/money';
 import { parsePhone } from '@/shared/lib/phone';
@@ -18,7 +18,6 @@ const FLIGHT_NO_PATTERN = /^[A-Z0-9]{2}\d{1,4}$/;
 const MAX_ADDRESS_LENGTH = 500;
 const MAX_LINE_LENGTH = 1000;
 const MAX_NOTES_LENGTH = 20_000;
-const MAX_KM = 20_000;
 const MAX_DURATION_MIN = 30 * 24 * 60;
 
 const t = i18n.getFixedT(null, 'editor', 'error');
@@ -36,7 +35,10 @@ function createFieldSchemas(region: string | null) {
   const addressMessage = t('tooLong', { max: MAX_ADDRESS_LENGTH });
   const address = z.custom<Stop | null>().refine(isAddressShort, addressMessage);
   const amount = createOptionalText((text) => isInRange(parseMoney(text), Infinity), t('amount'));
-  const distance = createOptionalText((text) => isInRange(parseDecimal(text), MAX_KM), t('distance'));
+  const distance = createOptionalText(
+    (text) => isInRange(parseDecimal(text), MAX_DISTANCE_KM),
+    t('distance'),
+  );
 
   return {
     ...Object.fromEntries(MONEY_FIELDS.map((field) => [field, amount])),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { getAmountToCollect, type TripFields } from '@/entities/trip';
+import { getCommissionUpdate, type Source } from '@/entities/source';
+import { getAmountToCollect, MAX_DISTANCE_KM, type TripFields } from '@/entities/trip';
 import {
   createAmountSchema,
   createPaymentSchema,
@@ -10,8 +11,6 @@ import {
 } from '@/features/payment';
 import { i18n } from '@/shared/i18n';
 import { formatMoneyInput, parseDecimal, parseMoney } from '@/shared/lib/money';
-
-const MAX_DISTANCE_KM = 100_000;
 
 export interface CompletionFormValues extends PaymentFormValues {
   distanceKm: string;
@@ -56,11 +55,16 @@ export function getCompletionDefaults(trip: TripFields): CompletionFormValues {
   };
 }
 
-export function getCompletionFields(trip: TripFields, completion: Completion): Partial<TripFields> {
+export function getCompletionFields(
+  trip: TripFields,
+  completion: Completion,
+  source: Source | undefined,
+): Partial<TripFields> {
+  const { fare } = completion;
   return {
     status: 'completed',
     actualKm: completion.distanceKm,
-    ...(trip.fare === null && completion.fare !== null && { fare: completion.fare }),
+    ...(trip.fare === null && fare !== null && { fare, ...getCommissionUpdate(source, trip, fare) }),
     ...getPaymentFields(trip, completion),
   };
 }

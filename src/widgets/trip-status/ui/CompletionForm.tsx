@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { useCurrency } from '@/entities/settings';
+import { useSource } from '@/entities/source';
 import { getPaymentStatus, getReceivable, useTripUpdate, type Trip } from '@/entities/trip';
 import { PaymentFields } from '@/features/payment';
 import { useTranslation } from '@/shared/i18n';
@@ -21,6 +22,7 @@ import {
 export function CompletionForm({ trip, onSaved }: { trip: Trip; onSaved: () => void }) {
   const { t } = useTranslation('tripStatus');
   const currency = useCurrency();
+  const source = useSource(trip.sourceId);
   const updateTrip = useTripUpdate();
   const form = useForm<CompletionFormValues, unknown, Completion>({
     resolver: (values, ...context) => {
@@ -38,7 +40,7 @@ export function CompletionForm({ trip, onSaved }: { trip: Trip; onSaved: () => v
   }
 
   async function completeTrip(completion: Completion): Promise<void> {
-    if (await updateTrip(trip, getCompletionFields(trip, completion), t('done.complete'))) onSaved();
+    if (await updateTrip(trip, getCompletionFields(trip, completion, source), t('done.complete'))) onSaved();
   }
 
   return (

@@ -69,6 +69,13 @@ describe('completion', () => {
     expect(getTrip()).toMatchObject({ fare: 1500_00, amountPaid: 1500_00 });
   });
 
+  it("takes the source's percentage of a fare that is entered now", async () => {
+    const sources = [{ id: 'fleet', commissionPercent: 10 }];
+    const { getTrip } = await openTripDetail({ ...STARTED, fare: null, sourceId: 'fleet' }, { sources });
+    await completeTrip({ Fare: '1500' });
+    expect(getTrip()?.commissionAmount).toBe(150_00);
+  });
+
   it('rejects a negative distance', async () => {
     await openTripDetail(STARTED);
     await completeTrip({ 'Distance driven': '-4' });

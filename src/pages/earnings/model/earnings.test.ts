@@ -71,6 +71,12 @@ it('counts a trip across midnight in the month of its pick-up', () => {
   expect(summarizeJanuary([trip]).totals.net).toBe(0);
 });
 
+it('counts the cancellation fee of an undated trip on the day that the trip was added', () => {
+  const trip = buildTrip({ status: 'cancelled', pickupAt: null, cancellationFee: 300 });
+  const { days } = summarizeJanuary([{ ...trip, createdAt: toInstant('08:00') }]);
+  expect(days).toContainEqual({ day: '2027-01-15', net: 300 });
+});
+
 it('counts the trips of a merged source under the source that it became', () => {
   const trips = ['agency', 'merged'].map((sourceId) =>
     buildTrip({ status: 'completed', fare: 1000, sourceId }),

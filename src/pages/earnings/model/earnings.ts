@@ -1,6 +1,6 @@
 import type { Sources } from '@/entities/source';
 import {
-  getPickupDay,
+  getLedgerTime,
   isEarned,
   sumTrips,
   type Trip,
@@ -9,7 +9,7 @@ import {
 } from '@/entities/trip';
 import type { SourceType } from '@/shared/api';
 import { resolveMergedRecord } from '@/shared/lib/merge';
-import { getDayRange, listDayKeys, type DayKey } from '@/shared/lib/time';
+import { type DayKey, getDayRange, listDayKeys, toDayKey } from '@/shared/lib/time';
 
 import type { DayRange } from './period';
 
@@ -45,19 +45,19 @@ function listShares<Key>(trips: readonly Trip[], getKey: (trip: Trip) => Key | n
     .sort((first, second) => second.net - first.net);
 }
 
-/** The completed trips and cancellation fees whose pick-up day is in the period. */
+/** The completed trips and cancellation fees whose `getLedgerTime` is in the period. */
 export function listEarnedTrips(index: TripIndex, { firstDay, lastDay }: DayRange): Trip[] {
   const { start, end } = getDayRange(firstDay, lastDay);
   const timedTrips: Trip[] = index.listBetween(start, end).filter((trip) => trip.pickupAt >= start);
   const untimedTrips = index
     .listUntimed()
-    .filter(({ pickupDate }) => pickupDate !== null && firstDay <= pickupDate && pickupDate <= lastDay);
+    .filter((trip) => getLedgerTime(trip) >= start && getLedgerTime(trip) < end);
   return timedTrips.concat(untimedTrips).filter(isEarned);
 }
 
 export function summarizeEarnings(index: TripIndex, sources: Sources, period: DayRange): Earnings {
   const trips = listEarnedTrips(index, period);
-  const tripsByDay = groupTrips(trips, getPickupDay);
+  const tripsByDay = groupTrips(trips, (trip) => toDayKey(getLedgerTime(trip)));
   const getSource = (trip: Trip) => resolveMergedRecord(sources, trip.sourceId);
   return {
     totals: sumTrips(trips),

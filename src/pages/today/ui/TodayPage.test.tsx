@@ -16,6 +16,12 @@ it('invites the driver to add a trip on an empty day', async () => {
   expect(screen.getByText('No trips today — add one')).toBeOnTheScreen();
 });
 
+it('does not call the day empty during the first download', async () => {
+  mockApi({ 'POST /sync/push': () => new Promise(() => {}) });
+  await renderScreen('Today');
+  expect(screen.queryByText('No trips today — add one')).toBeNull();
+});
+
 it('leaves cancelled trips out of the count', async () => {
   await renderScreen('Today', { trips: [buildTrip(), buildTrip({ status: 'cancelled' })] });
   expect(screen.getByText('Fri 15 Jan · 1 trip')).toBeOnTheScreen();

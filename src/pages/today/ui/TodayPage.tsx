@@ -6,7 +6,6 @@ import { SyncBanner, useSyncStatus } from '@/features/sync';
 import { useTranslation } from '@/shared/i18n';
 import { useNow, useToday } from '@/shared/lib/time';
 import { useAppNavigation } from '@/shared/navigation';
-import { useLocalState } from '@/shared/storage';
 import { Banner, EmptyState, FloatingButton, Screen, SkeletonList } from '@/shared/ui';
 import { DayRowItem, useDayTrips } from '@/widgets/trip-list';
 import { useStatusActions } from '@/widgets/trip-status';
@@ -34,9 +33,7 @@ function DraftsBanner() {
 
 function EmptyDay({ onAdd }: { onAdd: () => void }) {
   const { t } = useTranslation('today');
-  const hasCompletedPull = useLocalState((state) => state.hasCompletedPull);
-  const isFirstDownload = useSyncStatus().kind === 'syncing' && !hasCompletedPull;
-  if (isFirstDownload) return <SkeletonList />;
+  if (useSyncStatus().kind === 'downloading') return <SkeletonList />;
   return (
     <EmptyState
       icon="car-sport-outline"

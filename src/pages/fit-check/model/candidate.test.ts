@@ -1,6 +1,14 @@
 import { toInstant } from '@test/builders/trip';
 
-import { changeDay, changePickupAt, changePlace, createCandidate, swapPlaces } from './candidate';
+import {
+  applyEstimate,
+  changeDay,
+  changePickupAt,
+  changePlace,
+  createCandidate,
+  swapPlaces,
+} from './candidate';
+import { getVerdict } from './verdict';
 
 const arrival = createCandidate({
   direction: 'from_airport',
@@ -31,4 +39,9 @@ it('turns an arrival into a departure when the places are swapped', () => {
 it('forgets the terminal when the airport is replaced by an address', () => {
   const candidate = changePlace(arrival, 'origin', { text: 'Banqiao', lat: null, lng: null }, null);
   expect(candidate).toMatchObject({ direction: null, airport: null, terminal: null });
+});
+
+it('leaves the end of a trip unknown when it starts and ends at one address', () => {
+  const trip = applyEstimate(createCandidate({}), { km: 0, durationMin: 0, isApproximate: false }, 40);
+  expect(getVerdict(trip, [])).toEqual({ kind: 'unverified', caveat: 'noEnd' });
 });

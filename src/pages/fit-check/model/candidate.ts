@@ -86,6 +86,8 @@ export function applyEstimate(
   airportWaitMin: number,
 ): Candidate {
   if (!estimate) return candidate;
+  // A trip that ends where it starts has no route, and its length is unknown.
+  if (estimate.durationMin === 0) return { ...candidate, estKm: estimate.km };
   const estDurationMin = estimateDurationMin(candidate, estimate.durationMin, airportWaitMin);
   return { ...candidate, estKm: estimate.km, estDurationMin };
 }

@@ -1,4 +1,10 @@
-import { getWorstConnection, type ConflictKind, type Connection, type Trip } from '@/entities/trip';
+import {
+  type ConflictKind,
+  type Connection,
+  getWorstConnection,
+  isEndGuessed,
+  type Trip,
+} from '@/entities/trip';
 
 export interface Verdict {
   kind: ConflictKind | 'fits' | 'unverified';
@@ -9,7 +15,8 @@ export interface Verdict {
 function findCaveat(trip: Trip, connections: readonly Connection[]): Verdict['caveat'] {
   const hasUnknownDrive = connections.some(({ kind, basis }) => kind !== 'overlap' && basis === 'buffer');
   if (trip.estKm === null || hasUnknownDrive) return 'noRoute';
-  return trip.direction === 'charter' && trip.dropoffAt === null ? 'noEnd' : null;
+  const isOpenCharter = trip.direction === 'charter' && trip.dropoffAt === null;
+  return isOpenCharter || isEndGuessed(trip) ? 'noEnd' : null;
 }
 
 /** `fits` needs the trip's end and a route estimate for it and for the drives before and after it. */

@@ -35,7 +35,7 @@ export const fitCheck = defineNamespace({
       tight: 'It’s tight',
       fitsMessage: 'There is enough time before and after',
       noRoute: 'Route estimate unavailable. Checked with your {{duration}} buffer only.',
-      noEnd: 'The charter’s end time is unknown, so only its drive was checked.',
+      noEnd: 'The trip’s end time is unknown, so only its drive was checked.',
     },
     range: {
       between: 'Any pick-up from {{first}} to {{last}} works',
@@ -106,7 +106,7 @@ export const fitCheck = defineNamespace({
       tight: '時間很緊',
       fitsMessage: '前後都有足夠的時間',
       noRoute: '無法估算車程，只以 {{duration}}的緩衝時間檢查。',
-      noEnd: '還不知道包車幾點結束，只檢查了車程。',
+      noEnd: '還不知道這趟幾點結束，只檢查了車程。',
     },
     range: {
       between: '{{first}} 到 {{last}} 之間上車都可以',

@@ -93,7 +93,7 @@ def parse_arguments() -> argparse.Namespace:
 
 def main() -> None:
     arguments = parse_arguments()
-    paths = arguments.corpora or sorted(CORPORA_DIRECTORY.glob("*.jsonl"))
+    paths = arguments.corpora or sorted(CORPORA_DIRECTORY.rglob("*.jsonl"))
     cases = [{**case, "id": f"{path.stem}/{case['id']}"} for path in paths for case in score.read_jsonl(path)]
     for name in arguments.input or INPUTS:
         input_kind, build_samples = INPUTS[name]

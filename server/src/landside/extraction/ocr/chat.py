@@ -13,6 +13,7 @@ from landside.extraction.ocr.page import Page
 _MAX_BUBBLE_WIDTH = 0.9
 _MAX_BUBBLE_MARGIN = 0.2
 _MIN_BUBBLE_ASYMMETRY = 0.015
+_MIN_BUBBLE_PADDING = 0.004
 _HEADER_HEIGHT = 0.27
 _MIN_BUBBLE_GLYPH_SHARE = 0.4
 _MAX_MUTED_CONTRAST = 0.78
@@ -74,13 +75,22 @@ def select_message_lines(page: Page, lines: list[Line], bubble_ids: set[int]) ->
         if line.region_id in bubble_ids:
             is_centered = abs(line.box.center_x / page.width - 0.5) < _MIN_BUBBLE_ASYMMETRY
             is_caption = is_muted and not line.is_colored and (is_centered or line.box.height < body_height)
-            return not (is_caption or _is_input_bar(page, line))
+            return not (is_caption or _is_cut_off(page, line) or _is_input_bar(page, line))
         is_header = line.box.top < min(_HEADER_HEIGHT * page.width, bubble_lines[0].box.top)
         is_small = len(line.glyphs) < _MIN_UNBUBBLED_GLYPH_COUNT or line.box.height < 0.9 * body_height
         return not (is_header or is_muted or is_small)
 
     messages = groupby(filter(is_message, lines), key=lambda line: line.region_id)
     return [line for _, message in messages for line in _drop_sender_name(list(message))]
+
+
+def _is_cut_off(page: Page, line: Line) -> bool:
+    """Half a line, at the edge of a bubble that is scrolled under the header or the input bar, is noise."""
+    bubble = page.regions[line.region_id]
+    padding, bar_height = _MIN_BUBBLE_PADDING * page.width, 1.2 * _HEADER_HEIGHT * page.width
+    is_cut_at_top = bubble.top < bar_height and line.box.top - bubble.top < padding
+    is_cut_at_bottom = page.height - bubble.bottom < bar_height and bubble.bottom - line.box.bottom < padding
+    return is_cut_at_top or is_cut_at_bottom
 
 
 def _is_input_bar(page: Page, line: Line) -> bool:

@@ -25,10 +25,13 @@ _CORRECTIONS = [
         # The pronoun, the column separator, and a full-width dash in a phone number.
         (r"(?<![^ ])\|(?='| [a-z]{2})", "I"),
         (rf"(?:(?<={_HAN})|(?<={_HAN} ))I(?= ?(?:{_HAN}|\d|[A-Z]{{2}})|$)", "|"),
-        (r"(?<=\d{3})一(?=\d{3})", "-"),
+        (r"(?<=\d\d)[一—](?=\d\d)", "-"),
+        # HanT misreads the 轎 of 轎車.
+        ("(?<=[ :口])[還點]車(?![一-鿿])", "轎車"),
         # Place names that are misread as non-words.
         ("桃轅", "桃園"),
         ("新蔣", "新莊"),
+        ("鳥來", "烏來"),
         ("中靂", "中壢"),
     )
 ]

@@ -88,4 +88,5 @@ def _describe_glyph(page: Page, box: Box) -> Glyph:
 
 
 def _is_inside_region(page: Page, glyph: Glyph) -> bool:
-    return page.regions[glyph.region_id].contains_box(glyph.box)
+    region, box = page.regions[glyph.region_id], glyph.box
+    return region.left <= box.center_x <= region.right and region.top <= box.center_y <= region.bottom

@@ -1,7 +1,7 @@
 """Merges two readings of a line. Tesseract's errors change with scale, so a disagreement exposes them."""
 
 from statistics import fmean
-from string import ascii_letters
+from string import ascii_letters, digits
 
 from rapidfuzz.distance import Levenshtein
 
@@ -26,8 +26,12 @@ def merge_readings(first: list[Character], second: list[Character]) -> list[Char
         first_score = _measure_confidence(first, block.src_start, block.src_end)
         second_score = _measure_confidence(second, block.dest_start, block.dest_end)
         winner = first_part if first_score >= second_score else second_part
-        if join_characters(first_part + second_part) == " " and merged and merged[-1].value in ascii_letters:
-            # Tesseract omits a space after a letter far more often than it invents one.
+        if (
+            join_characters(first_part + second_part) == " "
+            and merged
+            and merged[-1].value in ascii_letters + digits
+        ):
+            # Tesseract omits a space after a letter or digit far more often than it invents one.
             winner = first_part + second_part
         if any(character.value.isalnum() for character in first_part + second_part):
             # With nothing chosen, the character before the possible omission carries the doubt.

@@ -9,7 +9,9 @@ from landside.extraction.ocr.geometry import Box
 
 _LABEL = re.compile(r"[^\W\d][\w /.&#()'-]{0,22}?(?<!\d):")
 # A bullet, a list number, or the time that starts a dispatch line.
-_LIST_ITEM = re.compile(r"[-*•>【\[#]|\d{1,2}[.)、](?!\d)|\d{4}(?=[ 接送])(?! \d)|\d\d:\d\d ?\w{2,4}[接送]")
+_LIST_ITEM = re.compile(
+    r"[-*•‧【\[#]|\d{1,2}[.)、](?!\d)|\d{4} ?[一-鿿]|\d\d:\d\d (?!起飛|落地|抵達|[AaPp][Mm])\w"
+)
 _FIRST_TOKEN = re.compile(r"[!-,.-~]+-?|.[,。、!?)]?")
 _ADDRESS_END = re.compile(r"[號号樓楼]$")
 _ADDRESS_CONTINUATION = re.compile(r"[\d之(]|.[樓楼]")

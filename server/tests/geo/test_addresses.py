@@ -4,7 +4,7 @@ from hypothesis import strategies as st
 
 from landside.geo.airports import is_major_airport, load_airports, load_terminals
 from landside.geo.gazetteer import Coordinates, resolve_address
-from landside.geo.places import load_districts, load_taiwan_index
+from landside.geo.taiwan_places import load_districts, load_taiwan_index
 
 TAIPEI = Coordinates(25.04, 121.53)
 KEELUNG = Coordinates(25.13, 121.74)
@@ -76,6 +76,46 @@ def test_a_hotel_chain_in_another_country_is_not_the_one_in_taipei():
 
 def test_a_landmark_outside_the_named_district_is_ignored():
     assert resolve_address("高雄市三民區 九份芋圓", TAIPEI).name_zh == "高雄市三民區"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_name"),
+    [("新北市三重區 九份芋圓", "新北市三重區"), ("新北市淡水區中正路 近台北車站", "新北市淡水區")],
+)
+def test_a_landmark_in_another_district_of_the_region_is_ignored(text, expected_name):
+    assert resolve_address(text, TAIPEI).name_zh == expected_name
+
+
+@pytest.mark.parametrize(
+    ("district_name", "landmark_name"),
+    [
+        ("台北市中正區", "台北車站"),
+        ("台中市和平區", "武陵農場"),
+        ("南投縣仁愛鄉", "合歡山"),
+        ("南投縣鹿谷鄉", "溪頭自然教育園區"),
+        ("台東縣卑南鄉", "知本溫泉"),
+        ("桃園市大園區", "桃園國際機場"),
+    ],
+)
+def test_a_landmark_in_the_named_district_is_used(district_name, landmark_name):
+    assert resolve_address(district_name + landmark_name, TAIPEI).name_zh == landmark_name
+
+
+def test_a_short_district_name_after_its_county_is_the_district():
+    assert resolve_address("花蓮縣瑞穗天合", TAIPEI).name_zh == "花蓮縣瑞穗鄉"
+
+
+@pytest.mark.parametrize("text", ["T2 桃機", "第二航廈 桃園機場", "Terminal 2, Taoyuan Airport"])
+def test_a_terminal_may_precede_its_airport(text):
+    assert resolve_address(text, TAIPEI).terminal == "2"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_name"),
+    [("Danshui", "新北市淡水區"), ("Chungli", "桃園市中壢區"), ("Taizhong", "台中市")],
+)
+def test_resolves_another_romanization(text, expected_name):
+    assert resolve_address(text, TAIPEI).name_zh == expected_name
 
 
 @pytest.mark.parametrize(

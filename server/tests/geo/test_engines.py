@@ -125,8 +125,10 @@ def test_the_address_is_not_logged(httpserver, get_places, caplog):
 
     get_places("Songren")
 
-    messages = [record.getMessage() for record in caplog.records if record.name != "werkzeug"]
-    assert messages == ["Photon request failed: HTTPStatusError"]
+    # werkzeug's records are those of the Photon stub.
+    logged_values = str([vars(record) for record in caplog.records if record.name != "werkzeug"])
+    assert "Photon request failed" in logged_values
+    assert "Songren" not in logged_values
 
 
 def test_built_in_places_are_suggested_when_photon_fails(httpserver, get_places):

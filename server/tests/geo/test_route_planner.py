@@ -2,12 +2,12 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from landside.geo.places import load_districts
 from landside.geo.route_planner import LOCAL_DRIVE, plan_route
 from landside.geo.routing.estimator import RouteEstimator
 from landside.geo.routing.landmasses import TAIWAN, find_landmass
 from landside.geo.routing.route import NoRoadError
 from landside.geo.schemas import RouteRequest
+from landside.geo.taiwan_places import load_districts
 
 MAIN_ISLAND_POINTS = st.sampled_from(
     [district.coordinates for district in load_districts() if find_landmass(district.coordinates) == TAIWAN]

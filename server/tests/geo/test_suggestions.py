@@ -53,6 +53,18 @@ def test_a_typo_is_not_corrected_to_a_place_far_from_home():
     assert suggest_texts("kaohsuing", LONDON) == []
 
 
+@pytest.mark.parametrize(
+    ("text", "unexpected_text"),
+    [("竹北車站", "台北車站"), ("台中福華", "台北福華大飯店"), ("竹南科學園區", "南部科學園區")],
+)
+def test_a_correction_does_not_leave_the_named_region(text, unexpected_text):
+    assert unexpected_text not in suggest_texts(text)
+
+
+def test_an_unknown_terminal_is_not_corrected_to_another():
+    assert suggest_texts("松山機場第三航廈") == ["松山機場第三航廈"]
+
+
 def test_a_street_address_keeps_its_text_and_gets_its_district():
     [suggestion] = suggest("台北市信義區松仁路88號")
 

@@ -8,8 +8,10 @@ from landside.geo.mentions import TERMINAL_PATTERN, AirportMention, find_airport
 from landside.geo.normalization import fold_text
 from landside.geo.place import Coordinates, Place, PlaceKind
 from landside.geo.search import search_misspelled_places
+from landside.geo.taiwan_places import load_districts
 
 COUNTY_RADIUS_KM = 110.0
+DISTRICT_MARGIN_KM = 5.0
 HOTEL_RADIUS_KM = 30.0
 MAX_HOTEL_DISTANCE_KM = 400.0
 MIN_CORRECTED_LENGTH = 8
@@ -52,9 +54,16 @@ def _is_consistent(point: Place, area: Place | None, near: Coordinates | None) -
     is_hotel = point.kind is PlaceKind.HOTEL
     if area is None:
         return not (is_hotel and near and near.compute_distance_km(point.coordinates) > MAX_HOTEL_DISTANCE_KM)
-    area_radius_km = COUNTY_RADIUS_KM if area.kind is PlaceKind.CITY else REGION_RADIUS_KM
     distance_km = point.coordinates.compute_distance_km(area.coordinates)
-    return distance_km <= (HOTEL_RADIUS_KM if is_hotel else area_radius_km)
+    if area.kind is PlaceKind.DISTRICT:
+        return distance_km <= _estimate_district_radius_km(point.coordinates)
+    return distance_km <= (HOTEL_RADIUS_KM if is_hotel else COUNTY_RADIUS_KM)
+
+
+def _estimate_district_radius_km(point: Coordinates) -> float:
+    """Bound the distance from `point` to its own district's centre: small in cities, large in mountains."""
+    nearest_km = min(point.compute_distance_km(district.coordinates) for district in load_districts())
+    return min(2 * nearest_km + DISTRICT_MARGIN_KM, REGION_RADIUS_KM)
 
 
 def _correct_typo(text: str, near: Coordinates | None) -> Place | None:
@@ -76,9 +85,13 @@ def _find_airport_mention(text: str, near: Coordinates | None) -> AirportMention
 
 
 def _select_terminal(folded_text: str, mention: AirportMention) -> Place:
-    """Return the terminal that the text names after the airport, or else the airport."""
+    """Return the terminal that the text names before or after the airport, or else the airport."""
     suffix = folded_text[mention.end :]
-    match = TERMINAL_PATTERN.search(suffix) or TERMINAL_WORD_PATTERN.match(suffix)
+    match = (
+        TERMINAL_PATTERN.search(suffix)
+        or TERMINAL_WORD_PATTERN.match(suffix)
+        or TERMINAL_PATTERN.match(folded_text)
+    )
     name = next(filter(None, match.groups())) if match else ""
     key = (mention.airport.airport_code, TERMINAL_NAMES.get(name, name))
     return load_terminals().get(key, mention.airport)

@@ -13,7 +13,7 @@ from numpy.typing import NDArray
 
 from landside.geo.data_files import Row, parse_coordinates, read_rows, split_names
 from landside.geo.name_index import NameIndex
-from landside.geo.place import Coordinates, Place, PlaceKind
+from landside.geo.place import Coordinates, NamedPlace, Place, PlaceKind
 
 MAJOR_AIRPORT_PROMINENCE = 5_000_000
 INTERNATIONAL_AIRPORT_PROMINENCE = 300_000
@@ -163,7 +163,7 @@ def load_airport_index() -> NameIndex[AirportAlias]:
     )
 
 
-def list_airport_names() -> Iterator[tuple[str, Place]]:
+def list_airport_names() -> Iterator[NamedPlace]:
     """Yield every name under which autocomplete offers an airport or a terminal."""
     names_by_code: dict[str | None, list[str]] = {}
     for code, airport in load_airports().items():

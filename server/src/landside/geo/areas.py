@@ -95,7 +95,18 @@ def _list_candidates(
     if GENERIC_NAME_PATTERN.fullmatch(name):
         return []
     is_venue = starts_component and VENUE_PATTERN.match(folded_text, mention.end)
-    return [area for area in areas if (is_venue and area.is_in_taiwan) or is_near(area, near)]
+    counties = _list_preceding_counties(mention, mentions)
+    return [
+        area
+        for area in areas
+        if (is_venue and area.is_in_taiwan) or area.county in counties or is_near(area, near)
+    ]
+
+
+def _list_preceding_counties(mention: PlaceMention, mentions: list[PlaceMention]) -> list[str | None]:
+    """Return the counties that are named directly before `mention`: 花蓮縣 in 花蓮縣瑞穗天合."""
+    preceding = (other for other in mentions if 0 <= mention.start - other.end <= 1)
+    return [place.county for other in preceding for place in other.places if place.is_county]
 
 
 def _contains_area(outer: Place, inner: Place) -> bool:

@@ -7,7 +7,8 @@ from landside.geo.airports import AirportAlias, AliasType, is_major_airport, loa
 from landside.geo.name_index import NameMatch
 from landside.geo.normalization import fold_text
 from landside.geo.place import Place
-from landside.geo.places import load_taiwan_index, load_world_index
+from landside.geo.taiwan_places import load_taiwan_index
+from landside.geo.world_cities import load_world_index
 
 # All patterns apply to folded text (lower case, Simplified Chinese).
 AIRPORT_WORD_PATTERN = re.compile(

@@ -11,6 +11,7 @@ UNSPACED_SCRIPT_RANGES = f"\u3040-\u30ff\uac00-\ud7af{HAN_RANGE}"
 # A token is one character of a script without word spacing, a run of digits, or a word.
 TOKEN_PATTERN = re.compile(rf"[{UNSPACED_SCRIPT_RANGES}]|\d+|[^\W\d_{UNSPACED_SCRIPT_RANGES}]+")
 HAN_PATTERN = re.compile(f"[{HAN_RANGE}]")
+DIVISION_SUFFIX_PATTERN = re.compile(r"(?<=..)[縣市區鄉鎮]$| (?:County|City|District|Township)$")
 
 _japanese_to_traditional = OpenCC("jp2t")
 _traditional_to_simplified = OpenCC("t2s")
@@ -38,3 +39,7 @@ def split_tokens(text: str) -> list[str]:
 def build_key(name: str) -> str:
     """Return the lookup key of `name`: its folded tokens without separators."""
     return "".join(split_tokens(name))
+
+
+def remove_division_suffix(name: str) -> str:
+    return DIVISION_SUFFIX_PATTERN.sub("", name)

@@ -80,3 +80,6 @@ class Place:
         """Rank places of the same name: prominent places and places close to `near` score higher."""
         distance_km = near.compute_distance_km(self.coordinates) if near else 0.0
         return math.sqrt(self.prominence) / (distance_km + RANKING_RADIUS_KM)
+
+
+NamedPlace = tuple[str, Place]

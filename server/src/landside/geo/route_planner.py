@@ -9,9 +9,9 @@ from landside.geo.areas import is_near
 from landside.geo.normalization import build_key, split_tokens
 from landside.geo.photon import StreetSearch
 from landside.geo.place import Coordinates, Place, PlaceKind
-from landside.geo.places import load_districts
 from landside.geo.routing.route import Route, RouteProvider
 from landside.geo.schemas import RouteEndpoint, RouteRequest, RouteResponse
+from landside.geo.taiwan_places import load_districts
 
 # A typical drive between two addresses in one district.
 LOCAL_DRIVE = Route(km=4, duration_min=15)

@@ -13,7 +13,8 @@ from rapidfuzz.distance import OSA
 from landside.geo.airports import is_major_airport, list_airport_names
 from landside.geo.normalization import build_key
 from landside.geo.place import Coordinates, Place
-from landside.geo.places import load_taiwan_index, load_world_index
+from landside.geo.taiwan_places import load_taiwan_index
+from landside.geo.world_cities import load_world_index
 
 RESULT_LIMIT = 8
 EXACT_WEIGHT, PREFIX_WEIGHT, SUBSTRING_WEIGHT = 8.0, 1.0, 0.3

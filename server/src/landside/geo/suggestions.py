@@ -1,8 +1,11 @@
 """Builds the answer to `/places` from the gazetteer and the optional street search."""
 
 from landside.geo.addresses import resolve_address
+from landside.geo.areas import is_near
+from landside.geo.mentions import TERMINAL_PATTERN, find_place_mentions
+from landside.geo.normalization import fold_text
 from landside.geo.photon import StreetSearch
-from landside.geo.place import Place, PlaceKind
+from landside.geo.place import Coordinates, Place, PlaceKind
 from landside.geo.schemas import PlacesQuery, PlaceSuggestion
 from landside.geo.search import RESULT_LIMIT, search_misspelled_places, search_places
 
@@ -14,7 +17,7 @@ def suggest_places(query: PlacesQuery, street_search: StreetSearch | None) -> li
     places = search_places(text, near)
     enclosing_place = None if places else resolve_address(text, near)
     if not places:
-        places = search_misspelled_places(text, near)
+        places = _list_corrections(text, near, enclosing_place)
     if street_search and len(text) >= MIN_STREET_QUERY_LENGTH and len(places) < RESULT_LIMIT:
         places += street_search.search_streets(text, near, query.locale)
 
@@ -26,6 +29,18 @@ def suggest_places(query: PlacesQuery, street_search: StreetSearch | None) -> li
         suggestion = _build_address_suggestion(text, enclosing_place, query.locale)
         suggestions = [*suggestions[: RESULT_LIMIT - 1], suggestion]
     return suggestions[:RESULT_LIMIT]
+
+
+def _list_corrections(text: str, near: Coordinates | None, enclosing_place: Place | None) -> list[Place]:
+    """Omit corrections that contradict `text`: 竹北車站 is not 台北車站, and terminal 3 is not terminal 1."""
+    if enclosing_place and TERMINAL_PATTERN.search(fold_text(text)):
+        return []
+    named_places = [place for mention in find_place_mentions(text, "TW") for place in mention.places]
+    return [
+        correction
+        for correction in search_misspelled_places(text, near)
+        if not named_places or any(is_near(place, correction.coordinates) for place in named_places)
+    ]
 
 
 def _build_suggestion(place: Place, locale: str) -> PlaceSuggestion:

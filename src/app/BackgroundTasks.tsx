@@ -1,8 +1,7 @@
 import { useReminders, useReminderTaps } from '@/features/reminders';
 import { useScheduleRange } from '@/features/schedule';
 import { DAY_MS, getDayStart, useToday } from '@/shared/lib/time';
-
-import { useCaptureTasks } from './capture-tasks/useCaptureTasks';
+import { useCaptureTasks } from '@/widgets/capture-tasks';
 
 const ROUTE_PREFETCH_PERIOD_MS = 30 * DAY_MS;
 

@@ -1,0 +1,1 @@
+export { useCaptureTasks } from './model/useCaptureTasks';

@@ -3,11 +3,11 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import type { TestAccount } from './support/account';
+import { getButton } from './support/button';
 import {
   buildOrderList,
   chooseFile,
   denyPermissions,
-  getButton,
   getOrderCards,
   SCREENSHOT_PATH,
   SPOKEN_ORDER_PATH,

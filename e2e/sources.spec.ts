@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { enterAddress } from './support/address';
+import { getButton } from './support/button';
 import { expect, getDay, getVisibleText, pickDateTime, test, toInstant } from './support/fixtures';
-import { getButton } from './support/trip-detail';
 
 const DAYS_TO_MID_DECEMBER = -31;
 
@@ -21,7 +21,7 @@ test('a month with an agency: trips, statement, short payment and remainder', as
 
   await test.step('add the agency', async () => {
     await page.getByRole('tab', { name: 'Customers' }).click();
-    await getButton(page, 'Add a source').first().click();
+    await getButton(page, 'Add a source').click();
     await page.getByRole('textbox', { name: 'Name' }).fill('Sunrise Travel');
     await page.getByRole('radio', { name: 'Travel agency' }).click();
     await page.getByRole('radio', { name: 'This source' }).click();

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { getButton } from './support/button';
 import { expect, getTripCards, getVisibleText, pickDateTime, test, toInstant } from './support/fixtures';
-import { getButton, openTrip } from './support/trip-detail';
+import { openTrip } from './support/trip-detail';
 
 const ARRIVAL = {
   direction: 'from_airport',

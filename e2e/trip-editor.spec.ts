@@ -1,5 +1,5 @@
 import { searchAddress } from './support/address';
-import { getButton } from './support/capture';
+import { getButton } from './support/button';
 import { extractOrder, fillTrip, getTextField, openNewTrip } from './support/editor';
 import { expect, getVisibleText, test, toInstant } from './support/fixtures';
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { act, render, screen } from '@testing-library/react-native';
 
@@ -14,6 +15,9 @@ import { createTripChange, type Trip } from '@/entities/trip';
 import { createChange, createLocalStore, useLocalStore, type LocalStore } from '@/shared/storage';
 
 import { createFakeServices, type FakeServices } from './fakes';
+
+/** The tab navigator updates its state 32 ms after it mounts. */
+const TAB_TRANSITION_MS = 60;
 
 type StackRoute = {
   [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] };
@@ -73,7 +77,7 @@ export async function renderScreen(route: keyof TabRoutes | StackRoute, setup: S
     </AppProviders>,
   );
   await screen.findAllByRole('tab', { includeHiddenElements: true });
-  await act(async () => {});
+  await act(() => delay(TAB_TRANSITION_MS));
   return { services, store: onStoreOpened.mock.lastCall![0] };
 }
 

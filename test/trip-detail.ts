@@ -1,5 +1,3 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-
 import { tripCollection, type TripFields } from '@/entities/trip';
 
 import { buildTrip } from './builders/trip';
@@ -20,13 +18,4 @@ export async function openTripDetail(
     },
   );
   return { services, store, getTrip: () => store.getRecords(tripCollection).get(trip.id) };
-}
-
-/** With `sheetTitle`, looks only inside that sheet. */
-export async function pressButton(name: string | RegExp, sheetTitle?: string): Promise<void> {
-  const scope = sheetTitle ? within(await screen.findByLabelText(sheetTitle)) : screen;
-  const button = await scope.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
 }

@@ -1,5 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import type { StackRoutes } from '@/app/navigation/routes';
 import {
   CAPTURE_DEFAULTS,
@@ -12,7 +10,7 @@ import { tripCollection, type Trip, type TripInput } from '@/entities/trip';
 
 import { toInstant } from './builders/trip';
 import { renderScreen } from './render-screen';
-import { pressButton } from './trip-detail';
+import { pressButton } from './user-actions';
 
 type Setup = NonNullable<Parameters<typeof renderScreen>[1]>;
 
@@ -66,8 +64,4 @@ export function renderOrder(
     { mode: 'order', captureId: 'capture', orderIndex: 0, isReview },
     { ...setup, prepareStore: (store) => store.put(captureCollection, buildOrderCapture(order)) },
   );
-}
-
-export async function typeText(label: string, text: string): Promise<void> {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }

@@ -1,4 +1,5 @@
-import { chooseFile, denyPermissions, getButton, getOrderCards, SCREENSHOT_PATH } from '../support/capture';
+import { getButton } from '../support/button';
+import { chooseFile, denyPermissions, getOrderCards, SCREENSHOT_PATH } from '../support/capture';
 import { expect, getVisibleText, toInstant } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';
 

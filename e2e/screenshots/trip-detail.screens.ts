@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import type { TestAccount } from '../support/account';
+import { getButton } from '../support/button';
 import { expect, getVisibleText, TODAY, toInstant } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';
-import { getButton, openTrip } from '../support/trip-detail';
+import { openTrip } from '../support/trip-detail';
 
 const SAMPLE_TEXT = {
   en: {

@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { searchAddress } from '../support/address';
-import { chooseFile, getButton, SCREENSHOT_PATH } from '../support/capture';
+import { getButton } from '../support/button';
+import { chooseFile, SCREENSHOT_PATH } from '../support/capture';
 import { extractOrder, getTextField, openCapture, openNewTrip } from '../support/editor';
 import { expect, getVisibleText, toInstant } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';

@@ -5,10 +5,6 @@ import { getDay } from './environment';
 export const SCREENSHOT_PATH = 'e2e/fixtures/order-screenshot.png';
 export const SPOKEN_ORDER_PATH = 'e2e/fixtures/spoken-order.m4a';
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
-}
-
 export function getOrderCards(page: Page): Locator {
   return page.getByTestId('order-card').filter({ visible: true });
 }

@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { enterAddress } from './address';
-import { getButton } from './capture';
+import { getButton } from './button';
 import { pickDateTime, TODAY, type Translate } from './fixtures';
 
 export function getTextField(page: Page, name: string): Locator {

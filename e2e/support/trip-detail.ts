@@ -1,12 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { getTripCards } from './fixtures';
 
 /** Opens the trip whose card contains `text`. */
 export async function openTrip(page: Page, text: string): Promise<void> {
   await getTripCards(page).filter({ hasText: text }).first().click();
-}
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
 }

@@ -1,6 +1,7 @@
 import { toInstant } from '@test/builders/trip';
 import { setCurrentTime } from '@test/render-screen';
-import { openTripDetail, pressButton } from '@test/trip-detail';
+import { openTripDetail } from '@test/trip-detail';
+import { pressButton } from '@test/user-actions';
 import { screen } from '@testing-library/react-native';
 
 import type { TripFields } from '@/entities/trip';

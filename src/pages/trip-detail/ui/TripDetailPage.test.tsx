@@ -1,7 +1,8 @@
 import { buildCapture } from '@test/builders/capture';
 import { buildTrip, toInstant } from '@test/builders/trip';
-import { openTripDetail, pressButton } from '@test/trip-detail';
+import { openTripDetail } from '@test/trip-detail';
 import { renderScreen, setCurrentTime } from '@test/render-screen';
+import { pressButton } from '@test/user-actions';
 import { act, screen } from '@testing-library/react-native';
 
 import { captureCollection } from '@/entities/capture';

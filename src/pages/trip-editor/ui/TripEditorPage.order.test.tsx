@@ -1,7 +1,7 @@
 import { buildTrip, toInstant } from '@test/builders/trip';
 import { setCurrentTime } from '@test/render-screen';
-import { pressButton } from '@test/trip-detail';
-import { buildOrderCapture, renderOrder, renderStoredTrip, typeText } from '@test/trip-editor';
+import { buildOrderCapture, renderOrder, renderStoredTrip } from '@test/trip-editor';
+import { pressButton, typeText } from '@test/user-actions';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { captureCollection } from '@/entities/capture';

@@ -2,8 +2,8 @@ import { buildTrip, toInstant } from '@test/builders/trip';
 import { enterAddress, searchAddress } from '@test/enter-address';
 import { mockApi } from '@test/mocks/api';
 import { setCurrentTime } from '@test/render-screen';
-import { pressButton } from '@test/trip-detail';
-import { COMPLETE_PREFILL, renderEditor, renderNewTrip, renderStoredTrip, typeText } from '@test/trip-editor';
+import { COMPLETE_PREFILL, renderEditor, renderNewTrip, renderStoredTrip } from '@test/trip-editor';
+import { pressButton, typeText } from '@test/user-actions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTripChange, tripCollection } from '@/entities/trip';

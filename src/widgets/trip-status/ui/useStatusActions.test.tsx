@@ -1,6 +1,7 @@
 import { toInstant } from '@test/builders/trip';
 import { setCurrentTime } from '@test/render-screen';
-import { openTripDetail, pressButton } from '@test/trip-detail';
+import { openTripDetail } from '@test/trip-detail';
+import { pressButton } from '@test/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const STARTED = { status: 'in_progress', fare: 1200_00, estKm: 46.2 } as const;

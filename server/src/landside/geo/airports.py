@@ -5,7 +5,7 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import Enum, auto
-from functools import cache
+from functools import cache, lru_cache
 
 import airportsdata
 import numpy as np
@@ -112,6 +112,7 @@ def _load_unit_vectors() -> tuple[list[airportsdata.Airport], NDArray[np.float64
     return records, np.array([_compute_unit_vector(record["lat"], record["lon"]) for record in records])
 
 
+@lru_cache(maxsize=256)
 def find_nearest_airport_record(point: Coordinates) -> airportsdata.Airport:
     """The record's country and time zone approximate those of `point`."""
     records, unit_vectors = _load_unit_vectors()

@@ -13,6 +13,8 @@ TRIP = "1/20 05:30 板橋送機"
         ("客收1500 結算價1100", {"fare": "1500.00", "commissionAmount": "400.00"}),
         ("車資5500 訂金1000", {"fare": "5500.00", "amountPaid": "1000.00"}),
         ("650 平台已付", {"fare": "650.00", "passengerPayableAmount": "0.00", "paymentMethod": "platform"}),
+        ("1100 月結", {"fare": "1100.00", "passengerPayableAmount": "0.00"}),
+        ("田中一郎 2位", {"passengerName": "田中一郎"}),
         ("一千二 收現", {"fare": "1200.00", "paymentMethod": "cash"}),
         ("2大1小 行李2大1小", {"paxCount": 3, "luggageCount": 3}),
         ("9人座 4人 28吋2件", {"paxCount": 4, "luggageCount": 2, "vehicleType": "9人座"}),
@@ -109,3 +111,21 @@ def test_reads_homophones_of_numbers_in_a_transcript():
     text = "tomorrow five p m grand hyatt to taoyuan airport terminal to for passengers"
 
     assert parse_fields(text, input_kind="speech").items() >= {"terminal": "2", "paxCount": 4}.items()
+
+
+def test_name_after_a_place_is_not_part_of_it():
+    fields = parse_fields("1/28 13:40 桃園機場 接機 TG632 送 西門町 Somchai 5位")
+
+    assert (fields["destText"], fields["passengerName"]) == ("西門町", "Somchai")
+
+
+def test_heading_row_labels_the_cells_of_a_table():
+    fields = parse_fields("Date | Time | From | To | Pax\n20 Jan | 07:00 | Banqiao | TPE | 3")
+
+    assert fields.items() >= {"originText": "Banqiao", "direction": "to_airport", "paxCount": 3}.items()
+
+
+def test_booking_timestamp_is_not_the_pickup():
+    text = "預訂時間：2027-01-12 08:58\n用車：2027-01-20 05:30\n板橋送機"
+
+    assert parse_fields(text)["pickupAt"] == "2027-01-20 05:30"

@@ -62,7 +62,7 @@ def list_cancelled_positions(orders: list[Order]) -> set[int]:
 
 def is_cancelled(order: Order) -> bool:
     cues = _list_requests(order, "cancel")
-    if not cues or (len(order.layers) > 1 and _find_cancelled_item(cues[-1])):
+    if not cues or (not order.is_only_order and _find_cancelled_item(cues[-1])):
         return False
     cue = cues[-1]
     is_rebooked = any(

@@ -1,6 +1,7 @@
 """Tells an order from talk that merely mentions times and places."""
 
-from landside.extraction.parser.reading import Reading, Readings, get_value
+from landside.extraction.parser.confidence import is_stray_place
+from landside.extraction.parser.reading import Readings, get_value
 from landside.extraction.parser.splitting import Order
 from landside.extraction.parser.tokens import Kind, select
 
@@ -25,7 +26,8 @@ MAX_CHATTER_COUNT = 3
 
 def count_chatter(order: Order, readings: Readings) -> int:
     """Count the signs of a notice, an advertisement or a report of past trips."""
-    words = {token.text for layer in order.layers for token in select(layer, "chatter") if not token.label}
+    shared_words = [word for layer in order.shared_layers for word in select(layer, "chatter")]
+    words = {word.text for word in order.select("chatter") + shared_words if not word.label}
     is_past = "pickup_date" in readings and readings["pickup_date"].reason_code == "date_rolled_over"
     return min(len(words) + (is_past and bool(words)), MAX_CHATTER_COUNT)
 
@@ -38,17 +40,9 @@ def measure_evidence_margin(order: Order, readings: Readings) -> float:
     has_service: bool = get_value(readings, "direction") != "other"
     is_form = len(order.select(Kind.LABEL)) >= MIN_FORM_LABEL_COUNT
     field_evidence = sum(
-        EVIDENCE_BY_FIELD.get(name, 0.0) for name, value in readings.items() if not _is_stray(value)
+        EVIDENCE_BY_FIELD.get(name, 0.0) for name, value in readings.items() if not is_stray_place(value)
     )
     evidence = (
         field_evidence + has_time + has_service + is_form - CHATTER_PENALTY * count_chatter(order, readings)
     )
     return evidence - (MIN_EVIDENCE if has_time or "pickup_date" in readings else MIN_UNSCHEDULED_EVIDENCE)
-
-
-def _is_stray(reading: Reading[object]) -> bool:
-    """Match an unknown word that was taken as a place for lack of another."""
-    token = reading.token
-    if token is None or token.kind is not Kind.PLACE:
-        return False
-    return not (token.tags - {"beside_direction"} or token.label or token.role)

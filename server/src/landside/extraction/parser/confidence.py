@@ -49,10 +49,17 @@ def doubt_fields(readings: Readings, reason_code: ReasonCode, *field_names: str)
     return readings | {name: readings[name].doubt(reason_code) for name in field_names if name in readings}
 
 
+def is_stray_place(reading: Reading[object]) -> bool:
+    """Match an unknown word that was taken as a place for lack of another."""
+    token = reading.token
+    if token is None or token.kind is not Kind.PLACE:
+        return False
+    return not (token.tags - {"beside_direction"} or token.label or token.role)
+
+
 def _is_complete(readings: Readings) -> bool:
     has_dest = "dest_text" in readings or get_value(readings, "direction") == "charter"
-    ends = (readings[name].token for name in ("origin_text", "dest_text") if name in readings)
-    has_stray_end = any(
-        end and end.kind is Kind.PLACE and not (end.tags or end.label or end.role) for end in ends
+    ends = [readings[name] for name in ("origin_text", "dest_text") if name in readings]
+    return (
+        has_dest and {"origin_text", "pickup_date"} <= readings.keys() and not any(map(is_stray_place, ends))
     )
-    return has_dest and not has_stray_end and "origin_text" in readings and "pickup_date" in readings

@@ -106,16 +106,20 @@ def _is_bare_latin_label(text: str, phrase: Phrase, separator: str, is_form: boo
     return phrase.starts_line and (is_form_line or {"pickup", "address"} <= phrase.tags)
 
 
+def _is_counted_noun(text: str, phrase: Phrase, separator: str) -> bool:
+    """Match the nouns of 大人4位 and "3 行李", which the count recognizer reads."""
+    if not separator:
+        return phrase.word_count == 1 and not phrase.tags.isdisjoint(COUNTED_TAGS)
+    precedes_number = text[phrase.end + 1 : phrase.end + 2].isdecimal()
+    return "luggage" in phrase.tags and _follows_number(text, phrase) and not precedes_number
+
+
 def _is_bare_han_label(text: str, phrase: Phrase, separator: str) -> bool:
-    is_unit = (
-        "luggage" in phrase.tags
-        and _follows_number(text, phrase)
-        and not text[phrase.end + 1 : phrase.end + 2].isdecimal()
-    )
-    is_counted_noun = (is_unit and bool(separator)) or (
-        not separator and phrase.word_count == 1 and not phrase.tags.isdisjoint(COUNTED_TAGS)
-    )
-    if phrase.end - phrase.start == 1 or is_counted_noun or "specified" in phrase.tags:
+    if (
+        phrase.end - phrase.start == 1
+        or "specified" in phrase.tags
+        or _is_counted_noun(text, phrase, separator)
+    ):
         return False
     if phrase.starts_line and separator:
         return True

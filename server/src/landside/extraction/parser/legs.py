@@ -15,6 +15,7 @@ PARTY_FIELDS = (
     "special_needs",
 )
 SHARED_FIELDS = (*PARTY_FIELDS, "vehicle_type", "payment_method")
+ROUND_TRIP_TAGS = ("round_trip", "outbound_leg", "return_leg")
 OPPOSITE_FIELDS = {"origin_text": "dest_text", "dest_text": "origin_text"}
 PLACE_FIELDS_BY_DIRECTION = {
     "to_airport": ["origin_text"],
@@ -23,42 +24,37 @@ PLACE_FIELDS_BY_DIRECTION = {
 }
 
 
-def complete_legs(orders: list[Order], readings: list[Readings]) -> None:
-    if len(orders) > 1 and (orders[0].has("bundle") or orders[-1].has("bundle")):
-        _complete_bundle(orders, readings)
-    if len(orders) != 2 or not _is_round_trip(orders, *readings):
-        return
-    for leg, other_leg in (readings, readings[::-1]):
-        shared_fields = [*SHARED_FIELDS, "fare"] if _is_priced_per_leg(other_leg) else SHARED_FIELDS
-        leg.update({name: other_leg[name] for name in shared_fields if name in other_leg and name not in leg})
-        _complete_places(leg, other_leg)
-        _complete_airport(leg, other_leg)
-    _review_shared_fare(*readings)
+def complete_legs(orders: list[Order], legs: list[Readings]) -> None:
+    is_bundle = len(orders) > 1 and (orders[0].has("bundle") or orders[-1].has("bundle"))
+    is_round_trip = len(orders) == 2 and _is_round_trip(orders, *legs)
+    if is_round_trip:
+        is_stated = any(order.has(*ROUND_TRIP_TAGS, "same_place", "goes_back") for order in orders)
+        _complete_leg(legs[0], legs[1], is_stated)
+        _complete_leg(legs[1], legs[0], is_stated)
+    # One car drives all the trips of a bundle.
+    if is_bundle and "vehicle_type" in legs[-1]:
+        for leg in legs:
+            leg.setdefault("vehicle_type", legs[-1]["vehicle_type"])
+    if is_bundle or is_round_trip:
+        _doubt_single_price(legs)
 
 
-def _complete_bundle(orders: list[Order], readings: list[Readings]) -> None:
-    """One car drives all the trips of a bundle, and a price that they share is that of all together."""
-    last = readings[-1]
-    is_one_price = (
-        "fare" in last
-        and all(leg.get("fare") == last["fare"] for leg in readings)
-        and not _is_priced_per_leg(last)
-    )
-    for leg in readings:
-        if "vehicle_type" in last:
-            leg.setdefault("vehicle_type", last["vehicle_type"])
-        if is_one_price:
-            leg["fare"] = leg["fare"].doubt("inferred", round(leg["fare"].value / len(orders), 2))
+def _complete_leg(leg: Readings, other_leg: Readings, is_round_trip_stated: bool) -> None:
+    shared_fields = [*SHARED_FIELDS, "fare"] if _is_priced_per_leg(other_leg) else SHARED_FIELDS
+    leg.update({name: other_leg[name] for name in shared_fields if name in other_leg and name not in leg})
+    for name in _list_place_fields(leg):
+        other = other_leg.get(OPPOSITE_FIELDS[name])
+        if other and (name not in leg or _is_vaguer(leg[name], other)):
+            leg[name] = other.doubt_unless(is_round_trip_stated or name in leg)
+    _complete_airport(leg, other_leg)
 
 
-def _review_shared_fare(outbound: Readings, inbound: Readings) -> None:
-    """A single price may be that of both legs together."""
-    fares = [leg["fare"] for leg in (outbound, inbound) if "fare" in leg]
-    if len({fare.token for fare in fares}) != 1 or _is_priced_per_leg(inbound):
-        return
-    for leg in (outbound, inbound):
-        if "fare" in leg:
-            leg["fare"] = leg["fare"].doubt("inferred", round(leg["fare"].value / 2, 2))
+def _doubt_single_price(legs: list[Readings]) -> None:
+    """A single price may be that of all legs together."""
+    priced_legs = [leg for leg in legs if "fare" in leg]
+    if len({leg["fare"].token for leg in priced_legs}) == 1 and not _is_priced_per_leg(priced_legs[0]):
+        for leg in priced_legs:
+            leg["fare"] = leg["fare"].doubt("inferred", round(leg["fare"].value / len(legs), 2))
 
 
 def _is_priced_per_leg(leg: Readings) -> bool:
@@ -74,7 +70,7 @@ def _is_round_trip(orders: list[Order], *legs: Readings) -> bool:
     directions = {get_value(leg, "direction") for leg in legs}
     if "charter" in directions:
         return False
-    if any(order.has("round_trip", "outbound_leg", "return_leg") for order in orders):
+    if any(order.has(*ROUND_TRIP_TAGS) for order in orders):
         return True
     names = {get_value(leg, "passenger_name") for leg in legs} - {None}
     if len(names) > 1 or directions not in ({"to_airport", "from_airport"}, {"other"}):
@@ -89,13 +85,6 @@ def _have_common_end(outbound: Readings, inbound: Readings) -> bool:
         for name, opposite in OPPOSITE_FIELDS.items()
     )
     return any(first and second and (first in second or second in first) for first, second in pairs)
-
-
-def _complete_places(leg: Readings, other_leg: Readings) -> None:
-    for name in _list_place_fields(leg):
-        other = other_leg.get(OPPOSITE_FIELDS[name])
-        if other and (name not in leg or _is_vaguer(leg[name], other)):
-            leg[name] = other
 
 
 def _is_vaguer(place: Reading[str], other: Reading[str]) -> bool:

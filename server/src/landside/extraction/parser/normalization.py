@@ -39,6 +39,7 @@ DIGIT_NAMES = ("zero", "one", "two", "three", "four", "five", "six", "seven", "e
 COUNT_NOUNS = frozenset({"people", "passengers", "pax", "adults", "bags", "suitcases", "cases"})
 
 DIGIT_EMOJI_PATTERN = re.compile(rf"\(({'|'.join(DIGIT_NAMES)})\)")
+NUMBER_STEM_PATTERN = re.compile(r"\b(?:zer|one|tw|th[iro]|fou|fort|fi[vfr]|se[vc]|six|eig|nin|ten|ele|hun)")
 WORD_PATTERN = re.compile(r"[a-z]+|[^a-z ]+")
 WHITESPACE_REWRITES = (
     (re.compile(r"  +"), " "),
@@ -171,7 +172,8 @@ class _Word(NumberToken):  # type: ignore[misc]
 
 
 def _find_number_words(text: str) -> Iterator[Replacement]:
-    words = list(WORD_PATTERN.finditer(text))
+    # The conversion calls back into Python for each word, so it is skipped where it has nothing to do.
+    words = list(WORD_PATTERN.finditer(text)) if NUMBER_STEM_PATTERN.search(text) else []
     tokens = [_Word(*pair) for pair in pairwise([*(word[0] for word in words), ""])]
     for number in find_numbers(tokens, "en", 0):
         first_word, last_word = words[number.start], words[number.end - 1]

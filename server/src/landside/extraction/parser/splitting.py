@@ -1,5 +1,6 @@
 """Stage 6: divides the tokens into orders, and gives each order the headings and closing lines it shares."""
 
+from collections.abc import Sequence
 from datetime import date
 from itertools import takewhile
 
@@ -19,10 +20,14 @@ class TooManyOrdersError(ValueError):
 
 
 class Order:
-    def __init__(self, tokens: list[Token], layers: list[list[Token]] | None = None) -> None:
+    def __init__(self, tokens: list[Token], shared_layers: Sequence[list[Token]] = ()) -> None:
+        """`shared_layers` are the headings and closing lines of a message with several orders."""
         self.tokens = tokens
-        # Where to look for a value: the order's own lines first, then headings and closing lines.
-        self.layers = layers or [tokens]
+        self.shared_layers = shared_layers
+        self.is_only_order = not shared_layers
+        heading, body = ([], tokens) if self.is_only_order else _split_heading(tokens)
+        # Where to look for a value, in order of precedence.
+        self.layers = [body] if self.is_only_order else [body, heading, *shared_layers]
         self._live_tokens = [token for token in tokens if not token.is_superseded]
         self._traits = {trait for token in self._live_tokens for trait in (token.kind, *token.tags)}
 
@@ -35,7 +40,7 @@ class Order:
 
     def find_tokens(self, *traits: str) -> list[Token]:
         """Return the tokens that have one of `traits`, from the first layer that has any."""
-        if len(self.layers) == 1:
+        if self.is_only_order:
             return self.select(*traits)
         return next((tokens for layer in self.layers if (tokens := select(layer, *traits))), [])
 
@@ -85,9 +90,9 @@ def _share_context(segments: list[list[Token]]) -> list[Order]:
     message_layers = [headings[0], _find_closing_lines(bodies[0], bodies[-1])]
     orders = []
     section_headings: list[list[Token]] = []
-    for tokens, heading, body in zip(segments, headings, bodies, strict=True):
+    for tokens, heading in zip(segments, headings, strict=True):
         shared_layers = [layer[-MAX_SHARED_TOKEN_COUNT:] for layer in section_headings + message_layers]
-        orders.append(Order(tokens, [body, heading, *shared_layers]))
+        orders.append(Order(tokens, shared_layers))
         if heading and not contains(heading, Kind.NAME, Kind.PHONE):
             section_headings = [heading, *section_headings][:MAX_SHARED_HEADING_COUNT]
     return orders

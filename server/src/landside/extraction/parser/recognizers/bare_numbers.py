@@ -55,10 +55,12 @@ def _classify_number(token: Token, leads_route: bool, has_time: bool) -> None:
 
 def _starts_address(token: Token) -> bool:
     """Match the number of "27 Elgin Crescent", but not that of "15/1 1430 Oxford St"."""
+    if not token.precedes(Kind.TEXT, Kind.KEYWORD) or not token.next.is_latin:
+        return False
     digits = token.text
     is_in_time_position = not token.label and (token.gap_before >= Gap.LINE or token.follows(Kind.DATE))
     is_time = is_in_time_position and len(digits) == 4 and digits.endswith(("0", "5"))
-    if is_time or digits.startswith("0") or not digits.isdecimal() or not token.next.is_latin:
+    if is_time or digits.startswith("0") or not digits.isdecimal():
         return False
     for index, word in enumerate(token.list_after(MAX_STREET_WORD_COUNT)):
         if word.is_a("street") and (index > 0 or word.is_a("landmark")):
@@ -69,7 +71,9 @@ def _starts_address(token: Token) -> bool:
 
 
 def _find_count_kind(token: Token) -> tuple[Kind, str] | None:
-    if not token.text.isdecimal() or token.value > MAX_COUNT or token.has_label(*MONEY_TAGS, "date", "time"):
+    if not token.label or token.has_label(*MONEY_TAGS, "date", "time"):
+        return None
+    if not token.text.isdecimal() or token.value > MAX_COUNT:
         return None
     options = [option for label, option in COUNT_KINDS_BY_LABEL.items() if label in token.label]
     # Under 人數/行李, the second number belongs to the second word.

@@ -26,6 +26,10 @@ INTRODUCED_NAME_PATTERN = compile_pattern(
 )
 FULL_NAME = r"(?P<name>{surname}(?!{han}?{title_after}){han}{2})"
 RELATED_NAME_PATTERN = compile_pattern(rf"{{relation}} ?{FULL_NAME}(?![路街区站])")
+# Some Japanese surnames are also districts: 田中.
+JAPANESE_NAME_PATTERN = compile_pattern(
+    r"(?P<name>(?<!{han}){japanese_surname}{han}(?![路街区镇站里馆店]){han})(?!{han})"
+)
 NAME_BEFORE_PHONE_PATTERN = compile_pattern(rf"(?<!{{han}}){FULL_NAME}[ (]{{0,2}}\Z")
 HAN_NAME_PATTERN = compile_pattern(r"{surname}{han}{1,2}")
 HAN_NAME_END_PATTERN = compile_pattern(r"{surname}{han}{0,2}\Z")
@@ -39,7 +43,7 @@ def recognize_stated_names(message: Message) -> None:
     message.claim_matches(
         lambda _, match: build_token(Kind.NAME, match.span("name"), "cued"), INTRODUCED_NAME_PATTERN
     )
-    message.claim_matches(_read_related_name, RELATED_NAME_PATTERN)
+    message.claim_matches(_read_related_name, RELATED_NAME_PATTERN, JAPANESE_NAME_PATTERN)
     message.claim_tokens(
         [_read_name_before_phone(message, phone) for phone in select(message.tokens, Kind.PHONE)]
     )
@@ -151,7 +155,7 @@ def _read_han_name(token: Token) -> Token | None:
         return build_token(Kind.NAME, span, tag)
     stands_alone = min(token.gap_before, token.gap_after) >= Gap.SPACE and not token.label
     is_route_end = token.follows(*ROUTE_CUES) or token.precedes("arrow", "to", "deliver")
-    is_full_name = len(token.text) == 3 or min(token.gap_before, token.gap_after) >= Gap.LINE
+    is_full_name = len(token.text) >= 3 or min(token.gap_before, token.gap_after) >= Gap.LINE
     return (
         build_token(Kind.NAME, span, "bare") if stands_alone and is_full_name and not is_route_end else None
     )
@@ -179,7 +183,13 @@ def _find_shape_tag(words: list[Token], is_given_name: bool) -> str | None:
     if first.follows("article") and last.precedes("group_noun"):
         return "bare"
     is_last_word = first.next is EDGE and first.gap_before >= Gap.SENTENCE
-    if is_given_name and (is_last_word or not first.previous.is_latin):
+    is_inside_han_text = not first.previous.is_latin
+    is_counted = (
+        first.gap_before is Gap.SPACE
+        and last.precedes(Kind.PASSENGERS)
+        and first.left.is_a("landmark", "known_area")
+    )
+    if (is_given_name and is_last_word) or (is_inside_han_text and (is_given_name or is_counted)):
         return "bare"
     # "collect Priyanka Rao from", "a car for Priyanka Rao"
     is_object = first.follows("beneficiary") or (first.follows("pickup") and last.precedes("from", "located"))

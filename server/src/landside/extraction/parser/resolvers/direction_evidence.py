@@ -133,13 +133,16 @@ def _weigh_circumstances(order: Order, airport: Token | None) -> Iterator[float]
     yield WORD_ORDER_WEIGHT * order.has("sign", Kind.SIGN)
     yield FLIGHT_CUE_WEIGHT * order.has("after_landing")
     if not order.has("arrival", "departure", "return_leg"):
-        yield WORD_ORDER_WEIGHT * _compare_tags(
-            order.layers[-2] if len(order.layers) > 1 else [], "arrival", "departure"
-        )
+        shared_tokens = [token for layer in order.shared_layers for token in layer]
+        yield WORD_ORDER_WEIGHT * _compare_tags(shared_tokens, "arrival", "departure")
     far_ends = [
         place for place in order.select("abroad") if place.role in ("origin", "dest") and place is not airport
     ]
     yield from (ROUTE_CUE_WEIGHT * AIRPORT_SIGNS_BY_ROLE[place.role] for place in far_ends[:1])
+    yield from _weigh_times(order)
+
+
+def _weigh_times(order: Order) -> Iterator[float]:
     times = order.select(Kind.TIME)
     # Whoever is met at the airport says when; a passenger who leaves may not know yet.
     yield -WEAK_CUE_WEIGHT * (not times and not order.has("arrival", "from_airport", "return_leg"))

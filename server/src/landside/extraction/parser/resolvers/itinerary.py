@@ -30,17 +30,7 @@ class Itinerary:
 
 def plan_transfer(places: list[Token], role: str) -> Itinerary:
     """Choose the end of an airport transfer that is not the airport; `role` says which end that is."""
-    candidates = [place for place in places if _weigh_role(place, role) > -OPPOSITE_LABEL_PENALTY]
-    # A bare city often only heads the districts in it.
-    if any(
-        has_evidence(place) and not is_bare_city(place) and _weigh_role(place, role) >= 0
-        for place in candidates
-    ):
-        candidates = [
-            place
-            for place in candidates
-            if not is_bare_city(place) or place.precedes("and") or place.follows("and")
-        ]
+    candidates = _list_end_candidates(places, role)
     if not candidates:
         return Itinerary()
     best = max(candidates, key=lambda place: _rank(place, role))
@@ -49,6 +39,15 @@ def plan_transfer(places: list[Token], role: str) -> Itinerary:
     stops = [place for place in places if (place in chain or _is_stop(place)) and place.text not in end.text]
     rival = _find_rival(places, [end, *stops], best, role)
     return Itinerary(end, None, stops, rival) if role == "origin" else Itinerary(None, end, stops, rival)
+
+
+def _list_end_candidates(places: list[Token], role: str) -> list[Token]:
+    candidates = [place for place in places if _weigh_role(place, role) > -OPPOSITE_LABEL_PENALTY]
+    # A bare city often only heads the districts in it.
+    cities = [city for city in filter(is_bare_city, candidates) if not contains(city.list_around(1), "and")]
+    others = [place for place in candidates if place not in cities]
+    has_better_place = any(has_evidence(place) and _weigh_role(place, role) >= 0 for place in others)
+    return others if has_better_place else candidates
 
 
 def plan_local_trip(places: list[Token]) -> Itinerary:

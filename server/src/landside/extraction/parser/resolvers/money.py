@@ -21,6 +21,8 @@ def resolve_money(order: Order, is_from_platform: bool) -> Readings:
         readings["payment_method"] = Reading("platform", paid)
     elif method := _read_payment_method(order):
         readings["payment_method"] = method
+    if (account := order.find_token("on_account")) and "collect" not in amounts and not order.has("cash"):
+        readings["passenger_payable_amount"] = Reading(Decimal(0), account)
     return _read_amount_paid(readings, amounts.get("deposit"), paid) | readings
 
 

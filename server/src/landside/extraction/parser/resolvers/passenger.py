@@ -32,12 +32,7 @@ DRIVER_NAME_PATTERN = compile_pattern(r".{1,3}{driver_title}")
 
 def resolve_passenger(message: Message, order: Order) -> Readings:
     readings: Readings = {}
-    layers = [names for names in map(_list_names, order.layers) if names]
-    names = next(
-        (names for names in layers if not all(name.is_a("signature") for name in names)),
-        layers[0] if layers else [],
-    )
-    name = max(names, key=_score_name, default=EDGE)
+    name = _choose_name(order)
     if name.is_a("signature") and _names_other_passenger(message):
         return {}
     if name is not EDGE:
@@ -46,6 +41,12 @@ def resolve_passenger(message: Message, order: Order) -> Readings:
     if phone := _read_phone(order, name):
         readings["passenger_phone"] = phone
     return readings
+
+
+def _choose_name(order: Order) -> Token:
+    """Return the best name of the first layer that has one, but a signature only as a last resort."""
+    names = [max(names, key=_score_name) for names in map(_list_names, order.layers) if names]
+    return min(names, key=lambda name: name.is_a("signature"), default=EDGE)
 
 
 def _names_other_passenger(message: Message) -> bool:

@@ -75,9 +75,8 @@ def _is_beside_route_word(place: Token) -> bool:
 
 
 def list_places(tokens: list[Token]) -> list[Token]:
-    return [place for place in select(tokens, Kind.PLACE) if score_place(place) >= MIN_SCORE][
-        :MAX_CANDIDATE_COUNT
-    ]
+    places = [place for place in select(tokens, Kind.PLACE) if score_place(place) >= MIN_SCORE]
+    return places[:MAX_CANDIDATE_COUNT]
 
 
 def list_unmarked_places(tokens: list[Token]) -> list[Token]:

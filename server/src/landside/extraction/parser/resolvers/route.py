@@ -60,12 +60,12 @@ def _find_fallback_places(order: Order, airport: Token | None) -> list[Token]:
             return places
     if other_airports := [other for other in order.select(Kind.AIRPORT) if _is_other_airport(other, airport)]:
         return other_airports[:1]
-    is_return_leg = len(order.layers) > 1 and order.has("return_leg", "same_place")
+    is_return_leg = not order.is_only_order and order.has("return_leg", "same_place")
     return [] if is_return_leg else _exclude_airport(list_unmarked_places(order.tokens), airport)
 
 
 def _find_shared_origin(order: Order) -> Token | None:
-    places = (place for layer in order.layers[2:] for place in list_places(layer))
+    places = (place for layer in order.shared_layers for place in list_places(layer))
     return next((place for place in places if place.role in ("origin", "located")), None)
 
 

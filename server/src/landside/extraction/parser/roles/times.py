@@ -31,6 +31,10 @@ ROLES_BY_CUE = {
     "flight": "flight",
 }
 
+# Enough for 100 orders. The bound limits the time spent on a text that consists of times.
+MAX_TIME_COUNT = 800
+MAX_NEIGHBOR_DISTANCE = 24
+
 # The distance from a time to a cue is the sum of the costs of the gaps and tokens between them.
 MAX_CUE_TOKEN_COUNT = 10
 COSTS_BY_GAP = {Gap.NONE: 0.0, Gap.SPACE: 0.1, Gap.CLAUSE: 2.5}
@@ -47,7 +51,6 @@ TRANSPARENT_TRAITS = (
     "connector",
 )
 TRANSPARENT_COST = 0.3
-MAX_NEIGHBOR_DISTANCE = 24
 MAX_COST = 6.0
 MAX_FLIGHT_WORD_COST = 3.0
 MAX_FOLLOWING_LATIN_COST = 1.5
@@ -65,7 +68,7 @@ class _Link(NamedTuple):
 def assign_time_roles(tokens: list[Token]) -> None:
     for day in select(tokens, Kind.DATE):
         day.role = "range_end" if _ends_range(day) else None
-    times = select(tokens, Kind.TIME)
+    times = select(tokens, Kind.TIME)[:MAX_TIME_COUNT]
     for time in times:
         time.role = _find_adjacent_role(time)
     _link_cues([time for time in times if time.role is None])

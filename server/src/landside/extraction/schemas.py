@@ -17,6 +17,9 @@ ReasonCode = Literal[
     "half_day_guessed",  # A 12-hour time without a period of the day.
     "date_order_guessed",  # A numeric date that is valid as both day/month and month/day.
     "date_rolled_over",  # A date in the last 30 days, moved to the next year.
+    "date_in_past",  # A date whose written year puts it more than 30 days in the past.
+    "clock_change",  # A local time that daylight saving skips or repeats.
+    "foreign_currency",  # An amount in a currency other than that of the driver's country.
     "weekday_mismatch",  # The written weekday is not the written date's weekday.
     "speech_recognition",  # Read from a transcript.
     "text_recognition",  # Read from OCR output.

@@ -5,6 +5,7 @@ from landside.geo.airports import get_airport, get_country_code, load_airport_in
 from landside.geo.mentions import AirportMention, PlaceMention, find_airport_mentions, find_place_mentions
 from landside.geo.place import Coordinates, Place, PlaceKind
 from landside.geo.search import load_search_index
+from landside.geo.world_cities import get_currency_code
 
 __all__ = [
     "AirportMention",
@@ -16,6 +17,7 @@ __all__ = [
     "find_place_mentions",
     "get_airport",
     "get_country_code",
+    "get_currency_code",
     "preload_gazetteer",
     "resolve_address",
 ]

@@ -129,3 +129,8 @@ def test_booking_timestamp_is_not_the_pickup():
     text = "預訂時間：2027-01-12 08:58\n用車：2027-01-20 05:30\n板橋送機"
 
     assert parse_fields(text)["pickupAt"] == "2027-01-20 05:30"
+
+
+@pytest.mark.parametrize("address", ["和平東路二段100號", "安和路一段5號", "至善路二段221號"])
+def test_keeps_a_cue_character_of_a_street_name(address):
+    assert parse_fields(f"1/20 08:00 {address} 送機 桃機")["originText"] == address

@@ -124,3 +124,14 @@ def test_cancellation_policy_cancels_nothing():
 )
 def test_finds_no_order_in_chatter(text):
     assert parse_all(text) == []
+
+
+@pytest.mark.parametrize("text", ["1/20的車不要取消 照舊", "1/20 王先生 別取消"])
+def test_a_negated_cancellation_cancels_nothing(text):
+    assert "cancel" not in [order.intent for order in parse_all(text)]
+
+
+def test_two_cars_at_one_time_on_one_route_are_two_orders():
+    orders = parse_all("1/20 05:30 送機 板橋 桃機 4人 1100\n1/20 05:30 送機 板橋 桃機 7人 1500")
+
+    assert [order.extracted.pax_count for order in orders] == [4, 7]

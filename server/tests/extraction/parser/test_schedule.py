@@ -124,3 +124,8 @@ def test_times_are_in_the_device_time_zone():
 
 def test_ignores_the_send_time_of_a_chat_line():
     assert parse_fields("08:41 小美 1/20 早上6點 內湖送機")["pickupAt"] == "2027-01-20 06:00"
+
+
+@pytest.mark.parametrize("text", ["明年3月5日", "明年 3/5"])
+def test_next_year_sets_the_year(text):
+    assert parse_date(text, build_context()).value == date(2028, 3, 5)

@@ -20,6 +20,7 @@ export type Highlights = Partial<Record<FieldName, Highlight>>;
 const DATE_REASONS: readonly HintReasonCode[] = [
   'date_order_guessed',
   'date_rolled_over',
+  'date_in_past',
   'weekday_mismatch',
 ];
 const RECOGNITION_REASONS: readonly HintReasonCode[] = ['speech_recognition', 'text_recognition'];

@@ -84,6 +84,9 @@ def _resolve_month_day(written: WrittenDate, today: date) -> Reading[date] | Non
     last_year = next(_list_dates(range(day.year - 1, day.year), day.month, day.day), None)
     if last_year and not written.year and today - last_year <= RECENT_PAST:
         return Reading(day, reason_code="date_rolled_over", alternative=last_year)
+    if today - day > RECENT_PAST:
+        next_occurrence = _find_next_occurrence(WrittenDate(), (day.month, day.day), today)
+        return Reading(day, reason_code="date_in_past", alternative=next_occurrence)
     if written.weekday is not None and not matching_days:
         nearest = day + timedelta(days=(written.weekday - day.weekday() + 3) % 7 - 3)
         return Reading(day, reason_code="weekday_mismatch", alternative=nearest)

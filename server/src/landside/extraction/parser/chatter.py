@@ -36,7 +36,8 @@ def measure_evidence_margin(order: Order, readings: Readings) -> float:
     """Return by how much the evidence exceeds the least that an order has."""
     if "direction" not in readings:
         return -MIN_EVIDENCE
-    has_time = "pickup_at" in readings or "flight_at" in readings
+    has_undated_time = order.has("unusable_date") and order.has(Kind.TIME)
+    has_time = "pickup_at" in readings or "flight_at" in readings or has_undated_time
     has_service: bool = get_value(readings, "direction") != "other"
     is_form = len(order.select(Kind.LABEL)) >= MIN_FORM_LABEL_COUNT
     field_evidence = sum(

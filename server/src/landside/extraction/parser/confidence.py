@@ -13,7 +13,10 @@ CONFIDENCE_BY_REASON: dict[ReasonCode, float] = {
     "half_day_guessed": 0.6,
     "date_order_guessed": 0.6,
     "conflicting_values": 0.55,
+    "clock_change": 0.55,
+    "foreign_currency": 0.55,
     "weekday_mismatch": 0.5,
+    "date_in_past": 0.4,
     "date_rolled_over": 0.4,
 }
 PLACE_FIELDS = ("origin_text", "dest_text", "stops")

@@ -4,7 +4,7 @@ from functools import cached_property
 from typing import Literal
 from zoneinfo import ZoneInfo
 
-from landside.geo.gazetteer import get_country_code
+from landside.geo.gazetteer import get_country_code, get_currency_code
 
 InputKind = Literal["text", "image", "speech"]
 
@@ -39,3 +39,7 @@ class ParseContext:
     def country_code(self) -> str | None:
         """The country in which the driver works: that of the time zone, else that of the locale."""
         return get_country_code(self.time_zone.key) or self.locale_region
+
+    @cached_property
+    def currency_code(self) -> str | None:
+        return get_currency_code(self.country_code) if self.country_code else None

@@ -22,6 +22,7 @@ MIN_CONFIDENT_MARGIN = 2.5
 PLACE_FIELDS = ("origin_text", "dest_text")
 TRIP_FIELDS = ("pickup_at", "flight_no", *PLACE_FIELDS)
 PASSENGER_FIELDS = ("passenger_name", "passenger_phone")
+CAR_FIELDS = {"pax_count", "vehicle_type", "fare"}
 CHANGEABLE_FIELDS = (*TRIP_FIELDS, "pickup_date", "pax_count", "luggage_count", "fare", "terminal")
 
 
@@ -92,4 +93,6 @@ def _replaces(later: ClassifiedOrder, order: ClassifiedOrder) -> bool:
     if not _agree(later.readings, order.readings, "direction", *PASSENGER_FIELDS):
         return False
     is_resent = later.intent == "update" and bool(later.readings.keys() & PASSENGER_FIELDS)
-    return is_resent or _agree(later.readings, order.readings, "pickup_date", *TRIP_FIELDS)
+    # Two cars can share a time and a route, so a repetition must not contradict the order.
+    shared_fields = later.readings.keys() & order.readings.keys() & CAR_FIELDS
+    return is_resent or _agree(later.readings, order.readings, "pickup_date", *TRIP_FIELDS, *shared_fields)

@@ -30,7 +30,7 @@ POSTCODE_PATTERNS = {
     "SG": compile_pattern(r"(?:\bs\(?|singapore )\d{6}\b\)?|#\d\d-\d{2,4}"),
 }
 # Streets are named after common words, as 自由路 and 成功路 are, but not after the route cues.
-STREET_STEM = r"(?:(?![到去在从接送往至住的是和跟搭坐机]){han}){2}"
+STREET_STEM = r"(?:{cue_like_street_stem}|(?:(?![到去在从接送往至住的是和跟搭坐机]){han}){2})"
 STREET_PATTERN = compile_pattern(rf"{STREET_STEM}[东西南北中]?{{han_small}}?(?:路|街|大道)(?![线上况程费])")
 TAGS_BY_PLACE_KIND = {
     PlaceKind.CITY: ("known_area", "city"),

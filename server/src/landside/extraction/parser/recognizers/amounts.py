@@ -4,8 +4,8 @@ from decimal import Decimal
 
 from landside.extraction.parser.message import Match, Message
 from landside.extraction.parser.numerals import parse_decimal, parse_integer
-from landside.extraction.parser.tokens import Kind, Token
-from landside.extraction.parser.vocabulary import compile_pattern
+from landside.extraction.parser.tokens import Kind, Token, build_token
+from landside.extraction.parser.vocabulary import compile_pattern, get_term_value
 
 SCALES = {"k": 1_000, "万": 10_000}
 
@@ -19,6 +19,7 @@ CURRENCY_PATTERNS = (
     compile_pattern(r"(?=\d)(?<!\d )(?<![\w:.,])(?P<number>[1-9] [1-9]\d) {currency_suffix}"),
     compile_pattern(r"(?=\d){number_start}(?P<number>{decimal})(?: ?{currency_suffix}|[$€])"),
 )
+CURRENCY_NAME_PATTERN = compile_pattern(r"{currency}")
 HAN_NUMBER = r"(?:{han_small}|(?<!\d)\d)[百千万](?:{han_number}|\d(?!\d))?"
 HAN_PATTERN = compile_pattern(
     rf"{{digit_ahead}}(?P<number>{HAN_NUMBER})(?![里华豪丽怡禧货]){{currency_suffix}}?"
@@ -37,14 +38,20 @@ def recognize_amounts(message: Message) -> None:
     message.claim_matches(_read_han_amount, HAN_PATTERN)
 
 
-def _read_amount(_: Message, match: Match) -> Token:
-    return Token(Kind.AMOUNT, *match.span(), parse_decimal(match["number"]))
+def _build_amount(message: Message, match: Match, value: Decimal) -> Token:
+    currency, local_code = CURRENCY_NAME_PATTERN.search(match[0]), message.context.currency_code
+    is_foreign = currency and local_code and get_term_value("currency", currency[0]) != local_code
+    return build_token(Kind.AMOUNT, match.span(), *(["foreign_currency"] if is_foreign else []), value=value)
 
 
-def _read_scaled_amount(_: Message, match: Match) -> Token:
-    return Token(Kind.AMOUNT, *match.span(), parse_decimal(match["number"]) * SCALES[match["scale"]])
+def _read_amount(message: Message, match: Match) -> Token:
+    return _build_amount(message, match, parse_decimal(match["number"]))
 
 
-def _read_han_amount(_: Message, match: Match) -> Token | None:
+def _read_scaled_amount(message: Message, match: Match) -> Token:
+    return _build_amount(message, match, parse_decimal(match["number"]) * SCALES[match["scale"]])
+
+
+def _read_han_amount(message: Message, match: Match) -> Token | None:
     value = parse_integer(match["number"])
-    return Token(Kind.AMOUNT, *match.span(), Decimal(value)) if value else None
+    return _build_amount(message, match, Decimal(value)) if value else None

@@ -4,7 +4,7 @@ from landside.extraction.parser.calendar import WrittenDate
 from landside.extraction.parser.message import Match, Message
 from landside.extraction.parser.numerals import parse_integer
 from landside.extraction.parser.recognizers.relative_dates import build_date
-from landside.extraction.parser.tokens import Token
+from landside.extraction.parser.tokens import Kind, Token, build_token
 from landside.extraction.parser.vocabulary import compile_pattern, find_term_value, get_term_value
 
 ROC_YEAR_OFFSET = 1911
@@ -43,10 +43,15 @@ COMPACT_PATTERN = compile_pattern(
 )
 FOLLOWING_TIME_PATTERN = compile_pattern(r" (?:\d\d?:\d\d|0\d{3}|\d{4}(?= ?{han}))")
 ORDER_HINT_PATTERN = compile_pattern(r"(?P<first>dd|mm)[/.-](?:mm|dd).{0,12}\Z")
+LUNAR_PATTERN = compile_pattern(
+    r"{lunar_calendar} ?(?:(?:\d\d?|{han_small}|[正腊]) ?[月/] ?)?初?(?:\d\d?|{han_small})[日号]?"
+)
+NEXT_YEAR_PATTERN = compile_pattern(r"{next_year}[ ,]{0,2}\Z")
 HOLIDAY_PATTERN = compile_pattern(r"{holiday}")
 
 
 def recognize_dates(message: Message) -> None:
+    message.claim_matches(_read_unusable_date, LUNAR_PATTERN)
     message.claim_matches(_read_month_day, *MONTH_DAY_PATTERNS)
     message.claim_matches(_read_numeric, *NUMERIC_PATTERNS)
     message.claim_matches(_read_dotted, DOTTED_PATTERN)
@@ -65,8 +70,20 @@ def _parse_year(match: Match) -> int | None:
 
 def _build_month_day(message: Message, match: Match, *month_days: tuple[int, int]) -> Token | None:
     valid_month_days = tuple(dict.fromkeys(month_day for month_day in month_days if _is_valid(*month_day)))
-    written = WrittenDate(valid_month_days, _parse_year(match))
-    return build_date(message, match, written) if valid_month_days else None
+    if not valid_month_days:
+        is_past_month_end = any(_is_valid(month, 1) and _is_valid(1, day) for month, day in month_days)
+        return _read_unusable_date(message, match) if is_past_month_end else None
+    next_year = message.search_before(match.start(), NEXT_YEAR_PATTERN)
+    year = _parse_year(match) or (message.context.today.year + 1 if next_year else None)
+    token = build_date(message, match, WrittenDate(valid_month_days, year))
+    if next_year and message.is_unclaimed(*next_year.span()):
+        token.start = next_year.start()
+    return token
+
+
+def _read_unusable_date(_: Message, match: Match) -> Token:
+    """Claim a lunar date or 2月30日, so that no part of it is read as another date."""
+    return build_token(Kind.REMARK, match.span(), "unusable_date")
 
 
 def _read_month_day(message: Message, match: Match) -> Token | None:

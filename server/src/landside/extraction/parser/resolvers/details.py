@@ -51,7 +51,7 @@ def _find_notes(order: Order) -> Iterator[Range]:
         if label.next.line_index == label.line_index or label.next.has_label("notes"):
             yield label.value
     for remark in order.select(Kind.REMARK, "reference"):
-        if any(map(str.isdecimal, remark.text)):
+        if remark.is_a("unusable_date") or any(map(str.isdecimal, remark.text)):
             yield remark.start, remark.end
     for amount in order.select(Kind.AMOUNT):
         if amount.role in NOTED_AMOUNT_ROLES:

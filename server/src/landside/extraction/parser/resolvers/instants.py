@@ -40,7 +40,7 @@ class InstantReader:
     def read_day(self, time: Token | None) -> Reading[date] | None:
         token = self._find_date(time)
         if token is None:
-            return self._previous_day
+            return None if self._order.has("unusable_date") else self._previous_day
         trip_day = self._previous_day
         if token.value.is_relative_to_trip:
             trip_day = next(filter(None, self._days.values()), trip_day)
@@ -54,6 +54,8 @@ class InstantReader:
             return None
         offset = resolve_time(time.value, self._find_period(time))
         day = self.read_day(time)
+        if day is None and self._order.has("unusable_date"):
+            return None
         instant = self._combine(day.value if day else self._context.today, offset.value)
         is_past = instant < self._context.local_now
         if day is None:
@@ -65,11 +67,9 @@ class InstantReader:
             return Reading(instant, time, day.reason_code, alternative)
         if offset.alternative is not None:
             return Reading(instant, time, offset.reason_code, self._combine(day.value, offset.alternative))
-        return (
-            Reading(instant, time, "inferred", instant - DAY)
-            if offset.value >= DAY
-            else Reading(instant, time)
-        )
+        if offset.value >= DAY:
+            return Reading(instant, time, "inferred", instant - DAY)
+        return _doubt_clock_change(Reading(instant, time))
 
     def is_date_of_flight(self, pickup: Token | None, flight: Token | None) -> bool:
         """Tell which of two times that share a date the date was written for."""
@@ -118,6 +118,12 @@ class InstantReader:
             if token.start >= self._order.tokens[0].start and (period := PERIOD_PATTERN.search(token.text)):
                 return get_term_value("period", period[0])
         return None
+
+
+def _doubt_clock_change(instant: Reading[datetime]) -> Reading[datetime]:
+    """A local time that daylight saving skips or repeats has two UTC offsets."""
+    is_unique = instant.value.replace(fold=1).utcoffset() == instant.value.utcoffset()
+    return instant if is_unique else instant.doubt("clock_change")
 
 
 def _measure_distance(day: Token, time: Token | None) -> tuple[int, ...]:

@@ -5,18 +5,20 @@ from decimal import Decimal
 from landside.extraction.parser.reading import Reading, Readings, get_value
 from landside.extraction.parser.splitting import Order
 from landside.extraction.parser.tokens import Kind, Token, select
+from landside.extraction.schemas import ReasonCode
 
 AmountsByRole = dict[str | None, Reading[Decimal]]
 
 FARE_ROLES = ("payout", "total", "fare", None)
+COMMISSION_UNIT = 100
 PAYMENT_METHODS = ("platform", "cash", "transfer", "card")
 
 
 def resolve_money(order: Order, is_from_platform: bool) -> Readings:
     layers = map(_read_amounts, order.layers)
     amounts = next((amounts for amounts in layers if amounts.keys() - {"surcharge"}), {})
-    readings = _read_shares(amounts)
-    paid = order.find_token("paid")
+    readings = _scale_commission(_read_shares(amounts))
+    paid = next((cue for cue in order.find_tokens("paid") if not cue.follows("negation")), None)
     if paid and is_from_platform and not order.find_token("cash"):
         readings["payment_method"] = Reading("platform", paid)
     elif method := _read_payment_method(order):
@@ -38,7 +40,8 @@ def _choose_amount(candidates: list[Token]) -> Reading[Decimal]:
     candidates = [amount for amount in candidates if not amount.is_a("unmarked")] or candidates
     first, last = candidates[0], candidates[-1]
     amount = last if not first.label and first.line_index != last.line_index else first
-    return Reading(amount.value, amount).contest(other.value for other in candidates)
+    reason_code: ReasonCode | None = "foreign_currency" if amount.is_a("foreign_currency") else None
+    return Reading(amount.value, amount, reason_code).contest(other.value for other in candidates)
 
 
 def _read_shares(amounts: AmountsByRole) -> Readings:
@@ -57,6 +60,15 @@ def _read_shares(amounts: AmountsByRole) -> Readings:
         return readings
     is_stated_total = role == "total" or bool(fare.token and fare.token.label)
     return readings | {"fare": fare.doubt_unless(is_stated_total or "surcharge" not in amounts)}
+
+
+def _scale_commission(readings: Readings) -> Readings:
+    """Dispatch groups write a commission in hundreds: 回2 is 200."""
+    commission, fare = readings.get("commission_amount"), get_value(readings, "fare")
+    if commission is None or fare is None or not 0 < commission.value * COMMISSION_UNIT < fare:
+        return readings
+    scaled = Reading(commission.value * COMMISSION_UNIT, commission.token, "inferred", commission.value)
+    return readings | {"commission_amount": scaled}
 
 
 def _divide_fare(price: Reading[Decimal], collected: Reading[Decimal], is_payout: bool) -> Readings:

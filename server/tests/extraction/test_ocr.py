@@ -74,6 +74,13 @@ def test_reads_a_skewed_and_shadowed_printout():
     assert read_fixture("printout.webp") == ["日期:1/1506:30", "航班:BR198", "地址:台北市信義區松仁路88號"]
 
 
+@pytest.mark.parametrize("degrees", [90, 180, 270])
+def test_reads_a_printout_that_is_rotated_without_exif(degrees):
+    photo = Image.open(FIXTURES_DIRECTORY / "printout.webp").rotate(degrees, expand=True)
+
+    assert "航班:BR198" in read_lines(encode_image(photo))
+
+
 def test_reads_a_skewed_scan():
     lines = ["Flight BR198 lands at Terminal 2", "Drop off at the Grand Hyatt Taipei"]
     scan = draw_text(lines).rotate(-4, Image.Resampling.BICUBIC, fillcolor="white")

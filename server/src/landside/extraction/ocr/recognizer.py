@@ -1,11 +1,13 @@
 """The built-in `TextRecognizer`."""
 
 from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from itertools import repeat
 
 from landside.extraction.ocr.chat import drop_bubble_times, find_bubble_ids, select_message_lines
 from landside.extraction.ocr.glyphs import Glyph, find_glyphs, measure_text_height
 from landside.extraction.ocr.lines import find_lines
+from landside.extraction.ocr.orientation import read_in_any_orientation
 from landside.extraction.ocr.page import Page, build_screenshot_page
 from landside.extraction.ocr.photo import build_photo_page, has_flat_color, is_skewed
 from landside.extraction.ocr.strips import draw_strip, scale_strip
@@ -20,16 +22,20 @@ _MAX_LINE_COUNT_FOR_TWO_READINGS = 150
 
 class TesseractRecognizer:
     def recognize_text(self, image: Pixels, locale: str) -> RecognizedText:
-        page, glyphs = _separate_text(image)
-        text_height = measure_text_height([glyph.box for glyph in glyphs])
-        bubble_ids = find_bubble_ids(page, glyphs)
-        glyphs = drop_bubble_times(page, glyphs, bubble_ids, text_height)
-        lines = select_message_lines(page, find_lines(glyphs, text_height), bubble_ids)
-        if not lines:
-            return RecognizedText("")
-        strips = [draw_strip(page, line, text_height) for line in lines]
-        readings = _read_lines(strips, text_height, _select_model(locale))
-        return assemble_text(lines, readings, {key: page.regions[key] for key in bubble_ids}, page.width)
+        return read_in_any_orientation(image, partial(_read_upright_image, model=_select_model(locale)))
+
+
+def _read_upright_image(image: Pixels, model: str) -> RecognizedText:
+    page, glyphs = _separate_text(image)
+    text_height = measure_text_height([glyph.box for glyph in glyphs])
+    bubble_ids = find_bubble_ids(page, glyphs)
+    glyphs = drop_bubble_times(page, glyphs, bubble_ids, text_height)
+    lines = select_message_lines(page, find_lines(glyphs, text_height), bubble_ids)
+    if not lines:
+        return RecognizedText("")
+    strips = [draw_strip(page, line, text_height) for line in lines]
+    readings = _read_lines(strips, text_height, model)
+    return assemble_text(lines, readings, {key: page.regions[key] for key in bubble_ids}, page.width)
 
 
 def _separate_text(image: Pixels) -> tuple[Page, list[Glyph]]:

@@ -134,6 +134,18 @@ def test_flags_a_value_that_the_parser_reads_differently(extract):
     assert body["hints"] == {"paxCount": {"reasonCode": "conflicting_values"}}
 
 
+def test_flags_a_time_that_falls_on_the_next_day(extract):
+    body = extract({"pickup_date": "1/20", "pickup_time": "晚上12點"}, text="1/20 晚上12點 板橋送機")
+
+    assert "pickupAt" in body["hints"]
+
+
+def test_flags_a_fare_in_a_foreign_currency(extract):
+    body = extract({"fare": 50}, text="1/20 05:30 板橋送機 USD 50")
+
+    assert body["hints"] == {"fare": {"reasonCode": "foreign_currency"}}
+
+
 def test_leaves_out_a_value_that_fails_validation(extract):
     order = {
         "fare": 1200,

@@ -19,6 +19,8 @@ _EXACT_FIELDS = frozenset(
     {"pickup_at", "pickup_date", "direction", "airport", "flight_no", "passenger_phone"}
     | {"pax_count", "luggage_count", "child_seats", "fare"}
 )
+# These doubts concern the value itself, so the model's agreement does not remove them.
+_READER_INDEPENDENT_REASONS = ("clock_change", "foreign_currency")
 _IDENTIFYING_FIELDS = ("flight_no", "passenger_name", "passenger_phone")
 
 
@@ -42,7 +44,10 @@ def convert_orders(
 def _compare_value(name: str, checked: CheckedValue, parsed: ExtractedOrder) -> CheckedValue:
     """The parser reads what a quote cannot prove, such as 兩位 as 2 or 接機 as a direction."""
     parsed_value = getattr(parsed.extracted, name)
-    if parsed_value is None or to_camel(name) in parsed.hints:
+    hint = parsed.hints.get(to_camel(name))
+    if hint and hint.reason_code in _READER_INDEPENDENT_REASONS and parsed_value == checked.value:
+        return replace(checked, reason_code=hint.reason_code)
+    if parsed_value is None or hint:
         return checked
     if parsed_value == checked.value:
         return CheckedValue(checked.value, checked.span or parsed.spans.get(to_camel(name)))

@@ -2,7 +2,7 @@
 
 from datetime import date, time
 
-from landside.extraction.parser.calendar import convert_to_clock, resolve_date, resolve_time
+from landside.extraction.parser.calendar import DAY, convert_to_clock, resolve_date, resolve_time
 from landside.extraction.parser.context import ParseContext
 from landside.extraction.parser.intent import classify_orders
 from landside.extraction.parser.labels import recognize_labels
@@ -57,4 +57,6 @@ def parse_time(text: str, context: ParseContext) -> Reading[time] | None:
         return None
     offset = resolve_time(times[0].value)
     alternative = None if offset.alternative is None else convert_to_clock(offset.alternative)
-    return Reading(convert_to_clock(offset.value), reason_code=offset.reason_code, alternative=alternative)
+    clock = Reading(convert_to_clock(offset.value), reason_code=offset.reason_code, alternative=alternative)
+    # 晚上12點 is on the day after the written date, which a clock time cannot express.
+    return clock.doubt_unless(offset.value < DAY)

@@ -14,4 +14,6 @@ class StallingTranscriber:
 
 
 config = load_config()
-celery = create_app(config, replace(build_services(config), transcriber=StallingTranscriber())).extensions["celery"]
+celery = create_app(config, replace(build_services(config), transcriber=StallingTranscriber())).extensions[
+    "celery"
+]

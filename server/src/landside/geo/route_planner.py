@@ -72,16 +72,16 @@ def _are_same_point(first: Coordinates, second: Coordinates) -> bool:
 def _locate_endpoints(request: RouteRequest, street_search: StreetSearch | None) -> tuple[Location, Location]:
     """Without a home base, each end is the reference point for the other's name."""
     home = request.near.coordinates if request.near else None
-    origin = _locate(request.origin, home or request.dest.coordinates, street_search)
-    dest = _locate(request.dest, home or (origin.coordinates if origin else None), street_search)
+    origin = _locate_endpoint(request.origin, home or request.dest.coordinates, street_search)
+    dest = _locate_endpoint(request.dest, home or (origin.coordinates if origin else None), street_search)
     if home is None and dest and not request.dest.coordinates:
-        origin = _locate(request.origin, dest.coordinates, street_search)
+        origin = _locate_endpoint(request.origin, dest.coordinates, street_search)
     if origin is None or dest is None:
         raise UnresolvedPlaceError([name for name, end in [("origin", origin), ("dest", dest)] if not end])
     return origin, dest
 
 
-def _locate(
+def _locate_endpoint(
     endpoint: RouteEndpoint, near: Coordinates | None, street_search: StreetSearch | None
 ) -> Location | None:
     text = endpoint.text or ""
@@ -89,7 +89,7 @@ def _locate(
         return Location(endpoint.coordinates, _identify_place(endpoint.coordinates, text))
     place = resolve_address(text, near)
     if street_search and (place is None or place.kind.is_area):
-        place = _geocode(text, place.coordinates if place else near, street_search) or place
+        place = _geocode_address(text, place.coordinates if place else near, street_search) or place
     return Location(place.coordinates, place) if place else None
 
 
@@ -99,7 +99,7 @@ def _identify_place(coordinates: Coordinates, text: str) -> Place | None:
     return next((place for place in candidates if _are_same_point(place.coordinates, coordinates)), None)
 
 
-def _geocode(text: str, near: Coordinates | None, street_search: StreetSearch) -> Place | None:
+def _geocode_address(text: str, near: Coordinates | None, street_search: StreetSearch) -> Place | None:
     """Accept only a nearby result that `text` names, because a geocoder also returns lookalikes."""
     text_key = build_key(text)
     for place in street_search.search_streets(text, near, "en" if text.isascii() else "zh"):

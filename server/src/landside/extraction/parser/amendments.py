@@ -4,9 +4,8 @@ from copy import copy
 from datetime import timedelta
 
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, contains, select
+from landside.extraction.parser.tokens import EDGE, SCHEDULE_KINDS, Gap, Kind, Token, contains, select
 
-SCHEDULE_KINDS = (Kind.TIME, Kind.DATE, Kind.FLIGHT)
 CHANGEABLE_KINDS = (*SCHEDULE_KINDS, Kind.PASSENGERS, Kind.LUGGAGE, Kind.AMOUNT, Kind.TERMINAL, Kind.AIRPORT)
 MAX_CLAUSE_LENGTH = 10
 MAX_CUE_COUNT = 20
@@ -83,10 +82,10 @@ def restore_old_order(order: Order) -> Order:
         # The date of "change the pick-up on 3 May" is not new.
         values = [] if is_heading else select(cue.list_after(8), *SCHEDULE_KINDS)
         new_tokens.update(value for value in values if not value.follows("topic"))
-    return Order([_revive(token) for token in order.tokens if token not in new_tokens])
+    return Order([_restore_token(token) for token in order.tokens if token not in new_tokens])
 
 
-def _revive(token: Token) -> Token:
-    revived = copy(token)
-    revived.is_superseded = False
-    return revived
+def _restore_token(token: Token) -> Token:
+    restored = copy(token)
+    restored.is_superseded = False
+    return restored

@@ -41,7 +41,7 @@ def add_coordinates(values: dict[str, Any]) -> dict[str, Any]:
     airport_end_field = AIRPORT_END_FIELDS.get(values.get("direction", "")) if near else None
     located = dict(values)
     for text_field, (lat_field, lng_field) in COORDINATE_FIELDS.items():
-        point = near if text_field == airport_end_field else _locate(values.get(text_field), near)
+        point = near if text_field == airport_end_field else _locate_address(values.get(text_field), near)
         if point:
             located |= {lat_field: point.lat, lng_field: point.lng}
             near = near or point
@@ -51,7 +51,7 @@ def add_coordinates(values: dict[str, Any]) -> dict[str, Any]:
 
 
 def _build_stop(text: str, near: Coordinates | None) -> ExtractedStop:
-    point = _locate(text, near)
+    point = _locate_address(text, near)
     return ExtractedStop(text=text, lat=point.lat, lng=point.lng) if point else ExtractedStop(text=text)
 
 
@@ -60,9 +60,9 @@ def _locate_airport(code: str, terminal: str | None) -> Coordinates | None:
     airport = get_airport(code)
     if airport is None:
         return None
-    return _locate(_name_airport(code, terminal, "en"), airport.coordinates) or airport.coordinates
+    return _locate_address(_name_airport(code, terminal, "en"), airport.coordinates) or airport.coordinates
 
 
-def _locate(text: str | None, near: Coordinates | None) -> Coordinates | None:
+def _locate_address(text: str | None, near: Coordinates | None) -> Coordinates | None:
     place = resolve_address(text, near) if text else None
     return place.coordinates if place else None

@@ -19,11 +19,11 @@ from landside.extraction.parser.tokens import Token
 from landside.extraction.schemas import Intent
 
 MIN_CONFIDENT_MARGIN = 2.5
-PLACE_FIELDS = ("origin_text", "dest_text")
-TRIP_FIELDS = ("pickup_at", "flight_no", *PLACE_FIELDS)
+ENDPOINT_FIELDS = ("origin_text", "dest_text")
+IDENTIFYING_FIELDS = ("pickup_at", "flight_no", *ENDPOINT_FIELDS)
 PASSENGER_FIELDS = ("passenger_name", "passenger_phone")
 CAR_FIELDS = {"pax_count", "vehicle_type", "fare"}
-CHANGEABLE_FIELDS = (*TRIP_FIELDS, "pickup_date", "pax_count", "luggage_count", "fare", "terminal")
+CHANGEABLE_FIELDS = (*IDENTIFYING_FIELDS, "pickup_date", "pax_count", "luggage_count", "fare", "terminal")
 
 
 @dataclass
@@ -45,7 +45,7 @@ def classify_orders(message: Message, orders: list[Order], readings: list[Readin
     return [
         order
         for index, order in enumerate(classified)
-        if not any(_replaces(later, order) for later in classified[index + 1 :])
+        if not any(_replaces_order(later, order) for later in classified[index + 1 :])
     ]
 
 
@@ -69,7 +69,7 @@ def _classify_order(
 
 def _drop_guessed_route(readings: Readings) -> Readings:
     """A change to part of a trip must not replace the trip's direction and airport with guesses."""
-    if len(readings.keys() & PLACE_FIELDS) >= (2 if get_value(readings, "direction") == "other" else 1):
+    if len(readings.keys() & ENDPOINT_FIELDS) >= (2 if get_value(readings, "direction") == "other" else 1):
         return readings
     return {
         name: reading
@@ -78,21 +78,23 @@ def _drop_guessed_route(readings: Readings) -> Readings:
     }
 
 
-def _agree(first: Readings, second: Readings, *field_names: str) -> bool:
+def _have_equal_fields(first: Readings, second: Readings, *field_names: str) -> bool:
     return all(get_value(first, name) == get_value(second, name) for name in field_names)
 
 
-def _replaces(later: ClassifiedOrder, order: ClassifiedOrder) -> bool:
+def _replaces_order(later: ClassifiedOrder, order: ClassifiedOrder) -> bool:
     """Tell whether the message repeats `order`, resends it with changes or cancels it further down."""
     if order.intent == "cancel":
         return False
     if later.intent == "cancel":
-        stated_fields = later.old_readings.keys() & {"pickup_date", *TRIP_FIELDS, *PASSENGER_FIELDS}
+        stated_fields = later.old_readings.keys() & {"pickup_date", *IDENTIFYING_FIELDS, *PASSENGER_FIELDS}
         is_identified = not stated_fields.isdisjoint(("pickup_at", "flight_no", "passenger_name"))
-        return is_identified and _agree(later.old_readings, order.readings, *stated_fields)
-    if not _agree(later.readings, order.readings, "direction", *PASSENGER_FIELDS):
+        return is_identified and _have_equal_fields(later.old_readings, order.readings, *stated_fields)
+    if not _have_equal_fields(later.readings, order.readings, "direction", *PASSENGER_FIELDS):
         return False
     is_resent = later.intent == "update" and bool(later.readings.keys() & PASSENGER_FIELDS)
     # Two cars can share a time and a route, so a repetition must not contradict the order.
     shared_fields = later.readings.keys() & order.readings.keys() & CAR_FIELDS
-    return is_resent or _agree(later.readings, order.readings, "pickup_date", *TRIP_FIELDS, *shared_fields)
+    return is_resent or _have_equal_fields(
+        later.readings, order.readings, "pickup_date", *IDENTIFYING_FIELDS, *shared_fields
+    )

@@ -27,7 +27,7 @@ class Segment:
     def has(self, *topics: str) -> bool:
         return not self.topics.isdisjoint(topics)
 
-    def absorb(self, other: "Segment") -> None:
+    def merge_segment(self, other: "Segment") -> None:
         # A date that precedes the first time may be the day of writing.
         self.slots = other.slots | self.slots if self.has(*TIME_TOPICS) else self.slots | other.slots
         self.tokens += other.tokens
@@ -64,7 +64,7 @@ def _attach_headings(segments: list[Segment]) -> list[Segment]:
             and attached[-1].topics
             and segment.has(*SCHEDULE_TOPICS)
         ):
-            attached[-1].absorb(segment)
+            attached[-1].merge_segment(segment)
         else:
             attached.append(segment)
     return attached
@@ -74,9 +74,9 @@ def _merge_across(segments: list[Segment], max_gap: Gap) -> list[Segment]:
     merged: list[Segment] = []
     for segment in segments:
         if leg := _find_same_leg(merged[-2:], segment):
-            leg.absorb(segment)
+            leg.merge_segment(segment)
         elif merged and segment.tokens[0].gap_before <= max_gap and not _are_distinct(merged[-1], segment):
-            merged[-1].absorb(segment)
+            merged[-1].merge_segment(segment)
         else:
             merged.append(segment)
     return merged
@@ -96,7 +96,7 @@ def _find_same_leg(legs: list[Segment], remark: Segment) -> Segment | None:
     return None
 
 
-def _differ(first: Segment, second: Segment, slot: str) -> bool:
+def _have_different_slot(first: Segment, second: Segment, slot: str) -> bool:
     return slot in first.slots and slot in second.slots and first.slots[slot] != second.slots[slot]
 
 
@@ -105,13 +105,15 @@ def _are_distinct(first: Segment, second: Segment) -> bool:
     if _is_separate_amendment(first, second):
         return True
     if not (first.has(*SCHEDULE_TOPICS) and second.has(*SCHEDULE_TOPICS)):
-        return _differ(first, second, "flight") and "person" in common_topics
+        return _have_different_slot(first, second, "flight") and "person" in common_topics
     if first.has("charter"):
         return _is_new_after_charter(first, second)
     is_return = second.slots.get("leg") == "return_leg" != first.slots.get("leg")
     # A connecting flight has neither a date nor a time of its own.
-    is_other_flight = _differ(first, second, "flight") and (second.has("date") or first.has(*TIME_TOPICS))
-    if is_return or is_other_flight or _differ(first, second, "direction"):
+    is_other_flight = _have_different_slot(first, second, "flight") and (
+        second.has("date") or first.has(*TIME_TOPICS)
+    )
+    if is_return or is_other_flight or _have_different_slot(first, second, "direction"):
         return True
     if _are_parts_of_one_form(first, second):
         return False
@@ -134,7 +136,7 @@ def _is_separate_amendment(first: Segment, second: Segment) -> bool:
         return False
     if second.has("amendment"):
         return second.has("date", "person") if first.has("amendment") else first.has(*TIME_TOPICS)
-    return first.has("amendment") and _differ(first, second, "date") and _has_route(second)
+    return first.has("amendment") and _have_different_slot(first, second, "date") and _has_route(second)
 
 
 def _is_new_after_charter(charter: Segment, second: Segment) -> bool:
@@ -170,7 +172,7 @@ def _have_separate_schedules(first: Segment, second: Segment) -> bool:
     ):
         return all(segment.has(*TIME_TOPICS, "flight", "direction") for segment in (first, second))
     has_flight = first.has("flight", "airport", "direction") or second.has("flight", "airport", "direction")
-    is_other_day = _differ(first, second, "date") and not has_flight
+    is_other_day = _have_different_slot(first, second, "date") and not has_flight
     is_other_trip = is_other_day or all(_has_both_ends(segment) for segment in (first, second))
     return is_other_trip and first.has(*TIME_TOPICS) and second.has(*TIME_TOPICS)
 

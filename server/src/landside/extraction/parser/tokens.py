@@ -36,6 +36,9 @@ class Kind(StrEnum):
     EDGE = "EDGE"
 
 
+SCHEDULE_KINDS = (Kind.DATE, Kind.TIME, Kind.FLIGHT)
+
+
 class Gap(IntEnum):
     """The strongest separator between two tokens."""
 

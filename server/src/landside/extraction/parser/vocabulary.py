@@ -9,7 +9,7 @@ from typing import Any
 
 from landside.extraction.parser.normalization import normalize_text
 from landside.geo.name_index import NameIndex
-from landside.geo.normalization import HAN_RANGE
+from landside.geo.normalization import HAN_PATTERN, HAN_RANGE
 
 PATTERN_FILES = ("terms", "values", "airlines")
 PLACEHOLDER_PATTERN = re.compile(r"\{([a-z_]+)\}")
@@ -28,7 +28,6 @@ FRAGMENTS = {
     "decimal": r"(?:\d{1,3}(?:,\d{3}){1,2}|\d{1,7})(?:\.\d\d?)?(?!\d)",
     "bullet": r"(?:[^\w\n\x00\[(]{0,4}(?:\d{1,2}[.、)] ?|q\d{1,2}[.、:]? ?)?)",
 }
-HAN_PATTERN = re.compile(f"[{HAN_RANGE}]")
 
 
 @cache

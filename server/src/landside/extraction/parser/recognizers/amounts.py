@@ -21,7 +21,7 @@ CURRENCY_PATTERNS = (
 )
 CURRENCY_NAME_PATTERN = compile_pattern(r"{currency}")
 HAN_NUMBER = r"(?:{han_small}|(?<!\d)\d)[百千万](?:{han_number}|\d(?!\d))?"
-HAN_PATTERN = compile_pattern(
+HAN_AMOUNT_PATTERN = compile_pattern(
     rf"{{digit_ahead}}(?P<number>{HAN_NUMBER})(?![里华豪丽怡禧货]){{currency_suffix}}?"
 )
 
@@ -35,7 +35,7 @@ def recognize_labeled_amounts(message: Message) -> None:
 def recognize_amounts(message: Message) -> None:
     message.claim_matches(_read_scaled_amount, SCALED_PATTERN)
     message.claim_matches(_read_amount, *CURRENCY_PATTERNS)
-    message.claim_matches(_read_han_amount, HAN_PATTERN)
+    message.claim_matches(_read_han_amount, HAN_AMOUNT_PATTERN)
 
 
 def _build_amount(message: Message, match: Match, value: Decimal) -> Token:

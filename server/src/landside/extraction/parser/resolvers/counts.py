@@ -15,18 +15,20 @@ def resolve_counts(order: Order) -> Readings:
         "child_seats": _select_child_seats(order.find_tokens(Kind.CHILD_SEATS)),
     }
     return {
-        name: _read_total(tokens) for name, tokens in addends.items() if 0 < _add(tokens) <= MAX_COUNTS[name]
+        name: _read_total(tokens)
+        for name, tokens in addends.items()
+        if 0 < _sum_counts(tokens) <= MAX_COUNTS[name]
     }
 
 
-def _add(tokens: list[Token]) -> int:
+def _sum_counts(tokens: list[Token]) -> int:
     return sum(token.value for token in tokens)
 
 
 def _read_total(tokens: list[Token]) -> Reading[int]:
     span = Token(tokens[0].kind, min(token.start for token in tokens), max(token.end for token in tokens))
     is_implied = tokens[0].kind is Kind.PASSENGERS and tokens[0].is_a("implied")
-    return Reading(_add(tokens), span).doubt_unless(not is_implied)
+    return Reading(_sum_counts(tokens), span).doubt_unless(not is_implied)
 
 
 def _select_first_statement(tokens: list[Token]) -> list[Token]:
@@ -51,7 +53,7 @@ def _select_passengers(tokens: list[Token]) -> list[Token]:
         return adults + children if adults else []
     if children and not adults and children[0].follows("and") and children[0].left.left is party:
         return [party, *children]
-    return adults + children if _add(adults + children) > party.value else [party]
+    return adults + children if _sum_counts(adults + children) > party.value else [party]
 
 
 def _rank_party(party: Token) -> tuple[bool, bool, int]:
@@ -64,7 +66,7 @@ def _select_luggage(tokens: list[Token]) -> list[Token]:
         return totals[:1]
     # In 3件(2大1小), the first count is the total of the others.
     is_itemized = len(tokens) > 2 or (len(tokens) == 2 and tokens[1].is_a("breakdown"))
-    return tokens[:1] if is_itemized and tokens[0].value == _add(tokens[1:]) else tokens
+    return tokens[:1] if is_itemized and tokens[0].value == _sum_counts(tokens[1:]) else tokens
 
 
 def _select_child_seats(tokens: list[Token]) -> list[Token]:

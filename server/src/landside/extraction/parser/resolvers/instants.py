@@ -56,17 +56,19 @@ class InstantReader:
         day = self.read_day(time)
         if day is None and self._order.has("unusable_date"):
             return None
-        instant = self._combine(day.value if day else self._context.today, offset.value)
+        instant = self._build_instant(day.value if day else self._context.today, offset.value)
         is_past = instant < self._context.local_now
         if day is None:
             return Reading(instant + DAY * is_past, time, "inferred")
         if is_past and day.token and day.value == self._context.today:
             return self._move_to_future(Reading(instant, time), day.token, offset)
         if day.reason_code:
-            alternative = self._combine(day.alternative, offset.value) if day.alternative else None
+            alternative = self._build_instant(day.alternative, offset.value) if day.alternative else None
             return Reading(instant, time, day.reason_code, alternative)
         if offset.alternative is not None:
-            return Reading(instant, time, offset.reason_code, self._combine(day.value, offset.alternative))
+            return Reading(
+                instant, time, offset.reason_code, self._build_instant(day.value, offset.alternative)
+            )
         if offset.value >= DAY:
             return Reading(instant, time, "inferred", instant - DAY)
         return _doubt_clock_change(Reading(instant, time))
@@ -106,7 +108,7 @@ class InstantReader:
         )
         return Reading(instant + DAY, past.token, "inferred", instant) if is_tonight else past
 
-    def _combine(self, day: date, offset: timedelta) -> datetime:
+    def _build_instant(self, day: date, offset: timedelta) -> datetime:
         return datetime(day.year, day.month, day.day, tzinfo=self._context.time_zone) + offset
 
     def _find_period(self, time: Token) -> str | None:

@@ -33,7 +33,7 @@ def plan_transfer(places: list[Token], role: str) -> Itinerary:
     candidates = _list_end_candidates(places, role)
     if not candidates:
         return Itinerary()
-    best = max(candidates, key=lambda place: _rank(place, role))
+    best = max(candidates, key=lambda place: _score_for_role(place, role))
     chain = _find_chain(places, best)
     end = _list_ends(chain)[0 if role == "origin" else -1]
     stops = [place for place in places if (place in chain or _is_stop(place)) and place.text not in end.text]
@@ -56,7 +56,7 @@ def plan_local_trip(places: list[Token]) -> Itinerary:
         return Itinerary(dest=place) if place and place.role == "dest" else Itinerary(place)
     origin = max(places, key=_rank_local_origin)
     others = [place for place in places if place is not origin]
-    best = max(others, key=lambda place: _rank(place, "dest") + ROLE_BONUS * (place.role == "dest"))
+    best = max(others, key=lambda place: _score_for_role(place, "dest") + ROLE_BONUS * (place.role == "dest"))
     if origin.role in (None, "dest") and best.role == origin.role and best.start < origin.start:
         origin, best = best, origin
     dest = _list_ends([place for place in _find_chain(places, best) if place is not origin])[-1]
@@ -75,7 +75,11 @@ def plan_local_trip(places: list[Token]) -> Itinerary:
 
 def _rank_local_origin(place: Token) -> tuple[bool, bool, float]:
     is_evident = has_evidence(place) or place.is_a("on_arrow") or place.follows("from")
-    return is_evident and place.role == "origin", is_evident and place.role != "dest", _rank(place, "origin")
+    return (
+        is_evident and place.role == "origin",
+        is_evident and place.role != "dest",
+        _score_for_role(place, "origin"),
+    )
 
 
 def plan_charter(places: list[Token]) -> Itinerary:
@@ -122,7 +126,7 @@ def _weigh_role(place: Token, role: str) -> float:
     return {role: ROLE_BONUS, "fetched": ROLE_BONUS / 2, "via": -VIA_PENALTY}.get(place.role or "", 0.0)
 
 
-def _rank(place: Token, role: str) -> float:
+def _score_for_role(place: Token, role: str) -> float:
     return score_place(place) + _weigh_role(place, role)
 
 
@@ -160,5 +164,10 @@ def _find_rival(places: list[Token], chosen: list[Token], best: Token, role: str
     if best.is_a("house_number"):
         others = [place for place in others if place.is_a("house_number")]
     return next(
-        (place for place in others if _rank(place, role) > _rank(best, role) - MAX_RIVAL_DEFICIT), None
+        (
+            place
+            for place in others
+            if _score_for_role(place, role) > _score_for_role(best, role) - MAX_RIVAL_DEFICIT
+        ),
+        None,
     )

@@ -4,9 +4,8 @@ from dataclasses import replace
 from itertools import takewhile
 
 from landside.extraction.parser.calendar import WrittenTime
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains, select
+from landside.extraction.parser.tokens import SCHEDULE_KINDS, Gap, Kind, Token, contains, select
 
-SCHEDULE_KINDS = (Kind.DATE, Kind.TIME, Kind.FLIGHT)
 ROUTE_KINDS = (Kind.PLACE, Kind.AIRPORT, Kind.TERMINAL)
 VALUE_KINDS = (
     *SCHEDULE_KINDS,
@@ -39,7 +38,7 @@ def mark_superseded_values(tokens: list[Token]) -> None:
         _apply_old_value(cue)
 
 
-def _supersede(old: Token, new: Token) -> None:
+def _supersede_token(old: Token, new: Token) -> None:
     old.is_superseded = True
     new.add_tags("corrected", *(["corrects_other_line"] if old.line_index != new.line_index else []))
     if new.kind is not Kind.TIME or new.role in (None, "range_end", "reach"):
@@ -63,7 +62,7 @@ def _apply_arrow(arrow: Token) -> None:
     old_values = _take_schedule(arrow.list_before(3))
     for new in _take_schedule(arrow.list_after(3)):
         for old in select(old_values, new.kind)[:1]:
-            _supersede(old, new)
+            _supersede_token(old, new)
 
 
 def _list_new_values(cue: Token) -> list[Token]:
@@ -88,7 +87,7 @@ def _apply_change(cue: Token) -> None:
     for new in new_values:
         old = _find_old_value(new, select(amended_tokens, new.kind))
         if old and not _describe_different_trips(old, new):
-            _supersede(old, new)
+            _supersede_token(old, new)
 
 
 def _list_amended_tokens(cue: Token) -> list[Token]:
@@ -136,4 +135,4 @@ def _apply_old_value(cue: Token) -> None:
         is_applied = any(token.is_superseded and token.kind is old.kind for token in neighbors)
         new_values = [token for token in select(neighbors, old.kind) if token not in values]
         if new_values and not is_applied:
-            _supersede(old, min(new_values, key=lambda new: abs(new.start - old.start)))
+            _supersede_token(old, min(new_values, key=lambda new: abs(new.start - old.start)))

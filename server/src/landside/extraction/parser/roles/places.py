@@ -26,9 +26,9 @@ LINK_CUES = ("and", "then", "list_marker", "arrow")
 ROUTE_CUES = (*ROLES_BY_PRECEDING_CUE, *LINK_CUES)
 DIRECTION_CUES = ("from_airport", "to_airport")
 # These may stand between a place and its cue: "pick up 05:45, 91 Sandy Lane".
-SCHEDULE_KINDS = (Kind.TIME, Kind.DATE, Kind.PERIOD, Kind.TERMINAL, Kind.FLIGHT)
+SCHEDULE_DETAIL_KINDS = (Kind.TIME, Kind.DATE, Kind.PERIOD, Kind.TERMINAL, Kind.FLIGHT)
 TRANSPARENT_TRAITS = (
-    *SCHEDULE_KINDS,
+    *SCHEDULE_DETAIL_KINDS,
     Kind.PASSENGERS,
     Kind.NAME,
     Kind.PHONE,

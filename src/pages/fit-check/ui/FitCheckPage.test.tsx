@@ -128,7 +128,7 @@ describe('money', () => {
 describe('Paste order', () => {
   it('steps through a message with several orders', async () => {
     await pasteOrders(buildOrder({}), buildOrder({ originText: 'Tamsui' }));
-    await screen.findByText('This message holds 2 orders');
+    await screen.findByText('This message has 2 orders');
     fireEvent.press(screen.getByRole('button', { name: 'Next order' }));
     expect(await screen.findByRole('button', { name: 'Pick-up' })).toHaveTextContent('Tamsui');
   });

@@ -15,7 +15,7 @@ export const calendar = defineNamespace({
     tightCount: '{{count}} tight',
     dayView: 'Day view',
     fitCheck: 'Fit check',
-    addTrip: 'Add trip',
+    addTrip: 'Add a trip',
     emptyTitle: 'Nothing booked',
     emptyMessage: 'Check whether an order fits, or add a trip.',
     hiddenByFilter_one: '{{count}} trip is hidden by the filter',

@@ -3,12 +3,12 @@ import { defineNamespace } from '../define-namespace';
 export const capture = defineNamespace({
   en: {
     title: 'New order',
-    tabs: { label: 'Kind of input', image: 'Photo', audio: 'Voice', text: 'Text' },
+    tabs: { label: 'Input type', image: 'Photo', audio: 'Voice', text: 'Text' },
     orderFrom: 'Order from',
     extract: 'Extract',
     enterManually: 'Enter manually',
     saveAsDraft: 'Save as draft',
-    draftExplanation: 'A draft keeps everything and is read by itself as soon as that is possible.',
+    draftExplanation: 'A draft keeps everything, and is read automatically as soon as possible.',
     draftSaved: 'Saved as a draft',
     changeInput: 'Go back and change it',
     dictate: 'Dictate in the Text tab',
@@ -76,7 +76,7 @@ export const capture = defineNamespace({
     extract: '辨識訂單',
     enterManually: '手動輸入',
     saveAsDraft: '存成草稿',
-    draftExplanation: '存成草稿會保留所有內容，恢復後自動幫你辨識。',
+    draftExplanation: '存成草稿會保留所有內容，稍後自動幫你辨識。',
     draftSaved: '已存成草稿',
     changeInput: '返回修改',
     dictate: '到「文字」分頁聽寫',
@@ -108,7 +108,7 @@ export const capture = defineNamespace({
     voice: {
       ready: '準備錄音',
       recording: '錄音中',
-      recorded: '錄音已就緒',
+      recorded: '錄音完成',
       start: '開始錄音',
       stop: '停止錄音',
       prompt: '請說出日期、時間、上下車地點和航班。',

@@ -63,7 +63,7 @@ export const csvExport = defineNamespace({
       status: '狀態',
       direction: '類型',
       originText: '上車地點',
-      stops: '中停點',
+      stops: '停靠點',
       destText: '下車地點',
       airport: '機場',
       terminal: '航廈',

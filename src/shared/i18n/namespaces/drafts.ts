@@ -7,7 +7,7 @@ export const drafts = defineNamespace({
     addedAt: 'Added {{day}} {{time}}',
     toReview_one: '{{count}} order to review',
     toReview_other: '{{count}} orders to review',
-    notRead: 'This has not been read.',
+    notRead: 'Not read yet.',
     extract: 'Extract',
     waiting: 'Will be read as soon as there is a connection',
     retrying: 'Not read yet · trying again shortly',

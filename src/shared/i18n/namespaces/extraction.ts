@@ -4,7 +4,7 @@ export const extraction = defineNamespace({
   en: {
     offline: { title: 'No connection', message: 'Reading an order needs the internet.' },
     timeout: { title: 'This is taking too long', message: 'There was no answer within 30 seconds.' },
-    busy: { title: 'Order reading is busy', message: 'Try again in a moment.' },
+    busy: { title: 'The server is busy', message: 'Try again in a moment.' },
     signed_out: { title: 'You are signed out', message: 'Sign in again to read this order.' },
     no_order: {
       title: 'No order found',
@@ -27,7 +27,7 @@ export const extraction = defineNamespace({
       message: 'Crop it to the order, or take a screenshot of it.',
     },
     image_format_unsupported: {
-      title: 'This kind of image can’t be read',
+      title: 'This image format isn’t supported',
       message: 'Use a JPEG, PNG, WebP or HEIC image.',
     },
     image_corrupt: { title: 'This image is damaged', message: 'Take the screenshot or photo again.' },
@@ -38,7 +38,7 @@ export const extraction = defineNamespace({
     audio_too_large: { title: 'This audio file is too large', message: 'The limit is 20 MB and 3 minutes.' },
     audio_too_long: { title: 'This recording is too long', message: 'The limit is 3 minutes.' },
     audio_format_unsupported: {
-      title: 'This kind of audio can’t be read',
+      title: 'This audio format isn’t supported',
       message: 'Use an M4A, AAC, MP3, WAV, Ogg or AMR file.',
     },
     audio_corrupt: {
@@ -55,7 +55,7 @@ export const extraction = defineNamespace({
       title: 'This file is too large',
       message: 'The limit is 10 MB for an image and 20 MB for audio.',
     },
-    file_missing: { title: 'The original file is gone', message: 'Enter this trip by hand.' },
+    file_missing: { title: 'The original file is gone', message: 'Enter this trip manually.' },
     extraction_failed: { title: 'Couldn’t read this order', message: 'Something went wrong on our side.' },
   },
   'zh-TW': {

@@ -15,6 +15,6 @@ export const place = defineNamespace({
     noMatches: '沒有建議地點，會照你輸入的地址儲存。',
     unavailable: '目前無法搜尋地點，會照你輸入的地址儲存。',
     useTypedText: '直接使用輸入的地址',
-    kind: { passenger: '這位乘客去過', past: '跑過的地點', home: '常駐地點' },
+    kind: { passenger: '這位乘客去過', past: '跑過的地點', home: '出車地點' },
   },
 });

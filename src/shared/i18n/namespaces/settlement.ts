@@ -56,7 +56,7 @@ export const settlement = defineNamespace({
     useFullAmount: '填入全額 {{amount}}',
     error: { required: '請輸入實際支付的金額。', aboveDue: '不能超過勾選行程未結的 {{amount}}。' },
     trips: '行程',
-    selectedCount: '已選 {{selected}}／{{total}}',
+    selectedCount: '已選 {{selected}}/{{total}}',
     upToMonth: '結到{{month}}',
     selectNone: '全不選',
     selectPrompt: '請勾選這筆款項要結的行程。',

@@ -57,7 +57,7 @@ export const tripDetail = defineNamespace({
       dropoff: 'Drop-off',
       estimatedEnd: 'Ends about',
       duration: 'Duration',
-      guessed: 'The end is a guess. Add a drop-off time for a surer conflict check.',
+      guessed: 'The end is a guess. Add a drop-off time to check conflicts more accurately.',
     },
     where: {
       stop: 'Stop {{number}}',
@@ -125,7 +125,7 @@ export const tripDetail = defineNamespace({
     missingInfo: '資料不齊',
     confirmBlocked: '還不能確認',
     addMissing: '補資料',
-    bookAgain: '重新預約',
+    bookAgain: '再次預約',
     section: {
       when: '時間',
       where: '路線',
@@ -152,7 +152,7 @@ export const tripDetail = defineNamespace({
       dropoff: '下車',
       estimatedEnd: '預計結束',
       duration: '所需時間',
-      guessed: '結束時間只是推估，填上下車時間，衝突檢查會更準。',
+      guessed: '結束時間只是推估，填入下車時間，衝突檢查會更準。',
     },
     where: {
       stop: '第 {{number}} 個停靠點',
@@ -162,7 +162,7 @@ export const tripDetail = defineNamespace({
       copied: '已複製地址',
     },
     flight: {
-      number: '班機',
+      number: '航班編號',
       lands: '降落',
       departs: '起飛',
       time: '時間',
@@ -184,7 +184,7 @@ export const tripDetail = defineNamespace({
       refund: '應退款',
       owedBySource: '來源應付',
       method: '付款方式',
-      costs: '支出',
+      costs: '成本',
       commission: '回金',
       commissionPaid: '已付回金',
       net: '淨收入',

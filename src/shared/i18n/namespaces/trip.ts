@@ -90,7 +90,7 @@ export const trip = defineNamespace({
       other: '其他',
     },
     paxCount: '{{count}} 人',
-    stopCount: '停 {{count}} 點',
+    stopCount: '{{count}} 個停靠點',
     unknownOrigin: '未填上車地點',
     unknownDestination: '未填下車地點',
     unknownPassenger: '未留姓名的乘客',

@@ -83,6 +83,15 @@ test('Fit check', async ({ page, t, locale, addDemoData, openApp, captureScreen 
   await captureScreen('fit-check-conflict');
 });
 
+test('Fit check while checking the route', async ({ page, t, openApp, captureScreen }) => {
+  await openApp();
+  await page.route('**/route', () => {});
+  await page.getByRole('button', { name: t('today:fitCheck') }).click();
+  await pasteOrder(page, t, '15/1 12:00 Neihu to Taoyuan Airport T2');
+  await expect(getVisibleText(page, t('fitCheck:verdict.checking'))).toBeVisible();
+  await captureScreen('fit-check-loading');
+});
+
 test('Fit check offline', async ({ page, t, account, openApp, captureScreen }) => {
   await account.updateSettings({ costPerKm: null });
   await account.addTrip({ pickupAt: toInstant('09:00') });

@@ -81,6 +81,25 @@ test('A draft that cannot be read', async ({ page, t, openApp, captureScreen }) 
   await captureScreen('drafts-empty');
 });
 
+test('Trip detail of a draft that is not read yet', async ({ page, t, openApp, captureScreen }) => {
+  await openApp();
+  await page.context().setOffline(true);
+  await getButton(page, t('today:addTrip')).click();
+  await page.getByRole('textbox').fill('OK, thanks');
+  await getButton(page, t('capture:extract')).click();
+  await getButton(page, t('capture:saveAsDraft')).click();
+  await getButton(page, t('common:search')).click();
+  await page.getByTestId('search-result').click();
+  await expect(getVisibleText(page, t('tripDetail:extraction.waiting.title'))).toBeVisible();
+  await captureScreen('trip-extraction-waiting');
+
+  await page.context().setOffline(false);
+  await expect(getVisibleText(page, t('tripDetail:extraction.failed.title'))).toBeVisible({
+    timeout: 45_000,
+  });
+  await captureScreen('trip-extraction-failed');
+});
+
 test('Order review and Drafts', async ({ page, t, locale, account, openApp, captureScreen }) => {
   const isChinese = locale === 'zh-TW';
   const places = isChinese ? { originText: '中和', destText: '桃園機場第一航廈' } : { originText: 'Zhonghe' };

@@ -113,3 +113,13 @@ test('Customers with long text and a debt to a source', async ({
   await page.getByText(t('delete'), { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen('source-editor-end');
 });
+
+test('A source deleted on another phone', async ({ page, t, account, openApp, captureScreen }) => {
+  const id = await account.addSource({ name: 'North Dispatch' });
+  await openApp();
+  await page.getByRole('tab', { name: t('tabs:Customers') }).click();
+  await pressButton(page, /North Dispatch/);
+  await account.addSource({ id, deletedAt: toInstant('07:48') });
+  await expect(getVisibleText(page, t('customers:gone.title'))).toBeVisible();
+  await captureScreen('source-deleted');
+});

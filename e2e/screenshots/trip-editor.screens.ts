@@ -2,8 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import { searchAddress } from '../support/address';
 import { getButton } from '../support/button';
-import { chooseFile, SCREENSHOT_PATH } from '../support/capture';
-import { extractOrder, getTextField, openCapture, openNewTrip } from '../support/editor';
+import { chooseFile, SCREENSHOT_PATH, SPOKEN_ORDER_PATH } from '../support/capture';
+import { extractOrder, fillTrip, getTextField, openCapture, openNewTrip } from '../support/editor';
 import { expect, getVisibleText, toInstant } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';
 
@@ -131,4 +131,27 @@ test('Trip editor with an image', async ({ page, t, openApp, captureScreen }) =>
 
   await getButton(page, t('orderSource:viewImage')).click();
   await captureScreen('original-image');
+});
+
+test('Trip editor with a recording', async ({ page, t, openApp, captureScreen }) => {
+  await openApp();
+  await openCapture(page, t);
+  await page.getByRole('tab', { name: t('capture:tabs.audio') }).click();
+  await chooseFile(getButton(page, t('capture:voice.import')), SPOKEN_ORDER_PATH);
+  await getButton(page, t('capture:extract')).click();
+  await expect(getHeading(page, t('editor:title.order'))).toBeVisible({ timeout: 45_000 });
+  await captureScreen('editor-recording');
+});
+
+test('Trip editor with a duplicate', async ({ page, t, account, openApp, captureScreen }) => {
+  await account.addTrip({ pickupAt: toInstant('11:00') });
+  await openApp();
+  await openNewTrip(page, t);
+  await fillTrip(page, t, { time: '11:00', origin: 'Banqiao', destination: 'Taoyuan Airport T1' });
+  await getVisibleText(page, t('editor:duplicate')).scrollIntoViewIfNeeded();
+  await captureScreen('editor-duplicate');
+
+  await getButton(page, t('editor:field.paymentMethod')).click();
+  // The dropdown library has no prop that names its Modal. The list inside it has the field's label.
+  await captureScreen('editor-select', { disabledRules: ['aria-dialog-name'] });
 });

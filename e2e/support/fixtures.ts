@@ -42,10 +42,14 @@ export async function preparePage(page: Page): Promise<void> {
   await page.clock.install({ time: START_TIME });
 }
 
-export async function signIn(page: Page, email: string, t: Translate): Promise<void> {
+export async function openCodeStep(page: Page, email: string, t: Translate): Promise<void> {
   await page.goto('/');
   await page.getByRole('textbox', { name: t('signIn:email') }).fill(email);
   await page.getByRole('button', { name: t('signIn:sendCode') }).click();
+}
+
+export async function signIn(page: Page, email: string, t: Translate): Promise<void> {
+  await openCodeStep(page, email, t);
   const firstPull = page.waitForResponse(
     async (response) =>
       response.url().includes('/sync/pull') && response.ok() && !(await response.json()).hasMore,

@@ -14,11 +14,10 @@ const VARIANTS = [
   { colorScheme: 'light', width: 390, height: 844 },
 ] as const;
 
-async function listSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    // These apply to web documents; a phone has no page title, language attribute or tab key.
-    .disableRules(['document-title', 'html-has-lang', 'scrollable-region-focusable', 'aria-hidden-focus'])
-    .analyze();
+type CaptureScreen = (name: string, options?: { disabledRules: string[] }) => Promise<void>;
+
+async function listSeriousViolations(page: Page, disabledRules: string[] = []): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).disableRules(disabledRules).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
@@ -26,17 +25,19 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
-export const test = baseTest.extend<{ captureScreen: (name: string) => Promise<void> }>({
+export const test = baseTest.extend<{ captureScreen: CaptureScreen }>({
   /** Saves the current screen in both themes and sizes, and checks its accessibility. */
   captureScreen: ({ page, locale }, provide) =>
-    provide(async (name) => {
+    provide(async (name, options) => {
       for (const { colorScheme, width, height } of VARIANTS) {
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize({ width, height });
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${locale}.${colorScheme}.${width}.png` });
         if (width === 390)
-          expect.soft(await listSeriousViolations(page), `${name} ${colorScheme}`).toEqual([]);
+          expect
+            .soft(await listSeriousViolations(page, options?.disabledRules), `${name} ${colorScheme}`)
+            .toEqual([]);
       }
     }),
 });

@@ -18,6 +18,7 @@ export * from './model/useTripUpdate';
 export * from './ui/ConnectionLine';
 export * from './ui/ConnectionList';
 export * from './ui/DelayToleranceBadge';
+export * from './ui/RouteText';
 export * from './ui/TripBadges';
 export * from './ui/TripRoute';
 export * from './ui/useTripSheet';

@@ -1,14 +1,16 @@
+import { clsx } from 'clsx';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { toDayKey } from '@/shared/lib/time';
-import { Card, Text } from '@/shared/ui';
+import { Card, Text, useIsLargeText } from '@/shared/ui';
 
 import type { Connection } from '../model/connection';
 import { compareByPickup, isEndGuessed, type TimedTrip } from '../model/interval';
 import { ConnectionLine } from './ConnectionLine';
-import { useEndTimeFormatter, useRouteFormatter } from './TripRoute';
+import { RouteText } from './RouteText';
+import { useEndTimeFormatter } from './TripRoute';
 
 interface TripRowProps {
   trip: TimedTrip;
@@ -20,9 +22,13 @@ interface TripRowProps {
 function TripRow({ trip, isOnOtherDay, tag }: TripRowProps) {
   const { formatTime, formatShortDay } = useFormatters();
   const formatEndTime = useEndTimeFormatter();
-  const formatRoute = useRouteFormatter();
+  const isLargeText = useIsLargeText();
   return (
-    <Card variant={tag ? 'tinted' : 'soft'} isFlush className="flex-row items-center gap-3 p-3">
+    <Card
+      variant={tag ? 'tinted' : 'soft'}
+      isFlush
+      className={clsx('p-3', !isLargeText && 'flex-row items-center gap-3')}
+    >
       <View>
         {isOnOtherDay && (
           <Text variant="caption" color="muted">
@@ -33,9 +39,7 @@ function TripRow({ trip, isOnOtherDay, tag }: TripRowProps) {
           {`${formatTime(trip.pickupAt)}${isEndGuessed(trip) ? ' – ' : '–'}${formatEndTime(trip)}`}
         </Text>
       </View>
-      <Text variant="callout" numberOfLines={2} className="flex-1">
-        {formatRoute(trip)}
-      </Text>
+      <RouteText trip={trip} variant="callout" className={clsx(!isLargeText && 'flex-1')} />
       {tag && (
         <Text variant="caption" weight="semibold" color="accent">
           {tag}

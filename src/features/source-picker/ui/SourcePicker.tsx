@@ -39,7 +39,7 @@ export function SourcePicker({
   return (
     <View role="group" aria-label={label}>
       {!isLabelHidden && (
-        <Text aria-hidden variant="label" color="muted" className="mb-0.5">
+        <Text aria-hidden variant="label" className="mb-0.5">
           {label}
         </Text>
       )}

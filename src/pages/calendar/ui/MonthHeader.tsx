@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib/text';
 import type { DayKey } from '@/shared/lib/time';
-import { Icon, PeriodStepper, Pressable, Text } from '@/shared/ui';
+import { HeaderRow, Icon, PeriodStepper, Pressable, Text } from '@/shared/ui';
 
 import type { MonthOverview } from '../model/month-overview';
 
@@ -27,7 +27,7 @@ export function MonthHeader({ month, overview, onPressTitle, onStep }: MonthHead
   }
 
   return (
-    <View className="min-h-[66px] flex-row items-center gap-1 px-4 py-2">
+    <HeaderRow className="min-h-[66px] gap-1 px-4 py-2">
       <Pressable
         accessibilityHint={t('chooseMonth')}
         aria-live="polite"
@@ -35,7 +35,7 @@ export function MonthHeader({ month, overview, onPressTitle, onStep }: MonthHead
         className="flex-1 gap-0.5"
       >
         <View className="flex-row items-center gap-1">
-          <Text variant="title" maxFontSizeMultiplier={1.4} className="shrink">
+          <Text variant="title" className="shrink">
             {formatMonth(month)}
           </Text>
           <Icon name="chevron-down" size={16} color="muted" />
@@ -50,6 +50,6 @@ export function MonthHeader({ month, overview, onPressTitle, onStep }: MonthHead
         onPrevious={() => onStep(-1)}
         onNext={() => onStep(1)}
       />
-    </View>
+    </HeaderRow>
   );
 }

@@ -1,3 +1,4 @@
+import { isThisYear } from 'date-fns/isThisYear';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -29,7 +30,7 @@ const VIEWS = ['list', 'timeline'] as const;
 
 function DayTitle({ day, onChange }: { day: DayKey; onChange: (day: DayKey) => void }) {
   const { t } = useTranslation('calendar');
-  const { formatDay } = useFormatters();
+  const { formatDay, formatShortDay } = useFormatters();
   const { dateTimePicker } = useDeviceServices();
 
   async function pickDay(): Promise<void> {
@@ -47,8 +48,8 @@ function DayTitle({ day, onChange }: { day: DayKey; onChange: (day: DayKey) => v
       onPress={pickDay}
       className="min-h-11 flex-row items-center gap-1"
     >
-      <Text variant="subheading" maxFontSizeMultiplier={1.4} className="shrink">
-        {formatDay(day)}
+      <Text variant="subheading" className="shrink">
+        {isThisYear(getDayStart(day)) ? formatDay(day) : formatShortDay(day)}
       </Text>
       <Icon name="chevron-down" size={14} color="muted" />
     </Pressable>

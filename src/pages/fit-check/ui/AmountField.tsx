@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 
 import { useTranslation } from '@/shared/i18n';
-import { NumberField } from '@/shared/ui';
+import { NumberField, useIsLargeText } from '@/shared/ui';
 
 import type { Amounts, AmountsControl } from '../model/amounts-form';
 
@@ -11,13 +11,14 @@ interface AmountFieldProps {
   warning?: string;
 }
 
-/** A compact field with its label inside. */
+/** A compact field with its label inside. With large text it takes a line of its wrapping row. */
 export function AmountField({ control, name, warning }: AmountFieldProps) {
   const { t } = useTranslation('fitCheck');
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const isLargeText = useIsLargeText();
   const label = t(`cost.${name}`);
   return (
     <NumberField
@@ -32,7 +33,7 @@ export function AmountField({ control, name, warning }: AmountFieldProps) {
       error={fieldState.error?.message}
       warning={warning}
       style={{ textAlign: 'right' }}
-      className="w-[40%]"
+      className={isLargeText ? 'w-full' : 'w-[40%]'}
     />
   );
 }

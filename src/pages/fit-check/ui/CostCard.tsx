@@ -44,7 +44,7 @@ export function CostCard({ estimate, cost, control }: CostCardProps) {
           { label: t('cost.estimate'), value: cost === null ? UNKNOWN_VALUE : formatMoney(cost) },
         ]}
       />
-      <View className="flex-row items-start gap-3 border-t border-hairline pt-3">
+      <View className="flex-row flex-wrap items-start gap-3 border-t border-hairline pt-3">
         <Pressable
           accessibilityHint={t('cost.setRate')}
           onPress={() => setIsSheetOpen(true)}

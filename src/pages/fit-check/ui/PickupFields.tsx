@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { getPickupDay, isTimed } from '@/entities/trip';
 import { useTranslation } from '@/shared/i18n';
 import { combineDayAndTime, getMinuteOfDay, toDayKey, useNow } from '@/shared/lib/time';
-import { DateField, FieldMessage, TimeField } from '@/shared/ui';
+import { Columns, DateField, FieldMessage, TimeField } from '@/shared/ui';
 
 import { changeDay, changePickupAt, type Candidate } from '../model/candidate';
 
@@ -19,14 +19,13 @@ export function PickupFields({ candidate, onChange, warning }: PickupFieldsProps
   const day = getPickupDay(candidate);
   return (
     <View>
-      <View className="flex-row gap-3">
+      <Columns>
         <DateField
           label={t('date')}
           isLabelHidden
           placeholder={t('date')}
           value={day}
           onChange={(value) => onChange(changeDay(candidate, value))}
-          className="flex-1"
         />
         <TimeField
           label={t('time')}
@@ -36,9 +35,8 @@ export function PickupFields({ candidate, onChange, warning }: PickupFieldsProps
           onChange={(value) =>
             onChange(changePickupAt(candidate, combineDayAndTime(day ?? toDayKey(now), value)))
           }
-          className="flex-1"
         />
-      </View>
+      </Columns>
       <FieldMessage warning={isTimed(candidate) && candidate.pickupAt < now ? t('pastTime') : warning} />
     </View>
   );

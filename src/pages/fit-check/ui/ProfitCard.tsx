@@ -83,7 +83,7 @@ export function ProfitCard({ trip, connections, fare, cost, control, fareWarning
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <TitleBlock title={t('profit.title')} subtitle={getMissingInput()} weight="semibold" role="heading" />
         <AmountField control={control} name="fare" warning={fareWarning} />
       </View>

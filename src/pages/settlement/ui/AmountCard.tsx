@@ -1,9 +1,7 @@
-import { View } from 'react-native';
-
 import { useCurrency, useMoneyFormatter } from '@/entities/settings';
 import { useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
-import { Card, Divider, LabelledValue, MoneyField, Text } from '@/shared/ui';
+import { Card, Columns, Divider, LabelledValue, MoneyField, Text } from '@/shared/ui';
 
 import type { SettlementForm } from '../model/useSettlementForm';
 
@@ -17,20 +15,11 @@ export function AmountCard({ form }: { form: SettlementForm }) {
 
   return (
     <Card testID="settlement-amount" className="gap-3">
-      <View className="flex-row gap-3">
-        <LabelledValue label={t('fares')} value={formatAmount(totals.unpaidFare)} className="flex-1" />
-        <LabelledValue
-          label={t('commission')}
-          value={formatAmount(-totals.unpaidCommission)}
-          className="flex-1"
-        />
-        <LabelledValue
-          label={t(`due.${direction}`)}
-          value={formatAmount(dueAmount)}
-          color="accent"
-          className="flex-1"
-        />
-      </View>
+      <Columns>
+        <LabelledValue label={t('fares')} value={formatAmount(totals.unpaidFare)} />
+        <LabelledValue label={t('commission')} value={formatAmount(-totals.unpaidCommission)} />
+        <LabelledValue label={t(`due.${direction}`)} value={formatAmount(dueAmount)} color="accent" />
+      </Columns>
       <Divider />
       {direction === 'offset' ? (
         <Text variant="footnote" color="muted">

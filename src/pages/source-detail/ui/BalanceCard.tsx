@@ -4,7 +4,7 @@ import { useMoneyFormatter } from '@/entities/settings';
 import type { BalanceTotals } from '@/features/customer-records';
 import { useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
-import { HeroCard, LabelledValue, Text } from '@/shared/ui';
+import { Columns, HeroCard, LabelledValue, Text } from '@/shared/ui';
 
 interface BalanceCardProps {
   totals: BalanceTotals;
@@ -32,15 +32,10 @@ export function BalanceCard({
           {formatMoney(Math.abs(balance))}
         </Text>
       </View>
-      <View className="flex-row gap-3">
-        <LabelledValue isOnHero label={debt.label} value={formatAmount(debt.amount)} className="flex-1" />
-        <LabelledValue
-          isOnHero
-          label={offset.label}
-          value={formatAmount(-offset.amount)}
-          className="flex-1"
-        />
-      </View>
+      <Columns>
+        <LabelledValue isOnHero label={debt.label} value={formatAmount(debt.amount)} />
+        <LabelledValue isOnHero label={offset.label} value={formatAmount(-offset.amount)} />
+      </Columns>
       {passengerDebt > 0 && (
         <Text variant="footnote" color="hero-muted" className="border-t border-hero-tint pt-3">
           {t('balance.passengerDebt', { amount: formatMoney(passengerDebt) })}

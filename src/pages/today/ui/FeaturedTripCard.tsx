@@ -54,7 +54,7 @@ function TripSummary({ trip, dayTrips }: Omit<FeaturedTripProps, 'onComplete'>) 
         <FlightBadge trip={trip} />
       </View>
       <View className="mt-1.5 flex-row flex-wrap items-baseline gap-x-2.5">
-        <Text variant="display" color="on-hero" maxFontSizeMultiplier={1.4}>
+        <Text variant="display" color="on-hero">
           {isInProgress ? formatEndTime(trip) : formatTime(trip.pickupAt)}
         </Text>
         <Text variant="button" color="hero-accent">

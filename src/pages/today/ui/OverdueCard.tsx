@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useRouteFormatter, type StatusAction, type TimedTrip } from '@/entities/trip';
+import { RouteText, type StatusAction, type TimedTrip } from '@/entities/trip';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { Badge, Button, Card, IconText, Pressable, Text } from '@/shared/ui';
@@ -14,7 +14,6 @@ interface OverdueCardProps {
 export function OverdueCard({ trips, onAction }: OverdueCardProps) {
   const { t } = useTranslation('today');
   const { formatDayTime } = useFormatters();
-  const formatRoute = useRouteFormatter();
   const navigation = useAppNavigation();
   const [trip, ...otherTrips] = trips;
   if (!trip) return null;
@@ -30,9 +29,7 @@ export function OverdueCard({ trips, onAction }: OverdueCardProps) {
         className="min-h-11 gap-0.5"
       >
         <Text weight="semibold">{formatDayTime(trip.pickupAt)}</Text>
-        <Text color="secondary" numberOfLines={2}>
-          {formatRoute(trip)}
-        </Text>
+        <RouteText trip={trip} />
       </Pressable>
       <View className="flex-row flex-wrap gap-2">
         <Button

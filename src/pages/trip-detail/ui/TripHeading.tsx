@@ -74,12 +74,11 @@ export function TripHeading({ trip, conflictKind }: { trip: Trip; conflictKind: 
           role="heading"
           variant="title"
           color={isTimed(trip) && !isCancelled ? 'primary' : 'muted'}
-          maxFontSizeMultiplier={1.4}
           className={isCancelled ? 'line-through' : undefined}
         >
           {isTimed(trip) ? `${formatTime(trip.pickupAt)} – ${formatEndTime(trip)}` : t('noTime')}
         </Text>
-        <View className="max-w-full flex-row flex-wrap gap-1.5">
+        <View className="max-w-full flex-row flex-wrap gap-1.5 py-1">
           {conflictKind && <ConflictBadge kind={conflictKind} />}
           <StatusBadge status={trip.status} />
         </View>

@@ -1,10 +1,10 @@
 import { useTranslation } from '@/shared/i18n';
-import { SectionTitle } from '@/shared/ui';
+import { Columns, SectionTitle } from '@/shared/ui';
 
 import { useFormValues } from '../model/editor-context';
 import { useFormRoute } from '../model/useFormRoute';
 import { AddButton } from './AddButton';
-import { FieldRow, FormNumberField, FormTextField } from './FormFields';
+import { FormNumberField, FormTextField } from './FormFields';
 import { useDisclosure } from './useDisclosure';
 
 function SignField() {
@@ -32,14 +32,14 @@ export function DistanceSection() {
   return (
     <>
       <SectionTitle title={t('section.distance')} />
-      <FieldRow>
+      <Columns>
         <FormNumberField name="estKm" suffix={t('unit.km')} placeholder={estKm?.toString()} />
         <FormNumberField
           name="estDurationMin"
           suffix={t('unit.min')}
           placeholder={estDurationMin?.toString()}
         />
-      </FieldRow>
+      </Columns>
       <FormNumberField name="actualKm" suffix={t('unit.km')} />
     </>
   );

@@ -1,10 +1,10 @@
 import { useTranslation } from '@/shared/i18n';
-import { SectionTitle } from '@/shared/ui';
+import { Columns, SectionTitle } from '@/shared/ui';
 
 import { useEditor, useFormValues, useTimeValues } from '../model/editor-context';
 import { getFlightDay } from '../model/form-times';
 import { AddButton } from './AddButton';
-import { FieldRow, FormDateField, FormTextField, FormTimeField } from './FormFields';
+import { FormDateField, FormTextField, FormTimeField } from './FormFields';
 import { useDisclosure } from './useDisclosure';
 
 const CODE_INPUT = { autoCapitalize: 'characters', autoCorrect: false } as const;
@@ -22,7 +22,7 @@ export function FlightSection() {
   return (
     <>
       <SectionTitle title={t('section.flight')} />
-      <FieldRow>
+      <Columns>
         <FormTextField name="flightNo" {...CODE_INPUT} />
         <FormTimeField
           name="flightMinute"
@@ -30,12 +30,12 @@ export function FlightSection() {
           initialValue={times.pickupMinute}
           onClear={() => changeValues({ flightDay: null, flightMinute: null })}
         />
-      </FieldRow>
+      </Columns>
       {times.flightMinute !== null && <FormDateField name="flightDay" impliedValue={getFlightDay(times)} />}
-      <FieldRow>
+      <Columns>
         <FormTextField name="airport" {...CODE_INPUT} />
         <FormTextField name="terminal" {...CODE_INPUT} />
-      </FieldRow>
+      </Columns>
     </>
   );
 }

@@ -38,16 +38,6 @@ export function FieldAnchor({ name, children }: { name: FieldName; children: Rea
   );
 }
 
-/** Two fields side by side. */
-export function FieldRow({ children: [first, second] }: { children: [ReactNode, ReactNode] }) {
-  return (
-    <View className="flex-row gap-3">
-      <View className="flex-1">{first}</View>
-      <View className="flex-1">{second}</View>
-    </View>
-  );
-}
-
 function useTypedField(name: TextFieldName | MoneyFieldName | NumberFieldName) {
   const { t } = useTranslation('editor');
   const { form, changeValues, dismissHighlights } = useEditor();

@@ -4,12 +4,12 @@ import { SourcePicker } from '@/features/source-picker';
 import { PaymentMethod } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { parseMoney } from '@/shared/lib/money';
-import { SectionTitle, Select } from '@/shared/ui';
+import { Columns, SectionTitle, Select } from '@/shared/ui';
 
 import { getSourcePatch } from '../model/dependent-values';
 import { useEditor, useFormValues } from '../model/editor-context';
 import { AddButton } from './AddButton';
-import { FieldAnchor, FieldRow, FormMoneyField } from './FormFields';
+import { FieldAnchor, FormMoneyField } from './FormFields';
 import { useDisclosure } from './useDisclosure';
 import { useFieldStatus } from './useFieldStatus';
 
@@ -90,10 +90,10 @@ function SourceMoneyFields() {
         placeholder={t('wholeFare')}
         hint={t(parseMoney(passengerPayableAmount) === 0 ? 'sourcePaysAll' : 'sourcePaysRest')}
       />
-      <FieldRow>
+      <Columns>
         <FormMoneyField name="commissionAmount" />
         <FormMoneyField name="commissionPaidAmount" />
-      </FieldRow>
+      </Columns>
     </>
   );
 }
@@ -105,14 +105,14 @@ export function MoneySection() {
     <>
       <SectionTitle title={t('section.money')} trailing={<PaymentStatusBadge />} />
       <SourceFields />
-      <FieldRow>
+      <Columns>
         <FormMoneyField name="fare" />
         <PaymentMethodField />
-      </FieldRow>
-      <FieldRow>
+      </Columns>
+      <Columns>
         <FormMoneyField name="amountPaid" />
         <FormMoneyField name="costs" />
-      </FieldRow>
+      </Columns>
       {status === 'cancelled' && <FormMoneyField name="cancellationFee" />}
       <SourceMoneyFields />
     </>

@@ -1,14 +1,14 @@
 import { useSettings } from '@/entities/settings';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { getMinuteOfDay, MINUTE_MS, toDayKey, useToday } from '@/shared/lib/time';
-import { Banner, SectionTitle } from '@/shared/ui';
+import { Banner, Columns, SectionTitle } from '@/shared/ui';
 
 import { useEditor, useFormValues, useTimeValues } from '../model/editor-context';
 import { getDropoffDay, toTripTimes } from '../model/form-times';
 import { suggestPickupAt } from '../model/pickup-suggestion';
 import { useFormRoute } from '../model/useFormRoute';
 import { AddButton } from './AddButton';
-import { FieldRow, FormDateField, FormTimeField } from './FormFields';
+import { FormDateField, FormTimeField } from './FormFields';
 import { useDisclosure } from './useDisclosure';
 
 /** Works back from the take-off time of a departure that has no pick-up time yet. */
@@ -53,7 +53,7 @@ function DropoffFields({ isCharter }: { isCharter: boolean }) {
   const durationMs = pickupAt === null || dropoffAt === null ? null : dropoffAt - pickupAt;
   const clearDropoff = () => changeValues({ dropoffDay: null, dropoffMinute: null });
   return (
-    <FieldRow>
+    <Columns>
       <FormDateField
         name="dropoffDay"
         impliedValue={getDropoffDay(times)}
@@ -67,7 +67,7 @@ function DropoffFields({ isCharter }: { isCharter: boolean }) {
         hint={durationMs ? t('tripLength', { duration: formatDuration(durationMs / MINUTE_MS) }) : undefined}
         onClear={clearDropoff}
       />
-    </FieldRow>
+    </Columns>
   );
 }
 
@@ -92,7 +92,7 @@ export function WhenSection() {
         title={t('section.when')}
         trailing={!isDropoffShown && <AddButton label={t('addDropoff')} onPress={dropoffGroup.open} />}
       />
-      <FieldRow>
+      <Columns>
         <FormDateField
           name="pickupDay"
           hint={isPast ? t('pastDate') : undefined}
@@ -103,7 +103,7 @@ export function WhenSection() {
           initialValue={times.flightMinute}
           warning={isAfterTakeoff ? t('afterTakeoff') : undefined}
         />
-      </FieldRow>
+      </Columns>
       {isDeparture && pickupAt === null && <PickupSuggestion flightAt={flightAt} />}
       {isDropoffShown && <DropoffFields isCharter={isCharter} />}
     </>

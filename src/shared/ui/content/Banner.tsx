@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { Button } from '../controls/Button';
+import { useIsLargeText } from '../layout/large-text';
 import type { Action } from '../primitives/action';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
@@ -35,6 +36,7 @@ export function Banner({
   trailingIcon = 'chevron-forward',
   className,
 }: BannerProps) {
+  const isLargeText = useIsLargeText();
   const color = TONE_COLORS[tone];
   const containerProps = {
     className: clsx(
@@ -61,8 +63,9 @@ export function Banner({
               {message}
             </Text>
           ) : null}
+          {action && isLargeText && <Button variant="text" {...action} className="self-start" />}
         </View>
-        {action && <Button variant="text" {...action} className="-my-2.5 max-w-[40%]" />}
+        {action && !isLargeText && <Button variant="text" {...action} className="-my-2.5 max-w-[40%]" />}
         {onPress && <Icon name={trailingIcon} size={16} color="muted" />}
       </>
     ),

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../layout/large-text';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
@@ -44,16 +45,18 @@ export function ListRow({
   hasChevron = Boolean(onPress) && isSelected === undefined && !accessory && !trailing && !isDestructive,
   className,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {icon ? <Icon name={icon} color={isDestructive ? 'danger' : 'muted'} /> : leading}
       <TitleBlock
         title={title}
         subtitle={subtitle}
+        footer={isLargeText && value ? <Text color="muted">{value}</Text> : null}
         weight="semibold"
         color={isDestructive ? 'danger' : 'primary'}
       />
-      {value ? (
+      {value && !isLargeText ? (
         <Text color="muted" className="max-w-[50%] text-right">
           {value}
         </Text>
@@ -64,7 +67,7 @@ export function ListRow({
     </>
   );
   return (
-    <View className={clsx('flex-row items-center gap-3', className)}>
+    <View className={clsx('flex-row items-center gap-x-3', isLargeText && 'flex-wrap', className)}>
       {onPress ? (
         <Pressable
           role={isSelected === undefined ? 'button' : 'radio'}
@@ -77,7 +80,7 @@ export function ListRow({
       ) : (
         <View className={ROW_CLASS}>{content}</View>
       )}
-      {trailing}
+      {trailing && isLargeText ? <View className="w-full items-start pb-3">{trailing}</View> : trailing}
     </View>
   );
 }

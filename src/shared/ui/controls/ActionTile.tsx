@@ -23,6 +23,7 @@ export function ActionTile({ icon, label, onPress, isDisabled }: ActionTileProps
         variant="caption"
         weight="semibold"
         color={isDisabled ? 'muted' : 'primary'}
+        maxFontSizeMultiplier={1.3}
         className="text-center"
       >
         {label}

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../layout/large-text';
 import { Icon } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
@@ -27,12 +28,13 @@ export function SegmentedControl<Value extends string | number>({
   role = 'radio',
   className,
 }: SegmentedControlProps<Value>) {
+  const isLargeText = useIsLargeText();
   const select = useSelectionFeedback(onChange);
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      className={clsx('flex-row rounded-control bg-strong px-1', className)}
+      className={clsx('flex-row rounded-control bg-strong px-1', isLargeText && 'flex-wrap', className)}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from '@/shared/i18n';
 
 import { FieldMessage, type FieldStatus } from '../fields/FieldMessage';
+import { useIsLargeText } from '../layout/large-text';
 import { Text } from '../primitives/Text';
 import { IconButton } from './IconButton';
 import { useSelectionFeedback } from './useSelectionFeedback';
@@ -33,14 +34,15 @@ export function Stepper({
   ...status
 }: StepperProps) {
   const { t } = useTranslation(['ui', 'common']);
+  const isLargeText = useIsLargeText();
   const setValue = useSelectionFeedback(onChange);
   const valueText = value === null ? t('common:notSet') : formatValue(value);
   const decreasedValue = value === null || value <= min ? null : Math.max(min, value - step);
   const increasedValue = Math.min(max, Math.max(min, (value ?? 0) + step));
   return (
     <View role="group" aria-label={label} className="py-1">
-      <View className="flex-row items-center gap-1">
-        <Text weight="semibold" className="flex-1">
+      <View className={clsx('flex-row items-center gap-1', isLargeText && 'flex-wrap')}>
+        <Text weight="semibold" className={isLargeText ? 'w-full' : 'flex-1'}>
           {label}
         </Text>
         <IconButton

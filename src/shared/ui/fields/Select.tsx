@@ -86,6 +86,7 @@ export function Select<Value extends string | number>({
         labelField="label"
         valueField="value"
         onChange={selectOption}
+        flatListProps={{ role: 'radiogroup', 'aria-label': field.label }}
         autoScroll={false}
         inverted={false}
         activeColor={colors.card}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -5,7 +6,18 @@ import { useTranslation } from '@/shared/i18n';
 
 import { TitleBlock } from '../content/TitleBlock';
 import { IconButton } from '../controls/IconButton';
-import { Text } from '../primitives/Text';
+import { MaxFontScaleContext, Text } from '../primitives/Text';
+
+const MAX_FONT_SCALE = 1.3;
+
+/** A header does not scroll, so its text grows less than the body's. `className` sets the spacing. */
+export function HeaderRow({ className, children }: { className: string; children: ReactNode }) {
+  return (
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <View className={clsx('flex-row items-center', className)}>{children}</View>
+    </MaxFontScaleContext>
+  );
+}
 
 interface LargeHeaderProps {
   title: string;
@@ -16,16 +28,10 @@ interface LargeHeaderProps {
 /** The header of a tab. */
 export function LargeHeader({ title, subtitle, actions }: LargeHeaderProps) {
   return (
-    <View className="min-h-[66px] flex-row items-center gap-2 px-4 py-2">
-      <TitleBlock
-        title={title}
-        subtitle={subtitle}
-        role="heading"
-        variant="title"
-        maxFontSizeMultiplier={1.4}
-      />
+    <HeaderRow className="min-h-[66px] gap-2 px-4 py-2">
+      <TitleBlock title={title} subtitle={subtitle} role="heading" variant="title" />
       {actions}
-    </View>
+    </HeaderRow>
   );
 }
 
@@ -43,7 +49,7 @@ interface StackHeaderProps {
 export function StackHeader({ title, onBack, backKind = 'back', actions, children }: StackHeaderProps) {
   const { t } = useTranslation();
   return (
-    <View className="min-h-14 flex-row items-center gap-2 py-1.5 pl-0.5 pr-4">
+    <HeaderRow className="min-h-14 gap-2 py-1.5 pl-0.5 pr-4">
       <IconButton
         icon={backKind === 'close' ? 'close' : 'chevron-back'}
         iconSize={26}
@@ -62,6 +68,6 @@ export function StackHeader({ title, onBack, backKind = 'back', actions, childre
         )}
       </View>
       {actions}
-    </View>
+    </HeaderRow>
   );
 }

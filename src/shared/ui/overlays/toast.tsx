@@ -42,7 +42,7 @@ function ToastContent({ message, icon, tone = 'neutral', action }: ToastOptions)
 
   return (
     <View
-      className="min-h-14 flex-row items-center gap-2.5 rounded-control border border-border bg-card px-4 py-1"
+      className="min-h-14 flex-row items-center gap-2.5 rounded-control border border-border bg-raised px-4 py-1"
       style={SHADOWS.floating}
     >
       {icon && <Icon name={icon} color={TONE_COLORS[tone]} />}

@@ -49,16 +49,29 @@ export interface TextProps extends NativeTextProps {
 const TABULAR_STYLE = { fontVariant: ['tabular-nums' as const] };
 const IsNestedContext = createContext(false);
 
+/** As in the system's own type scales, text that is already large grows less. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof VARIANTS, number>> = {
+  display: 1.4,
+  amount: 1.4,
+  title: 1.4,
+};
+
+/** The upper limit of the system's font scale for the Text inside. */
+export const MaxFontScaleContext = createContext(2);
+
 /** Defaults to primary body text. A nested Text inherits whatever it does not set. */
 export function Text({ variant, weight, color, isTabular, className, style, ...props }: TextProps) {
   const isNested = useContext(IsNestedContext);
+  const maxFontScale = useContext(MaxFontScaleContext);
   const variantName = variant ?? (isNested ? undefined : 'body');
   const weightName = weight ?? (variantName && VARIANTS[variantName].weight);
   const colorName = color ?? (isNested ? undefined : 'primary');
   return (
     <IsNestedContext value>
       <NativeText
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={
+          variantName && Math.min(maxFontScale, MAX_FONT_SCALES[variantName] ?? Infinity)
+        }
         {...props}
         className={clsx(
           variantName && VARIANTS[variantName].className,

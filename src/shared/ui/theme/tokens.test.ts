@@ -8,6 +8,7 @@ const TEXT_PAIRS: [ColorName, ColorName][] = [
   ['muted', 'warning-tint'],
   ['muted', 'accent-tint'],
   ['primary', 'raised'],
+  ['accent', 'raised'],
   ['accent', 'accent-tint'],
   ['on-accent', 'accent'],
   ['success', 'success-tint'],

@@ -1,9 +1,8 @@
-import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { usePassengers } from '@/entities/passenger';
-import { getLedgerTime, type Trip } from '@/entities/trip';
-import { useFormatters, useTranslation } from '@/shared/i18n';
+import { getLedgerTime, RouteText, type Trip } from '@/entities/trip';
+import { useFormatters } from '@/shared/i18n';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 import { formatAmount } from '@/shared/lib/money';
 import { joinParts } from '@/shared/lib/text';
@@ -44,28 +43,6 @@ function LedgerDate({ time }: { time: number }) {
   );
 }
 
-/** One line when both places fit; otherwise one line each, so that a long origin cannot hide the destination. */
-function LedgerRoute({ trip }: { trip: Trip }) {
-  const { t } = useTranslation('trip');
-  const isCancelled = trip.status === 'cancelled';
-  const places = [trip.originText ?? t('unknownOrigin'), `→ ${trip.destText ?? t('unknownDestination')}`];
-  return (
-    <View className="flex-row flex-wrap gap-x-1">
-      {places.map((place, index) => (
-        <Text
-          key={index}
-          weight="semibold"
-          color={isCancelled ? 'muted' : 'primary'}
-          numberOfLines={1}
-          className={clsx('max-w-full', isCancelled && 'line-through')}
-        >
-          {place}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
 /** A trip as one line of an account: date, route and amount. */
 export function LedgerRow({ trip, details, amount, caption, isChecked, onPress }: LedgerRowProps) {
   return (
@@ -87,7 +64,7 @@ export function LedgerRow({ trip, details, amount, caption, isChecked, onPress }
       )}
       <LedgerDate time={getLedgerTime(trip)} />
       <View className="flex-1 gap-0.5">
-        <LedgerRoute trip={trip} />
+        <RouteText trip={trip} weight="semibold" />
         {details.filter(Boolean).map((detail, index) => (
           <Text key={index} variant="footnote" color="muted">
             {detail}

@@ -19,7 +19,7 @@ import { useFormatters, useTranslation } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib/text';
 import { DAY_MS } from '@/shared/lib/time';
 import { useAppNavigation } from '@/shared/navigation';
-import { Card, Text } from '@/shared/ui';
+import { Card, Text, useIsLargeText } from '@/shared/ui';
 
 const LONG_TRIP_MS = DAY_MS / 2;
 
@@ -39,6 +39,7 @@ export const TripCard = memo(function TripCard({ trip, conflict, isDayShown, not
   const navigation = useAppNavigation();
   const passenger = usePassenger(trip.passengerId);
   const source = useSource(trip.sourceId);
+  const isLargeText = useIsLargeText();
   const day = getPickupDay(trip);
   const longTripEndAt =
     isTimed(trip) && getEndAt(trip) - trip.pickupAt > LONG_TRIP_MS ? getEndAt(trip) : null;
@@ -68,7 +69,12 @@ export const TripCard = memo(function TripCard({ trip, conflict, isDayShown, not
       ) : null}
       <TripRoute trip={trip} />
       <View className="flex-row flex-wrap items-center justify-end gap-1.5">
-        <Text variant="footnote" color="muted" numberOfLines={1} className="min-w-[88px] flex-1">
+        <Text
+          variant="footnote"
+          color="muted"
+          numberOfLines={isLargeText ? 2 : 1}
+          className={isLargeText ? 'w-full' : 'min-w-[88px] flex-1'}
+        >
           {summary}
         </Text>
         <View className="max-w-full flex-row flex-wrap justify-end gap-1.5">

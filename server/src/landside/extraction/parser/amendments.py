@@ -4,7 +4,15 @@ from copy import copy
 from datetime import timedelta
 
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import EDGE, SCHEDULE_KINDS, Gap, Kind, Token, contains, select
+from landside.extraction.parser.tokens import (
+    EDGE,
+    SCHEDULE_KINDS,
+    Gap,
+    Kind,
+    Token,
+    contains_token,
+    select_tokens,
+)
 
 CHANGEABLE_KINDS = (*SCHEDULE_KINDS, Kind.PASSENGERS, Kind.LUGGAGE, Kind.AMOUNT, Kind.TERMINAL, Kind.AIRPORT)
 MAX_CLAUSE_LENGTH = 10
@@ -13,7 +21,7 @@ MIN_NOTICE_PERIOD = timedelta(hours=3)
 
 
 def _list_requests(order: Order, tag: str) -> list[Token]:
-    cues = order.select(tag)[:MAX_CUE_COUNT]
+    cues = order.select_tokens(tag)[:MAX_CUE_COUNT]
     return [cue for cue in cues if not cue.has_label("notes") and not _is_hypothetical(cue)]
 
 
@@ -22,9 +30,11 @@ def _is_hypothetical(cue: Token) -> bool:
     if cue.follows("negation"):
         return True
     clause = cue.list_before(MAX_CLAUSE_LENGTH, Gap.CLAUSE) + cue.list_after(MAX_CLAUSE_LENGTH)
-    has_notice_period = any(duration.value >= MIN_NOTICE_PERIOD for duration in select(clause, Kind.DURATION))
-    is_about_trip = contains(clause, *SCHEDULE_KINDS, "existing_trip")
-    return not is_about_trip and (has_notice_period or contains(clause, "conditional"))
+    has_notice_period = any(
+        duration.value >= MIN_NOTICE_PERIOD for duration in select_tokens(clause, Kind.DURATION)
+    )
+    is_about_trip = contains_token(clause, *SCHEDULE_KINDS, "existing_trip")
+    return not is_about_trip and (has_notice_period or contains_token(clause, "conditional"))
 
 
 def _is_evident_place(token: Token) -> bool:
@@ -44,13 +54,13 @@ def find_change_cue(order: Order) -> Token | None:
     is_stated_here = any(token.kind is Kind.TIME for token in earlier) and any(
         map(_is_evident_place, earlier)
     )
-    if is_stated_here and not contains(earlier, "existing_trip", "old_value"):
+    if is_stated_here and not contains_token(earlier, "existing_trip", "old_value"):
         return None
     return next(filter(states_new_value, cues), cues[0])
 
 
 def _find_cancelled_item(cue: Token) -> Token | None:
-    return next(iter(select(cue.list_around(4), Kind.ITEM)), None)
+    return next(iter(select_tokens(cue.list_around(4), Kind.ITEM)), None)
 
 
 def list_cancelled_positions(orders: list[Order]) -> set[int]:
@@ -65,22 +75,22 @@ def is_cancelled(order: Order) -> bool:
         return False
     cue = cues[-1]
     is_rebooked = any(
-        change.start > cue.start and states_new_value(change) for change in order.select("change")
+        change.start > cue.start and states_new_value(change) for change in order.select_tokens("change")
     )
     cancels_extra = cue.follows(Kind.CHILD_SEATS, "sign") or cue.precedes(Kind.CHILD_SEATS, "sign")
-    is_other_trip = contains(cue.list_before(MAX_CLAUSE_LENGTH, Gap.CLAUSE), "other_trip") and order.has(
-        Kind.TIME
-    )
+    is_other_trip = contains_token(
+        cue.list_before(MAX_CLAUSE_LENGTH, Gap.CLAUSE), "other_trip"
+    ) and order.has(Kind.TIME)
     return not (is_rebooked or cancels_extra or is_other_trip)
 
 
 def restore_old_order(order: Order) -> Order:
     """Return the order as it was: with the superseded values, and without the new ones."""
-    new_tokens = set(order.select("corrected"))
-    for cue in order.select("change"):
+    new_tokens = set(order.select_tokens("corrected"))
+    for cue in order.select_tokens("change"):
         is_heading = cue.previous is EDGE and cue.gap_after >= Gap.CLAUSE
         # The date of "change the pick-up on 3 May" is not new.
-        values = [] if is_heading else select(cue.list_after(8), *SCHEDULE_KINDS)
+        values = [] if is_heading else select_tokens(cue.list_after(8), *SCHEDULE_KINDS)
         new_tokens.update(value for value in values if not value.follows("topic"))
     return Order([_restore_token(token) for token in order.tokens if token not in new_tokens])
 

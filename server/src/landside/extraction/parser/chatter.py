@@ -3,7 +3,7 @@
 from landside.extraction.parser.confidence import is_stray_place
 from landside.extraction.parser.reading import Readings, get_value
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Kind, select
+from landside.extraction.parser.tokens import Kind, select_tokens
 
 EVIDENCE_BY_FIELD = {
     "pickup_date": 1.0,
@@ -26,8 +26,8 @@ MAX_CHATTER_COUNT = 3
 
 def count_chatter(order: Order, readings: Readings) -> int:
     """Count the signs of a notice, an advertisement or a report of past trips."""
-    shared_words = [word for layer in order.shared_layers for word in select(layer, "chatter")]
-    words = {word.text for word in order.select("chatter") + shared_words if not word.label}
+    shared_words = [word for layer in order.shared_layers for word in select_tokens(layer, "chatter")]
+    words = {word.text for word in order.select_tokens("chatter") + shared_words if not word.label}
     is_past = "pickup_date" in readings and readings["pickup_date"].reason_code == "date_rolled_over"
     return min(len(words) + (is_past and bool(words)), MAX_CHATTER_COUNT)
 
@@ -39,7 +39,7 @@ def measure_evidence_margin(order: Order, readings: Readings) -> float:
     has_undated_time = order.has("unusable_date") and order.has(Kind.TIME)
     has_time = "pickup_at" in readings or "flight_at" in readings or has_undated_time
     has_service: bool = get_value(readings, "direction") != "other"
-    is_form = len(order.select(Kind.LABEL)) >= MIN_FORM_LABEL_COUNT
+    is_form = len(order.select_tokens(Kind.LABEL)) >= MIN_FORM_LABEL_COUNT
     field_evidence = sum(
         EVIDENCE_BY_FIELD.get(name, 0.0) for name, value in readings.items() if not is_stray_place(value)
     )

@@ -3,7 +3,7 @@
 from collections.abc import Hashable, Iterator
 
 from landside.extraction.parser.facts import Fact, Facts
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains, group_tokens
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains_token, group_tokens
 
 TIME_SLOTS = ("time", "flight_time")
 HEADING_TOPICS = frozenset({"date", "direction", "leg", "charter"})
@@ -90,7 +90,7 @@ class _Cutter:
         line_start = boundary
         is_heading = True
         for line in reversed(earlier_lines[-MAX_HEADING_LINE_COUNT:]):
-            if contains(line, Kind.TIME, Kind.FLIGHT):
+            if contains_token(line, Kind.TIME, Kind.FLIGHT):
                 break
             topics = self._list_topics(line)
             is_at_blank_line = self._tokens[boundary].gap_before is Gap.PARAGRAPH
@@ -112,7 +112,7 @@ class _Cutter:
         """Return what the lines before the first time hold. Later orders tend to begin in the same way."""
         topics: set[Hashable] = set(HEADING_TOPICS)
         for line in group_tokens(self._tokens, Gap.LINE):
-            if contains(line, Kind.TIME, Kind.FLIGHT):
+            if contains_token(line, Kind.TIME, Kind.FLIGHT):
                 break
             topics |= self._list_topics(line)
         return topics

@@ -5,7 +5,15 @@ from datetime import date
 from typing import NamedTuple
 
 from landside.extraction.parser.calendar import resolve_date
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains, group_tokens, look_up_tag, select
+from landside.extraction.parser.tokens import (
+    Gap,
+    Kind,
+    Token,
+    contains_token,
+    group_tokens,
+    look_up_tag,
+    select_tokens,
+)
 
 SLOTS_BY_TIME_ROLE: dict[str | None, str] = {
     None: "time",
@@ -60,9 +68,15 @@ def collect_facts(tokens: list[Token], today: date) -> Facts:
 
 def _find_amendment_cue(line: list[Token]) -> Token | None:
     """Return the cue of a line that changes or cancels a trip that it names: 1/20 王小姐 改成 05:30."""
-    cues = [cue for cue in select(line, "change", "cancel") if not cue.is_a("weak_change") and not cue.label]
-    has_subject = contains(line, Kind.DATE, Kind.NAME, Kind.TIME, Kind.FLIGHT)
-    is_own_item = has_subject and line[0].kind is not Kind.LABEL and not contains(line, "corrects_other_line")
+    cues = [
+        cue
+        for cue in select_tokens(line, "change", "cancel")
+        if not cue.is_a("weak_change") and not cue.label
+    ]
+    has_subject = contains_token(line, Kind.DATE, Kind.NAME, Kind.TIME, Kind.FLIGHT)
+    is_own_item = (
+        has_subject and line[0].kind is not Kind.LABEL and not contains_token(line, "corrects_other_line")
+    )
     return cues[0] if cues and is_own_item else None
 
 

@@ -4,7 +4,7 @@ from landside.extraction.parser.reading import Reading, Readings, get_value
 from landside.extraction.parser.recognizers.place_runs import SPECIFIC_TAGS
 from landside.extraction.parser.resolvers.place_scores import has_evidence
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import contains
+from landside.extraction.parser.tokens import contains_token
 
 PARTY_FIELDS = (
     "passenger_name",
@@ -59,7 +59,7 @@ def _doubt_single_price(legs: list[Readings]) -> None:
 
 def _is_priced_per_leg(leg: Readings) -> bool:
     amount = leg["fare"].token if "fare" in leg else None
-    return amount is not None and contains(amount.list_around(2), "all", "per_leg")
+    return amount is not None and contains_token(amount.list_around(2), "all", "per_leg")
 
 
 def _list_place_fields(leg: Readings) -> list[str]:

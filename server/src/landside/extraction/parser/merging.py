@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 
 from landside.extraction.parser.facts import Facts
-from landside.extraction.parser.tokens import Gap, Kind, Tags, Token, contains, select
+from landside.extraction.parser.tokens import Gap, Kind, Tags, Token, contains_token, select_tokens
 
 TIME_TOPICS = frozenset({"time", "flight_time"})
 SCHEDULE_TOPICS = TIME_TOPICS | {"date"}
@@ -45,7 +45,7 @@ def build_segment(tokens: list[Token], facts: Facts) -> Segment:
         slots,
         set(topics),
         topics.count("place"),
-        {label.tags for label in select(tokens, Kind.LABEL)},
+        {label.tags for label in select_tokens(tokens, Kind.LABEL)},
     )
 
 
@@ -152,7 +152,7 @@ def _has_both_ends(segment: Segment) -> bool:
 
 def _is_whole_trip(segment: Segment) -> bool:
     """Prose that gives a second time on the same day is usually still about one trip."""
-    has_start = contains(segment.tokens[:MAX_RETURN_LEG_LENGTH], "from", "pickup")
+    has_start = contains_token(segment.tokens[:MAX_RETURN_LEG_LENGTH], "from", "pickup")
     returns_to_start = (
         segment.has("goes_back") or (has_start and segment.has("same_place"))
     ) and not segment.has("airport")

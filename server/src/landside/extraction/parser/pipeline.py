@@ -16,7 +16,7 @@ from landside.extraction.parser.recognizers import recognize_tokens
 from landside.extraction.parser.resolvers import resolve_order
 from landside.extraction.parser.roles import assign_roles
 from landside.extraction.parser.splitting import split_orders
-from landside.extraction.parser.tokens import Kind, select
+from landside.extraction.parser.tokens import Kind, select_tokens
 from landside.extraction.schemas import ExtractedOrder
 
 
@@ -46,13 +46,13 @@ def tokenize_text(text: str, context: ParseContext) -> Message:
 
 def parse_date(text: str, context: ParseContext) -> Reading[date] | None:
     """Resolve the first date in `text`, such as "15/10" or 下週三."""
-    dates = select(tokenize_text(f"date: {text}", context).tokens, Kind.DATE)
+    dates = select_tokens(tokenize_text(f"date: {text}", context).tokens, Kind.DATE)
     return resolve_date(dates[0].value, context.today) if dates else None
 
 
 def parse_time(text: str, context: ParseContext) -> Reading[time] | None:
     """Resolve the first time of day in `text`, such as "9.20am" or 早上五點半."""
-    times = select(tokenize_text(f"time: {text}", context).tokens, Kind.TIME)
+    times = select_tokens(tokenize_text(f"time: {text}", context).tokens, Kind.TIME)
     if not times:
         return None
     offset = resolve_time(times[0].value)

@@ -7,7 +7,7 @@ from itertools import takewhile
 from landside.extraction.parser.cutting import cut_tokens
 from landside.extraction.parser.facts import collect_facts
 from landside.extraction.parser.merging import build_segment, merge_segments
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains, group_tokens, select
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains_token, group_tokens, select_tokens
 
 MAX_ORDER_COUNT = 100
 MAX_SHARED_HEADING_COUNT = 6
@@ -34,15 +34,15 @@ class Order:
     def has(self, *traits: str) -> bool:
         return not self._traits.isdisjoint(traits)
 
-    def select(self, *traits: str) -> list[Token]:
+    def select_tokens(self, *traits: str) -> list[Token]:
         """Return the order's own tokens that have one of `traits`."""
-        return select(self._live_tokens, *traits) if self.has(*traits) else []
+        return select_tokens(self._live_tokens, *traits) if self.has(*traits) else []
 
     def find_tokens(self, *traits: str) -> list[Token]:
         """Return the tokens that have one of `traits`, from the first layer that has any."""
         if self.is_only_order:
-            return self.select(*traits)
-        return next((tokens for layer in self.layers if (tokens := select(layer, *traits))), [])
+            return self.select_tokens(*traits)
+        return next((tokens for layer in self.layers if (tokens := select_tokens(layer, *traits))), [])
 
     def find_token(self, *traits: str) -> Token | None:
         return next(iter(self.find_tokens(*traits)), None)
@@ -59,13 +59,15 @@ def split_orders(tokens: list[Token], today: date) -> list[Order]:
 
 
 def _lacks_schedule(tokens: list[Token]) -> bool:
-    return not contains(tokens, Kind.TIME, Kind.FLIGHT)
+    return not contains_token(tokens, Kind.TIME, Kind.FLIGHT)
 
 
 def _split_heading(tokens: list[Token]) -> tuple[list[Token], list[Token]]:
     """Split before the first sentence with a time or a flight or, in an order without those, a date."""
     kinds = (Kind.DATE,) if _lacks_schedule(tokens) else (Kind.TIME, Kind.FLIGHT)
-    heading = takewhile(lambda sentence: not contains(sentence, *kinds), group_tokens(tokens, Gap.SENTENCE))
+    heading = takewhile(
+        lambda sentence: not contains_token(sentence, *kinds), group_tokens(tokens, Gap.SENTENCE)
+    )
     length = sum(map(len, heading)) % len(tokens)
     return tokens[:length], tokens[length:]
 
@@ -93,6 +95,6 @@ def _share_context(segments: list[list[Token]]) -> list[Order]:
     for tokens, heading in zip(segments, headings, strict=True):
         shared_layers = [layer[-MAX_SHARED_TOKEN_COUNT:] for layer in section_headings + message_layers]
         orders.append(Order(tokens, shared_layers))
-        if heading and not contains(heading, Kind.NAME, Kind.PHONE):
+        if heading and not contains_token(heading, Kind.NAME, Kind.PHONE):
             section_headings = [heading, *section_headings][:MAX_SHARED_HEADING_COUNT]
     return orders

@@ -132,7 +132,7 @@ def build_token(kind: Kind, span: tuple[int, int], *tags: str, value: Any = None
     return Token(kind, *span, value, frozenset(tags))
 
 
-def select(tokens: Iterable[Token], *traits: str) -> list[Token]:
+def select_tokens(tokens: Iterable[Token], *traits: str) -> list[Token]:
     """Return the tokens that have one of `traits` and that no correction replaces."""
     return [
         token
@@ -141,8 +141,8 @@ def select(tokens: Iterable[Token], *traits: str) -> list[Token]:
     ]
 
 
-def contains(tokens: Iterable[Token], *traits: str) -> bool:
-    return bool(select(tokens, *traits))
+def contains_token(tokens: Iterable[Token], *traits: str) -> bool:
+    return bool(select_tokens(tokens, *traits))
 
 
 def look_up_tag(tags: Tags, values_by_tag: Mapping[str, str]) -> str | None:

@@ -3,7 +3,15 @@
 from landside.extraction.parser.calendar import WrittenTime
 from landside.extraction.parser.label_values import PLACE_LABELS, has_place_label
 from landside.extraction.parser.message import Message
-from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, contains, group_tokens, select
+from landside.extraction.parser.tokens import (
+    EDGE,
+    Gap,
+    Kind,
+    Token,
+    contains_token,
+    group_tokens,
+    select_tokens,
+)
 from landside.extraction.parser.vocabulary import load_tags
 
 MIN_UNMARKED_AMOUNT = 100
@@ -28,11 +36,13 @@ COUNT_KINDS_BY_LABEL = {
 
 
 def classify_bare_numbers(message: Message) -> None:
-    has_time = contains(message.tokens, Kind.TIME)
+    has_time = contains_token(message.tokens, Kind.TIME)
     for line in group_tokens(message.tokens, Gap.LINE):
-        numbers = select(line, Kind.NUMBER)
+        numbers = select_tokens(line, Kind.NUMBER)
         # A line's time comes before its route, and its fare after.
-        route_words = select(line, *ROUTE_TRAITS) if numbers and not contains(line, Kind.TIME) else []
+        route_words = (
+            select_tokens(line, *ROUTE_TRAITS) if numbers and not contains_token(line, Kind.TIME) else []
+        )
         route_end = route_words[-1].start if route_words else -1
         for number in numbers:
             _classify_number(number, leads_route=number.start < route_end, has_time=has_time)
@@ -77,7 +87,9 @@ def _find_count_kind(token: Token) -> tuple[Kind, str] | None:
         return None
     options = [option for label, option in COUNT_KINDS_BY_LABEL.items() if label in token.label]
     # Under 人數/行李, the second number belongs to the second word.
-    is_second = contains(token.list_before(2, Gap.CLAUSE), Kind.PASSENGERS) and not token.follows(Kind.LABEL)
+    is_second = contains_token(token.list_before(2, Gap.CLAUSE), Kind.PASSENGERS) and not token.follows(
+        Kind.LABEL
+    )
     return options[-1 if is_second else 0] if options else None
 
 

@@ -4,7 +4,7 @@ from itertools import takewhile
 
 from landside.extraction.parser.label_values import has_place_label
 from landside.extraction.parser.message import Match, Message
-from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, build_token, select
+from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, build_token, select_tokens
 from landside.extraction.parser.vocabulary import compile_pattern, load_tag_index, load_tags, load_terms
 from landside.geo.gazetteer import find_place_mentions
 
@@ -45,7 +45,7 @@ def recognize_stated_names(message: Message) -> None:
     )
     message.claim_matches(_read_related_name, RELATED_NAME_PATTERN, JAPANESE_NAME_PATTERN)
     message.claim_tokens(
-        [_read_name_before_phone(message, phone) for phone in select(message.tokens, Kind.PHONE)]
+        [_read_name_before_phone(message, phone) for phone in select_tokens(message.tokens, Kind.PHONE)]
     )
 
 

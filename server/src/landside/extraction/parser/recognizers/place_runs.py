@@ -1,7 +1,7 @@
 """Decides which neighboring tokens belong to one place. A run is such a sequence of tokens."""
 
 from landside.extraction.parser.label_values import has_place_label
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains_token
 from landside.extraction.parser.vocabulary import load_tags
 
 SUFFIX_TAGS = load_tags("place_suffixes")
@@ -64,7 +64,7 @@ def _continues_labeled_run(run: list[Token], token: Token, separator: str) -> bo
     if token.gap_before >= Gap.LINE:
         return not run[-1].text.endswith(("号", "楼"))
     is_next_sight = token.has_label("route", "via") and token.gap_before >= Gap.SPACE and not token.is_latin
-    is_next_address = ("/" in separator or ";" in separator) and contains(run, "street")
+    is_next_address = ("/" in separator or ";" in separator) and contains_token(run, "street")
     return not is_next_sight and not is_next_address
 
 
@@ -81,7 +81,7 @@ def _is_inside_venue_name(token: Token) -> bool:
     is_in_name = token.is_a("name_character") or (
         token.is_a("filler") and token.previous.follows("arrow", "and")
     )
-    return is_in_name and is_attached and contains(following, "hotel", "venue")
+    return is_in_name and is_attached and contains_token(following, "hotel", "venue")
 
 
 def _continues_prose_run(run: list[Token], token: Token, separator: str) -> bool:
@@ -93,19 +93,19 @@ def _continues_prose_run(run: list[Token], token: Token, separator: str) -> bool
         if previous.is_latin and token.is_latin:
             return _continues_latin_name(run, token)
         if previous.is_latin or token.is_latin:
-            return contains(run, *NAME_TAGS, "hotel") and (token.is_latin or token.is_a(*PART_TAGS))
+            return contains_token(run, *NAME_TAGS, "hotel") and (token.is_latin or token.is_a(*PART_TAGS))
         return _continues_han_address(run, token)
     if separator.strip() == "(":
-        return contains(run, *SPECIFIC_TAGS) and is_part(token)
+        return contains_token(run, *SPECIFIC_TAGS) and is_part(token)
     return separator == ", " and token.is_latin and _continues_after_comma(run, token)
 
 
 def _continues_latin_name(run: list[Token], token: Token) -> bool:
     if token.is_a("leading"):
-        return not contains(run, "street")
+        return not contains_token(run, "street")
     # "Hotel Dua in Kaohsiung" is one place; "cousin in Kaohsiung" is not.
     if token.is_a("locative"):
-        return contains(run, *SPECIFIC_TAGS) or token.precedes(Kind.TEXT, "hotel_brand")
+        return contains_token(run, *SPECIFIC_TAGS) or token.precedes(Kind.TEXT, "hotel_brand")
     return True
 
 
@@ -117,7 +117,7 @@ def _continues_han_address(run: list[Token], token: Token) -> bool:
     if previous.text.endswith(("市", "县")) and token.text.endswith(("区", "乡", "镇")):
         return True
     is_quarter = previous.is_a("landmark") and token.is_a("street_name")
-    is_area = is_quarter or (previous.is_a("known_area", "area") and not contains(run, *SPECIFIC_TAGS))
+    is_area = is_quarter or (previous.is_a("known_area", "area") and not contains_token(run, *SPECIFIC_TAGS))
     is_venue = token.kind is Kind.TEXT and token.precedes(*SUFFIX_TAGS, max_gap=Gap.NONE)
     return is_area and (is_venue or token.is_a("hotel_brand", "street_name"))
 
@@ -126,13 +126,13 @@ def _continues_after_comma(run: list[Token], token: Token) -> bool:
     """Join "91 Sandy Lane, Cheam" and "The Savoy, Strand, WC2R 0EZ", but not a list of sights."""
     if token.is_a("postcode") or run[-1].is_a("house_number"):
         return True
-    if not contains(run, *SPECIFIC_TAGS):
+    if not contains_token(run, *SPECIFIC_TAGS):
         return False
     if token.is_a("leading"):
-        return not contains(run, "street")
-    if token.is_a("known_area", "house_number") and contains(
+        return not contains_token(run, "street")
+    if token.is_a("known_area", "house_number") and contains_token(
         run, "street", "hotel", "hotel_brand", "house_number"
     ):
         return True
     keywords = [word for word in token.list_after(3, Gap.CLAUSE) if word.kind is not Kind.TEXT]
-    return is_part(token) and contains(keywords[:1], "to", "arrow", "postcode", "area", "street")
+    return is_part(token) and contains_token(keywords[:1], "to", "arrow", "postcode", "area", "street")

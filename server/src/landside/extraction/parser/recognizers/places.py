@@ -9,7 +9,7 @@ from landside.extraction.parser.recognizers.place_runs import (
     may_end_run,
     may_start_run,
 )
-from landside.extraction.parser.tokens import Gap, Kind, Token, build_token, contains, select
+from landside.extraction.parser.tokens import Gap, Kind, Token, build_token, contains_token, select_tokens
 
 MAX_RUN_LENGTH = 40
 MAX_PARENTHESIS_REST_LENGTH = 4
@@ -38,7 +38,7 @@ def _replace_run(message: Message, run: list[Token]) -> list[Token]:
     if _has_name(parts):
         return [_build_place(message, parts), *run[len(parts) :]]
     # "The hotel" is one that the message names elsewhere.
-    for part in select(parts, "hotel", "venue"):
+    for part in select_tokens(parts, "hotel", "venue"):
         part.add_tags("same_place")
     return run
 
@@ -46,7 +46,7 @@ def _replace_run(message: Message, run: list[Token]) -> list[Token]:
 def _has_name(parts: list[Token]) -> bool:
     """A name may consist of keywords only, as "Park Lane" does."""
     words = [part for part in parts if not part.is_a("article")]
-    return len(words) > 1 or contains(words, Kind.TEXT, *NAME_TAGS)
+    return len(words) > 1 or contains_token(words, Kind.TEXT, *NAME_TAGS)
 
 
 def _build_place(message: Message, parts: list[Token]) -> Token:

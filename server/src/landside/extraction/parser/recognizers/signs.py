@@ -3,7 +3,7 @@
 from itertools import takewhile
 
 from landside.extraction.parser.message import Message
-from landside.extraction.parser.tokens import Kind, Token, select
+from landside.extraction.parser.tokens import Kind, Token, select_tokens
 from landside.extraction.parser.vocabulary import compile_pattern
 
 MAX_WORD_COUNT = 6
@@ -24,7 +24,7 @@ def recognize_signs(message: Message) -> None:
 def recognize_unquoted_signs(message: Message) -> None:
     """Read the names and unknown words after a cue such as 舉牌."""
     signs, absorbed_tokens = [], set()
-    for cue in select(message.tokens, "sign", "sign_reads"):
+    for cue in select_tokens(message.tokens, "sign", "sign_reads"):
         words = list(takewhile(_may_be_on_sign, cue.list_after(MAX_WORD_COUNT)))
         if cue.kind is Kind.KEYWORD and words and _is_sign_text(cue, words[0]):
             signs.append(Token(Kind.SIGN, words[0].start, words[-1].end))

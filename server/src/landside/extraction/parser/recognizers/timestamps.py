@@ -4,14 +4,14 @@ from datetime import timedelta
 
 from landside.extraction.parser.calendar import resolve_date, resolve_time
 from landside.extraction.parser.message import Message
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains, select
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains_token, select_tokens
 
 MAX_DIVIDER_SCOPE = 60
 
 
 def discard_timestamps(message: Message) -> None:
     """Drop the dates that cannot be a trip's, with their times, if the message has another date."""
-    dates = select(message.tokens, Kind.DATE)
+    dates = select_tokens(message.tokens, Kind.DATE)
     timestamps = (
         [day for day in dates if _has_passed(message, day) or _is_chat_divider(day)] if len(dates) > 1 else []
     )
@@ -24,8 +24,8 @@ def _is_chat_divider(token: Token) -> bool:
     """Match a line that says only "Today" and that heads no time."""
     if token.value.day_offset != 0 or min(token.gap_before, token.gap_after) < Gap.LINE or token.label:
         return False
-    schedule = select(token.list_after(MAX_DIVIDER_SCOPE, Gap.PARAGRAPH), Kind.DATE, Kind.TIME)
-    return contains(schedule[:1], Kind.DATE)
+    schedule = select_tokens(token.list_after(MAX_DIVIDER_SCOPE, Gap.PARAGRAPH), Kind.DATE, Kind.TIME)
+    return contains_token(schedule[:1], Kind.DATE)
 
 
 def _has_passed(message: Message, token: Token) -> bool:

@@ -2,7 +2,7 @@
 
 from landside.extraction.parser.resolvers.place_scores import MAX_CANDIDATE_COUNT, list_places
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains, select
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains_token, select_tokens
 from landside.extraction.parser.vocabulary import load_terms
 
 FLIGHT_CUES = ("arrival", "departure", "flown_from")
@@ -11,9 +11,9 @@ FLIGHT_CUES = ("arrival", "departure", "flown_from")
 def find_airport(order: Order, places: list[Token]) -> Token | None:
     """Return an airport token, or a place whose name stands for an airport here, such as 松山."""
     for layer in order.layers:
-        if named := [airport for airport in select(layer, Kind.AIRPORT) if _is_local(airport)]:
+        if named := [airport for airport in select_tokens(layer, Kind.AIRPORT) if _is_local(airport)]:
             return max(named, key=_rank_airport)
-        namesakes = [place for place in select(layer, Kind.PLACE) if place.value][:MAX_CANDIDATE_COUNT]
+        namesakes = [place for place in select_tokens(layer, Kind.PLACE) if place.value][:MAX_CANDIDATE_COUNT]
         if implied := [place for place in namesakes if _stands_for_airport(place, order, places)]:
             return max(implied, key=lambda place: (is_beside_flight_cue(place), _is_shorthand(place)))
     unnamed = (airport for airport in order.find_tokens(Kind.AIRPORT) if not airport.value)
@@ -22,9 +22,9 @@ def find_airport(order: Order, places: list[Token]) -> Token | None:
 
 def _find_foreign_airport(order: Order, places: list[Token]) -> Token | None:
     """Accept an airport abroad if nothing places the trip in the driver's country."""
-    if contains(places, "known_area", "landmark", "street_name"):
+    if contains_token(places, "known_area", "landmark", "street_name"):
         return None
-    route_ends = [airport for airport in order.select(Kind.AIRPORT) if airport.value and airport.role]
+    route_ends = [airport for airport in order.select_tokens(Kind.AIRPORT) if airport.value and airport.role]
     return next((airport for airport in route_ends if not _is_far_end(airport)), None)
 
 
@@ -65,7 +65,7 @@ def _rank_airport(airport: Token) -> tuple[bool, bool, bool]:
 
 def _is_in_route(airport: Token) -> bool:
     """The bare word "airport" also occurs in headings and company names."""
-    has_schedule = contains(
+    has_schedule = contains_token(
         airport.list_around(6, Gap.CLAUSE), Kind.TIME, Kind.DATE, Kind.FLIGHT, Kind.TERMINAL
     )
     return has_schedule or bool(airport.role or airport.label)
@@ -88,7 +88,7 @@ def _stands_for_airport(place: Token, order: Order, places: list[Token]) -> bool
     if order.has("point_to_point", "charter") or _is_shorthand_district(place):
         return False
     has_flight = order.has(Kind.FLIGHT, "flight", *FLIGHT_CUES)
-    if any(airport.role for airport in order.select(Kind.AIRPORT)):
+    if any(airport.role for airport in order.select_tokens(Kind.AIRPORT)):
         return has_flight and _is_shorthand(place) and place.role is None
     return _is_shorthand(place) or (has_flight and place.role in ("origin", "dest"))
 

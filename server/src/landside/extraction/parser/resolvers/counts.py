@@ -2,7 +2,7 @@
 
 from landside.extraction.parser.reading import Reading, Readings
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Kind, Token, select
+from landside.extraction.parser.tokens import Kind, Token, select_tokens
 
 MAX_COUNTS = {"pax_count": 60, "luggage_count": 99, "child_seats": 9}
 COUNT_LABELS = ("count", "passenger", "adult", "child", "luggage", "child_seat")
@@ -45,10 +45,10 @@ def _select_passengers(tokens: list[Token]) -> list[Token]:
     """Return the size of the party, or the adults and children that make it up."""
     # A number under a vehicle label is the car's capacity.
     tokens = [token for token in tokens if not token.has_label("vehicle", "service")] or tokens
-    adults = select(tokens, "adult_count")
+    adults = select_tokens(tokens, "adult_count")
     adults = _select_first_statement(_select_stated(adults) or adults[:1])
-    children = _select_first_statement(select(tokens, "child_count"))
-    party = max(select(tokens, "party_count"), key=_rank_party, default=None)
+    children = _select_first_statement(select_tokens(tokens, "child_count"))
+    party = max(select_tokens(tokens, "party_count"), key=_rank_party, default=None)
     if party is None:
         return adults + children if adults else []
     if children and not adults and children[0].follows("and") and children[0].left.left is party:

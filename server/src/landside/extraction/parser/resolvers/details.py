@@ -19,7 +19,7 @@ def resolve_details(message: Message, order: Order) -> Readings:
         "vehicle_type": sorted(
             order.find_tokens(Kind.VEHICLE), key=lambda token: not token.has_label("vehicle")
         ),
-        "sign_text": order.select(Kind.SIGN),
+        "sign_text": order.select_tokens(Kind.SIGN),
         "source_name": message.sources,
     }
     readings: Readings = {
@@ -29,7 +29,7 @@ def resolve_details(message: Message, order: Order) -> Readings:
     }
     if message.sources and message.sources[0].value:
         readings["source_type"] = Reading(message.sources[0].value, message.sources[0])
-    ranges = {"special_needs": map(_find_clause, order.select("need")), "notes": _find_notes(order)}
+    ranges = {"special_needs": map(_find_clause, order.select_tokens("need")), "notes": _find_notes(order)}
     texts = {name: _join_ranges(message, sorted(field_ranges)) for name, field_ranges in ranges.items()}
     return readings | {name: text for name, text in texts.items() if text}
 
@@ -47,13 +47,13 @@ def _find_clause(token: Token) -> Range:
 
 
 def _find_notes(order: Order) -> Iterator[Range]:
-    for label in order.select("notes"):
+    for label in order.select_tokens("notes"):
         if label.next.line_index == label.line_index or label.next.has_label("notes"):
             yield label.value
-    for remark in order.select(Kind.REMARK, "reference"):
+    for remark in order.select_tokens(Kind.REMARK, "reference"):
         if remark.is_a("unusable_date") or any(map(str.isdecimal, remark.text)):
             yield remark.start, remark.end
-    for amount in order.select(Kind.AMOUNT):
+    for amount in order.select_tokens(Kind.AMOUNT):
         if amount.role in NOTED_AMOUNT_ROLES:
             first = amount.left if amount.follows(Kind.KEYWORD, Kind.LABEL) else amount
             yield first.start, _find_clause(amount)[1]

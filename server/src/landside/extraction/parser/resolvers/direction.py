@@ -34,17 +34,17 @@ def resolve_direction(
 
 
 def _has_end_time(order: Order) -> bool:
-    return any(time.role in ("end", "range_end") for time in order.select(Kind.TIME))
+    return any(time.role in ("end", "range_end") for time in order.select_tokens(Kind.TIME))
 
 
 def _is_charter(order: Order, airport: Token | None, places: list[Token]) -> bool:
-    is_long = any(duration.value >= MIN_CHARTER_DURATION for duration in order.select(Kind.DURATION))
+    is_long = any(duration.value >= MIN_CHARTER_DURATION for duration in order.select_tokens(Kind.DURATION))
     is_transfer = airport is not None or order.has(Kind.FLIGHT, *DIRECTION_TAGS)
     # 包車 is also said of a private airport transfer.
-    if any(not cue.has_label("notes") for cue in order.select("charter")):
+    if any(not cue.has_label("notes") for cue in order.select_tokens("charter")):
         has_stops = sum(score_place(place) >= CONFIDENT_SCORE for place in places) > 2
         return is_long or has_stops or _has_end_time(order) or not is_transfer
-    has_range = any(token.role == "range_end" for token in order.select(Kind.TIME, Kind.DATE))
+    has_range = any(token.role == "range_end" for token in order.select_tokens(Kind.TIME, Kind.DATE))
     return not is_transfer and (is_long or has_range)
 
 
@@ -65,7 +65,7 @@ def _involves_airport(
 def _choose_airport_direction(order: Order, weights: list[float]) -> Reading[Direction]:
     total = sum(weights)
     direction, other_direction = DIRECTION_TAGS if total > 0 else DIRECTION_TAGS[::-1]
-    token = next(iter(order.select(direction)), None)
+    token = next(iter(order.select_tokens(direction)), None)
     is_contested = any(weight * total < 0 and abs(weight) >= ROUTE_CUE_WEIGHT for weight in weights)
     if abs(total) < (DIRECTION_WORD_WEIGHT if is_contested else ROUTE_CUE_WEIGHT):
         return Reading(direction, token, "inferred", other_direction)

@@ -6,7 +6,7 @@ from landside.extraction.parser.label_values import has_place_label
 from landside.extraction.parser.resolvers.airport import is_beside_flight_cue
 from landside.extraction.parser.resolvers.place_scores import score_place
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains, select
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains_token, select_tokens
 from landside.extraction.schemas import Direction
 
 LABELED_AIRPORT_WEIGHT = 8.0
@@ -28,7 +28,7 @@ PLACE_SIGNS_BY_ROLE: dict[str | None, float] = {"dest": 1.0, "fetched": 0.7, "lo
 
 def list_shorthand_verbs(order: Order) -> list[Token]:
     """Return the verbs of 接板橋 and 板橋送, which imply the airport."""
-    return [verb for verb in order.select("fetch", "deliver") if _is_shorthand_verb(verb)]
+    return [verb for verb in order.select_tokens("fetch", "deliver") if _is_shorthand_verb(verb)]
 
 
 def _is_shorthand_verb(verb: Token) -> bool:
@@ -60,11 +60,11 @@ def list_weights(
 
 
 def _compare_tags(tokens: list[Token], positive_tag: str, negative_tag: str) -> int:
-    return contains(tokens, positive_tag) - contains(tokens, negative_tag)
+    return contains_token(tokens, positive_tag) - contains_token(tokens, negative_tag)
 
 
 def _select_outside_notes(order: Order, *tags: str) -> list[Token]:
-    return [token for token in order.select(*tags) if not token.has_label("notes")]
+    return [token for token in order.select_tokens(*tags) if not token.has_label("notes")]
 
 
 def _weigh_direction_words(order: Order, previous_direction: str | None) -> Iterator[float]:
@@ -89,7 +89,7 @@ def _weigh_flight_cue(cue: Token) -> float:
     if _is_about_car(cue):
         return 0.0
     is_heading = cue.kind is Kind.LABEL or bool(cue.label) or cue.gap_before >= Gap.LINE
-    has_subject = contains(
+    has_subject = contains_token(
         cue.list_around(4), Kind.TIME, Kind.DATE, Kind.FLIGHT, Kind.AIRPORT, "abroad", "city"
     )
     return (
@@ -119,7 +119,7 @@ def _weigh_airport(airport: Token, places: list[Token]) -> float:
     ):
         return -ROUTE_CUE_WEIGHT
     # 桃機T1 送 at the end of a line is short for 送機.
-    if any(verb.gap_after >= Gap.LINE for verb in select(airport.list_after(2), "deliver")):
+    if any(verb.gap_after >= Gap.LINE for verb in select_tokens(airport.list_after(2), "deliver")):
         return -FLIGHT_CUE_WEIGHT
     # 從桃園飛 and 九點到桃園機場 are about the flight, not the car.
     is_reached = airport.follows("reach") and airport.left.follows(Kind.TIME)
@@ -136,14 +136,16 @@ def _weigh_circumstances(order: Order, airport: Token | None) -> Iterator[float]
         shared_tokens = [token for layer in order.shared_layers for token in layer]
         yield WORD_ORDER_WEIGHT * _compare_tags(shared_tokens, "arrival", "departure")
     far_ends = [
-        place for place in order.select("abroad") if place.role in ("origin", "dest") and place is not airport
+        place
+        for place in order.select_tokens("abroad")
+        if place.role in ("origin", "dest") and place is not airport
     ]
     yield from (ROUTE_CUE_WEIGHT * AIRPORT_SIGNS_BY_ROLE[place.role] for place in far_ends[:1])
     yield from _weigh_times(order)
 
 
 def _weigh_times(order: Order) -> Iterator[float]:
-    times = order.select(Kind.TIME)
+    times = order.select_tokens(Kind.TIME)
     # Whoever is met at the airport says when; a passenger who leaves may not know yet.
     yield -WEAK_CUE_WEIGHT * (not times and not order.has("arrival", "from_airport", "return_leg"))
     pickup_hours = [time.value.hour for time in times if time.role in ("pickup", None)]

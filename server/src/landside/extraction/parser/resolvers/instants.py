@@ -8,7 +8,7 @@ from landside.extraction.parser.calendar import DAY, HALF_DAY, resolve_date, res
 from landside.extraction.parser.context import ParseContext
 from landside.extraction.parser.reading import Reading
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Gap, Kind, Token, select
+from landside.extraction.parser.tokens import Gap, Kind, Token, select_tokens
 from landside.extraction.parser.vocabulary import compile_pattern, get_term_value
 
 MAX_DATE_COUNT = 20
@@ -26,12 +26,12 @@ class InstantReader:
         self._context = context
         self._order = order
         self._previous_day = previous_day
-        times = order.select(Kind.TIME)
+        times = order.select_tokens(Kind.TIME)
         # In "... at 11:30. I'll pay tonight", the date is not the trip's.
         last_sentence_index = times[-1].sentence_index if times and previous_day else inf
         own_dates = [
             day
-            for day in order.select(Kind.DATE)
+            for day in order.select_tokens(Kind.DATE)
             if day.value.day_offset != 0 or day.sentence_index <= last_sentence_index
         ]
         dates = own_dates or ([] if previous_day else order.find_tokens(Kind.DATE))
@@ -116,7 +116,7 @@ class InstantReader:
         if time.value.period or time.value.is_24_hour:
             return None
         neighbors = time.list_before(MAX_PERIOD_DISTANCE, Gap.PARAGRAPH) + time.list_after(4)
-        for token in select(neighbors, Kind.PERIOD, Kind.DATE):
+        for token in select_tokens(neighbors, Kind.PERIOD, Kind.DATE):
             if token.start >= self._order.tokens[0].start and (period := PERIOD_PATTERN.search(token.text)):
                 return get_term_value("period", period[0])
         return None

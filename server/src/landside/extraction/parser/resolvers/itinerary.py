@@ -9,7 +9,7 @@ from landside.extraction.parser.resolvers.place_scores import (
     is_bare_city,
     score_place,
 )
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains_token
 
 ROLE_BONUS = 2.0
 VIA_PENALTY = 7.0
@@ -44,7 +44,9 @@ def plan_transfer(places: list[Token], role: str) -> Itinerary:
 def _list_end_candidates(places: list[Token], role: str) -> list[Token]:
     candidates = [place for place in places if _weigh_role(place, role) > -OPPOSITE_LABEL_PENALTY]
     # A bare city often only heads the districts in it.
-    cities = [city for city in filter(is_bare_city, candidates) if not contains(city.list_around(1), "and")]
+    cities = [
+        city for city in filter(is_bare_city, candidates) if not contains_token(city.list_around(1), "and")
+    ]
     others = [place for place in candidates if place not in cities]
     has_better_place = any(has_evidence(place) and _weigh_role(place, role) >= 0 for place in others)
     return others if has_better_place else candidates
@@ -146,7 +148,7 @@ def _are_linked(left: Token, right: Token) -> bool:
     if not (right.is_a("linked") or are_addresses_of_one_label):
         return False
     between = [token for token in left.list_after(MAX_LINK_LENGTH, Gap.LINE) if token.start <= right.start]
-    return right in between and not contains(between[:-1], Kind.AIRPORT, Kind.AMOUNT)
+    return right in between and not contains_token(between[:-1], Kind.AIRPORT, Kind.AMOUNT)
 
 
 def _find_chain(places: list[Token], member: Token) -> list[Token]:

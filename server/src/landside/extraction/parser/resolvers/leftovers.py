@@ -7,7 +7,7 @@ from landside.extraction.parser.message import Message
 from landside.extraction.parser.reading import Readings, get_value
 from landside.extraction.parser.resolvers.place_scores import CONFIDENT_SCORE, list_places, score_place
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Gap, Kind, select
+from landside.extraction.parser.tokens import Gap, Kind, select_tokens
 
 EXPLAINED_TIME_ROLES = ("deadline", "range_end")
 FIELDS_BY_NEIGHBOR_KIND = {
@@ -25,22 +25,23 @@ def list_affected_fields(message: Message, order: Order, readings: Readings) -> 
     has_unused_time = direction != "charter" and _has_unused_time(order, readings)
     has_unused_place = direction != "charter" and _has_unused_place(message, order, readings)
     has_flight_word = any(
-        word.kind is not Kind.LABEL for word in order.select(Kind.AIRPORT, "flight", "arrival", "departure")
+        word.kind is not Kind.LABEL
+        for word in order.select_tokens(Kind.AIRPORT, "flight", "arrival", "departure")
     )
     # A time and a place together may be a second trip.
     if (has_unused_time and has_unused_place) or (direction == "other" and has_flight_word):
         yield from TRIP_FIELDS
     if has_unused_time:
         yield from SCHEDULE_FIELDS
-    if has_unused_place or any(part.kind is Kind.KEYWORD for part in order.select("house_number")):
+    if has_unused_place or any(part.kind is Kind.KEYWORD for part in order.select_tokens("house_number")):
         yield from PLACE_FIELDS
     yield from _list_fields_beside_numbers(order)
 
 
 def _has_unused_time(order: Order, readings: Readings) -> bool:
     used_tokens = {reading.token for reading in readings.values()}
-    used_values = {time.value for time in order.select(Kind.TIME) if time in used_tokens}
-    times = (time for time in order.select(Kind.TIME) if time.role not in EXPLAINED_TIME_ROLES)
+    used_values = {time.value for time in order.select_tokens(Kind.TIME) if time in used_tokens}
+    times = (time for time in order.select_tokens(Kind.TIME) if time.role not in EXPLAINED_TIME_ROLES)
     return any(time.value not in used_values for time in times)
 
 
@@ -48,7 +49,7 @@ def _has_unused_place(message: Message, order: Order, readings: Readings) -> boo
     end_texts = [get_value(readings, "origin_text"), get_value(readings, "dest_text")]
     used_text = " ".join(filter(None, end_texts + (get_value(readings, "stops") or [])))
     # A city or an unknown word is usually the far end of the flight.
-    places = select(list_places(order.tokens), "street", "hotel", "hotel_brand", "landmark")
+    places = select_tokens(list_places(order.tokens), "street", "hotel", "hotel_brand", "landmark")
     return any(
         score_place(place) >= CONFIDENT_SCORE and message.get_display_text(place) not in used_text
         for place in places
@@ -57,7 +58,7 @@ def _has_unused_place(message: Message, order: Order, readings: Readings) -> boo
 
 def _list_fields_beside_numbers(order: Order) -> Iterator[str]:
     """A stray number may be a part of its neighbor that was not recognized."""
-    for number in order.select(Kind.NUMBER):
+    for number in order.select_tokens(Kind.NUMBER):
         if number.gap_before < Gap.LINE and not number.has_label("notes", "phone", "booker"):
             for neighbor in number.list_around(2, Gap.CLAUSE):
                 yield from FIELDS_BY_NEIGHBOR_KIND.get(neighbor.kind, ())

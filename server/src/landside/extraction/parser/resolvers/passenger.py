@@ -5,7 +5,7 @@ from rapidfuzz.distance import Levenshtein
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.reading import Reading, Readings
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, contains, select
+from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, contains_token, select_tokens
 from landside.extraction.parser.vocabulary import compile_pattern
 
 NAME_SCORES = {
@@ -57,7 +57,7 @@ def _names_other_passenger(message: Message) -> bool:
 
 
 def _list_names(tokens: list[Token]) -> list[Token]:
-    return [name for name in select(tokens, Kind.NAME) if name.is_a("labeled") or not _is_driver(name)]
+    return [name for name in select_tokens(tokens, Kind.NAME) if name.is_a("labeled") or not _is_driver(name)]
 
 
 def _is_driver(name: Token) -> bool:
@@ -92,7 +92,7 @@ def _read_phone(order: Order, name: Token) -> Reading[str] | None:
         for other in phones
         if scores[other] >= scores[phone] and phone not in (other.previous, other.next)
     ]
-    may_be_others = any(token is not name for token in order.select(Kind.NAME, Kind.LABEL))
+    may_be_others = any(token is not name for token in order.select_tokens(Kind.NAME, Kind.LABEL))
     is_certain = scores[phone] > 0 or (scores[phone] == 0 and not may_be_others)
     return Reading(phone.value, phone).contest(rival.value for rival in rivals).doubt_unless(is_certain)
 
@@ -103,12 +103,12 @@ def _are_alike(first: Token, second: Token) -> bool:
 
 
 def _find_owner(phone: Token) -> Token | None:
-    nearest = select(phone.list_before(5, Gap.LINE), Kind.NAME, Kind.PHONE)[:1]
-    return next(iter(select(nearest, Kind.NAME)), None)
+    nearest = select_tokens(phone.list_before(5, Gap.LINE), Kind.NAME, Kind.PHONE)[:1]
+    return next(iter(select_tokens(nearest, Kind.NAME)), None)
 
 
 def _is_bookers(phone: Token) -> bool:
-    return phone.has_label("booker") or contains(phone.list_before(4, Gap.CLAUSE), "booker")
+    return phone.has_label("booker") or contains_token(phone.list_before(4, Gap.CLAUSE), "booker")
 
 
 def _is_someone_elses(phone: Token, name: Token) -> bool:
@@ -119,7 +119,7 @@ def _is_someone_elses(phone: Token, name: Token) -> bool:
         is_signature = owner.is_a("signature") or owner.follows("sign_off", "booker", max_gap=Gap.LINE)
         if is_signature or owner.has_label("booker"):
             return True
-    return _is_bookers(phone) and not contains(phone.list_before(4), "writer_phone")
+    return _is_bookers(phone) and not contains_token(phone.list_before(4), "writer_phone")
 
 
 def _score_phone(phone: Token, name: Token) -> int:

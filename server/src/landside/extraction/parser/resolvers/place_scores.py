@@ -2,7 +2,7 @@
 
 from landside.extraction.parser.label_values import has_place_label
 from landside.extraction.parser.recognizers.place_runs import SPECIFIC_TAGS
-from landside.extraction.parser.tokens import Gap, Kind, Token, select
+from landside.extraction.parser.tokens import Gap, Kind, Token, select_tokens
 from landside.extraction.parser.vocabulary import load_tags
 
 MIN_SCORE = 2.0
@@ -75,13 +75,15 @@ def _is_beside_route_word(place: Token) -> bool:
 
 
 def list_places(tokens: list[Token]) -> list[Token]:
-    places = [place for place in select(tokens, Kind.PLACE) if score_place(place) >= MIN_SCORE]
+    places = [place for place in select_tokens(tokens, Kind.PLACE) if score_place(place) >= MIN_SCORE]
     return places[:MAX_CANDIDATE_COUNT]
 
 
 def list_unmarked_places(tokens: list[Token]) -> list[Token]:
     """Return unknown words that stand alone, as the district of a shorthand line does."""
-    return [place for place in select(tokens, Kind.PLACE) if _may_be_place(place)][:MAX_CANDIDATE_COUNT]
+    return [place for place in select_tokens(tokens, Kind.PLACE) if _may_be_place(place)][
+        :MAX_CANDIDATE_COUNT
+    ]
 
 
 def _may_be_place(place: Token) -> bool:

@@ -4,7 +4,7 @@ from landside.extraction.parser.message import Message
 from landside.extraction.parser.reading import Reading, Readings
 from landside.extraction.parser.resolvers.itinerary import Itinerary
 from landside.extraction.parser.resolvers.place_scores import CONFIDENT_SCORE, score_place
-from landside.extraction.parser.tokens import Gap, Kind, Token, select
+from landside.extraction.parser.tokens import Gap, Kind, Token, select_tokens
 
 PROSE_WINDOW_LENGTH = 12
 MIN_PROSE_FILLER_COUNT = 6
@@ -64,7 +64,7 @@ def _is_certain(place: Token, places: list[Token]) -> bool:
 
 def _is_in_prose(place: Token) -> bool:
     """Among many common words, neither the extent of a name nor its role is sure."""
-    fillers = select(place.list_around(PROSE_WINDOW_LENGTH, Gap.LINE), "filler")
+    fillers = select_tokens(place.list_around(PROSE_WINDOW_LENGTH, Gap.LINE), "filler")
     return len(fillers) >= MIN_PROSE_FILLER_COUNT and not place.label and not place.is_a("on_arrow")
 
 

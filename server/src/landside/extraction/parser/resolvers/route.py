@@ -14,7 +14,7 @@ from landside.extraction.parser.resolvers.itinerary import (
 from landside.extraction.parser.resolvers.place_scores import list_places, list_unmarked_places
 from landside.extraction.parser.resolvers.place_texts import read_itinerary
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains_token
 from landside.extraction.parser.vocabulary import find_term_value
 
 PLACE_ROLES_BY_DIRECTION = {"to_airport": "origin", "from_airport": "dest"}
@@ -58,7 +58,9 @@ def _find_fallback_places(order: Order, airport: Token | None) -> list[Token]:
     for layer in order.layers[1:]:
         if places := _exclude_airport(list_places(layer), airport):
             return places
-    if other_airports := [other for other in order.select(Kind.AIRPORT) if _is_other_airport(other, airport)]:
+    if other_airports := [
+        other for other in order.select_tokens(Kind.AIRPORT) if _is_other_airport(other, airport)
+    ]:
         return other_airports[:1]
     is_return_leg = not order.is_only_order and order.has("return_leg", "same_place")
     return [] if is_return_leg else _exclude_airport(list_unmarked_places(order.tokens), airport)
@@ -79,14 +81,14 @@ def _plan_charter(order: Order, places: list[Token], airport: Token | None) -> I
     if (
         origin
         and not (dest and dest.is_a("final"))
-        and any(map(_is_return_to_start, order.select("same_place")))
+        and any(map(_is_return_to_start, order.select_tokens("same_place")))
     ):
         return Itinerary(origin, origin, [*itinerary.stops, dest] if dest else itinerary.stops)
     return itinerary
 
 
 def _is_return_to_start(cue: Token) -> bool:
-    is_returned_to = contains(cue.list_before(2), "to", "dropoff", "arrow") or cue.text.startswith("回")
+    is_returned_to = contains_token(cue.list_before(2), "to", "dropoff", "arrow") or cue.text.startswith("回")
     return is_returned_to or cue.has_label("dropoff")
 
 
@@ -103,7 +105,7 @@ def _read_flight(order: Order) -> Readings:
     readings: Readings = {}
     if terminal := order.find_token(Kind.TERMINAL):
         readings["terminal"] = Reading(terminal.value, terminal)
-    if flights := order.select(Kind.FLIGHT):
+    if flights := order.select_tokens(Kind.FLIGHT):
         # Of connecting flights, the last one lands here.
         is_last_flight = order.has("connection") and order.has("arrival", "reach", "from_airport")
         flight = flights[-1] if is_last_flight else max(flights, key=lambda token: token.has_label("flight"))

@@ -9,7 +9,7 @@ from landside.extraction.parser.reading import Reading, Readings
 from landside.extraction.parser.resolvers.instants import InstantReader
 from landside.extraction.parser.resolvers.time_selection import TripTimes, select_times
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Kind, contains
+from landside.extraction.parser.tokens import Kind, contains_token
 from landside.schemas import MAX_INSTANT, MIN_INSTANT
 
 InstantReading = Reading[datetime]
@@ -31,7 +31,7 @@ def resolve_schedule(
     if context.today.year not in CAPTURE_YEARS:
         return {}
     times = select_times(
-        order.select(Kind.TIME)[:MAX_TIME_COUNT], direction, order.has(Kind.FLIGHT, "flight")
+        order.select_tokens(Kind.TIME)[:MAX_TIME_COUNT], direction, order.has(Kind.FLIGHT, "flight")
     )
     reader = InstantReader(context, order, previous.get("pickup_date"))
     pickup, flight = reader.read_instant(times.pickup), reader.read_instant(times.flight)
@@ -89,10 +89,10 @@ def _list_half_days(instant: InstantReading) -> list[InstantReading]:
 
 
 def _find_delay_after_landing(order: Order) -> timedelta:
-    for duration in order.select(Kind.DURATION):
+    for duration in order.select_tokens(Kind.DURATION):
         neighbors = duration.list_around(3)
-        if contains(neighbors, "after_landing") or (
-            contains(neighbors, "arrival") and contains(neighbors, "after")
+        if contains_token(neighbors, "after_landing") or (
+            contains_token(neighbors, "arrival") and contains_token(neighbors, "after")
         ):
             delay: timedelta = duration.value
             return delay
@@ -116,9 +116,9 @@ def _read_end(end: InstantReading | None, pickup: InstantReading) -> InstantRead
 
 
 def _add_duration(order: Order, pickup: InstantReading, direction: str | None) -> InstantReading | None:
-    durations = [token for token in order.select(Kind.DURATION) if token.value >= MIN_CHARTER_DURATION]
+    durations = [token for token in order.select_tokens(Kind.DURATION) if token.value >= MIN_CHARTER_DURATION]
     # The hours of a charter over several days are those of each day.
-    day_count = len({token.value.month_days for token in order.select(Kind.DATE)} - {()})
+    day_count = len({token.value.month_days for token in order.select_tokens(Kind.DATE)} - {()})
     if direction != "charter" or not durations or day_count > 1:
         return None
     return Reading(pickup.value + durations[0].value, durations[0]).doubt_unless(not pickup.reason_code)

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from datetime import timedelta
 
 from landside.extraction.parser.calendar import DAY, HALF_DAY, resolve_time
-from landside.extraction.parser.tokens import Kind, Token, contains, select
+from landside.extraction.parser.tokens import Kind, Token, contains_token, select_tokens
 
 ARRIVAL_ROLES = ("arrival", "reach", "flight", "beside_flight")
 DEPARTURE_ROLES = ("departure", "flight", "beside_flight")
@@ -62,7 +62,7 @@ def _has_unmarked_flight_time(pickups: list[Token], has_flight: bool) -> bool:
 
 
 def _select_arrival_times(times: list[Token], has_flight: bool) -> TripTimes:
-    flights = _select_roles(times, *ARRIVAL_ROLES) or select(
+    flights = _select_roles(times, *ARRIVAL_ROLES) or select_tokens(
         _select_roles(times, "departure"), "weak_departure"
     )
     pickups = _select_roles(times, *PICKUP_ROLES)
@@ -104,7 +104,7 @@ def _is_arrival_at_origin(time: Token) -> bool:
     """Match 六點到我家, in which the driver arrives rather than the flight."""
     following = time.list_after(3)
     has_place = any(token.role in ("origin", "dest") and not token.is_a("abroad") for token in following)
-    return (has_place or contains(following, "same_place")) and not contains(
+    return (has_place or contains_token(following, "same_place")) and not contains_token(
         following, Kind.AIRPORT, Kind.TERMINAL
     )
 
@@ -120,7 +120,7 @@ def _guess_pickup(times: list[Token], flights: list[Token], has_flight: bool) ->
     deadlines = [
         time
         for time in _select_roles(times, "deadline")
-        if not contains(time.list_around(4), Kind.AIRPORT, "flight", "arrival")
+        if not contains_token(time.list_around(4), Kind.AIRPORT, "flight", "arrival")
     ]
     reach_times = [time for time in _select_roles(times, "reach") if not time.follows("deadline")]
     return next(iter(reach_times + deadlines), None)
@@ -152,4 +152,4 @@ def _select_local_times(times: list[Token], has_flight: bool) -> TripTimes:
 
 def _may_be_end(time: Token) -> bool:
     is_until = time.follows("range") or (time.follows(Kind.DATE) and time.left.follows("range"))
-    return is_until or contains(time.list_after(3), "final", "dropoff", "same_place")
+    return is_until or contains_token(time.list_after(3), "final", "dropoff", "same_place")

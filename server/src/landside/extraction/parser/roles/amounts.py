@@ -1,6 +1,6 @@
 """Roles of amounts: payout, total, fare, collect, commission, top_up, deposit, balance, surcharge, bundle."""
 
-from landside.extraction.parser.tokens import Gap, Kind, Tags, Token, select
+from landside.extraction.parser.tokens import Gap, Kind, Tags, Token, select_tokens
 
 # Where a label or cue has several of these tags, the first decides.
 ROLES = (
@@ -20,7 +20,7 @@ MAX_FEE = 500
 
 
 def assign_amount_roles(tokens: list[Token]) -> None:
-    for amount in select(tokens, Kind.AMOUNT):
+    for amount in select_tokens(tokens, Kind.AMOUNT):
         cue_role = _find_role_after(amount) or _find_role_before(amount)
         label_role = _find_label_role(amount)
         is_whole_value = amount.follows(Kind.LABEL, max_gap=Gap.LINE) and cue_role != "surcharge"

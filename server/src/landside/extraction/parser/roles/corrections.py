@@ -4,7 +4,7 @@ from dataclasses import replace
 from itertools import takewhile
 
 from landside.extraction.parser.calendar import WrittenTime
-from landside.extraction.parser.tokens import SCHEDULE_KINDS, Gap, Kind, Token, contains, select
+from landside.extraction.parser.tokens import SCHEDULE_KINDS, Gap, Kind, Token, contains_token, select_tokens
 
 ROUTE_KINDS = (Kind.PLACE, Kind.AIRPORT, Kind.TERMINAL)
 VALUE_KINDS = (
@@ -27,14 +27,14 @@ MAX_CUE_COUNT = 200
 
 
 def mark_superseded_values(tokens: list[Token]) -> None:
-    cues = select(tokens, "change", "self_correction")[:MAX_CUE_COUNT]
+    cues = select_tokens(tokens, "change", "self_correction")[:MAX_CUE_COUNT]
     for cue in cues:
         _apply_change(cue)
     if strong_cues := [cue for cue in cues if not cue.is_a("weak_change")]:
-        for arrow in select(tokens, "arrow", "to"):
+        for arrow in select_tokens(tokens, "arrow", "to"):
             if arrow.start > strong_cues[0].start:
                 _apply_arrow(arrow)
-    for cue in select(tokens, "old_value")[:MAX_CUE_COUNT]:
+    for cue in select_tokens(tokens, "old_value")[:MAX_CUE_COUNT]:
         _apply_old_value(cue)
 
 
@@ -61,7 +61,7 @@ def _apply_arrow(arrow: Token) -> None:
     """Apply "05:00 → 05:30" and "from 3 May 05:00 to 4 May 06:00"."""
     old_values = _take_schedule(arrow.list_before(3))
     for new in _take_schedule(arrow.list_after(3)):
-        for old in select(old_values, new.kind)[:1]:
+        for old in select_tokens(old_values, new.kind)[:1]:
             _supersede_token(old, new)
 
 
@@ -71,11 +71,11 @@ def _list_new_values(cue: Token) -> list[Token]:
     scope = cue.list_after(MAX_SCOPE_LENGTH, Gap.LINE if is_heading else Gap.CLAUSE)
     lead = list(takewhile(lambda token: token.kind not in VALUE_KINDS, scope))
     max_distance = MAX_WEAK_CUE_DISTANCE if is_weak else MAX_CUE_DISTANCE
-    if len(lead) == len(scope) or len(lead) > max_distance or contains(lead, "from", "old_value"):
+    if len(lead) == len(scope) or len(lead) > max_distance or contains_token(lead, "from", "old_value"):
         return []
     first, *others = scope[len(lead) :]
     others = list(takewhile(lambda token: not token.is_a("change", "old_value", "return_leg"), others))
-    later_values = _take_schedule(others) if is_weak else select(others, *SCHEDULE_KINDS)
+    later_values = _take_schedule(others) if is_weak else select_tokens(others, *SCHEDULE_KINDS)
     is_unknown_word = first.kind is Kind.PLACE and not first.tags
     is_first_new = first.kind in SCHEDULE_KINDS or (len(lead) <= 1 and not is_unknown_word)
     return [first, *later_values] if is_first_new else later_values
@@ -85,7 +85,7 @@ def _apply_change(cue: Token) -> None:
     new_values = _list_new_values(cue)
     amended_tokens = _list_amended_tokens(cue) if new_values else []
     for new in new_values:
-        old = _find_old_value(new, select(amended_tokens, new.kind))
+        old = _find_old_value(new, select_tokens(amended_tokens, new.kind))
         if old and not _describe_different_trips(old, new):
             _supersede_token(old, new)
 
@@ -95,7 +95,9 @@ def _list_amended_tokens(cue: Token) -> list[Token]:
     line = cue.list_before(MAX_LOOKBACK_LENGTH, Gap.SENTENCE)
     earlier = cue.list_before(MAX_LOOKBACK_LENGTH, Gap.PARAGRAPH)
     known_texts = {token.text for token in earlier[len(line) :]}
-    has_own_subject = any(token.text not in known_texts for token in select(line, Kind.DATE, Kind.NAME))
+    has_own_subject = any(
+        token.text not in known_texts for token in select_tokens(line, Kind.DATE, Kind.NAME)
+    )
     return line if has_own_subject and not cue.label and cue.kind is not Kind.LABEL else earlier
 
 
@@ -110,8 +112,8 @@ def _find_old_value(new: Token, candidates: list[Token]) -> Token | None:
 
 
 def _list_line_places(token: Token) -> set[str]:
-    places = select(token.list_around(8, Gap.SENTENCE), Kind.PLACE)
-    return {place.text for place in select(places, "known_area", "street")}
+    places = select_tokens(token.list_around(8, Gap.SENTENCE), Kind.PLACE)
+    return {place.text for place in select_tokens(places, "known_area", "street")}
 
 
 def _describe_different_trips(old: Token, new: Token) -> bool:
@@ -127,12 +129,12 @@ def _apply_old_value(cue: Token) -> None:
     if cue.is_a("weak_old_value") and not cue.precedes(*VALUE_KINDS, max_gap=Gap.LINE):
         return
     scope = takewhile(lambda token: not token.is_a("change", Kind.LABEL), cue.list_after(8))
-    values = select(scope, *VALUE_KINDS)
+    values = select_tokens(scope, *VALUE_KINDS)
     neighbors = cue.list_before(MAX_SCOPE_LENGTH, Gap.LINE) + cue.list_after(
         MAX_LOOKBACK_LENGTH, Gap.PARAGRAPH
     )
-    for old in values[:1] + select(values[1:], *SCHEDULE_KINDS):
+    for old in values[:1] + select_tokens(values[1:], *SCHEDULE_KINDS):
         is_applied = any(token.is_superseded and token.kind is old.kind for token in neighbors)
-        new_values = [token for token in select(neighbors, old.kind) if token not in values]
+        new_values = [token for token in select_tokens(neighbors, old.kind) if token not in values]
         if new_values and not is_applied:
             _supersede_token(old, min(new_values, key=lambda new: abs(new.start - old.start)))

@@ -1,7 +1,15 @@
 """Roles of places and airports: origin, dest, via, fetched (after 接) and located (after "at" or 在)."""
 
 from landside.extraction.parser.label_values import has_place_label
-from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, contains, look_up_tag, select
+from landside.extraction.parser.tokens import (
+    EDGE,
+    Gap,
+    Kind,
+    Token,
+    contains_token,
+    look_up_tag,
+    select_tokens,
+)
 
 MAX_SKIPPED_TOKEN_COUNT = 5
 ROLES_BY_LABEL = {
@@ -39,7 +47,7 @@ TRANSPARENT_TRAITS = (
 
 
 def assign_place_roles(tokens: list[Token]) -> None:
-    for place in select(tokens, Kind.PLACE, Kind.AIRPORT):
+    for place in select_tokens(tokens, Kind.PLACE, Kind.AIRPORT):
         before, after = _find_cue_before(place), _find_cue_after(place)
         place.role = _find_role(place, before, after)
         traits = {
@@ -129,7 +137,7 @@ def _find_role(place: Token, before: Token, after: Token) -> str | None:
     if (
         before.is_a("reach")
         and before.left.role == "pickup"
-        and contains(before.left.list_before(3), "request")
+        and contains_token(before.left.list_before(3), "request")
     ):
         return "origin"
     if role in ("origin", "dest"):
@@ -156,7 +164,7 @@ def _describes_previous_place(verb: Token, before: Token) -> bool:
 def _leads_to_place(cue: Token) -> bool:
     if not cue.is_a("to", "arrow", "deliver"):
         return False
-    places = select(
+    places = select_tokens(
         cue.list_after(3, Gap.CLAUSE if cue.is_a("deliver") else Gap.LINE),
         Kind.PLACE,
         Kind.AIRPORT,

@@ -10,7 +10,7 @@ from datetime import timedelta
 from typing import NamedTuple
 
 from landside.extraction.parser.calendar import resolve_time
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains, look_up_tag, select
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains_token, look_up_tag, select_tokens
 
 ROLES_BY_LABEL = {
     "specified": "pickup",
@@ -66,9 +66,9 @@ class _Link(NamedTuple):
 
 
 def assign_time_roles(tokens: list[Token]) -> None:
-    for day in select(tokens, Kind.DATE):
+    for day in select_tokens(tokens, Kind.DATE):
         day.role = "range_end" if _ends_range(day) else None
-    times = select(tokens, Kind.TIME)[:MAX_TIME_COUNT]
+    times = select_tokens(tokens, Kind.TIME)[:MAX_TIME_COUNT]
     for time in times:
         time.role = _find_adjacent_role(time)
     _link_cues([time for time in times if time.role is None])
@@ -83,8 +83,10 @@ def _note_neighbor_hour(time: Token) -> None:
     if time.role in ("end", "range_end") or not resolve_time(time.value).reason_code:
         return
     for neighbors in (time.list_before, time.list_after):
-        nearest = select(neighbors(MAX_NEIGHBOR_DISTANCE, Gap.LINE), Kind.TIME, Kind.DATE, "return_leg")[:1]
-        offsets = [resolve_time(other.value) for other in select(nearest, Kind.TIME)]
+        nearest = select_tokens(
+            neighbors(MAX_NEIGHBOR_DISTANCE, Gap.LINE), Kind.TIME, Kind.DATE, "return_leg"
+        )[:1]
+        offsets = [resolve_time(other.value) for other in select_tokens(nearest, Kind.TIME)]
         if offsets and not offsets[0].reason_code:
             time.value = replace(time.value, neighbor_hour=offsets[0].value // timedelta(hours=1))
             return
@@ -100,12 +102,12 @@ def _find_adjacent_role(time: Token) -> str | None:
     if time.follows("end") and time.left.is_latin:
         return "end"
     if _is_deadline(time):
-        return "end" if contains(time.list_before(5), "end", "dropoff") else "deadline"
+        return "end" if contains_token(time.list_before(5), "end", "dropoff") else "deadline"
     if time.precedes("attributive") and time.right.precedes(Kind.FLIGHT, "flight"):
         return "flight"
     if time.precedes("reach"):
         return "pickup" if _is_meeting_place(time, time.right.right) else "reach"
-    flight_reaches = any(token.precedes("reach") for token in select(time.list_after(3), Kind.FLIGHT))
+    flight_reaches = any(token.precedes("reach") for token in select_tokens(time.list_after(3), Kind.FLIGHT))
     return "reach" if flight_reaches and not time.precedes("fetch", "pickup") else None
 
 
@@ -122,7 +124,7 @@ def _is_meeting_place(time: Token, token: Token) -> bool:
     """Match the place of 請你六點到板橋 and 六點到我家接, which the driver reaches rather than the flight."""
     is_place = token.kind is Kind.PLACE and token.value is None
     is_home = token.is_a("same_place", "filler") and token.gap_before is Gap.NONE
-    is_requested = contains(time.list_before(3), "request") or contains(
+    is_requested = contains_token(time.list_before(3), "request") or contains_token(
         token.list_after(2), "pickup", "fetch", "carry"
     )
     return (is_place or is_home) and is_requested
@@ -196,4 +198,4 @@ def _apply_label(time: Token) -> str | None:
 
 def _follows_flight(time: Token) -> bool:
     others = [token for token in time.list_before(3, Gap.CLAUSE) if not token.is_a(Kind.DATE, "at")]
-    return contains(others[:1], Kind.FLIGHT)
+    return contains_token(others[:1], Kind.FLIGHT)

@@ -55,7 +55,12 @@ def test_a_typo_is_not_corrected_to_a_place_far_from_home():
 
 @pytest.mark.parametrize(
     ("text", "unexpected_text"),
-    [("竹北車站", "台北車站"), ("台中福華", "台北福華大飯店"), ("竹南科學園區", "南部科學園區")],
+    [
+        ("竹北車站", "台北車站"),
+        ("台南晶華酒店", "台北晶華酒店"),
+        ("台中福華", "台北福華大飯店"),
+        ("竹南科學園區", "南部科學園區"),
+    ],
 )
 def test_a_correction_does_not_leave_the_named_region(text, unexpected_text):
     assert unexpected_text not in suggest_texts(text)

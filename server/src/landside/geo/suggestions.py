@@ -35,11 +35,12 @@ def _list_corrections(text: str, near: Coordinates | None, enclosing_place: Plac
     """Omit corrections that contradict `text`: 竹北車站 is not 台北車站, and terminal 3 is not terminal 1."""
     if enclosing_place and TERMINAL_PATTERN.search(fold_text(text)):
         return []
-    named_places = [place for mention in find_place_mentions(text, "TW") for place in mention.places]
+    mentions = find_place_mentions(text, "TW")
+    named_areas = [place for mention in mentions for place in mention.places if place.kind.is_area]
     return [
         correction
         for correction in search_misspelled_places(text, near)
-        if not named_places or any(is_near(place, correction.coordinates) for place in named_places)
+        if not named_areas or any(is_near(area, correction.coordinates) for area in named_areas)
     ]
 
 

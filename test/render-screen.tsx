@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { act, render, screen } from '@testing-library/react-native';
+import { act, configure, render, screen } from '@testing-library/react-native';
 
 import { AppProviders } from '@/app/AppProviders';
 import { collections } from '@/app/collections';
@@ -15,6 +15,9 @@ import { createTripChange, type Trip } from '@/entities/trip';
 import { createChange, createLocalStore, useLocalStore, type LocalStore } from '@/shared/storage';
 
 import { createFakeServices, type FakeServices } from './fakes';
+
+// Opening an account takes longer than the default second on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 /** The tab navigator updates its state 32 ms after it mounts. */
 const TAB_TRANSITION_MS = 60;

@@ -20,3 +20,13 @@ export function getRouteFields(
     estDurationMin: estimateDurationMin(trip, estimate.durationMin, airportWaitMin),
   };
 }
+
+/** The trip's own estimates, and for each empty one what the cached routes give. */
+export function fillRouteFields(
+  trip: TripFields,
+  routes: Routes,
+  airportWaitMin: number,
+): Pick<TripFields, 'estKm' | 'estDurationMin'> {
+  const { estKm = null, estDurationMin = null } = getRouteFields(trip, routes, airportWaitMin);
+  return { estKm: trip.estKm ?? estKm, estDurationMin: trip.estDurationMin ?? estDurationMin };
+}

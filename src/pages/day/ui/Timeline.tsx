@@ -3,18 +3,16 @@ import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-nat
 
 import { getDelayTolerance, type ScheduleRange } from '@/entities/trip';
 import { useSchedule } from '@/features/schedule';
-import { useFormatters, useTranslation } from '@/shared/i18n';
 import { getDayRange, HOUR_MS, type DayKey, type TimeRange } from '@/shared/lib/time';
 import { useAppNavigation } from '@/shared/navigation';
-import { Text } from '@/shared/ui';
 
 import { layOutTrips, type TripBlock } from '../model/timeline-blocks';
 import { listDrives, listFreeWindows, suggestPickupAt } from '../model/timeline-gaps';
 import { FreeWindow, TimelineDrive } from './TimelineGaps';
+import { HourLine, LABEL_WIDTH, NowLine } from './TimelineLines';
 import { TimelineTrip } from './TimelineTrip';
 
 const HOUR_HEIGHT = 66;
-const LABEL_WIDTH = 54;
 const MAX_FONT_SCALE = 2;
 
 /** Elapsed hours, so a day on which the clocks change skips or repeats a label. */
@@ -30,8 +28,6 @@ function getColumnStyle({ column, columnCount }: TripBlock): ViewStyle {
 }
 
 export function Timeline({ dayKey, range }: { dayKey: DayKey; range: ScheduleRange }) {
-  const { t } = useTranslation('calendar');
-  const { formatTime } = useFormatters();
   const navigation = useAppNavigation();
   const schedule = useSchedule();
   const scrollRef = useRef<ScrollView>(null);
@@ -95,23 +91,7 @@ export function Timeline({ dayKey, range }: { dayKey: DayKey; range: ScheduleRan
     >
       <View style={{ height: getOffset(day.end + HOUR_MS) }}>
         {listHours(day).map((hour) => (
-          <View
-            key={hour}
-            aria-hidden
-            className="absolute inset-x-0 flex-row items-center"
-            style={{ top: getOffset(hour) - 8 * scale, height: 16 * scale }}
-          >
-            <Text
-              variant="caption"
-              color="muted"
-              isTabular
-              className="pr-2 text-right"
-              style={{ width: LABEL_WIDTH * scale }}
-            >
-              {formatTime(hour)}
-            </Text>
-            <View className="h-px flex-1 bg-hairline" />
-          </View>
+          <HourLine key={hour} instant={hour} top={getOffset(hour)} scale={scale} />
         ))}
         <View className="mr-4 flex-1" style={{ marginLeft: LABEL_WIDTH * scale }}>
           {items.map(({ key, style, element }) => (
@@ -120,18 +100,7 @@ export function Timeline({ dayKey, range }: { dayKey: DayKey; range: ScheduleRan
             </View>
           ))}
         </View>
-        {isToday && (
-          <View
-            accessible
-            role="img"
-            aria-label={t('day.now', { time: formatTime(now) })}
-            className="absolute right-0 flex-row items-center"
-            style={{ top: getOffset(now) - 4, left: LABEL_WIDTH * scale - 4, pointerEvents: 'none' }}
-          >
-            <View className="h-2 w-2 rounded-full bg-accent" />
-            <View className="h-0.5 flex-1 bg-accent" />
-          </View>
-        )}
+        {isToday && <NowLine instant={now} top={getOffset(now)} scale={scale} />}
       </View>
     </ScrollView>
   );

@@ -1,7 +1,7 @@
 import type { Routes } from '@/entities/route';
 import { createUnsavedTrip, estimateDurationMin, type Trip, type TripInput } from '@/entities/trip';
 import type { TripEdit } from '@/features/save-trip';
-import { getRouteFields } from '@/features/schedule';
+import { fillRouteFields, getRouteFields } from '@/features/schedule';
 
 import type { MatchedItem, NewItem, ReviewItem } from './review-items';
 
@@ -17,12 +17,8 @@ interface EstimateContext {
 
 /** An estimate that the driver entered during review takes precedence. */
 function planNewTrip({ order, values }: NewItem, { routes, airportWaitMin }: EstimateContext): PlannedEdit {
-  const estimates = getRouteFields(createUnsavedTrip(order.tripId, values), routes, airportWaitMin);
-  const fields = {
-    ...values,
-    estKm: values.estKm ?? estimates.estKm ?? null,
-    estDurationMin: values.estDurationMin ?? estimates.estDurationMin ?? null,
-  };
+  const estimates = fillRouteFields(createUnsavedTrip(order.tripId, values), routes, airportWaitMin);
+  const fields = { ...values, ...estimates };
   return { tripId: order.tripId, fields, trip: createUnsavedTrip(order.tripId, fields) };
 }
 

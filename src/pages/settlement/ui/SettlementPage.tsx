@@ -1,56 +1,28 @@
-import { useMemo, useState } from 'react';
-import { View } from 'react-native';
-
 import { useSource, type Source } from '@/entities/source';
 import { getSourceBalance, type Trip } from '@/entities/trip';
-import { listTripsUpToMonth, UnavailableCustomerScreen, useSourceTrips } from '@/features/customer-records';
+import { UnavailableCustomerScreen, useSourceTrips } from '@/features/customer-records';
 import { usePaymentSheet } from '@/features/payment';
 import { useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
 import { joinParts } from '@/shared/lib/text';
 import type { DayKey } from '@/shared/lib/time';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  ListGroupItem,
-  ListScreen,
-  SectionTitle,
-  StackHeader,
-} from '@/shared/ui';
+import { Button, EmptyState, ListGroupItem, ListScreen, StackHeader } from '@/shared/ui';
 import { LedgerRow, usePassengerLine } from '@/widgets/trip-ledger';
 
-import { canSettle, isWaitingForPassenger } from '../model/settlement';
 import { useSettlementForm } from '../model/useSettlementForm';
-import { AmountCard } from './AmountCard';
-import { MonthChips } from './MonthChips';
+import { useTripSelection } from '../model/useTripSelection';
+import { SettlementSummary } from './SettlementSummary';
 import { WaitingTripRow } from './WaitingTripRow';
-
-const toIdSet = (trips: readonly Trip[]) => new Set(trips.map(({ id }) => id));
 
 function SettlementScreen({ source, trips, month }: { source: Source; trips: Trip[]; month?: DayKey }) {
   const { t } = useTranslation(['settlement', 'source', 'common']);
   const navigation = useAppNavigation();
   const formatPassengerLine = usePassengerLine();
   const { openPaymentSheet, paymentSheet } = usePaymentSheet();
-  // Waiting trips start selected too, so that one joins the settlement as soon as its passenger has paid.
-  const [selectedIds, setSelectedIds] = useState(() =>
-    toIdSet(month ? listTripsUpToMonth(trips, month) : trips),
-  );
-  const waitingTrips = useMemo(() => trips.filter(isWaitingForPassenger), [trips]);
-  const unsettledTrips = useMemo(() => trips.filter(canSettle), [trips]);
-  const selectedTrips = useMemo(
-    () => unsettledTrips.filter(({ id }) => selectedIds.has(id)),
-    [unsettledTrips, selectedIds],
-  );
-  const form = useSettlementForm(selectedTrips);
-
-  function toggleTrip(tripId: string): void {
-    const nextIds = new Set(selectedIds);
-    if (!nextIds.delete(tripId)) nextIds.add(tripId);
-    setSelectedIds(nextIds);
-  }
+  const selection = useTripSelection(trips, month);
+  const { unsettledTrips, waitingTrips, selectedIds, toggleTrip } = selection;
+  const form = useSettlementForm(selection.selectedTrips);
 
   function getCaption(trip: Trip) {
     const remainder = form.remainders.get(trip.id);
@@ -58,36 +30,6 @@ function SettlementScreen({ source, trips, month }: { source: Source; trips: Tri
     if (remainder === 0) return { text: t('row.cleared'), color: 'success' } as const;
     return { text: t('row.remainder', { amount: formatAmount(remainder) }), color: 'warning' } as const;
   }
-
-  const listHeader = (
-    <View className="gap-3 pb-2">
-      {selectedTrips.length > 0 && <AmountCard form={form} />}
-      {selectedTrips.length === 0 && unsettledTrips.length > 0 && (
-        <Banner icon="information-circle" tone="accent" message={t('selectPrompt')} />
-      )}
-      {waitingTrips.length > 0 && (
-        <Banner
-          icon="alert-circle"
-          tone="warning"
-          title={t('waiting.title', { count: waitingTrips.length })}
-          message={t('waiting.message')}
-        />
-      )}
-      {unsettledTrips.length > 0 && (
-        <View className="gap-1">
-          <SectionTitle
-            title={t('trips')}
-            detail={t('selectedCount', { selected: selectedTrips.length, total: unsettledTrips.length })}
-          />
-          <MonthChips
-            trips={unsettledTrips}
-            selectedTrips={selectedTrips}
-            onSelect={(preset) => setSelectedIds(toIdSet(preset))}
-          />
-        </View>
-      )}
-    </View>
-  );
 
   return (
     <>
@@ -113,7 +55,7 @@ function SettlementScreen({ source, trips, month }: { source: Source; trips: Tri
         keyExtractor={({ id }) => id}
         getItemType={(_, index) => (index < unsettledTrips.length ? 'unsettled' : 'waiting')}
         ItemSeparatorComponent={null}
-        ListHeaderComponent={listHeader}
+        ListHeaderComponent={<SettlementSummary selection={selection} form={form} />}
         ListEmptyComponent={
           <EmptyState
             icon="checkmark-done"

@@ -8,6 +8,7 @@ test('Today during the first download', async ({ page, t, account, captureScreen
   await page.route('**/sync/pull*', () => {});
   await openCodeStep(page, account.email, t);
   await page.getByRole('textbox', { name: t('signIn:code'), exact: true }).fill(TEST_CODE);
+  await expect(getVisibleText(page, t('sync:status.downloading'))).toBeVisible();
   await expect(page.getByRole('progressbar', { name: t('loading') })).toBeVisible();
   await captureScreen('today-loading');
 });

@@ -14,10 +14,15 @@ const VARIANTS = [
   { colorScheme: 'light', width: 390, height: 844 },
 ] as const;
 
+// This rule asks for tab-key access to a scroll view without controls, such as the image viewer.
+const WEB_ONLY_RULE = 'scrollable-region-focusable';
+
 type CaptureScreen = (name: string, options?: { disabledRules: string[] }) => Promise<void>;
 
 async function listSeriousViolations(page: Page, disabledRules: string[] = []): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).disableRules(disabledRules).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .disableRules([WEB_ONLY_RULE, ...disabledRules])
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>

@@ -55,15 +55,20 @@ interface ConnectionListProps {
   isNew: boolean;
 }
 
-/** `trip` between the trips before and after it, with the verdict of each connection. */
+/**
+ * `trip` between the trips before and after it, with the verdict of each connection. A trip that is not
+ * adjacent shows only for a conflict, because its verdict would seem to be about the row next to it.
+ */
 export function ConnectionList({ trip, connections, isNew }: ConnectionListProps) {
   const { t } = useTranslation('trip');
   const incoming = connections
     .filter(({ later }) => later.id === trip.id)
-    .sort((first, second) => compareByPickup(first.earlier, second.earlier));
+    .sort((first, second) => compareByPickup(first.earlier, second.earlier))
+    .filter(({ kind }, index, all) => kind !== null || index === all.length - 1);
   const outgoing = connections
     .filter(({ earlier }) => earlier.id === trip.id)
-    .sort((first, second) => compareByPickup(first.later, second.later));
+    .sort((first, second) => compareByPickup(first.later, second.later))
+    .filter(({ kind }, index) => kind !== null || index === 0);
   const renderNeighbour = (neighbour: TimedTrip) => (
     <TripRow trip={neighbour} isOnOtherDay={toDayKey(neighbour.pickupAt) !== toDayKey(trip.pickupAt)} />
   );

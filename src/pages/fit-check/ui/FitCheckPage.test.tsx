@@ -63,6 +63,13 @@ describe('verdict', () => {
     expect(await screen.findByText('This trip fits')).toBeOnTheScreen();
   });
 
+  it('leaves out a trip without a conflict when another one is nearer', async () => {
+    await checkTrip('10:30', { trips: [...trips, buildTrip({ pickupAt: toInstant('10:00') })] });
+    await screen.findByText('Overlaps another trip');
+    expect(screen.getByText(/^10:00/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^08:00/)).toBeNull();
+  });
+
   it('is not green when a place has no route', async () => {
     api.routes['POST /route'] = respondWithError(422, 'place_not_found');
     await checkTrip('11:00', { trips: [] });

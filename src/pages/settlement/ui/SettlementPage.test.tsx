@@ -77,7 +77,7 @@ it('asks what the driver paid when the commission is larger', async () => {
 
 it('leaves out a shared fare that the passenger has not paid', async () => {
   await renderSettlement([JANUARY_TRIP, SHARED_FARE_TRIP]);
-  expect(screen.getByText('1 trip is waiting for its passenger')).toBeOnTheScreen();
+  expect(screen.getByText('A passenger still owes you for 1 trip')).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount they paid you')).toHaveDisplayValue('2000');
 });
 

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { usePassenger } from '@/entities/passenger';
@@ -7,7 +8,7 @@ import { useFormatters, useTranslation } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib/text';
 import { useNow } from '@/shared/lib/time';
 import { useAppNavigation } from '@/shared/navigation';
-import { Badge, Button, HeroCard, Pressable, Text } from '@/shared/ui';
+import { Badge, Button, HeroCard, Pressable, Text, useIsLargeText } from '@/shared/ui';
 
 import { useLeaveByAt } from '../model/useLeaveByAt';
 
@@ -85,7 +86,12 @@ export function FeaturedTripCard({ trip, dayTrips, onComplete }: FeaturedTripPro
   const { t } = useTranslation('today');
   const navigation = useAppNavigation();
   const contact = useTripContact(trip);
-  const secondary = { variant: 'heroSecondary', size: 'small' } as const;
+  const isLargeText = useIsLargeText();
+  const secondary = {
+    variant: 'heroSecondary',
+    size: 'small',
+    className: clsx(isLargeText && 'grow'),
+  } as const;
 
   return (
     <HeroCard testID="featured-trip" className="gap-3">

@@ -41,7 +41,7 @@ export const customers = defineNamespace({
     unlinked: {
       noSource: 'No source',
       noName: 'Not named',
-      message: 'These trips are on no statement. Open one and choose its source to include it.',
+      message: 'These trips aren’t on any statement. Open one and choose its source to include it.',
       empty: 'These trips all have a source now',
     },
     ledger: {

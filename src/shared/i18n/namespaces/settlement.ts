@@ -24,8 +24,8 @@ export const settlement = defineNamespace({
     selectPrompt: 'Select the trips that this payment is for.',
     row: { cleared: 'Clears', remainder: '{{amount}} left' },
     waiting: {
-      title_one: '1 trip is waiting for its passenger',
-      title_other: '{{count}} trips are waiting for their passengers',
+      title_one: 'A passenger still owes you for 1 trip',
+      title_other: 'Passengers still owe you for {{count}} trips',
       message: 'Left out so this payment can’t clear a passenger’s debt. Record their payment below first.',
       passengerOwes: 'Passenger still owes {{amount}}',
       caption: 'Left out',

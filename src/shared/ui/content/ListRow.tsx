@@ -57,7 +57,7 @@ export function ListRow({
         color={isDestructive ? 'danger' : 'primary'}
       />
       {value && !isLargeText ? (
-        <Text color="muted" className="max-w-[50%] text-right">
+        <Text color="muted" className="max-w-[45%] text-right">
           {value}
         </Text>
       ) : null}

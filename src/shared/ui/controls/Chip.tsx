@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useIsLargeText } from '../layout/large-text';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
@@ -26,13 +27,14 @@ export function Chip({
   trailingIcon,
   ...props
 }: ChipProps) {
+  const isLargeText = useIsLargeText();
   const color = isSelected ? 'canvas' : 'primary';
   return (
     <Pressable
       {...props}
       role={role}
       aria-checked={role === 'button' ? undefined : Boolean(isSelected)}
-      className="min-h-11 max-w-full justify-center"
+      className="min-h-11 max-w-full justify-center py-1"
     >
       <View
         className={clsx(
@@ -41,7 +43,7 @@ export function Chip({
         )}
       >
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text variant="label" color={color} numberOfLines={1} className="shrink">
+        <Text variant="label" color={color} numberOfLines={isLargeText ? 2 : 1} className="shrink">
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

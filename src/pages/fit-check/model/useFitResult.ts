@@ -25,7 +25,7 @@ export interface FitResult {
   /** Null until the time and both places are known. */
   trip: TimedTrip | null;
   connections: Connection[];
-  /** Null when the pick-up time has passed or is set by a landing time. */
+  /** Null when the pick-up time has passed. */
   advice: PickupAdvice | null;
 }
 
@@ -40,9 +40,7 @@ export function useFitResult(candidate: Candidate): FitResult {
   const connections = trip ? listTripConnections(schedule, trip) : [];
   const isLoadingConnections = useRoutePrefetch(listConnectionLegs(connections, schedule.now));
 
-  const isSetByFlight = trip?.direction === 'from_airport' && trip.flightAt !== null;
-  const advice =
-    trip && !isSetByFlight && trip.pickupAt >= schedule.now ? findPickupAdvice(schedule, trip) : null;
+  const advice = trip && trip.pickupAt >= schedule.now ? findPickupAdvice(schedule, trip) : null;
   // Fetches the routes around the suggested time, which then corrects itself if a drive turns out longer.
   useTripConnections(trip && advice?.kind === 'nearest' ? moveTrip(trip, advice.pickupAt) : undefined);
 

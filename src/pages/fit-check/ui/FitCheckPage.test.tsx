@@ -2,12 +2,15 @@ import { buildTrip, toInstant } from '@test/builders/trip';
 import { enterAddress } from '@test/enter-address';
 import { mockApi, respondWithError } from '@test/mocks/api';
 import { renderScreen, setCurrentTime } from '@test/render-screen';
+import { pressButton } from '@test/trip-detail';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { MINUTE_MS } from '@/shared/lib/time';
 
 type Setup = Parameters<typeof renderScreen>[1];
 
 const ROUTE = { km: 40, durationMin: 30, isApproximate: false };
-const trips = [buildTrip({ pickupAt: toInstant('08:00') }), buildTrip({ pickupAt: toInstant('14:00') })];
+const trips = ['08:00', '14:00'].map((time) => buildTrip({ pickupAt: toInstant(time), estDurationMin: 60 }));
 let api: ReturnType<typeof mockApi>;
 
 async function checkTrip(time: string, setup: Setup = {}) {
@@ -34,6 +37,15 @@ function buildOrder(extracted: object, overrides: object = {}) {
     hints: {},
     ...overrides,
   };
+}
+
+/** The pick-up is 40 minutes after `landingTime`. */
+function buildArrival(landingTime: string) {
+  return buildOrder({
+    direction: 'from_airport',
+    flightAt: new Date(toInstant(landingTime)).toISOString(),
+    pickupAt: new Date(toInstant(landingTime) + 40 * MINUTE_MS).toISOString(),
+  });
 }
 
 async function pasteOrders(order: object, ...additionalOrders: object[]) {
@@ -64,10 +76,23 @@ describe('verdict', () => {
   });
 
   it('leaves out a trip without a conflict when another one is nearer', async () => {
-    await checkTrip('10:30', { trips: [...trips, buildTrip({ pickupAt: toInstant('10:00') })] });
+    await checkTrip('10:30', {
+      trips: [...trips, buildTrip({ pickupAt: toInstant('10:00'), estDurationMin: 60 })],
+    });
     await screen.findByText('Overlaps another trip');
     expect(screen.getByText(/^10:00/)).toBeOnTheScreen();
     expect(screen.queryByText(/^08:00/)).toBeNull();
+  });
+
+  it('gives the range of an arrival in landing times', async () => {
+    await pasteOrders(buildArrival('10:20'));
+    expect(await screen.findByText('Any landing from 09:10 to 12:00 works')).toBeOnTheScreen();
+  });
+
+  it('does not offer to move an arrival away from its flight', async () => {
+    await pasteOrders(buildArrival('08:00'));
+    await screen.findByText('It would fit if the flight landed at 09:10');
+    expect(screen.queryByRole('button', { name: /^Try/ })).toBeNull();
   });
 
   it('is not green when a place has no route', async () => {
@@ -156,5 +181,29 @@ describe('Paste order', () => {
     await renderScreen({ name: 'FitCheck', params: {} });
     fireEvent.press(screen.getByRole('button', { name: 'Paste order' }));
     expect(await screen.findByText('Nothing to paste')).toBeOnTheScreen();
+  });
+});
+
+describe('Create trip from a pasted order', () => {
+  const DOUBTFUL_FARE = { hints: { fare: { reasonCode: 'inferred' } }, confidence: { fare: 0.5 } };
+
+  it('shows the message in the editor', async () => {
+    await pasteOrders(buildOrder({}));
+    await pressButton('Create trip');
+    expect(await screen.findByText('message')).toBeOnTheScreen();
+  });
+
+  it('highlights a value that was read with low confidence', async () => {
+    await pasteOrders(buildOrder({ fare: '1300.00' }, DOUBTFUL_FARE));
+    await pressButton('Create trip');
+    expect(await screen.findByText(/^1 to check/)).toBeOnTheScreen();
+  });
+
+  it('keeps a value that the driver corrected', async () => {
+    await pasteOrders(buildOrder({ fare: '1300.00' }, DOUBTFUL_FARE));
+    fireEvent.changeText(screen.getByLabelText('Fare'), '1500');
+    await pressButton('Create trip');
+    await screen.findByRole('button', { name: 'Save and confirm' });
+    expect(screen.getByLabelText('Fare')).toHaveDisplayValue('1500');
   });
 });

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 
-import type { ParsedOrder } from '@/entities/capture';
 import { useSettings } from '@/entities/settings';
 import { ConnectionList, listWaypoints } from '@/entities/trip';
 import { useTranslation } from '@/shared/i18n';
 import { formatMoneyInput } from '@/shared/lib/money';
 import { useToday } from '@/shared/lib/time';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
-import { Button, Screen, StackHeader, useLeaveGuard } from '@/shared/ui';
+import { Button, Screen, StackHeader } from '@/shared/ui';
 
 import { useAmountsForm } from '../model/amounts-form';
-import { buildPrefill, changePickupAt, createCandidate } from '../model/candidate';
+import { changePickupAt, createCandidate } from '../model/candidate';
 import { estimateRoundedCost } from '../model/rounded-cost';
 import { useFitResult } from '../model/useFitResult';
-import { usePastedOrders } from '../model/usePastedOrders';
+import { usePastedOrders, type PastedOrder } from '../model/usePastedOrders';
+import { useTripCreation } from '../model/useTripCreation';
 import { CostCard } from './CostCard';
 import { PasteBanner } from './PasteBanner';
 import { PickupFields } from './PickupFields';
@@ -30,10 +30,14 @@ export function FitCheckPage() {
   const [candidate, setCandidate] = useState(() =>
     createCandidate(params.pickupAt ? { pickupAt: params.pickupAt } : { pickupDate: params.day ?? today }),
   );
+  const [pastedOrder, setPastedOrder] = useState<PastedOrder | null>(null);
   const { form, amounts } = useAmountsForm();
   const { state: pasteState, pasteOrders, showNextOrder } = usePastedOrders(showOrder);
   const result = useFitResult(candidate);
-  const { allowLeave } = useLeaveGuard(candidate.originText !== null || candidate.destText !== null);
+  const openEditor = useTripCreation(
+    candidate.originText !== null || candidate.destText !== null,
+    pastedOrder,
+  );
 
   const { estimate, trip, connections } = result;
   const fare = amounts?.fare ?? null;
@@ -41,9 +45,10 @@ export function FitCheckPage() {
     estimate && amounts && costPerKm !== null
       ? estimateRoundedCost(estimate.km, costPerKm, amounts.tolls ?? 0)
       : null;
-  const pastedOrder = pasteState.kind === 'pasted' ? pasteState.orders[pasteState.index] : undefined;
 
-  function showOrder({ fields }: ParsedOrder): void {
+  function showOrder(nextOrder: PastedOrder): void {
+    const { fields } = nextOrder.order;
+    setPastedOrder(nextOrder);
     setCandidate(createCandidate(fields));
     form.reset({ tolls: '', fare: formatMoneyInput(fields.fare ?? null) });
   }
@@ -52,16 +57,15 @@ export function FitCheckPage() {
   function getDoubtWarning(...fields: ('pickupDate' | 'pickupAt' | 'originText' | 'destText' | 'fare')[]) {
     const values = { ...candidate, fare };
     const isDoubtful = fields.some(
-      (field) => pastedOrder?.hints[field] && (pastedOrder.fields[field] ?? null) === values[field],
+      (field) =>
+        pastedOrder?.order.hints[field] && (pastedOrder.order.fields[field] ?? null) === values[field],
     );
     return isDoubtful ? t('doubtful') : undefined;
   }
 
-  const createTrip = form.handleSubmit((values) => {
-    allowLeave();
-    const prefill = buildPrefill({ ...candidate, fare: values.fare, costs: values.tolls });
-    navigation.replace('TripEditor', { mode: 'create', prefill });
-  });
+  const createTrip = form.handleSubmit((values) =>
+    openEditor({ ...candidate, fare: values.fare, costs: values.tolls }),
+  );
 
   return (
     <Screen

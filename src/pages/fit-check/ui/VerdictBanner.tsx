@@ -1,5 +1,5 @@
 import { useSettings } from '@/entities/settings';
-import { CONFLICT_STYLES } from '@/entities/trip';
+import { CONFLICT_STYLES, type TimedTrip } from '@/entities/trip';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { Banner, type IconName, type Tone } from '@/shared/ui';
 
@@ -13,17 +13,27 @@ const VERDICT_STYLES: Record<Verdict['kind'], { tone: Tone; icon: IconName }> = 
   unverified: { tone: 'neutral', icon: 'help-circle' },
 };
 
-function useAdviceFormatter(): (advice: PickupAdvice) => string {
+function getLandingAt(trip: TimedTrip): number | null {
+  return trip.direction === 'from_airport' ? trip.flightAt : null;
+}
+
+/** An arrival's pick-up moves with its flight, so its advice is given in landing times. */
+function useAdviceFormatter(): (advice: PickupAdvice, trip: TimedTrip) => string {
   const { t } = useTranslation('fitCheck');
   const { formatTime } = useFormatters();
-  return (advice) => {
-    if (advice.kind === 'none') return t('range.none');
-    if (advice.kind === 'nearest') return t('range.nearest', { time: formatTime(advice.pickupAt) });
-    const first = advice.firstAt === null ? null : formatTime(advice.firstAt);
-    const last = advice.lastAt === null ? null : formatTime(advice.lastAt);
-    if (first === null) return last === null ? t('range.allDay') : t('range.until', { last });
-    if (last === null) return t('range.from', { first });
-    return first === last ? t('range.exact', { first }) : t('range.between', { first, last });
+  return (advice, trip) => {
+    const landingAt = getLandingAt(trip);
+    const keyPrefix = landingAt === null ? 'range' : 'landingRange';
+    const offsetMs = (landingAt ?? trip.pickupAt) - trip.pickupAt;
+    const formatLimit = (pickupAt: number) => formatTime(pickupAt + offsetMs);
+
+    if (advice.kind === 'none') return t(`${keyPrefix}.none`);
+    if (advice.kind === 'nearest') return t(`${keyPrefix}.nearest`, { time: formatLimit(advice.pickupAt) });
+    const first = advice.firstAt === null ? null : formatLimit(advice.firstAt);
+    const last = advice.lastAt === null ? null : formatLimit(advice.lastAt);
+    if (first === null) return last === null ? t(`${keyPrefix}.allDay`) : t(`${keyPrefix}.until`, { last });
+    if (last === null) return t(`${keyPrefix}.from`, { first });
+    return first === last ? t(`${keyPrefix}.exact`, { first }) : t(`${keyPrefix}.between`, { first, last });
   };
 }
 
@@ -65,7 +75,7 @@ export function VerdictBanner({
   }
 
   const lines = [
-    advice && kind !== 'unverified' && formatAdvice(advice),
+    advice && kind !== 'unverified' && formatAdvice(advice, trip),
     !advice && kind === 'fits' && t('verdict.fitsMessage'),
     caveat && t(`verdict.${caveat}`, { duration: formatDuration(bufferMin) }),
   ];
@@ -76,7 +86,7 @@ export function VerdictBanner({
       title={t(`verdict.${kind}`)}
       message={lines.filter(Boolean).join('\n')}
       action={
-        advice?.kind === 'nearest'
+        advice?.kind === 'nearest' && getLandingAt(trip) === null
           ? {
               label: t('range.try', { time: formatTime(advice.pickupAt) }),
               onPress: () => onTryTime(advice.pickupAt),

@@ -47,6 +47,15 @@ export const fitCheck = defineNamespace({
       none: 'No other pick-up time that day fits',
       try: 'Try {{time}}',
     },
+    landingRange: {
+      between: 'Any landing from {{first}} to {{last}} works',
+      from: 'Any landing from {{first}} onwards works',
+      until: 'Any landing until {{last}} works',
+      allDay: 'Any landing time that day works',
+      exact: 'Only a landing at {{first}} works',
+      nearest: 'It would fit if the flight landed at {{time}}',
+      none: 'No other landing time that day fits',
+    },
     cost: {
       distance: 'Distance',
       drive: 'Drive',
@@ -117,6 +126,15 @@ export const fitCheck = defineNamespace({
       nearest: '改成 {{time}} 上車就不衝突',
       none: '當天沒有其他排得進的時間',
       try: '改試 {{time}}',
+    },
+    landingRange: {
+      between: '{{first}} 到 {{last}} 之間落地都可以',
+      from: '{{first}} 以後落地都可以',
+      until: '{{last}} 以前落地都可以',
+      allDay: '當天任何時間落地都可以',
+      exact: '只有 {{first}} 落地可以',
+      nearest: '班機要在 {{time}} 落地才排得進',
+      none: '當天沒有其他排得進的落地時間',
     },
     cost: {
       distance: '距離',

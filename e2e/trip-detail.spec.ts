@@ -61,6 +61,27 @@ test('acceptance check 6: paying 500 of 1,200 is partial and leaves a receivable
   await expect(page.getByTestId('receivable-total')).toHaveText('NT$700');
 });
 
+test('a tap outside the payment sheet asks before it discards a typed amount', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await account.addTrip({ pickupAt: toInstant('14:00'), fare: '1200.00' });
+  await openApp();
+  await openTrip(page, 'Banqiao');
+  await getButton(page, 'Mark paid').click();
+  const amountField = page.getByRole('textbox', { name: 'Amount received' });
+  await amountField.fill('500');
+
+  await getButton(page, 'Close').click({ position: { x: 20, y: 20 } });
+  await getButton(page, 'Keep editing').click();
+  await expect(amountField).toHaveValue('500');
+
+  await getButton(page, 'Close').click({ position: { x: 20, y: 20 } });
+  await getButton(page, 'Discard').click();
+  await expect(amountField).toBeHidden();
+});
+
 test('acceptance check 9: a deleted trip returns on Undo, and is gone after sync otherwise', async ({
   page,
   account,

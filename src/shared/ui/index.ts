@@ -41,6 +41,7 @@ export { FullScreenModal } from './overlays/FullScreenModal';
 export { Sheet } from './overlays/Sheet';
 export { showErrorToast, showToast } from './overlays/toast';
 export { useLeaveGuard } from './overlays/useLeaveGuard';
+export { useSheetGuard } from './overlays/useSheetGuard';
 export type { Action } from './primitives/action';
 export { Icon, type IconName, IconTile } from './primitives/Icon';
 export { Pressable } from './primitives/Pressable';

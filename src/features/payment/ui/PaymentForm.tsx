@@ -5,7 +5,7 @@ import { useMoneyFormatter } from '@/entities/settings';
 import { useTripUpdate, type Trip } from '@/entities/trip';
 import { useTranslation } from '@/shared/i18n';
 import { formatMoneyInput } from '@/shared/lib/money';
-import { Button } from '@/shared/ui';
+import { Button, useSheetGuard } from '@/shared/ui';
 
 import {
   createPaymentSchema,
@@ -32,6 +32,7 @@ export function PaymentForm({ trip, onSaved }: { trip: Trip; onSaved: () => void
       method: getDefaultPaymentMethod(trip),
     },
   });
+  useSheetGuard(form.formState.isDirty);
 
   async function savePayment(payment: Payment): Promise<void> {
     const message = t('recorded', { amount: formatMoney(payment.amount ?? 0) });

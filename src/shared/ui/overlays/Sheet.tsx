@@ -8,8 +8,10 @@ import { TitleBlock } from '../content/TitleBlock';
 import { GAP, useBottomOffsets } from '../layout/metrics';
 import { type IconName, IconTile } from '../primitives/Icon';
 import type { Tone } from '../theme/tones';
+import { useConfirmDiscard } from './confirm';
 import { IsInSheetContext } from './sheet-context';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
+import { ReportSheetChangesContext } from './useSheetGuard';
 import { useSheetPresentation } from './useSheetPresentation';
 
 interface SheetHeadingProps {
@@ -39,7 +41,12 @@ function SheetHeading({ title, subtitle, icon, tone }: SheetHeadingProps) {
 }
 
 function SheetModal({ isOpen, onClose, footer, children, ...heading }: SheetProps) {
-  const { modalRef, handleDismiss } = useSheetPresentation(isOpen, onClose);
+  const [hasChanges, setHasChanges] = useState(false);
+  const confirmDiscard = useConfirmDiscard();
+  async function requestClose(): Promise<void> {
+    if (!hasChanges || (await confirmDiscard())) onClose();
+  }
+  const { modalRef, handleDismiss } = useSheetPresentation(isOpen, onClose, requestClose);
   const { top } = useSafeAreaInsets();
   const { safeBottom } = useBottomOffsets();
   const navigation = useContext(NavigationContext);
@@ -52,10 +59,13 @@ function SheetModal({ isOpen, onClose, footer, children, ...heading }: SheetProp
       topInset={top + GAP}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      enablePanDownToClose={!hasChanges}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      backdropComponent={SheetBackdrop}
+      backdropComponent={
+        hasChanges ? (props) => <SheetBackdrop {...props} onPress={requestClose} /> : SheetBackdrop
+      }
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
@@ -64,7 +74,7 @@ function SheetModal({ isOpen, onClose, footer, children, ...heading }: SheetProp
           role="dialog"
           aria-modal
           aria-label={heading.title}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={requestClose}
           className="gap-3 px-5 pt-1"
           style={{ paddingBottom: safeBottom + 4 }}
         >
@@ -72,7 +82,7 @@ function SheetModal({ isOpen, onClose, footer, children, ...heading }: SheetProp
             <NavigationRouteContext value={route}>
               <IsInSheetContext value>
                 <SheetHeading {...heading} />
-                {children}
+                <ReportSheetChangesContext value={setHasChanges}>{children}</ReportSheetChangesContext>
                 {footer ? <View className="flex-row flex-wrap gap-2 pt-1">{footer}</View> : null}
               </IsInSheetContext>
             </NavigationRouteContext>

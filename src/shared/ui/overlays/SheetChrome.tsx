@@ -36,7 +36,8 @@ export function SheetHandle() {
   );
 }
 
-export function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps) {
+/** With onPress, a tap calls it and leaves the sheet open. */
+export function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps & { onPress?: () => void }) {
   const { t } = useTranslation();
   const { scrim } = useThemeColors();
   return (
@@ -44,6 +45,7 @@ export function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps) {
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
+      pressBehavior={props.onPress ? 0 : 'close'}
       opacity={1}
       style={[style, { backgroundColor: scrim }]}
       accessibilityLabel={t('close')}

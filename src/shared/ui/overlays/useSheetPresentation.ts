@@ -3,15 +3,17 @@ import { NavigationContext } from '@react-navigation/native';
 import { type RefObject, useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
-/** Drives the imperative BottomSheetModal from isOpen, and closes it on Android's back button. */
+/** Drives the imperative BottomSheetModal from isOpen, and calls onBackPress on Android's back button. */
 export function useSheetPresentation(
   isOpen: boolean,
   onClose: () => void,
+  onBackPress: () => void,
 ): { modalRef: RefObject<BottomSheetModal | null>; handleDismiss: () => void } {
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const navigation = useContext(NavigationContext);
   const requestClose = useEffectEvent(onClose);
+  const handleBackPress = useEffectEvent(onBackPress);
 
   useEffect(() => {
     const wasPresented = isPresentedRef.current;
@@ -27,7 +29,7 @@ export function useSheetPresentation(
   useEffect(() => {
     if (!isOpen || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();

@@ -8,7 +8,7 @@ import { useTripUpdate, type Trip } from '@/entities/trip';
 import { createAmountSchema } from '@/features/payment';
 import { useTranslation } from '@/shared/i18n';
 import { formatMoneyInput } from '@/shared/lib/money';
-import { Button, MoneyField } from '@/shared/ui';
+import { Button, MoneyField, useSheetGuard } from '@/shared/ui';
 
 export function CancellationForm({ trip, onClose }: { trip: Trip; onClose: () => void }) {
   const { t } = useTranslation('tripStatus');
@@ -20,6 +20,7 @@ export function CancellationForm({ trip, onClose }: { trip: Trip; onClose: () =>
     defaultValues: { fee: '' },
   });
   const { field, fieldState } = useController({ control, name: 'fee' });
+  useSheetGuard(fieldState.isDirty);
   const keepDepositAction = trip.amountPaid
     ? {
         label: t('cancellation.keepDeposit', { amount: formatMoney(trip.amountPaid) }),

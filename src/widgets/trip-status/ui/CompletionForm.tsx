@@ -7,7 +7,7 @@ import { getPaymentStatus, getReceivable, useTripUpdate, type Trip } from '@/ent
 import { PaymentFields } from '@/features/payment';
 import { useTranslation } from '@/shared/i18n';
 import { formatMoneyInput } from '@/shared/lib/money';
-import { Banner, Button, MoneyField, NumberField } from '@/shared/ui';
+import { Banner, Button, MoneyField, NumberField, useSheetGuard } from '@/shared/ui';
 
 import {
   applyTypedFare,
@@ -33,6 +33,7 @@ export function CompletionForm({ trip, onSaved }: { trip: Trip; onSaved: () => v
     },
     defaultValues: getCompletionDefaults(trip),
   });
+  useSheetGuard(form.formState.isDirty);
   const billedTrip = applyTypedFare(trip, useWatch({ control: form.control, name: 'fare' }));
 
   function prefillAmount(fareText: string): void {

@@ -154,3 +154,17 @@ describe('deletion', () => {
     expect(await screen.findByText(/Couldn’t delete the trip/)).toBeOnTheScreen();
   });
 });
+
+describe('links', () => {
+  it('opens the page of the passenger', async () => {
+    await openTripDetail();
+    await pressButton(/^Ms Okafor/);
+    expect(await screen.findByRole('button', { name: 'Book again' })).toBeOnTheScreen();
+  });
+
+  it('opens the page of the source', async () => {
+    await openTripDetail({ sourceId: 'source' }, { sources: [{ id: 'source', name: 'Sunrise Travel' }] });
+    await pressButton(/^Sunrise Travel/);
+    expect(await screen.findByTestId('source-balance')).toBeOnTheScreen();
+  });
+});

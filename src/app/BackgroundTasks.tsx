@@ -1,5 +1,5 @@
 import { useReminders, useReminderTaps } from '@/features/reminders';
-import { useScheduleRange } from '@/features/schedule';
+import { useEstimateBackfill, useScheduleRange } from '@/features/schedule';
 import { DAY_MS, getDayStart, useToday } from '@/shared/lib/time';
 import { useCaptureTasks } from '@/widgets/capture-tasks';
 
@@ -10,6 +10,8 @@ export function BackgroundTasks() {
   const todayStart = getDayStart(useToday());
   // Caches the routes between upcoming trips, so that their verdicts hold offline.
   useScheduleRange(todayStart, todayStart + ROUTE_PREFETCH_PERIOD_MS);
+  // Yesterday is included for the trips of a day that was worked offline.
+  useEstimateBackfill(todayStart - DAY_MS, todayStart + ROUTE_PREFETCH_PERIOD_MS);
   useReminders();
   useReminderTaps();
   useCaptureTasks();

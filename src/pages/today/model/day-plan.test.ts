@@ -46,6 +46,11 @@ it('lists only open trips that should have ended as overdue', () => {
   expect(listOverdueTrips(index, toInstant('08:00'), undefined)).toEqual([overdue]);
 });
 
+it('does not list a past draft as overdue', () => {
+  const index = createTripIndex([buildTripAt('05:00', { status: 'pending', destText: null })]);
+  expect(listOverdueTrips(index, toInstant('08:00'), undefined)).toEqual([]);
+});
+
 describe('findShortRest', () => {
   it.each([
     ['05:59', true],

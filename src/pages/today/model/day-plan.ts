@@ -1,4 +1,11 @@
-import { getEndAt, isScheduled, type Approach, type TimedTrip, type TripIndex } from '@/entities/trip';
+import {
+  getEndAt,
+  isDraft,
+  isScheduled,
+  type Approach,
+  type TimedTrip,
+  type TripIndex,
+} from '@/entities/trip';
 import {
   addDaysToKey,
   combineDayAndTime,
@@ -31,7 +38,7 @@ export function findFeaturedTrip(index: TripIndex, now: number): TimedTrip | und
   );
 }
 
-/** The trips that should have ended and are still open, the latest first. */
+/** The trips that should have ended and are still open, the latest first. Drafts have their own list. */
 export function listOverdueTrips(
   index: TripIndex,
   now: number,
@@ -39,7 +46,7 @@ export function listOverdueTrips(
 ): TimedTrip[] {
   return index
     .listBetween(now - OVERDUE_PERIOD_MS, now)
-    .filter((trip) => trip.status === 'confirmed' || trip.status === 'in_progress')
+    .filter((trip) => trip.status !== 'completed' && trip.status !== 'cancelled' && !isDraft(trip))
     .filter((trip) => trip !== featuredTrip && getEndAt(trip) <= now)
     .reverse();
 }

@@ -17,6 +17,7 @@ export function OverdueCard({ trips, onAction }: OverdueCardProps) {
   const navigation = useAppNavigation();
   const [trip, ...otherTrips] = trips;
   if (!trip) return null;
+  const isPending = trip.status === 'pending';
 
   return (
     <Card variant="outlined" className="gap-2">
@@ -41,8 +42,8 @@ export function OverdueCard({ trips, onAction }: OverdueCardProps) {
         />
         <Button
           size="small"
-          label={t('overdueComplete')}
-          onPress={() => onAction(trip, 'complete')}
+          label={t(isPending ? 'overdueConfirm' : 'overdueComplete')}
+          onPress={() => onAction(trip, isPending ? 'confirm' : 'complete')}
           className="grow"
         />
       </View>

@@ -1,5 +1,6 @@
 import { buildTrip, toInstant } from '@test/builders/trip';
 import { mockApi } from '@test/mocks/api';
+import { pressButton } from '@test/trip-detail';
 import { renderScreen, setCurrentTime } from '@test/render-screen';
 import { screen, within } from '@testing-library/react-native';
 
@@ -47,6 +48,13 @@ it('leads with the trip in progress', async () => {
 it('asks about a confirmed trip that should have ended', async () => {
   await renderScreen('Today', { trips: [buildTrip({ pickupAt: toInstant('20:00', '2027-01-14') })] });
   expect(screen.getByText('Did this trip happen?')).toBeOnTheScreen();
+});
+
+it('offers to complete a pending trip that should have ended once it is confirmed', async () => {
+  const trip = buildTrip({ status: 'pending', pickupAt: toInstant('20:00', '2027-01-14') });
+  await renderScreen('Today', { trips: [trip] });
+  await pressButton('Yes, confirm it');
+  expect(await screen.findByRole('button', { name: 'Yes, complete it' })).toBeOnTheScreen();
 });
 
 it('badges both trips of an overlapping pair', async () => {

@@ -42,6 +42,15 @@ describe('Sheet', () => {
     expect(screen.getByText('Conflicts')).toBeOnTheScreen();
   });
 
+  it('dismisses a toast when it opens', async () => {
+    renderUi(<Sheet title="Conflicts" isOpen={false} onClose={jest.fn()} />);
+    await act(async () => showToast({ message: 'Trip completed' }));
+    await screen.findByText('Trip completed');
+    screen.rerender(<Sheet title="Conflicts" isOpen onClose={jest.fn()} />);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(screen.queryByText('Trip completed')).toBeNull();
+  });
+
   it('does not call onClose when its owner closes it', () => {
     const onClose = jest.fn();
     renderUi(<Sheet title="Conflicts" isOpen onClose={onClose} />);

@@ -60,6 +60,10 @@ export function showToast(options: ToastOptions): void {
   AccessibilityInfo.announceForAccessibility(options.message);
 }
 
+export function dismissToasts(): void {
+  toast.dismiss();
+}
+
 export function showErrorToast(message: string): void {
   showToast({ message, icon: 'alert-circle', tone: 'danger' });
 }

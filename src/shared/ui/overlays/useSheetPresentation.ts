@@ -3,6 +3,8 @@ import { NavigationContext } from '@react-navigation/native';
 import { type RefObject, useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
+import { dismissToasts } from './toast';
+
 /** Drives the imperative BottomSheetModal from isOpen, and calls onBackPress on Android's back button. */
 export function useSheetPresentation(
   isOpen: boolean,
@@ -20,6 +22,8 @@ export function useSheetPresentation(
     isPresentedRef.current = isOpen;
     if (isOpen) {
       Keyboard.dismiss();
+      // A toast would cover the sheet's controls, and a tap meant for one of them would hit its Undo.
+      dismissToasts();
       modalRef.current?.present();
     } else if (wasPresented) {
       modalRef.current?.dismiss();

@@ -5,7 +5,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Trip } from '@/entities/trip';
 
-const renderDay = (trips: Trip[]) => renderScreen({ name: 'Day', params: { day: '2027-01-15' } }, { trips });
+function renderDay(trips: Trip[]) {
+  const hourLongTrips = trips.map((trip) => ({ ...trip, estDurationMin: 60 }));
+  return renderScreen({ name: 'Day', params: { day: '2027-01-15' } }, { trips: hourLongTrips });
+}
 
 beforeEach(() => {
   setCurrentTime(toInstant('07:00'));

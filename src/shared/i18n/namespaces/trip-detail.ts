@@ -179,7 +179,7 @@ export const tripDetail = defineNamespace({
       fare: '車資',
       cancellationFee: '取消費',
       paid: '已收',
-      toCollect: '待收',
+      toCollect: '向乘客收',
       excess: '多收',
       refund: '應退款',
       owedBySource: '來源應付',

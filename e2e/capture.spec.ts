@@ -82,7 +82,7 @@ test('a list of ten is reviewed on one screen and saved together', async ({ page
   await extractText(page, buildOrderList(10));
   await expect(page.getByRole('heading', { name: '10 orders' })).toBeVisible();
   await expect(getOrderCards(page).first()).toContainText('Fits');
-  await getButton(page, 'Save 10 trips').click();
+  await getButton(page, 'Save and confirm 10 trips').click();
   await expectServerTrips(
     account,
     Array(10).fill({ estKm: expect.any(Number), estDurationMin: expect.any(Number) }),
@@ -98,7 +98,7 @@ test('a list of a hundred renders only the cards in view and saves them all', as
   await extractText(page, buildOrderList(100, 4));
   await expect(getOrderCards(page).first()).toContainText('Fits');
   expect(await getOrderCards(page).count()).toBeLessThan(30);
-  await getButton(page, 'Save 100 trips').click();
+  await getButton(page, 'Save and confirm 100 trips').click();
   await expect.poll(async () => (await account.pullTrips()).length).toBe(100);
 });
 
@@ -110,7 +110,7 @@ test('an order that is edited during review is saved with the edit', async ({ pa
   await getButton(page, 'Done').click();
   await expect(getOrderCards(page).first()).toContainText('1,500');
   await getOrderCards(page).last().getByRole('checkbox').click();
-  await getButton(page, 'Save 1 trip').click();
+  await getButton(page, 'Save and confirm 1 trip').click();
   await getButton(page, 'Discard').click();
   await expectServerTrips(account, [{ fare: '1500.00' }]);
 });

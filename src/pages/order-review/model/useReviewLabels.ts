@@ -17,10 +17,10 @@ export function useReviewLabels() {
     return second ? t('twoParts', { first, second }) : first;
   }
 
-  function formatSaveLabel(items: readonly ReviewItem[]): string {
+  function formatSaveLabel(items: readonly ReviewItem[], isConfirming: boolean): string {
     if (items.length === 1 && items[0]?.kind === 'change') return t('applyChange');
     if (items.length === 1 && items[0]?.kind === 'cancellation') return t('cancelTrip');
-    return t('save', { items: formatCounts(items, 'tripCount') });
+    return t(isConfirming ? 'saveAndConfirm' : 'save', { items: formatCounts(items, 'tripCount') });
   }
 
   return {

@@ -34,6 +34,8 @@ type ShownField = (typeof SHOWN_FIELDS)[number];
 
 export interface ValueChange {
   field: ShownField | 'pickupAt';
+  /** What precedes the two values: the field's name, or the day of a pick-up that stays on its day. */
+  prefix: string | null;
   oldText: string | null;
   newText: string;
 }
@@ -68,10 +70,13 @@ export function useValueFormatters() {
       : formatMoney(value);
   }
 
-  function formatNewPickup(current: TripInput, next: TripInput): string | null {
-    const isSameDay =
-      current.pickupAt && next.pickupAt && toDayKey(current.pickupAt) === toDayKey(next.pickupAt);
-    return isSameDay && next.pickupAt ? formatTime(next.pickupAt) : formatWhen(next);
+  function getPickupChange(current: TripInput, next: TripInput): ValueChange {
+    const field = 'pickupAt';
+    if (current.pickupAt && next.pickupAt && toDayKey(current.pickupAt) === toDayKey(next.pickupAt)) {
+      const prefix = formatDay(toDayKey(next.pickupAt));
+      return { field, prefix, oldText: formatTime(current.pickupAt), newText: formatTime(next.pickupAt) };
+    }
+    return { field, prefix: null, oldText: formatWhen(current), newText: formatWhen(next) ?? '' };
   }
 
   /** Each value that `update` alters, as the driver reads it before and after. */
@@ -79,16 +84,11 @@ export function useValueFormatters() {
     const next = { ...current, ...update };
     const changes = SHOWN_FIELDS.filter((field) => field in update).map((field): ValueChange => ({
       field,
+      prefix: t(`fields.${field}`),
       oldText: formatValue(current, field),
       newText: formatValue(next, field) ?? '',
     }));
-    if ('pickupAt' in update || 'pickupDate' in update) {
-      changes.unshift({
-        field: 'pickupAt',
-        oldText: formatWhen(current),
-        newText: formatNewPickup(current, next) ?? '',
-      });
-    }
+    if ('pickupAt' in update || 'pickupDate' in update) changes.unshift(getPickupChange(current, next));
     return changes.filter(({ oldText, newText }) => oldText !== newText);
   }
 

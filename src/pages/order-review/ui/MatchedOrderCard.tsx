@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useRouteFormatter, type Trip } from '@/entities/trip';
 import { useTranslation } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib/text';
@@ -15,14 +17,15 @@ interface MatchedOrderCardProps {
   selection: Selection;
   onPress: () => void;
   onChooseTrip: () => void;
+  onAddFee: () => void;
 }
 
-function ChangeLine({ change: { field, oldText, newText } }: { change: ValueChange }) {
+function ChangeLine({ change: { field, prefix, oldText, newText } }: { change: ValueChange }) {
   const { t } = useTranslation('orderReview');
-  const label = t(`fields.${field}`);
+  const label = field === 'pickupAt' ? joinParts([t('fields.pickupAt'), prefix]) : prefix;
   return (
     <Text accessibilityLabel={t('changeDescription', { label, oldText: oldText ?? t('empty'), newText })}>
-      {field !== 'pickupAt' && <Text variant="footnote" color="muted">{`${label}  `}</Text>}
+      {prefix !== null && <Text variant="footnote" color="muted">{`${prefix}  `}</Text>}
       <Text color="muted" className={oldText === null ? undefined : 'line-through'}>
         {oldText ?? t('empty')}
       </Text>
@@ -39,6 +42,7 @@ export function MatchedOrderCard({
   selection,
   onPress,
   onChooseTrip,
+  onAddFee,
 }: MatchedOrderCardProps) {
   const { t } = useTranslation('orderReview');
   const { formatWhen, listValueChanges } = useValueFormatters();
@@ -50,6 +54,8 @@ export function MatchedOrderCard({
   const changes = listValueChanges(current, update);
   const isUpToDate = isAlreadySaved(item);
   const isCancellation = kind === 'cancellation';
+  const canAddFee = isCancellation && !isUpToDate;
+  const hasOtherTrips = candidates.length > 1;
   const hintCount = changes.filter(
     ({ field }) => (order.hints[field]?.reasonCode ?? 'inferred') !== 'inferred',
   ).length;
@@ -60,8 +66,11 @@ export function MatchedOrderCard({
       selection={isUpToDate ? undefined : selection}
       onPress={onPress}
       actions={
-        candidates.length > 1 && (
-          <Button variant="text" label={t('otherTrip')} onPress={onChooseTrip} className="-mt-3 self-start" />
+        (canAddFee || hasOtherTrips) && (
+          <View className="-mt-3 flex-row flex-wrap gap-x-4">
+            {canAddFee && <Button variant="text" label={t('cancellation.addFee')} onPress={onAddFee} />}
+            {hasOtherTrips && <Button variant="text" label={t('otherTrip')} onPress={onChooseTrip} />}
+          </View>
         )
       }
     >

@@ -8,6 +8,7 @@ import { Button, Checkbox, EmptyState, ListScreen, StackHeader } from '@/shared/
 import { OrderSource } from '@/widgets/order-source';
 
 import { isAlreadySaved, isSelectable } from '../model/review-items';
+import { useFeeCancellation } from '../model/useFeeCancellation';
 import { useOrderReview } from '../model/useOrderReview';
 import { useReviewExit } from '../model/useReviewExit';
 import { useReviewLabels } from '../model/useReviewLabels';
@@ -22,14 +23,16 @@ export function OrderReviewPage() {
   const { captureId } = useRouteParams<'OrderReview'>();
   const { capture, rows, setTicked, chooseTrip } = useOrderReview(captureId);
   const { formatTitle, formatSaveLabel } = useReviewLabels();
-  const [isConfirmed, setIsConfirmed] = useState(false);
+  const [isConfirmed, setIsConfirmed] = useState(true);
   const items = rows.map(({ item }) => item);
   const tickedRows = rows.filter(({ isTicked }) => isTicked);
   const tickedItems = tickedRows.map(({ item }) => item);
   const tickedTrips = tickedRows.flatMap(({ trip }) => trip ?? []);
   const saveRows = useReviewSave(captureId);
   const finishReview = useReviewExit(captureId, items);
+  const { openFeeSheet, feeSheet } = useFeeCancellation(captureId);
   const hasTicks = tickedRows.length > 0;
+  const hasNewTrips = tickedItems.some(({ kind }) => kind === 'new');
 
   function toggleAll(): void {
     const toggledItems = hasTicks
@@ -59,7 +62,7 @@ export function OrderReviewPage() {
 
   const footer = (
     <View className="w-full gap-1">
-      {tickedItems.some(({ kind }) => kind === 'new') && (
+      {hasNewTrips && (
         <Checkbox
           label={t('confirmToo')}
           isChecked={isConfirmed}
@@ -69,7 +72,7 @@ export function OrderReviewPage() {
       )}
       <Button
         variant={hasTicks ? 'primary' : 'secondary'}
-        label={hasTicks ? formatSaveLabel(tickedItems) : t('common:done')}
+        label={hasTicks ? formatSaveLabel(tickedItems, hasNewTrips && isConfirmed) : t('common:done')}
         onPress={hasTicks ? save : finishReview}
       />
     </View>
@@ -77,32 +80,40 @@ export function OrderReviewPage() {
 
   const sourceName = capture?.source?.sourceName;
   return (
-    <ListScreen
-      header={header}
-      footer={footer}
-      data={rows}
-      keyExtractor={({ item }) => String(item.orderIndex)}
-      getItemType={({ item }) => item.kind}
-      renderItem={({ item: row }) => (
-        <ReviewCard {...{ captureId, row, tickedTrips }} onTick={setTicked} onChooseTrip={chooseTrip} />
-      )}
-      ListHeaderComponent={
-        <View className="pb-3">
-          <OrderSource
-            isCollapsible
-            captureId={captureId}
-            title={sourceName && joinParts([sourceName, t('originalMessage')])}
+    <>
+      <ListScreen
+        header={header}
+        footer={footer}
+        data={rows}
+        keyExtractor={({ item }) => String(item.orderIndex)}
+        getItemType={({ item }) => item.kind}
+        renderItem={({ item: row }) => (
+          <ReviewCard
+            {...{ captureId, row, tickedTrips }}
+            onTick={setTicked}
+            onChooseTrip={chooseTrip}
+            onAddFee={openFeeSheet}
           />
-        </View>
-      }
-      ListEmptyComponent={
-        <EmptyState
-          icon="checkmark-done"
-          tone="success"
-          title={t('emptyTitle')}
-          message={t('emptyMessage')}
-        />
-      }
-    />
+        )}
+        ListHeaderComponent={
+          <View className="pb-3">
+            <OrderSource
+              isCollapsible
+              captureId={captureId}
+              title={sourceName && joinParts([sourceName, t('originalMessage')])}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="checkmark-done"
+            tone="success"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+          />
+        }
+      />
+      {feeSheet}
+    </>
   );
 }

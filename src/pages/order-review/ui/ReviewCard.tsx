@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/shared/navigation';
 import { useLocalStore } from '@/shared/storage';
 import { ActionSheet, showErrorToast, type SheetAction } from '@/shared/ui';
 
-import { convertToNewOrder } from '../model/review-items';
+import { convertToNewOrder, type MatchedItem } from '../model/review-items';
 import type { ReviewRow } from '../model/useOrderReview';
 import { useValueFormatters } from '../model/useValueFormatters';
 import { MatchedOrderCard } from './MatchedOrderCard';
@@ -25,6 +25,7 @@ interface ReviewCardProps {
   tickedTrips: readonly Trip[];
   onTick: (orderIndexes: number[], isTicked: boolean) => void;
   onChooseTrip: (orderIndex: number, tripId: string) => void;
+  onAddFee: (item: MatchedItem) => void;
 }
 
 export function ReviewCard({
@@ -33,6 +34,7 @@ export function ReviewCard({
   tickedTrips,
   onTick,
   onChooseTrip,
+  onAddFee,
 }: ReviewCardProps) {
   const { t } = useTranslation(['orderReview', 'common']);
   const navigation = useAppNavigation();
@@ -73,6 +75,7 @@ export function ReviewCard({
           {...{ item, trip: trip ?? item.trip, tickedTrips, selection }}
           onPress={() => navigation.push('TripDetail', { tripId: item.trip.id })}
           onChooseTrip={() => setIsChoosing(true)}
+          onAddFee={() => onAddFee(item)}
         />
       )}
       <ActionSheet

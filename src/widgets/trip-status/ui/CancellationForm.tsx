@@ -10,7 +10,13 @@ import { useTranslation } from '@/shared/i18n';
 import { formatMoneyInput } from '@/shared/lib/money';
 import { Button, MoneyField, useSheetGuard } from '@/shared/ui';
 
-export function CancellationForm({ trip, onClose }: { trip: Trip; onClose: () => void }) {
+interface CancellationFormProps {
+  trip: Trip;
+  onCancelled?: () => void;
+  onClose: () => void;
+}
+
+export function CancellationForm({ trip, onCancelled, onClose }: CancellationFormProps) {
   const { t } = useTranslation('tripStatus');
   const currency = useCurrency();
   const formatMoney = useMoneyFormatter();
@@ -30,7 +36,9 @@ export function CancellationForm({ trip, onClose }: { trip: Trip; onClose: () =>
 
   async function cancelTrip({ fee }: { fee: number | null }): Promise<void> {
     const fields = { status: 'cancelled', cancellationFee: fee || null } as const;
-    if (await updateTrip(trip, fields, t('done.cancel'))) onClose();
+    if (!(await updateTrip(trip, fields, t('done.cancel')))) return;
+    onCancelled?.();
+    onClose();
   }
 
   return (

@@ -11,17 +11,13 @@ import { useDeviceServices } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 
-import { CancellationForm } from './CancellationForm';
 import { CompletionForm } from './CompletionForm';
+import { useCancellationSheet } from './useCancellationSheet';
 
 interface StatusActions {
   runStatusAction: (trip: Trip, action: StatusAction) => Promise<void>;
   /** Render once, outside any list. */
   statusSheets: ReactNode;
-}
-
-function isAllowed(trip: Trip, action: StatusAction): boolean {
-  return checkStatusAction(trip, action, Date.now()).result === 'allowed';
 }
 
 /** Without `onConfirmBlocked`, a blocked confirmation opens the editor at the missing fields. */
@@ -33,16 +29,10 @@ export function useStatusActions(onConfirmBlocked?: () => void): StatusActions {
   const completion = useTripSheet({
     title: t('completion.title'),
     icon: 'flag',
-    isAvailable: (trip) => isAllowed(trip, 'complete'),
+    isAvailable: (trip) => checkStatusAction(trip, 'complete', Date.now()).result === 'allowed',
     renderForm: (trip, closeSheet) => <CompletionForm trip={trip} onSaved={closeSheet} />,
   });
-  const cancellation = useTripSheet({
-    title: t('cancellation.title'),
-    icon: 'close-circle',
-    tone: 'danger',
-    isAvailable: (trip) => isAllowed(trip, 'cancel'),
-    renderForm: (trip, closeSheet) => <CancellationForm trip={trip} onClose={closeSheet} />,
-  });
+  const cancellation = useCancellationSheet();
 
   async function runStatusAction(trip: Trip, action: StatusAction): Promise<void> {
     const change = checkStatusAction(trip, action, Date.now());

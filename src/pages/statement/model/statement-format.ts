@@ -34,6 +34,11 @@ export function formatBreakdown(line: StatementLine): string {
   ]);
 }
 
+/** Chinese text may wrap between any two characters, which would split a label such as 回金 on screen. */
+export function preventWordBreaks(text: string): string {
+  return text.replace(/[\u3400-\u9FFF](?=[\u3400-\u9FFF])/g, '$&\u2060');
+}
+
 /** The rows add up to the closing balance. Only the fares are listed when they are zero. */
 export function listSummaryRows({
   carriedBalance,

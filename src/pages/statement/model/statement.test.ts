@@ -7,7 +7,12 @@ import { sumBalance } from '@/features/customer-records';
 import { fromDecimalString } from '@/shared/lib/money';
 
 import { buildStatement } from './statement';
-import { formatStatementCsv, formatStatementText, listSummaryRows } from './statement-format';
+import {
+  formatStatementCsv,
+  formatStatementText,
+  listSummaryRows,
+  preventWordBreaks,
+} from './statement-format';
 
 const JANUARY = '2027-01-01';
 const CONTEXT = { sourceName: 'Sunrise Travel', currency: 'TWD', passengers: new Map() };
@@ -81,4 +86,8 @@ it('formats a debt of the driver as text', () => {
 it.each([formatStatementText, formatStatementCsv])('omits private notes and costs in %p', (format) => {
   const trip = buildAgencyTrip(JANUARY, { fare: 1300_00, costs: 777_00, notes: 'Rude guide' });
   expect(format(buildStatement([trip], JANUARY), CONTEXT)).not.toMatch(/777|Rude/);
+});
+
+it('lets a Chinese breakdown wrap only between its words', () => {
+  expect(preventWordBreaks('車資 1,300 · 回金 −200')).toBe('車\u2060資 1,300 · 回\u2060金 −200');
 });

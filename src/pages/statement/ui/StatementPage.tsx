@@ -12,7 +12,7 @@ import { Button, EmptyState, ListGroupItem, ListScreen, StackHeader } from '@/sh
 import { LedgerRow, usePassengerLine } from '@/widgets/trip-ledger';
 
 import { buildStatement } from '../model/statement';
-import { formatBreakdown } from '../model/statement-format';
+import { formatBreakdown, preventWordBreaks } from '../model/statement-format';
 import { useStatementSharing } from '../model/useStatementSharing';
 import { StatementSummary, StatementWarnings } from './StatementSummary';
 
@@ -84,7 +84,7 @@ function StatementPreview({
         <ListGroupItem isFirst={index === 0} isLast={index === lines.length - 1}>
           <LedgerRow
             trip={item.trip}
-            details={[formatPassengerLine(item.trip), formatBreakdown(item)]}
+            details={[formatPassengerLine(item.trip), preventWordBreaks(formatBreakdown(item))]}
             amount={item.balance}
             onPress={() => navigation.navigate('TripDetail', { tripId: item.trip.id })}
           />

@@ -22,7 +22,7 @@ interface MatchedOrderCardProps {
 
 function ChangeLine({ change: { field, prefix, oldText, newText } }: { change: ValueChange }) {
   const { t } = useTranslation('orderReview');
-  const label = field === 'pickupAt' ? joinParts([t('fields.pickupAt'), prefix]) : prefix;
+  const label = joinParts([field === 'pickupAt' && t('fields.pickupAt'), prefix]);
   return (
     <Text accessibilityLabel={t('changeDescription', { label, oldText: oldText ?? t('empty'), newText })}>
       {prefix !== null && <Text variant="footnote" color="muted">{`${prefix}  `}</Text>}

@@ -143,7 +143,7 @@ export const orderReview = defineNamespace({
       named: '取消{{name}}的行程',
       unnamed: '取消行程',
       badge: '取消通知',
-      addFee: '收取消費',
+      addFee: '填寫取消費',
       upToDate: '這趟已經取消',
     },
     changeDescription: '{{label}}：由{{oldText}}改為{{newText}}',

@@ -18,7 +18,7 @@ import {
   revokeSession,
 } from './support/sync';
 
-const PENDING_TRIP = { status: 'pending', pickupAt: toInstant('11:00') } as const;
+const PENDING_TRIP = { status: 'pending', pickupAt: toInstant('11:00'), estKm: 40 } as const;
 
 test('a second phone shows an edit without any action', async ({ page, browser, account, openApp, t }) => {
   await account.addTrip(PENDING_TRIP);

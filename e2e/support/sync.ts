@@ -27,6 +27,7 @@ export async function relaunchWithQueuedTrip(
     pickupAt: Date.parse(toInstant('11:00')),
     originText: 'Tamsui',
     destText: 'Jiufen',
+    estKm: 60,
   };
   const change = {
     collection: 'trips',

@@ -2,7 +2,7 @@ import { buildTrip, toInstant } from '@test/builders/trip';
 import { enterAddress } from '@test/enter-address';
 import { mockApi, respondWithError } from '@test/mocks/api';
 import { renderScreen, setCurrentTime } from '@test/render-screen';
-import { pressButton } from '@test/trip-detail';
+import { pressButton } from '@test/user-actions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/shared/lib/time';

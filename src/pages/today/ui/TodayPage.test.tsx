@@ -1,6 +1,6 @@
 import { buildTrip, toInstant } from '@test/builders/trip';
 import { mockApi } from '@test/mocks/api';
-import { pressButton } from '@test/trip-detail';
+import { pressButton } from '@test/user-actions';
 import { renderScreen, setCurrentTime } from '@test/render-screen';
 import { screen, within } from '@testing-library/react-native';
 

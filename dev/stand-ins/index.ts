@@ -1,5 +1,6 @@
 import '../preview.css';
 
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import type { DeviceServices, ImagePicker, SocialProvider, SocialSignIn } from '@/shared/device';
@@ -49,6 +50,7 @@ export function createBrowserServices(): DeviceServices {
 
   return {
     platform: localStorage.getItem('stand-in:platform') === 'android' ? 'android' : 'ios',
+    appVersion: Constants.expoConfig?.version,
     createId: randomUUID,
     getLocale: getBrowserLocale,
     openRecordStore,

@@ -62,6 +62,7 @@ export function createFakeServices() {
   const services: DeviceServices = {
     ...createInputServices(state),
     platform: 'ios',
+    appVersion: '1.2.3',
     createId: () => randomUUID(),
     getLocale: () => state.locale,
     openRecordStore: createFakeOpenRecordStore(),

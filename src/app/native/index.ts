@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
@@ -31,6 +32,7 @@ export function createNativeServices(config: AppConfig): DeviceServices {
   return {
     crashReporting: createCrashReporting(config.sentryDsn),
     platform,
+    appVersion: Constants.expoConfig?.version,
     createId: randomUUID,
     getLocale,
     openRecordStore,

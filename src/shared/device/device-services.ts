@@ -19,6 +19,7 @@ import type {
 /** Everything that only a phone has. The entry point passes an implementation to `App`. */
 export interface DeviceServices {
   platform: DevicePlatform;
+  appVersion: string | undefined;
   /** A random UUID. */
   createId(): string;
   getLocale(): DeviceLocale;

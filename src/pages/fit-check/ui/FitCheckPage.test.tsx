@@ -185,7 +185,7 @@ describe('Paste order', () => {
 });
 
 describe('Create trip from a pasted order', () => {
-  const DOUBTFUL_FARE = { hints: { fare: { reasonCode: 'inferred' } }, confidence: { fare: 0.5 } };
+  const LOW_CONFIDENCE_FARE = { hints: { fare: { reasonCode: 'inferred' } }, confidence: { fare: 0.5 } };
 
   it('shows the message in the editor', async () => {
     await pasteOrders(buildOrder({}));
@@ -194,13 +194,13 @@ describe('Create trip from a pasted order', () => {
   });
 
   it('highlights a value that was read with low confidence', async () => {
-    await pasteOrders(buildOrder({ fare: '1300.00' }, DOUBTFUL_FARE));
+    await pasteOrders(buildOrder({ fare: '1300.00' }, LOW_CONFIDENCE_FARE));
     await pressButton('Create trip');
     expect(await screen.findByText(/^1 to check/)).toBeOnTheScreen();
   });
 
   it('keeps a value that the driver corrected', async () => {
-    await pasteOrders(buildOrder({ fare: '1300.00' }, DOUBTFUL_FARE));
+    await pasteOrders(buildOrder({ fare: '1300.00' }, LOW_CONFIDENCE_FARE));
     fireEvent.changeText(screen.getByLabelText('Fare'), '1500');
     await pressButton('Create trip');
     await screen.findByRole('button', { name: 'Save and confirm' });

@@ -54,13 +54,15 @@ export function FitCheckPage() {
   }
 
   /** Warns while one of `fields` still holds a value that was read with low confidence. */
-  function getDoubtWarning(...fields: ('pickupDate' | 'pickupAt' | 'originText' | 'destText' | 'fare')[]) {
+  function getLowConfidenceWarning(
+    ...fields: ('pickupDate' | 'pickupAt' | 'originText' | 'destText' | 'fare')[]
+  ) {
     const values = { ...candidate, fare };
-    const isDoubtful = fields.some(
+    const isLowConfidence = fields.some(
       (field) =>
         pastedOrder?.order.hints[field] && (pastedOrder.order.fields[field] ?? null) === values[field],
     );
-    return isDoubtful ? t('doubtful') : undefined;
+    return isLowConfidence ? t('doubtful') : undefined;
   }
 
   const createTrip = form.handleSubmit((values) =>
@@ -82,12 +84,12 @@ export function FitCheckPage() {
       <PickupFields
         candidate={candidate}
         onChange={setCandidate}
-        warning={getDoubtWarning('pickupDate', 'pickupAt')}
+        warning={getLowConfidenceWarning('pickupDate', 'pickupAt')}
       />
       <RouteFields
         candidate={candidate}
         onChange={setCandidate}
-        warning={getDoubtWarning('originText', 'destText')}
+        warning={getLowConfidenceWarning('originText', 'destText')}
       />
       <VerdictBanner
         result={result}
@@ -101,7 +103,7 @@ export function FitCheckPage() {
             trip={candidate}
             {...{ connections, fare, cost }}
             control={form.control}
-            fareWarning={getDoubtWarning('fare')}
+            fareWarning={getLowConfidenceWarning('fare')}
           />
         </>
       )}

@@ -15,7 +15,7 @@ export interface ReviewRow {
   item: ReviewItem;
   /** The trip as it would be saved. */
   trip: Trip | undefined;
-  isTicked: boolean;
+  isSelected: boolean;
 }
 
 /** The capture's waiting orders, each against the calendar as it is now. */
@@ -27,7 +27,7 @@ export function useOrderReview(captureId: string) {
   const sources = useSources();
   const routes = useRoutes();
   const { airportWaitMin } = useSettings();
-  const [tickByOrderIndex, setTickByOrderIndex] = useState<Record<number, boolean>>({});
+  const [selectionByOrderIndex, setSelectionByOrderIndex] = useState<Record<number, boolean>>({});
   const [tripIdByOrderIndex, setTripIdByOrderIndex] = useState<Record<number, string>>({});
 
   const items = useMemo(() => {
@@ -48,17 +48,17 @@ export function useOrderReview(captureId: string) {
   const rows = items.map((item, itemIndex): ReviewRow => ({
     item,
     trip: plannedTrips[itemIndex],
-    isTicked: isSelectable(item) && (tickByOrderIndex[item.orderIndex] ?? !isAlreadySaved(item)),
+    isSelected: isSelectable(item) && (selectionByOrderIndex[item.orderIndex] ?? !isAlreadySaved(item)),
   }));
 
-  const setTicked = useCallback((orderIndexes: readonly number[], isTicked: boolean) => {
-    const updates = Object.fromEntries(orderIndexes.map((orderIndex) => [orderIndex, isTicked]));
-    setTickByOrderIndex((current) => ({ ...current, ...updates }));
+  const setSelected = useCallback((orderIndexes: readonly number[], isSelected: boolean) => {
+    const updates = Object.fromEntries(orderIndexes.map((orderIndex) => [orderIndex, isSelected]));
+    setSelectionByOrderIndex((current) => ({ ...current, ...updates }));
   }, []);
 
   function chooseTrip(orderIndex: number, tripId: string): void {
     setTripIdByOrderIndex((current) => ({ ...current, [orderIndex]: tripId }));
   }
 
-  return { capture, rows, setTicked, chooseTrip };
+  return { capture, rows, setSelected, chooseTrip };
 }

@@ -92,9 +92,9 @@ export function useReviewSave(
   }
 
   return async (rows, isConfirmed) => {
-    const tickedRows = rows.filter(({ isTicked }) => isTicked);
-    const items = tickedRows.map(({ item }) => item);
-    const routes = await loadRoutes(tickedRows.flatMap(({ trip }) => (trip ? listTripLegs(trip) : [])));
+    const selectedRows = rows.filter(({ isSelected }) => isSelected);
+    const items = selectedRows.map(({ item }) => item);
+    const routes = await loadRoutes(selectedRows.flatMap(({ trip }) => (trip ? listTripLegs(trip) : [])));
     const edits = items.flatMap((item) => planEdit(item, { routes, airportWaitMin }) ?? []);
     if (!(await acceptConflicts(edits))) return false;
     try {

@@ -13,7 +13,7 @@ import { VerdictBadge } from './VerdictBadge';
 interface MatchedOrderCardProps {
   item: MatchedItem;
   trip: Trip;
-  tickedTrips: readonly Trip[];
+  selectedTrips: readonly Trip[];
   selection: Selection;
   onPress: () => void;
   onChooseTrip: () => void;
@@ -38,7 +38,7 @@ function ChangeLine({ change: { field, prefix, oldText, newText } }: { change: V
 export function MatchedOrderCard({
   item,
   trip,
-  tickedTrips,
+  selectedTrips,
   selection,
   onPress,
   onChooseTrip,
@@ -92,7 +92,7 @@ export function MatchedOrderCard({
         )}
         {isUpToDate && <Badge icon="copy" label={t(`${kind}.upToDate`)} />}
         {!isCancellation && !isUpToDate && trip.pickupAt !== null && (
-          <VerdictBadge isChange trip={trip} tickedTrips={tickedTrips} />
+          <VerdictBadge isChange trip={trip} selectedTrips={selectedTrips} />
         )}
         {hintCount > 0 && (
           <Badge tone="warning" icon="alert-circle" label={t('toCheck', { count: hintCount })} />

@@ -15,12 +15,12 @@ import { VerdictBadge } from './VerdictBadge';
 interface NewOrderCardProps {
   item: NewItem;
   trip: Trip;
-  tickedTrips: readonly Trip[];
+  selectedTrips: readonly Trip[];
   selection: Selection;
   onPress: () => void;
 }
 
-export function NewOrderCard({ item, trip, tickedTrips, selection, onPress }: NewOrderCardProps) {
+export function NewOrderCard({ item, trip, selectedTrips, selection, onPress }: NewOrderCardProps) {
   const { t } = useTranslation(['orderReview', 'trip']);
   const { formatTime } = useFormatters();
   const { formatWhen } = useValueFormatters();
@@ -62,8 +62,8 @@ export function NewOrderCard({ item, trip, tickedTrips, selection, onPress }: Ne
             }
           />
         )}
-        {trip.pickupAt !== null && (!duplicate || selection.isTicked) && (
-          <VerdictBadge trip={trip} tickedTrips={tickedTrips} />
+        {trip.pickupAt !== null && (!duplicate || selection.isSelected) && (
+          <VerdictBadge trip={trip} selectedTrips={selectedTrips} />
         )}
         <MissingInfoBadge fields={listMissingRequiredFields(trip)} />
         {hintCount > 0 && !duplicate && (

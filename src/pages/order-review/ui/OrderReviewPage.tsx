@@ -21,26 +21,26 @@ export function OrderReviewPage() {
   const { t } = useTranslation(['orderReview', 'common']);
   const navigation = useAppNavigation();
   const { captureId } = useRouteParams<'OrderReview'>();
-  const { capture, rows, setTicked, chooseTrip } = useOrderReview(captureId);
+  const { capture, rows, setSelected, chooseTrip } = useOrderReview(captureId);
   const { formatTitle, formatSaveLabel } = useReviewLabels();
   const [isConfirmed, setIsConfirmed] = useState(true);
   const items = rows.map(({ item }) => item);
-  const tickedRows = rows.filter(({ isTicked }) => isTicked);
-  const tickedItems = tickedRows.map(({ item }) => item);
-  const tickedTrips = tickedRows.flatMap(({ trip }) => trip ?? []);
+  const selectedRows = rows.filter(({ isSelected }) => isSelected);
+  const selectedItems = selectedRows.map(({ item }) => item);
+  const selectedTrips = selectedRows.flatMap(({ trip }) => trip ?? []);
   const saveRows = useReviewSave(captureId);
   const finishReview = useReviewExit(captureId, items);
   const { openFeeSheet, feeSheet } = useFeeCancellation(captureId);
-  const hasTicks = tickedRows.length > 0;
-  const hasNewTrips = tickedItems.some(({ kind }) => kind === 'new');
+  const hasSelection = selectedRows.length > 0;
+  const hasNewTrips = selectedItems.some(({ kind }) => kind === 'new');
 
   function toggleAll(): void {
-    const toggledItems = hasTicks
-      ? tickedItems
+    const toggledItems = hasSelection
+      ? selectedItems
       : items.filter((item) => isSelectable(item) && !isAlreadySaved(item));
-    setTicked(
+    setSelected(
       toggledItems.map(({ orderIndex }) => orderIndex),
-      !hasTicks,
+      !hasSelection,
     );
   }
 
@@ -54,7 +54,7 @@ export function OrderReviewPage() {
       onBack={() => navigation.goBack()}
       actions={
         rows.length >= MIN_SELECT_ALL_COUNT && (
-          <Button variant="text" label={t(hasTicks ? 'untickAll' : 'tickAll')} onPress={toggleAll} />
+          <Button variant="text" label={t(hasSelection ? 'deselectAll' : 'selectAll')} onPress={toggleAll} />
         )
       }
     />
@@ -71,9 +71,9 @@ export function OrderReviewPage() {
         />
       )}
       <Button
-        variant={hasTicks ? 'primary' : 'secondary'}
-        label={hasTicks ? formatSaveLabel(tickedItems, hasNewTrips && isConfirmed) : t('common:done')}
-        onPress={hasTicks ? save : finishReview}
+        variant={hasSelection ? 'primary' : 'secondary'}
+        label={hasSelection ? formatSaveLabel(selectedItems, hasNewTrips && isConfirmed) : t('common:done')}
+        onPress={hasSelection ? save : finishReview}
       />
     </View>
   );
@@ -89,8 +89,8 @@ export function OrderReviewPage() {
         getItemType={({ item }) => item.kind}
         renderItem={({ item: row }) => (
           <ReviewCard
-            {...{ captureId, row, tickedTrips }}
-            onTick={setTicked}
+            {...{ captureId, row, selectedTrips }}
+            onSelect={setSelected}
             onChooseTrip={chooseTrip}
             onAddFee={openFeeSheet}
           />

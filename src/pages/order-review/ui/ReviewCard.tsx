@@ -22,17 +22,17 @@ const MAX_CANDIDATE_COUNT = 20;
 interface ReviewCardProps {
   captureId: string;
   row: ReviewRow;
-  tickedTrips: readonly Trip[];
-  onTick: (orderIndexes: number[], isTicked: boolean) => void;
+  selectedTrips: readonly Trip[];
+  onSelect: (orderIndexes: number[], isSelected: boolean) => void;
   onChooseTrip: (orderIndex: number, tripId: string) => void;
   onAddFee: (item: MatchedItem) => void;
 }
 
 export function ReviewCard({
   captureId,
-  row: { item, trip, isTicked },
-  tickedTrips,
-  onTick,
+  row: { item, trip, isSelected },
+  selectedTrips,
+  onSelect,
   onChooseTrip,
   onAddFee,
 }: ReviewCardProps) {
@@ -44,7 +44,7 @@ export function ReviewCard({
   const formatRoute = useRouteFormatter();
   const [isChoosing, setIsChoosing] = useState(false);
   const { orderIndex } = item;
-  const selection = { isTicked, onChange: (value: boolean) => onTick([orderIndex], value) };
+  const selection = { isSelected, onChange: (value: boolean) => onSelect([orderIndex], value) };
 
   const openEditor = () =>
     navigation.navigate('TripEditor', { mode: 'order', captureId, orderIndex, isReview: true });
@@ -54,7 +54,7 @@ export function ReviewCard({
     ).then(openEditor, () => showErrorToast(t('common:saveFailed')));
 
   if (item.kind === 'new')
-    return trip && <NewOrderCard {...{ item, trip, tickedTrips, selection }} onPress={openEditor} />;
+    return trip && <NewOrderCard {...{ item, trip, selectedTrips, selection }} onPress={openEditor} />;
 
   const choices = item.candidates.slice(0, MAX_CANDIDATE_COUNT).map((candidate): SheetAction => ({
     label: joinParts([
@@ -72,7 +72,7 @@ export function ReviewCard({
         <UnmatchedOrderCard item={item} onChooseTrip={() => setIsChoosing(true)} onAddAsNew={addAsNew} />
       ) : (
         <MatchedOrderCard
-          {...{ item, trip: trip ?? item.trip, tickedTrips, selection }}
+          {...{ item, trip: trip ?? item.trip, selectedTrips, selection }}
           onPress={() => navigation.push('TripDetail', { tripId: item.trip.id })}
           onChooseTrip={() => setIsChoosing(true)}
           onAddFee={() => onAddFee(item)}

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Card, Checkbox, Icon, Pressable, type IconName } from '@/shared/ui';
 
 export interface Selection {
-  isTicked: boolean;
-  onChange: (isTicked: boolean) => void;
+  isSelected: boolean;
+  onChange: (isSelected: boolean) => void;
 }
 
 interface ReviewCardFrameProps {
@@ -32,7 +32,7 @@ export function ReviewCardFrame({
   return (
     <Card
       testID="order-card"
-      variant={selection?.isTicked ? 'selected' : 'raised'}
+      variant={selection?.isSelected ? 'selected' : 'raised'}
       isFlush
       className="flex-row"
     >
@@ -40,7 +40,7 @@ export function ReviewCardFrame({
         <Checkbox
           isLabelHidden
           label={label}
-          isChecked={selection.isTicked}
+          isChecked={selection.isSelected}
           onChange={selection.onChange}
           className="h-[52px] w-[50px]"
         />

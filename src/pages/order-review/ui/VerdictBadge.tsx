@@ -9,15 +9,15 @@ import { getVerdict } from '../model/verdict';
 interface VerdictBadgeProps {
   trip: Trip;
   /** The ticked orders, as they would be saved. */
-  tickedTrips: readonly Trip[];
+  selectedTrips: readonly Trip[];
   isChange?: boolean;
 }
 
 /** Computed per card, so that a long list checks and fetches routes only for the cards on screen. */
-export function VerdictBadge({ trip, tickedTrips, isChange }: VerdictBadgeProps) {
+export function VerdictBadge({ trip, selectedTrips, isChange }: VerdictBadgeProps) {
   const { t } = useTranslation(['orderReview', 'trip']);
   const { formatTime, formatDuration } = useFormatters();
-  const connections = useTripConnections(trip, tickedTrips);
+  const connections = useTripConnections(trip, selectedTrips);
   const isLoading = useRoutePrefetch([...listTripLegs(trip), ...listConnectionLegs(connections, useNow())]);
   const verdict = getVerdict(trip, connections);
   const isOtherTripSaved = useTrip('otherTrip' in verdict ? verdict.otherTrip.id : null) !== undefined;

@@ -8,8 +8,9 @@ import { useReminderPermission } from '@/features/reminders';
 import { useSyncStatus } from '@/features/sync';
 import { useDeviceServices } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
+import { joinParts } from '@/shared/lib/text';
 import { useAppNavigation } from '@/shared/navigation';
-import { Banner, LargeHeader, ListGroup, ListRow, Screen, SectionTitle } from '@/shared/ui';
+import { Banner, LargeHeader, ListGroup, ListRow, Screen, SectionTitle, Text } from '@/shared/ui';
 
 import { CurrencyRow } from './CurrencyRow';
 import { PhoneSection } from './PhoneSection';
@@ -86,6 +87,7 @@ function DataSection() {
 export function SettingsPage() {
   const { t } = useTranslation('settings');
   const { email } = useAccount();
+  const { appVersion } = useDeviceServices();
   return (
     <Screen header={<LargeHeader title={t('title')} subtitle={email} />}>
       <RemindersBanner />
@@ -93,6 +95,9 @@ export function SettingsPage() {
       <PlanningSection />
       <PhoneSection />
       <DataSection />
+      <Text variant="caption" color="muted" className="text-center">
+        {joinParts(['Landside', appVersion])}
+      </Text>
     </Screen>
   );
 }

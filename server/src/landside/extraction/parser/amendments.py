@@ -42,6 +42,8 @@ def _is_evident_place(token: Token) -> bool:
 
 
 def states_new_value(cue: Token) -> bool:
+    if cue.kind is Kind.SHIFT:
+        return True
     return any(token.kind in CHANGEABLE_KINDS or _is_evident_place(token) for token in cue.list_after(6))
 
 
@@ -86,7 +88,7 @@ def is_cancelled(order: Order) -> bool:
 
 def restore_old_order(order: Order) -> Order:
     """Return the order as it was: with the superseded values, and without the new ones."""
-    new_tokens = set(order.select_tokens("corrected"))
+    new_tokens = set(order.select_tokens("corrected", Kind.SHIFT))
     for cue in order.select_tokens("change"):
         is_heading = cue.previous is EDGE and cue.gap_after >= Gap.CLAUSE
         # The date of "change the pick-up on 3 May" is not new.

@@ -29,7 +29,7 @@ def count_chatter(order: Order, readings: Readings) -> int:
     shared_words = [word for layer in order.shared_layers for word in select_tokens(layer, "chatter")]
     words = {word.text for word in order.select_tokens("chatter") + shared_words if not word.label}
     is_past = "pickup_date" in readings and readings["pickup_date"].reason_code == "date_rolled_over"
-    return min(len(words) + (is_past and bool(words)), MAX_CHATTER_COUNT)
+    return min(len(words) + order.has("strong_chatter") + (is_past and bool(words)), MAX_CHATTER_COUNT)
 
 
 def measure_evidence_margin(order: Order, readings: Readings) -> float:

@@ -45,7 +45,7 @@ def apply_order_doubts(readings: Readings, input_kind: InputKind, is_only_order:
 
 
 def doubt_trip(readings: Readings) -> Readings:
-    return doubt_fields(readings, "inferred", *TRIP_FIELDS)
+    return doubt_fields(readings, "inferred", *TRIP_FIELDS, "passenger_phone")
 
 
 def doubt_fields(readings: Readings, reason_code: ReasonCode, *field_names: str) -> Readings:

@@ -106,5 +106,7 @@ def _find_topic(token: Token) -> Fact | None:
             if (has_evidence or token.has_label("address")) and not token.is_a("abroad")
             else None
         )
+    if token.is_a("same_place") and token.follows("arrow"):
+        return Fact("place")
     topic = TOPICS_BY_KIND.get(token.kind) or look_up_tag(token.tags, TOPICS_BY_TAG)
     return Fact(topic) if topic else None

@@ -15,7 +15,7 @@ from landside.extraction.parser.message import Message
 from landside.extraction.parser.reading import Readings, get_value
 from landside.extraction.parser.resolvers import resolve_order
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Token
+from landside.extraction.parser.tokens import Kind, Token
 from landside.extraction.schemas import Intent
 
 MIN_CONFIDENT_MARGIN = 2.5
@@ -37,16 +37,25 @@ class ClassifiedOrder:
 
 def classify_orders(message: Message, orders: list[Order], readings: list[Readings]) -> list[ClassifiedOrder]:
     cancelled_positions = list_cancelled_positions(orders)
-    results = (
+    results = [
         _classify_order(message, order, readings[index], index + 1 in cancelled_positions)
         for index, order in enumerate(orders)
-    )
+    ]
+    _doubt_neighbors_of_fragments(orders, results)
     classified = [order for order in results if order]
     return [
         order
         for index, order in enumerate(classified)
         if not any(_replaces_order(later, order) for later in classified[index + 1 :])
     ]
+
+
+def _doubt_neighbors_of_fragments(orders: list[Order], results: list[ClassifiedOrder | None]) -> None:
+    """Text that has a time but is no order may be a part of the order beside it."""
+    for index, order in enumerate(orders):
+        if results[index] is None and order.has(Kind.TIME, Kind.FLIGHT):
+            for neighbor in filter(None, results[max(0, index - 1) : index + 2]):
+                neighbor.readings = doubt_trip(neighbor.readings)
 
 
 def _classify_order(
@@ -58,10 +67,11 @@ def _classify_order(
         return ClassifiedOrder("cancel", order.tokens, {}, readings) if is_about_trip else None
     evidence_margin = measure_evidence_margin(order, readings)
     is_order = evidence_margin >= 0
-    if evidence_margin < MIN_CONFIDENT_MARGIN and count_chatter(order, readings):
+    chatter_count = count_chatter(order, readings)
+    if chatter_count > 1 or (chatter_count and evidence_margin < MIN_CONFIDENT_MARGIN):
         readings = doubt_trip(readings)
     change = find_change_cue(order) if readings.keys() & CHANGEABLE_FIELDS else None
-    if change and (is_order or (states_new_value(change) and not count_chatter(order, readings))):
+    if change and (is_order or (states_new_value(change) and not chatter_count)):
         old_readings = resolve_order(message, restore_old_order(order), {})
         return ClassifiedOrder("update", order.tokens, _drop_guessed_route(readings), old_readings)
     return ClassifiedOrder("create", order.tokens, readings) if is_order else None

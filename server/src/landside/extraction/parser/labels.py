@@ -11,6 +11,7 @@ from landside.extraction.parser.vocabulary import compile_pattern, get_term_valu
 
 # With this many lines that start with a label word, a text is a form even if it has no colons.
 MIN_FORM_LINE_COUNT = 4
+MIN_SENTENCE_LENGTH = 5
 
 HEADING_TAGS = load_tags("heading_labels")
 PROSE_TAGS = load_tags("prose_labels") | HEADING_TAGS
@@ -78,6 +79,8 @@ def _resolve_choice(tags: Tags) -> Tags:
 
 def _find_label_end(text: str, phrase: Phrase, is_form: bool) -> int | None:
     """Return the offset after the label's separator, or None if the phrase is not a label."""
+    if "address" in phrase.tags and _ends_heading_sentence(text, phrase):
+        return None
     unknown_words = UNKNOWN_WORDS_PATTERN.match(text, phrase.end) if phrase.starts_line else None
     if colon := COLON_PATTERN.match(text, unknown_words.end() if unknown_words else phrase.end):
         return colon.end()
@@ -93,6 +96,13 @@ def _find_label_end(text: str, phrase: Phrase, is_form: bool) -> int | None:
     if is_han(text[phrase.start]):
         return separator.end() if _is_bare_han_label(text, phrase, separator[0]) else None
     return separator.end() if _is_bare_latin_label(text, phrase, separator[0], is_form) else None
+
+
+def _ends_heading_sentence(text: str, phrase: Phrase) -> bool:
+    """Match the last word of 都送到新竹國賓大飯店：, which heads a list."""
+    prefix = text[max(0, phrase.start - MIN_SENTENCE_LENGTH) : phrase.start]
+    is_in_sentence = len(prefix) == MIN_SENTENCE_LENGTH and all(map(is_han, prefix))
+    return is_in_sentence and phrase.word_count == 1 and text.startswith(":\n", phrase.end)
 
 
 def _follows_number(text: str, phrase: Phrase) -> bool:

@@ -1,10 +1,12 @@
 """Stage 8: completes the legs of a round trip or a bundle from each other."""
 
+from decimal import Decimal
+
 from landside.extraction.parser.reading import Reading, Readings, get_value
 from landside.extraction.parser.recognizers.place_runs import SPECIFIC_TAGS
 from landside.extraction.parser.resolvers.place_scores import has_evidence
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import contains_token
+from landside.extraction.parser.tokens import Kind, contains_token
 
 PARTY_FIELDS = (
     "passenger_name",
@@ -16,6 +18,8 @@ PARTY_FIELDS = (
 )
 SHARED_FIELDS = (*PARTY_FIELDS, "vehicle_type", "payment_method")
 ROUND_TRIP_TAGS = ("round_trip", "outbound_leg", "return_leg")
+# A smaller second amount is a surcharge or a commission.
+MIN_LEG_FARE_RATIO = Decimal("0.6")
 OPPOSITE_FIELDS = {"origin_text": "dest_text", "dest_text": "origin_text"}
 PLACE_FIELDS_BY_DIRECTION = {
     "to_airport": ["origin_text"],
@@ -31,6 +35,7 @@ def complete_legs(orders: list[Order], legs: list[Readings]) -> None:
         is_stated = any(order.has(*ROUND_TRIP_TAGS, "same_place", "goes_back") for order in orders)
         _complete_leg(legs[0], legs[1], is_stated)
         _complete_leg(legs[1], legs[0], is_stated)
+        _assign_leg_fares(orders, legs)
     # One car drives all the trips of a bundle.
     if is_bundle and "vehicle_type" in legs[-1]:
         for leg in legs:
@@ -47,6 +52,23 @@ def _complete_leg(leg: Readings, other_leg: Readings, is_round_trip_stated: bool
         if other and (name not in leg or _is_vaguer(leg[name], other)):
             leg[name] = other.doubt_unless(is_round_trip_stated or name in leg)
     _complete_airport(leg, other_leg)
+
+
+def _assign_leg_fares(orders: list[Order], legs: list[Readings]) -> None:
+    """Divide the two prices that are written together: 500+500, 去2000 回2400."""
+    amounts = [amount for order in orders for amount in order.select_tokens(Kind.AMOUNT)]
+    if len(amounts) != 2 or amounts[0].line_index != amounts[1].line_index:
+        return
+    first, second = amounts
+    is_in_one_leg = any(first in order.tokens and second in order.tokens for order in orders)
+    is_return_price = contains_token(second.list_before(3), "return_leg") or (
+        second.follows("goes_back", "and") and second.value >= first.value * MIN_LEG_FARE_RATIO
+    )
+    if is_in_one_leg and is_return_price and first.role in (None, "fare"):
+        is_return_first = orders[1].has("outbound_leg")
+        for leg, amount in zip(legs[::-1] if is_return_first else legs, amounts, strict=True):
+            leg["fare"] = Reading(amount.value, amount, "inferred")
+            leg.pop("commission_amount", None)
 
 
 def _doubt_single_price(legs: list[Readings]) -> None:

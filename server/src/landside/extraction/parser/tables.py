@@ -8,9 +8,13 @@ from landside.extraction.parser.tokens import Kind, Tags, Token
 from landside.extraction.parser.vocabulary import compile_pattern, load_tag_index
 
 MIN_COLUMN_COUNT = 3
+MIN_SPACED_COLUMN_COUNT = 5
+COUNT_TAGS = frozenset({"count", "passenger", "luggage"})
+COLUMN_TAGS_BY_UNIT = {"人": "count", "件": "luggage"}
 MAX_HEADING_LENGTH = 160
 
 LINE_PATTERN = compile_pattern(r"^.+$")
+WORD_PATTERN = re.compile(r"\S+")
 CELL_PATTERNS = {
     separator: re.compile(rf"(?:^|(?<=[{separator}])) ?([^{separator}\n]*)", re.MULTILINE)
     for separator in "|,"
@@ -25,23 +29,36 @@ def find_table_labels(message: Message) -> Iterator[Token]:
         if heading := _read_heading(line[0]):
             separator, columns = heading
             heading_ranges.append(line.span())
-        elif columns and line[0].count(separator) == len(columns) - 1:
+        elif columns and separator != " " and line[0].count(separator) == len(columns) - 1:
             yield from _label_cells(line, separator, columns)
+        elif columns and separator == " ":
+            yield from _label_numbers(line, columns)
     message.mask_ranges(heading_ranges)
 
 
 def _read_heading(line: str) -> tuple[str, list[Tags]] | None:
     if len(line) > MAX_HEADING_LENGTH or ":" in line or any(map(str.isdecimal, line)):
         return None
-    for separator in CELL_PATTERNS:
+    for separator in (*CELL_PATTERNS, " "):
         cells = line.split(separator)
         columns = [_read_column(cell.strip()) for cell in cells] if len(cells) >= MIN_COLUMN_COUNT else []
+        if separator == " " and not _is_spaced_heading(columns):
+            continue
         if sum(map(bool, columns)) >= max(MIN_COLUMN_COUNT, len(cells) - 2):
             return separator, columns
     return None
 
 
+def _is_spaced_heading(columns: list[Tags]) -> bool:
+    """Normalization turns tabs into spaces, which also separate the words of a single label."""
+    tags = frozenset().union(*columns)
+    has_schedule = not tags.isdisjoint(("date", "time"))
+    return len(columns) >= MIN_SPACED_COLUMN_COUNT and has_schedule and not tags.isdisjoint(COUNT_TAGS)
+
+
 def _read_column(cell: str) -> Tags:
+    if cell in COLUMN_TAGS_BY_UNIT:
+        return frozenset({COLUMN_TAGS_BY_UNIT[cell]})
     words = list(load_tag_index("labels").find_matches(cell))
     is_label = bool(words) and words[0].start == 0 and words[-1].end >= len(cell) - 1
     return (
@@ -56,3 +73,16 @@ def _label_cells(line: Match, separator: str, columns: list[Tags]) -> Iterator[T
     for cell, tags in zip(cells, columns, strict=False):
         if tags and cell[1]:
             yield Token(Kind.LABEL, cell.start(1), cell.start(1), cell.span(1), tags)
+
+
+def _label_numbers(line: Match, columns: list[Tags]) -> Iterator[Token]:
+    """Label a row's numbers. If a cell contains spaces, only the trailing numbers have a known column."""
+    cells = list(WORD_PATTERN.finditer(line.string, *line.span()))
+    if len(cells) < len(columns):
+        return
+    for cell, tags in zip(reversed(cells), reversed(columns), strict=False):
+        is_number = cell[0].replace(",", "").isdecimal()
+        if not is_number and len(cells) != len(columns):
+            return
+        if is_number and tags:
+            yield Token(Kind.LABEL, cell.start(), cell.start(), cell.span(), tags)

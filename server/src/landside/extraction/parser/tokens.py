@@ -16,6 +16,7 @@ class Kind(StrEnum):
     TIME = "TIME"  # value: WrittenTime
     PERIOD = "PERIOD"  # value: a key of the `period` table
     DURATION = "DURATION"  # value: timedelta
+    SHIFT = "SHIFT"  # value: the signed timedelta by which a time moves
     FLIGHT = "FLIGHT"  # value: flight number
     AIRPORT = "AIRPORT"  # value: gazetteer Place, or None for the bare word "airport"
     TERMINAL = "TERMINAL"  # value: terminal name

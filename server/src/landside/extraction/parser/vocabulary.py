@@ -16,10 +16,10 @@ PLACEHOLDER_PATTERN = re.compile(r"\{([a-z_]+)\}")
 FRAGMENTS = {
     # For use inside a character class.
     "han_range": HAN_RANGE,
-    "han_digits": "零〇洞一幺么二两三四五六七拐八九十廿卅",
+    "han_digits": "零〇洞一幺么二两三四五六七拐八九十廿卅俩仨",
     "han": "[{han_range}]",
     "han_digit": "[零〇洞一幺么二两三四五六七拐八九]",
-    "han_small": "(?:(?:[二三四五]?十|[廿卅])[一二三四五六七八九]?|[一二两三四五六七八九])",
+    "han_small": "(?:(?:[二三四五]?十|[廿卅])[一二三四五六七八九]?|[一二两俩三仨四五六七八九])",
     "han_number": "[零〇一二两三四五六七八九十百千]{1,7}",
     # Lets a pattern reject most offsets at once.
     "digit_ahead": r"(?=[\d{han_digits}])",

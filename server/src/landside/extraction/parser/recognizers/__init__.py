@@ -9,14 +9,20 @@ from landside.extraction.parser.recognizers.counts import recognize_counts
 from landside.extraction.parser.recognizers.dates import recognize_dates
 from landside.extraction.parser.recognizers.flights import recognize_flights
 from landside.extraction.parser.recognizers.keywords import recognize_keywords, recognize_remaining_text
-from landside.extraction.parser.recognizers.names import recognize_names, recognize_stated_names
+from landside.extraction.parser.recognizers.names import recognize_names
+from landside.extraction.parser.recognizers.parties import recognize_parties
 from landside.extraction.parser.recognizers.phones import recognize_phones
 from landside.extraction.parser.recognizers.places import assemble_places
 from landside.extraction.parser.recognizers.policies import recognize_policies
 from landside.extraction.parser.recognizers.references import recognize_references
 from landside.extraction.parser.recognizers.relative_dates import recognize_relative_dates
+from landside.extraction.parser.recognizers.shifts import recognize_shifts
 from landside.extraction.parser.recognizers.signs import recognize_signs, recognize_unquoted_signs
 from landside.extraction.parser.recognizers.sources import recognize_sources
+from landside.extraction.parser.recognizers.stated_names import (
+    recognize_place_like_names,
+    recognize_stated_names,
+)
 from landside.extraction.parser.recognizers.times import recognize_times
 from landside.extraction.parser.recognizers.timestamps import discard_timestamps
 from landside.extraction.parser.recognizers.vehicles import recognize_vehicles
@@ -33,13 +39,16 @@ TEXT_RECOGNIZERS = (
     recognize_dates,
     recognize_relative_dates,
     recognize_phones,
+    recognize_shifts,
     recognize_times,
     recognize_vehicles,
     recognize_counts,
+    recognize_parties,
     recognize_amounts,
     recognize_flights,
     recognize_stated_names,
     recognize_known_places,
+    recognize_place_like_names,
     recognize_keywords,
     recognize_remaining_text,
 )

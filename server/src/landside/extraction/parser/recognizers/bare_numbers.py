@@ -132,12 +132,15 @@ def _is_time(token: Token, leads_route: bool, has_time: bool) -> bool:
 
 def _has_time_cue(token: Token) -> bool:
     ends_range = token.follows("arrow") and token.left.follows(Kind.TIME)
-    precedes_cue = token.precedes("arrival", "departure") or token.precedes("pickup", max_gap=Gap.NONE)
+    precedes_cue = token.precedes("arrival", "departure") or token.precedes(
+        "pickup", "fetch", max_gap=Gap.NONE
+    )
     # In 板橋上車 1000, the verb belongs to the place.
     follows_cue = token.follows("arrival", "departure", "change", "pickup") and not token.left.follows(
         Kind.TIME, Kind.TEXT, *PLACE_WORD_TAGS
     )
-    return ends_range or precedes_cue or follows_cue
+    starts_list_item = token.left.follows(Kind.AMOUNT) and token.precedes(*PLACE_WORD_TAGS, max_gap=Gap.NONE)
+    return ends_range or precedes_cue or follows_cue or starts_list_item
 
 
 def _is_unlikely_amount(token: Token, has_time: bool) -> bool:

@@ -28,7 +28,7 @@ CHILD_SEAT_PATTERNS = (
     compile_pattern(r"(?<![\d张个]){child_seat_word}(?P<count>\d)(?![\d:/人位件大点]){measure_word}?"),
     compile_pattern(rf"{COUNT_OF}(?:{{seat_style}} ?)?{{child_seat_word}}"),
     compile_pattern(rf"{{child_seat_word}}{TRAILING_COUNT}(?! [a-z]){{measure_word}}?"),
-    compile_pattern(r"{child_seat_word}|(?<=[+ ])安(?: ?[*x]?(?P<count>\d)(?!\d))?(?!{han})"),
+    compile_pattern(r"{child_seat_word}|(?<!\w)安(?: ?[*x]?(?P<count>\d)(?!\d))?(?!{han})"),
 )
 
 SIZE_GROUPS = ("large", "medium", "small", "infant")
@@ -52,7 +52,13 @@ LUGGAGE_WITHOUT_NOUN_PATTERN = compile_pattern(rf"{COUNT_OF}{{luggage_size}}(?:�
 LUGGAGE_WITHOUT_UNIT_PATTERN = compile_pattern(rf"{LUGGAGE}{TRAILING_COUNT}(?! [a-z]{{3}}(?<!pax)|位)")
 SIZE_PATTERN = compile_pattern(SIZE)
 
-COMPANION_PATTERN = compile_pattern(r"{companion_prefix} ?(?P<count>{small}) ?[个位]?{companion_word}")
+DESCRIBED_LUGGAGE_PATTERN = compile_pattern(
+    r"(?=\d)(?P<count>{small}) (?!and|with|plus|for)[a-z]{3,9} (?:bags?|cases|suitcases?)\b(?! ?[x:]? ?\d)"
+)
+COMPANION_PATTERNS = (
+    compile_pattern(r"{companion_prefix} ?(?P<count>{small}) ?[个位]?{companion_word}"),
+    compile_pattern(r"[及与偕]{dependent_word}(?P<count>{small})[名位人]"),
+)
 HAN_ADULT_COUNT = r"(?={han}){adult_word} ?[*x]?(?P<count>{small})"
 HAN_CHILD = r"(?={han}){child_word} ?[*x]?"
 NOT_A_PARTY = r"(?![房份座]|(?<!s) (?:is|name)\b|(?<=\d\d passenger)(?!s| van))"
@@ -72,9 +78,6 @@ PASSENGER_PATTERNS = (
     ("adult", r"{digit_ahead}(?P<count>{small})大(?!{han})"),
 )
 COMPILED_PASSENGER_PATTERNS = [(tag, compile_pattern(template)) for tag, template in PASSENGER_PATTERNS]
-IMPLIED_PARTY_PATTERN = compile_pattern(
-    r"(?P<couple>{couple_phrase})(?![家那])|{solo_phrase}(?![们和跟\x00]| and (?:my|the|\d [^bsc]))"
-)
 
 
 def recognize_counts(message: Message) -> None:
@@ -87,12 +90,11 @@ def recognize_counts(message: Message) -> None:
     message.claim_matches(_read_large_and_small, LARGE_AND_SMALL_PATTERN)
     message.claim_matches(read_luggage, *LUGGAGE_PATTERNS)
     message.claim_matches(_read_luggage_without_noun, LUGGAGE_WITHOUT_NOUN_PATTERN)
-    message.claim_matches(_read_companions, COMPANION_PATTERN)
+    message.claim_matches(_read_companions, *COMPANION_PATTERNS)
     for tag, pattern in COMPILED_PASSENGER_PATTERNS:
         message.claim_matches(partial(_read_count, Kind.PASSENGERS, f"{tag}_count"), pattern)
-    message.claim_matches(read_luggage, LUGGAGE_WITHOUT_UNIT_PATTERN)
+    message.claim_matches(read_luggage, DESCRIBED_LUGGAGE_PATTERN, LUGGAGE_WITHOUT_UNIT_PATTERN)
     message.claim_matches(_read_filler, SIZE_PATTERN)
-    message.claim_matches(_read_implied_party, IMPLIED_PARTY_PATTERN)
 
 
 def _parse_count(text: str | None) -> int:
@@ -136,9 +138,3 @@ def _read_luggage_without_noun(message: Message, match: Match) -> Token | None:
 
 def _read_companions(_: Message, match: Match) -> Token:
     return build_token(Kind.PASSENGERS, match.span(), "party_count", value=_parse_count(match["count"]) + 1)
-
-
-def _read_implied_party(_: Message, match: Match) -> Token:
-    return build_token(
-        Kind.PASSENGERS, match.span(), "adult_count", "implied", value=2 if match["couple"] else 1
-    )

@@ -12,7 +12,7 @@ AIRLINE_CODES = load_terms("airline_code") | {code.lower() for code in list_tabl
 
 # Speech gives a number digit by digit (一九五, "8 5 4") or in pairs ("14 22").
 LATIN_DIGITS = r"(?:\d\d?(?: \d\d?){1,3}|\d{1,4})(?!:?\d)"
-HAN_DIGITS = r"{han_small}百{han_number}|{han_digit}{1,4}"
+HAN_DIGITS = r"{han_small}百{han_number}|[二三四五六七八九]?十{han_digit}?|{han_digit}{1,4}"
 DIGITS = rf"(?P<digits>{LATIN_DIGITS}|{HAN_DIGITS})"
 CODE_PATTERNS = (
     compile_pattern(rf"(?<![a-z\d'])(?P<code>[a-z]\.? [a-z]\.?|\d [a-z])(?P<gap> ){DIGITS}"),
@@ -82,7 +82,8 @@ def _build_flight(match: Match, code: str) -> Token | None:
     # A written number is complete at its first space: "BR12 2".
     if match.groupdict().get("gap") == "":
         text = text.partition(" ")[0]
-    digits = str(parse_integer(text) or "") if "百" in text else read_digits(text)
+    is_cardinal = "百" in text or "十" in text
+    digits = str(parse_integer(text) or "") if is_cardinal else read_digits(text)
     if not 0 < len(digits) <= MAX_DIGIT_COUNT:
         return None
     return Token(Kind.FLIGHT, match.start(), match.start("digits") + len(text), code.upper() + digits)

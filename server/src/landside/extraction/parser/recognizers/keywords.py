@@ -12,11 +12,13 @@ SYMBOL_PATTERNS = (
         ("list_marker",),
         compile_pattern(rf"(?=[(\d]){ITEM_NUMBER}|^(?:[-•·*] |#\d\d?\b|[a-e]\) |{{item_word}} ?#?\d\d?:)"),
     ),
+    (("list_marker",), compile_pattern(r"^(?:\({han_small}\)|{han_small}、)")),
     (("outbound_leg",), compile_pattern(rf"^{{bullet}}{{outbound_heading}}{BEFORE_VALUE}")),
     (("return_leg",), compile_pattern(rf"^{{bullet}}{{return_heading}}{BEFORE_VALUE}")),
     (("arrow", "round_trip"), compile_pattern(r"[⇄⇆↔⇔]|<-{0,2}>")),
     (("arrow",), compile_pattern(r"(?=[-=>→~])(?<!^)(?:[-=]{0,2}[>→]{1,3}|~)")),
     (("total",), compile_pattern(r"=(?<=\x00=|\d=)(?= ?[\d\x00])")),
+    (("cash",), compile_pattern(r"现(?<!{han}现)(?!{han})")),
     (("and", "after"), compile_pattern(r"\+")),
     (("and",), compile_pattern(r"、|/(?<=[\x00{han_range}]/)(?=[\x00{han_range}])")),
     (

@@ -15,6 +15,21 @@ def is_part(token: Token) -> bool:
     return token.kind is Kind.TEXT or (token.kind is Kind.KEYWORD and not token.tags.isdisjoint(PART_TAGS))
 
 
+def is_keyword_in_name(keyword: Token) -> bool:
+    """Match a common word in a name that a route cue introduces: "> Hotel Boss", →大安森林行館."""
+    if keyword.previous.text == "hotel" and keyword.gap_before is Gap.SPACE:
+        is_name_end = keyword.left.follows("arrow") and keyword.gap_after >= Gap.LINE
+        is_before_city = keyword.left.follows("to", "from", "located") and keyword.precedes("city")
+        is_function_word = keyword.is_a(*DIVIDER_TAGS, *PART_TAGS, "located", "connector", "beneficiary")
+        return (is_name_end or is_before_city) and not is_function_word
+    is_attached = keyword.gap_before is Gap.NONE and keyword.gap_after is Gap.NONE
+    if not (
+        is_attached and keyword.tags == {"filler"} and is_part(keyword.previous) and is_part(keyword.next)
+    ):
+        return False
+    return keyword.previous.follows("arrow") or keyword.next.precedes("arrow")
+
+
 def may_start_run(token: Token) -> bool:
     if is_part(token) or token.is_a("article"):
         return True
@@ -115,6 +130,9 @@ def _continues_han_address(run: list[Token], token: Token) -> bool:
     if token.is_a("house_number"):
         return previous.is_a("street")
     if previous.text.endswith(("市", "县")) and token.text.endswith(("区", "乡", "镇")):
+        return True
+    is_between_cues = run[0].follows("from") and contains_token(token.list_after(2), "to")
+    if is_between_cues and token.kind is Kind.TEXT:
         return True
     is_quarter = previous.is_a("landmark") and token.is_a("street_name")
     is_area = is_quarter or (previous.is_a("known_area", "area") and not contains_token(run, *SPECIFIC_TAGS))

@@ -5,11 +5,20 @@ from landside.extraction.parser.recognizers.place_runs import (
     NAME_TAGS,
     PART_TAGS,
     continues_run,
+    is_keyword_in_name,
     is_part,
     may_end_run,
     may_start_run,
 )
-from landside.extraction.parser.tokens import Gap, Kind, Token, build_token, contains_token, select_tokens
+from landside.extraction.parser.tokens import (
+    NO_TAGS,
+    Gap,
+    Kind,
+    Token,
+    build_token,
+    contains_token,
+    select_tokens,
+)
 
 MAX_RUN_LENGTH = 40
 MAX_PARENTHESIS_REST_LENGTH = 4
@@ -18,6 +27,8 @@ MAX_CODE_LENGTH = 3
 
 
 def assemble_places(message: Message) -> None:
+    for keyword in filter(is_keyword_in_name, select_tokens(message.tokens, Kind.KEYWORD)):
+        keyword.kind, keyword.tags = Kind.TEXT, NO_TAGS
     tokens: list[Token] = []
     run: list[Token] = []
     for token in message.tokens:
@@ -53,6 +64,8 @@ def _build_place(message: Message, parts: list[Token]) -> Token:
     tags = PART_TAGS.intersection(tag for part in parts if is_part(part) for tag in part.tags)
     if not parts[0].is_a("abroad") or tags != {"abroad"} or (parts[0].is_latin and len(parts) > 1):
         tags -= {"abroad"}
+    edges = {"open_start": parts[0], "open_end": parts[-1]}
+    tags |= {tag for tag, part in edges.items() if part.kind is Kind.TEXT and tags}
     start, end = parts[0].start, parts[-1].end
     has_open_parenthesis = message.text.count("(", start, end) > message.text.count(")", start, end)
     if has_open_parenthesis:

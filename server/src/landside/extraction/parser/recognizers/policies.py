@@ -10,6 +10,8 @@ REST_OF_LATIN_CLAUSE = r"(?:[^\n\x00,.;!()]|[.,](?=\d)){0,80}"
 POLICY_PATTERNS = (
     compile_pattern(rf"{TIME_RANGE}(?:另?加收?|\+) ?\$?\d+"),
     compile_pattern(rf"{{policy}}(?:{REST_OF_HAN_CLAUSE}|{REST_OF_LATIN_CLAUSE})"),
+    # A vehicle's capacity: (max 3 passengers, 2 bags).
+    compile_pattern(r"\({capacity_word}\.? ?\d[^()\n]{0,40}\)"),
     # A price list: 安全座椅每張200.
     compile_pattern(r"{child_seat_word}?每[张个处点件] ?[加+]?\$?\d{2,4}"),
 )

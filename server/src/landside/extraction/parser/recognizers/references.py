@@ -8,6 +8,8 @@ from landside.extraction.parser.vocabulary import compile_pattern
 NOT_A_TRIP_VALUE = r"(?!\d{4}(?:-\d\d-|hrs)|\d+[ap]m|[a-z]{2}\d{1,4}\b)"
 CODE = rf"(?=[a-z-]{{0,4}}\d[a-z\d-]{{3}}){NOT_A_TRIP_VALUE}[a-z\d-]{{5,24}}"
 REFERENCE_PATTERN = compile_pattern(rf"(?:{{reference_word}}(?: no\.?| id)? ?[#:]? ?|#){CODE}")
+NUMBERED_ITEM_PATTERN = compile_pattern(r"{numbered_item}(?:是| is)? ?#?\d{3,4}(?![\d:点]| ?(?:hrs|[ap]m))")
+TRAIN_PATTERN = compile_pattern(r"\d(?<![\d:]\d)\d{2,3} ?车?次")
 ITEM_PATTERNS = (
     compile_pattern(r"第(?P<position>{small})[趟笔单个]"),
     compile_pattern(r"{item_word} ?#?(?P<position>\d)(?= (?:is|has|cancel))"),
@@ -15,7 +17,12 @@ ITEM_PATTERNS = (
 
 
 def recognize_references(message: Message) -> None:
-    message.claim_matches(lambda _, match: Token(Kind.REMARK, *match.span()), REFERENCE_PATTERN)
+    message.claim_matches(
+        lambda _, match: Token(Kind.REMARK, *match.span()),
+        REFERENCE_PATTERN,
+        NUMBERED_ITEM_PATTERN,
+        TRAIN_PATTERN,
+    )
     message.claim_matches(_read_item, *ITEM_PATTERNS)
 
 

@@ -46,7 +46,7 @@ SPOKEN_PATTERNS = (
         rf"{START}(?P<hour>1?\d)(?:[. ]{SPOKEN_MINUTE})?(?: ?o'? ?clock|-?ish|(?= {{period_phrase}}))"
     ),
 )
-IDIOM_PREFIX_PATTERN = compile_pattern(r"(?:[早晚快慢多少好大小这那有差]|便宜)\Z")
+IDIOM_PREFIX_PATTERN = compile_pattern(r"{one_point_idiom}\Z")
 # After a time, 兩點送 means two pick-up points.
 STOP_COUNT_PATTERN = compile_pattern(r"[两二三2-4]点(?:[送接上下]|$| \d{3})")
 EARLIER_TIME_PATTERN = compile_pattern(r"\d:?\d\d(?!\d).*(?<![上午晨晚改成到为])\Z")
@@ -64,11 +64,14 @@ FLIGHT_PREFIX_PATTERN = compile_pattern(r"(?:{airline}|flight|\b[a-z] [a-z]|\b(?
 STREET_NAME_PATTERN = compile_pattern(r" (?!from|at|in|on|pick|to)(?:\w+ ){1,2}{spoken_street_word}")
 
 NAMED_HOUR_PATTERN = compile_pattern(r"(?:12 ?)?(?P<name>{named_hour})")
+MINUTES_BEFORE_PATTERN = compile_pattern(rf"{RELATIVE_MINUTE} (?P<relation>past|after|to) \Z")
+# Without a cue, 2p counts passengers.
+SHORT_MERIDIEM_PATTERN = compile_pattern(rf"{START}(?P<hour>1?\d)(?P<meridiem>[ap])\b")
 PERIOD_BEFORE_PATTERN = compile_pattern(r"(?P<period>{period}|\b[ap]m)(?:,? ?{approximation})? ?\Z")
 PERIOD_AFTER_PATTERN = compile_pattern(
     r" (?:this |that |tomorrow |(?:on )?{weekday} )?(?P<period>(?=[a-z]){period})"
 )
-PERIOD_PATTERN = compile_pattern(r"{period}(?! (?:market|view|tour|club))")
+PERIOD_PATTERN = compile_pattern(r"{period}(?! (?:market|view|tour|club|{title_before}))")
 GREETING_PREFIX_PATTERN = compile_pattern(r"(?:^|good |[.!] )\Z")
 CHARTER_HOURS_PATTERN = compile_pattern(r"包(?P<count>[3-9]|1[0-2])(?!\S)")
 DURATION_PATTERN = compile_pattern(
@@ -85,7 +88,7 @@ def recognize_times(message: Message) -> None:
         message.claim_matches(_read_spoken_time, CANTONESE_PATTERN)
     message.claim_matches(_read_spoken_time, *SPOKEN_PATTERNS)
     message.claim_matches(_read_dotted_time, DOTTED_PATTERN)
-    message.claim_matches(_read_number_pair, NUMBER_PAIR_PATTERN)
+    message.claim_matches(_read_cued_time, NUMBER_PAIR_PATTERN, SHORT_MERIDIEM_PATTERN)
     message.claim_matches(_read_named_hour, NAMED_HOUR_PATTERN)
     message.claim_matches(_read_period, PERIOD_PATTERN)
 
@@ -151,7 +154,7 @@ def _read_spoken_time(message: Message, match: Match) -> Token | None:
     return _build_time(message, match, is_digital=False)
 
 
-def _read_number_pair(message: Message, match: Match) -> Token | None:
+def _read_cued_time(message: Message, match: Match) -> Token | None:
     start, end = match.span()
     if message.search_before(start, FLIGHT_PREFIX_PATTERN) or STREET_NAME_PATTERN.match(message.text, end):
         return None
@@ -159,9 +162,14 @@ def _read_number_pair(message: Message, match: Match) -> Token | None:
     return _build_time(message, match, is_digital=False) if is_cued else None
 
 
-def _read_named_hour(_: Message, match: Match) -> Token:
+def _read_named_hour(message: Message, match: Match) -> Token:
     hour = int(get_term_value("named_hour", match["name"]))
-    return Token(Kind.TIME, *match.span(), WrittenTime(hour, 0, is_24_hour=True))
+    before = message.search_before(match.start(), MINUTES_BEFORE_PATTERN)
+    if not before or not message.is_unclaimed(*before.span()):
+        return Token(Kind.TIME, *match.span(), WrittenTime(hour, 0, is_24_hour=True))
+    minute = int(before["minute"] or get_term_value("minute_word", before["word"]))
+    clock = (hour - 1, 60 - minute) if before["relation"] == "to" else (hour, minute)
+    return Token(Kind.TIME, before.start(), match.end(), WrittenTime(*clock, is_24_hour=True))
 
 
 def _read_period(message: Message, match: Match) -> Token | None:

@@ -11,6 +11,7 @@ MAKE = r"{vehicle_make}(?: ?[a-z]\d{0,3}(?![a-z\d]| class))?"
 PART = rf"(?:{{vehicle_class}} ?)?(?:{SIZE}|{FLEET_CLASS}|{{vehicle_model}}|{MAKE})"
 VEHICLE_PATTERN = compile_pattern(rf"{PART}(?: ?{PART}){{0,2}}(?! {{vehicle_namesake_suffix}})")
 LABELED_VALUE_PATTERN = compile_pattern(r"\w[^\n\x00(\[,|;/]{0,29}(?<![ *-])")
+LATIN_WORD_PATTERN = compile_pattern(r": ?[a-z]+ \Z")
 NO_PREFERENCE_PATTERN = compile_pattern(r"{no_preference}")
 OTHER_VALUE_PATTERN = compile_pattern(r"\d{3}|\d ?(?:pax|人(?![座车]))")
 
@@ -34,4 +35,6 @@ def _read_labeled_value(label: Token, value: Match) -> Token | None:
 def _read_vehicle(message: Message, match: Match) -> Token | None:
     label = message.get_label(match.start())
     is_in_address = "address" in label and label <= PLACE_LABELS and match[0].isascii()
-    return None if is_in_address or "name" in label else Token(Kind.VEHICLE, *match.span())
+    follows_word = message.search_before(match.start(), LATIN_WORD_PATTERN) is not None
+    is_in_name = "name" in label or (label == {"passenger"} and follows_word)
+    return None if is_in_address or is_in_name else Token(Kind.VEHICLE, *match.span())

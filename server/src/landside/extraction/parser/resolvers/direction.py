@@ -22,7 +22,9 @@ def resolve_direction(
     order: Order, airport: Token | None, places: list[Token], previous_direction: str | None
 ) -> Reading[Direction] | None:
     if _is_charter(order, airport, places):
-        return Reading("charter", order.find_token("charter"))
+        is_timed = order.has(Kind.DURATION) or _has_end_time(order)
+        charter: Reading[Direction] = Reading("charter", order.find_token("charter"))
+        return charter.doubt_unless(is_timed or len(places) > 2)
     if _involves_airport(order, airport, places, previous_direction):
         return _choose_airport_direction(
             order, list(list_weights(order, airport, places, previous_direction))

@@ -16,6 +16,9 @@ FIELDS_BY_NEIGHBOR_KIND = {
     Kind.FLIGHT: ("flight_no",),
     Kind.AMOUNT: ("fare",),
 }
+FIELDS_BY_CORRECTED_KIND = FIELDS_BY_NEIGHBOR_KIND | {Kind.AIRPORT: ("airport",), Kind.PLACE: PLACE_FIELDS}
+OPPOSITE_TIME_ROLES = {"to_airport": "arrival", "from_airport": "departure"}
+MAX_CORRECTION_COUNT = 20
 
 
 def list_affected_fields(message: Message, order: Order, readings: Readings) -> Iterator[str]:
@@ -35,7 +38,44 @@ def list_affected_fields(message: Message, order: Order, readings: Readings) -> 
         yield from SCHEDULE_FIELDS
     if has_unused_place or any(part.kind is Kind.KEYWORD for part in order.select_tokens("house_number")):
         yield from PLACE_FIELDS
+    if _may_hide_second_trip(order, readings):
+        yield from TRIP_FIELDS
+    if direction != "charter" and _has_unused_duration(order, readings):
+        yield from SCHEDULE_FIELDS
     yield from _list_fields_beside_numbers(order)
+    yield from _list_fields_beside_corrections(order)
+
+
+def _may_hide_second_trip(order: Order, readings: Readings) -> bool:
+    """Match a round trip read as one order, a second airport, and a flight in the other direction."""
+    direction = get_value(readings, "direction")
+    if direction == "charter":
+        return False
+    airports = {
+        airport.value for airport in order.select_tokens(Kind.AIRPORT) if not airport.is_a("abroad")
+    } - {None}
+    opposite_role = OPPOSITE_TIME_ROLES.get(direction)
+    has_opposite_flight = bool(opposite_role) and any(
+        time.role == opposite_role and time.is_a("closely_cued") for time in order.select_tokens(Kind.TIME)
+    )
+    return len(airports) > 1 or has_opposite_flight or (order.is_only_order and order.has("round_trip"))
+
+
+def _has_unused_duration(order: Order, readings: Readings) -> bool:
+    """An interval such as "3 hours before the flight" may define the pick-up time."""
+    is_derived = get_value(readings, "pickup_at") != get_value(readings, "flight_at")
+    is_used = "dropoff_at" in readings or (is_derived and order.has("after_landing"))
+    return not is_used and any(
+        not duration.has_label("notes") for duration in order.select_tokens(Kind.DURATION)
+    )
+
+
+def _list_fields_beside_corrections(order: Order) -> Iterator[str]:
+    """Prose such as "not the 12th, the 13th" leaves open which value is the new one."""
+    for cue in order.select_tokens("self_correction", "old_value")[:MAX_CORRECTION_COUNT]:
+        if cue.kind is Kind.KEYWORD and not cue.is_a("weak_change", "connector"):
+            for neighbor in cue.list_around(3, Gap.CLAUSE):
+                yield from FIELDS_BY_CORRECTED_KIND.get(neighbor.kind, ())
 
 
 def _has_unused_time(order: Order, readings: Readings) -> bool:

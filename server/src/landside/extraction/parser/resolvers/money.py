@@ -58,6 +58,8 @@ def _read_shares(amounts: AmountsByRole) -> Readings:
     fare = price or collected or _add_installments(amounts)
     if fare is None:
         return readings
+    if role != "payout":
+        fare = fare.contest(amounts[other].value for other in ("total", "fare") if other in amounts)
     is_stated_total = role == "total" or bool(fare.token and fare.token.label)
     return readings | {"fare": fare.doubt_unless(is_stated_total or "surcharge" not in amounts)}
 

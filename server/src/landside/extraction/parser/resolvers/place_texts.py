@@ -3,11 +3,12 @@
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.reading import Reading, Readings
 from landside.extraction.parser.resolvers.itinerary import Itinerary
-from landside.extraction.parser.resolvers.place_scores import CONFIDENT_SCORE, score_place
+from landside.extraction.parser.resolvers.place_scores import CONFIDENT_SCORE, ROUTE_WORDS, score_place
 from landside.extraction.parser.tokens import Gap, Kind, Token, select_tokens
 
 PROSE_WINDOW_LENGTH = 12
 MIN_PROSE_FILLER_COUNT = 6
+EDGE_CUES = (*ROUTE_WORDS, "arrow", "located", "list_marker", "from_airport", "to_airport")
 MAX_STOP_COUNT = 20
 MAX_TEXT_LENGTH = 200
 
@@ -72,8 +73,20 @@ def _may_be_fragment(place: Token) -> bool:
     """Tell whether a stray number, or a one-character keyword inside a longer name, may have cut it short."""
     if place.follows(Kind.NUMBER, Kind.PLACE) or place.precedes(Kind.NUMBER, Kind.PLACE):
         return True
+    if place.is_a("open_start") and _may_continue_name(place.left, place.gap_before):
+        return True
+    if place.is_a("open_end") and _may_continue_name(place.right, place.gap_after):
+        return True
+    if place.left.follows("hotel") or place.precedes(Kind.LABEL, max_gap=Gap.NONE):
+        return True
     is_cut_before = _is_joint(place.left) and place.left.follows(Kind.PLACE)
     return is_cut_before or (_is_joint(place.right) and place.right.precedes(Kind.PLACE))
+
+
+def _may_continue_name(neighbor: Token, gap: Gap) -> bool:
+    """A name that ends in an unknown word has no sure edge, unless a route cue or a value follows."""
+    is_attached = gap <= (Gap.SPACE if neighbor.is_latin else Gap.NONE)
+    return is_attached and neighbor.is_a(Kind.KEYWORD, Kind.NAME) and not neighbor.is_a(*EDGE_CUES)
 
 
 def _is_joint(token: Token) -> bool:

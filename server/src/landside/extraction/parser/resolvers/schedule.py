@@ -33,8 +33,10 @@ def resolve_schedule(
     times = select_times(
         order.select_tokens(Kind.TIME)[:MAX_TIME_COUNT], direction, order.has(Kind.FLIGHT, "flight")
     )
+    if _is_landing_time(order, times):
+        times = TripTimes(flight=times.pickup)
     reader = InstantReader(context, order, previous.get("pickup_date"))
-    pickup, flight = reader.read_instant(times.pickup), reader.read_instant(times.flight)
+    pickup, flight = (_apply_shift(order, reader.read_instant(time)) for time in (times.pickup, times.flight))
     if pickup and "pickup_at" in previous:
         # Orders are listed in time order, so "back at 5" after 08:00 is 17:00.
         later_options = (
@@ -56,6 +58,29 @@ def resolve_schedule(
         readings["pickup_date"] = replace(day, value=pickup.value.date())
     end = _read_end(reader.read_instant(times.end), pickup) or _add_duration(order, pickup, direction)
     return readings | ({"dropoff_at": end} if end else {})
+
+
+def _is_landing_time(order: Order, times: TripTimes) -> bool:
+    """With "30 minutes after landing", a lone time without a pick-up cue of its own is the landing."""
+    if (
+        times.pickup is None
+        or times.flight
+        or times.pickup.is_a("closely_cued")
+        or times.pickup.has_label("pickup", "time")
+    ):
+        return False
+    return bool(_find_delay_after_landing(order))
+
+
+def _apply_shift(order: Order, instant: InstantReading | None) -> InstantReading | None:
+    """Move the time before 延後一小時, unless the new time is written too."""
+    schedule = order.select_tokens(Kind.TIME, Kind.SHIFT)[-2:]
+    if instant is None or len(schedule) < 2:
+        return instant
+    time, shift = schedule
+    if time is not instant.token or time.is_a("corrected") or shift.kind is not Kind.SHIFT:
+        return instant
+    return Reading(instant.value + shift.value, time, "inferred", instant.value)
 
 
 def _align_with_flight(

@@ -31,7 +31,7 @@ def mark_superseded_values(tokens: list[Token]) -> None:
     for cue in cues:
         _apply_change(cue)
     if strong_cues := [cue for cue in cues if not cue.is_a("weak_change")]:
-        for arrow in select_tokens(tokens, "arrow", "to"):
+        for arrow in select_tokens(tokens, "arrow", "to", "becomes"):
             if arrow.start > strong_cues[0].start:
                 _apply_arrow(arrow)
     for cue in select_tokens(tokens, "old_value")[:MAX_CUE_COUNT]:
@@ -134,7 +134,18 @@ def _apply_old_value(cue: Token) -> None:
         MAX_LOOKBACK_LENGTH, Gap.PARAGRAPH
     )
     for old in values[:1] + select_tokens(values[1:], *SCHEDULE_KINDS):
-        is_applied = any(token.is_superseded and token.kind is old.kind for token in neighbors)
-        new_values = [token for token in select_tokens(neighbors, old.kind) if token not in values]
+        # In 到松山機場，不是松山，是桃園機場, the old value is written twice.
+        repeats = [token for token in neighbors if token.start < cue.start and _is_same_value(token, old)]
+        kind = repeats[0].kind if repeats else old.kind
+        is_applied = any(token.is_superseded and token.kind is kind for token in neighbors)
+        new_values = [token for token in select_tokens(neighbors, kind) if token not in (old, *repeats)]
+        new_values = [token for token in new_values if repeats or token not in values]
         if new_values and not is_applied:
-            _supersede_token(old, min(new_values, key=lambda new: abs(new.start - old.start)))
+            new = min(new_values, key=lambda token: abs(token.start - old.start))
+            for token in (old, *repeats):
+                _supersede_token(token, new)
+
+
+def _is_same_value(first: Token, second: Token) -> bool:
+    is_comparable = first.kind is second.kind or (first.kind in ROUTE_KINDS and second.kind in ROUTE_KINDS)
+    return is_comparable and first.value is not None and first.value == second.value

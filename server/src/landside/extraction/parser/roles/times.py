@@ -105,10 +105,23 @@ def _find_adjacent_role(time: Token) -> str | None:
         return "end" if contains_token(time.list_before(5), "end", "dropoff") else "deadline"
     if time.precedes("attributive") and time.right.precedes(Kind.FLIGHT, "flight"):
         return "flight"
+    if _is_departure_for_airport(time):
+        return "pickup"
     if time.precedes("reach"):
         return "pickup" if _is_meeting_place(time, time.right.right) else "reach"
     flight_reaches = any(token.precedes("reach") for token in select_tokens(time.list_after(3), Kind.FLIGHT))
     return "reach" if flight_reaches and not time.precedes("fetch", "pickup") else None
+
+
+def _is_departure_for_airport(time: Token) -> bool:
+    """Match "leaves at 6am for Heathrow", which is said of the passenger rather than the flight."""
+    airport = time.right.right
+    is_bound_for_airport = time.precedes("beneficiary", "to") and airport.kind is Kind.AIRPORT
+    clause = time.list_before(4)
+    is_about_passenger = contains_token(clause, "weak_departure") and not contains_token(
+        clause, Kind.FLIGHT, "flight"
+    )
+    return is_bound_for_airport and is_about_passenger and not airport.is_a("abroad")
 
 
 def _is_deadline(time: Token) -> bool:
@@ -174,6 +187,8 @@ def _may_describe(cue: Token, role: str, is_before: bool, cost: float) -> bool:
     """A cue that follows the time at a distance usually starts a phrase of its own."""
     if role == "deadline":
         return cost < MAX_FOLLOWING_LATIN_COST
+    if role == "end" and cue.is_latin and not is_before and cue.precedes(Kind.TIME):
+        return False
     if role == "pickup" or (is_before and role != "flight"):
         return True
     if is_before:

@@ -148,3 +148,43 @@ def test_an_offer_of_an_empty_car_is_no_order():
 )
 def test_flags_a_value_with_a_competitor(text, field_name):
     assert parse_one(text).confidence[field_name] < 0.8
+
+
+def test_multiplies_the_bags_of_each_person():
+    assert parse_fields(f"{HEATHROW_RUN}, 3 people, 2 bags each", **LONDON)["luggageCount"] == 6
+
+
+def test_reads_the_new_size_of_a_party():
+    assert parse_fields(f"{DEPARTURE} 人數從2個變5個")["paxCount"] == 5
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "日期：1/20\n司機抵達時間：05:30\n板橋送機",
+        "DEP 1/20 0530hrs\n板橋→桃機",
+        "🛫 1/20 05:30 板橋出發→桃機 CI100",
+    ],
+)
+def test_a_flight_word_may_describe_the_car(text):
+    assert parse_fields(text)["pickupAt"] == "2027-01-20 05:30"
+
+
+def test_a_street_with_a_house_number_may_contain_a_cue():
+    assert parse_fields("1/20 05:30 送機\n上車地點：新莊區中原路12號")["originText"] == "新莊區中原路12號"
+
+
+def test_splits_numbered_groups_in_prose():
+    trips = parse_all_fields("1/20第一組早上8點從板橋去桃園機場。第二組下午3點到松山機場，接客人回新店。")
+
+    assert [trip["airport"] for trip in trips] == ["TPE", "TSA"]
+
+
+def test_splits_labeled_stops_at_commas():
+    text = "Day tour 20 Jan 9am, 8 hours\nPickup: The Savoy\nStops: Windsor Castle, Borough Market"
+
+    assert len(parse_fields(text, **LONDON)["stops"]) == 2
+
+
+def test_calling_off_a_ride_cancels_it():
+    assert parse_one("Please call off tomorrow's 6am ride to Heathrow", **LONDON).intent == "cancel"

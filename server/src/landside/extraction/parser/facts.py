@@ -50,7 +50,7 @@ TOPICS_BY_TAG = {
 class Fact(NamedTuple):
     topic: str
     # Set for the topics of which an order has one value, its slots:
-    # date, time, flight_time, flight, direction, leg and amendment.
+    # date, time, flight_time, flight, direction, leg, item and amendment.
     value: Hashable = None
 
 
@@ -89,6 +89,8 @@ def _find_slot(token: Token, today: date) -> Fact | None:
         return Fact("date", day.value)
     if token.kind is Kind.FLIGHT:
         return Fact("flight", token.value)
+    if token.kind is Kind.ITEM:
+        return Fact("item", token.value)
     if token.tags.isdisjoint(SLOTS_BY_TAG):
         return None
     return next(Fact(slot, tag) for tag, slot in SLOTS_BY_TAG.items() if tag in token.tags)

@@ -115,6 +115,8 @@ def _are_distinct(first: Segment, second: Segment) -> bool:
     )
     if is_return or is_other_flight or _have_different_slot(first, second, "direction"):
         return True
+    if _have_different_slot(first, second, "item") and first.has(*TIME_TOPICS) and second.has(*TIME_TOPICS):
+        return True
     if _are_parts_of_one_form(first, second):
         return False
     if second.has("stop") and not second.has("place", "date"):

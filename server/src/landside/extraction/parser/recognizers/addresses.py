@@ -87,6 +87,8 @@ def _read_mention(message: Message, mention: PlaceMention) -> Token | None:
     return build_token(Kind.KEYWORD, (mention.start, mention.end), *tags)
 
 
-def _read_street(_: Message, match: Match) -> Token | None:
-    is_common_word = is_keyword(match[0][-2:])
+def _read_street(message: Message, match: Match) -> Token | None:
+    is_common_word = is_keyword(match[0][-2:]) and not HOUSE_NUMBER_PATTERNS[0].match(
+        message.text, match.end()
+    )
     return None if is_common_word else build_token(Kind.KEYWORD, match.span(), "street", "street_name")

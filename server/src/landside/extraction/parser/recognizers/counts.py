@@ -13,7 +13,9 @@ COUNT = rf"(?=[a\d{{han_digits}}]){RANGE_START}(?<![a-wyz])(?P<count>{{small}}|\
 COUNT_OF = rf"{COUNT}(?:[x*] ?|{{measure_word}} ?)?"
 TIMES_COUNT = r" ?[*x] ?(?P<count>{small})"
 # A number after its noun must not be the start of the next phrase: 行李 3人.
-TRAILING_COUNT = r" ?(?:[*x:=]|{count_link}){0,2} ?(?P<count>{small})(?! ?(?:[点号月人大小]|{other_unit}))"
+TRAILING_COUNT = (
+    r" ?(?:[*x:=]|{count_link}){0,2} ?(?P<count>{small})(?! ?(?:[点号月人]|[大小](?!的)|{other_unit}))"
+)
 
 OTHER_QUANTITY_PATTERN = compile_pattern(
     r"(?=\d)(?<![\d.])\d{1,3}(?:\.\d)? ?-?(?!{size_unit}){other_unit}(?![北中南东市上])|{han_small}[岁辆]"
@@ -50,6 +52,8 @@ LUGGAGE_PATTERNS = (
 )
 LUGGAGE_WITHOUT_NOUN_PATTERN = compile_pattern(rf"{COUNT_OF}{{luggage_size}}(?:的|(?!{{han}}))")
 LUGGAGE_WITHOUT_UNIT_PATTERN = compile_pattern(rf"{LUGGAGE}{TRAILING_COUNT}(?! [a-z]{{3}}(?<!pax)|位)")
+PER_PERSON_PATTERN = compile_pattern(r"(?:每个?[人位]|(?<![十\d])一人)各?[带有]?\Z")
+EACH_PATTERN = compile_pattern(r" (?:each|per person)\b(?! way)")
 SIZE_PATTERN = compile_pattern(SIZE)
 
 DESCRIBED_LUGGAGE_PATTERN = compile_pattern(
@@ -70,6 +74,7 @@ PASSENGER_PATTERNS = (
     ("child", rf"{COUNT_OF}(?:small |young |\x00{{1,12}} ?的?)?{{child_word}}"),
     ("adult", rf"{{adult_word}}{TRAILING_COUNT}"),
     ("child", rf"{{child_word}}{TRAILING_COUNT}"),
+    ("party", r"人数[从由]?{small}[个位人]?(?:[变改][成为]?|增为|减为|→)(?P<count>{small})[个位人]?"),
     ("party", rf"(?!a){COUNT}(?:[x*] ?)?{{passenger_unit}}{NOT_A_PARTY}"),
     ("party", r"{party_word} ?[*x:]? ?(?P<count>{small})(?! ?[点号月千百万])口?"),
     ("adult", r"(?=[ *x])(?:(?<={han}) ?[*x]|(?<=[a-z]{2}) x ?)(?P<count>\d)(?![\d:/])"),
@@ -81,19 +86,18 @@ COMPILED_PASSENGER_PATTERNS = [(tag, compile_pattern(template)) for tag, templat
 
 
 def recognize_counts(message: Message) -> None:
-    read_luggage = partial(_read_count, Kind.LUGGAGE, "luggage_count")
     message.claim_matches(_read_filler, OTHER_QUANTITY_PATTERN)
     if CHILD_SEAT_WORD_PATTERN.search(message.unclaimed):
         message.claim_matches(_read_filler, NO_CHILD_SEAT_PATTERN)
         message.claim_matches(partial(_read_child_seats, seat_type_count=2), CHILD_SEAT_PAIR_PATTERN)
         message.claim_matches(_read_child_seats, *CHILD_SEAT_PATTERNS)
     message.claim_matches(_read_large_and_small, LARGE_AND_SMALL_PATTERN)
-    message.claim_matches(read_luggage, *LUGGAGE_PATTERNS)
+    message.claim_matches(_read_luggage, *LUGGAGE_PATTERNS)
     message.claim_matches(_read_luggage_without_noun, LUGGAGE_WITHOUT_NOUN_PATTERN)
     message.claim_matches(_read_companions, *COMPANION_PATTERNS)
     for tag, pattern in COMPILED_PASSENGER_PATTERNS:
         message.claim_matches(partial(_read_count, Kind.PASSENGERS, f"{tag}_count"), pattern)
-    message.claim_matches(read_luggage, DESCRIBED_LUGGAGE_PATTERN, LUGGAGE_WITHOUT_UNIT_PATTERN)
+    message.claim_matches(_read_luggage, DESCRIBED_LUGGAGE_PATTERN, LUGGAGE_WITHOUT_UNIT_PATTERN)
     message.claim_matches(_read_filler, SIZE_PATTERN)
 
 
@@ -107,6 +111,13 @@ def _read_filler(_: Message, match: Match) -> Token:
 
 def _read_count(kind: Kind, tag: str, _: Message, match: Match) -> Token:
     return build_token(kind, match.span(), tag, value=_parse_count(match["count"]))
+
+
+def _read_luggage(message: Message, match: Match) -> Token:
+    token = _read_count(Kind.LUGGAGE, "luggage_count", message, match)
+    if message.search_before(token.start, PER_PERSON_PATTERN) or EACH_PATTERN.match(message.text, token.end):
+        token.add_tags("per_person")
+    return token
 
 
 def _read_child_seats(_: Message, match: Match, seat_type_count: int = 1) -> Token:

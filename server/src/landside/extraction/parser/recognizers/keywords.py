@@ -6,11 +6,12 @@ from landside.extraction.parser.tokens import Kind, Token, build_token
 from landside.extraction.parser.vocabulary import compile_pattern
 
 ITEM_NUMBER = r"(?<![^\n \x00])(?:\(?[1-9]\d?\)|[1-9]\d?[.、](?!\d(?![\d\x00]{3})))"
+ITEM_HEADING = r"{item_word} ?#?(?:\d\d?|[a-e]):"
 BEFORE_VALUE = r"(?= ?[:\]\x00-])"
 SYMBOL_PATTERNS = (
     (
         ("list_marker",),
-        compile_pattern(rf"(?=[(\d]){ITEM_NUMBER}|^(?:[-•·*] |#\d\d?\b|[a-e]\) |{{item_word}} ?#?\d\d?:)"),
+        compile_pattern(rf"(?=[(\d]){ITEM_NUMBER}|^(?:[-•·*] |#\d\d?\b|[a-e]\) |{ITEM_HEADING})"),
     ),
     (("list_marker",), compile_pattern(r"^(?:\({han_small}\)|{han_small}、)")),
     (("outbound_leg",), compile_pattern(rf"^{{bullet}}{{outbound_heading}}{BEFORE_VALUE}")),

@@ -85,6 +85,8 @@ def _read_han_name(token: Token) -> Token | None:
         return build_token(Kind.NAME, (token.start + name.start(), token.next.end), "titled")
     if token.follows("surname") and len(token.text) == 1:
         return build_token(Kind.NAME, span, "surname_only")
+    if len(token.text) == 2 and token.follows("weak_name") and token.precedes(Kind.PHONE):
+        return build_token(Kind.NAME, span, "weakly_cued")
     if not HAN_NAME_PATTERN.fullmatch(token.text) or token.precedes(*PLACE_SUFFIX_TAGS, "house_number"):
         return None
     if tag := _find_context_tag(token, token):

@@ -80,7 +80,12 @@ def _continues_labeled_run(run: list[Token], token: Token, separator: str) -> bo
         return not run[-1].text.endswith(("号", "楼"))
     is_next_sight = token.has_label("route", "via") and token.gap_before >= Gap.SPACE and not token.is_latin
     is_next_address = ("/" in separator or ";" in separator) and contains_token(run, "street")
-    return not is_next_sight and not is_next_address
+    is_next_stop = token.has_label("via") and "," in separator and _is_complete_sight(run)
+    return not (is_next_sight or is_next_address or is_next_stop)
+
+
+def _is_complete_sight(run: list[Token]) -> bool:
+    return run[-1].is_a("venue", "landmark") and not contains_token(run, "house_number", "street")
 
 
 def _may_be_in_prose_place(token: Token) -> bool:

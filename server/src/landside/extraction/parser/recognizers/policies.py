@@ -15,7 +15,7 @@ POLICY_PATTERNS = (
     # A price list: 安全座椅每張200.
     compile_pattern(r"{child_seat_word}?每[张个处点件] ?[加+]?\$?\d{2,4}"),
 )
-ROUTE_WORD_PATTERN = compile_pattern(r"[路街巷]|[饭酒]店|上车|接(?![单受])|载(?!\d)")
+ROUTE_WORD_PATTERN = compile_pattern(r"[路街巷]|[饭酒]店|上车|刷卡|付现|接(?![单受])|载(?!\d)")
 
 
 def recognize_policies(message: Message) -> None:

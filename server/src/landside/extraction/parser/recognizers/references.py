@@ -11,7 +11,7 @@ REFERENCE_PATTERN = compile_pattern(rf"(?:{{reference_word}}(?: no\.?| id)? ?[#:
 NUMBERED_ITEM_PATTERN = compile_pattern(r"{numbered_item}(?:是| is)? ?#?\d{3,4}(?![\d:点]| ?(?:hrs|[ap]m))")
 TRAIN_PATTERN = compile_pattern(r"\d(?<![\d:]\d)\d{2,3} ?车?次")
 ITEM_PATTERNS = (
-    compile_pattern(r"第(?P<position>{small})[趟笔单个]"),
+    compile_pattern(r"第(?P<position>{small})[趟笔单个组]"),
     compile_pattern(r"{item_word} ?#?(?P<position>\d)(?= (?:is|has|cancel))"),
 )
 

@@ -13,7 +13,7 @@ INTERVAL = rf"(?:{HOURS}|(?P<minutes>{{small}}) ?{{minute_unit}})"
 SHIFT_PATTERNS = (
     # 提早10分鐘到 asks the driver to be early and changes nothing.
     compile_pattern(rf"(?P<word>{{shift_word}})(?:了| by)? ?{INTERVAL}(?! ?[到抵在至来])"),
-    compile_pattern(rf"{INTERVAL} (?P<word>later|earlier)"),
+    compile_pattern(rf"(?=[\dah]){INTERVAL} (?P<word>later|earlier)"),
 )
 HYPOTHESIS_PATTERN = compile_pattern(r"(?:[如若请]|可能|\bif |\bmay |\bmight )[^,.。\n]*\Z")
 

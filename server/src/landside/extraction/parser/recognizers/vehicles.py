@@ -11,7 +11,7 @@ MAKE = r"{vehicle_make}(?: ?[a-z]\d{0,3}(?![a-z\d]| class))?"
 PART = rf"(?:{{vehicle_class}} ?)?(?:{SIZE}|{FLEET_CLASS}|{{vehicle_model}}|{MAKE})"
 VEHICLE_PATTERN = compile_pattern(rf"{PART}(?: ?{PART}){{0,2}}(?! {{vehicle_namesake_suffix}})")
 LABELED_VALUE_PATTERN = compile_pattern(r"\w[^\n\x00(\[,|;/]{0,29}(?<![ *-])")
-LATIN_WORD_PATTERN = compile_pattern(r": ?[a-z]+ \Z")
+LATIN_WORD_PATTERN = compile_pattern(r"(?:[:-] ?|^)[a-z]+ \Z")
 NO_PREFERENCE_PATTERN = compile_pattern(r"{no_preference}")
 OTHER_VALUE_PATTERN = compile_pattern(r"\d{3}|\d ?(?:pax|人(?![座车]))")
 

@@ -14,11 +14,21 @@ def resolve_counts(order: Order) -> Readings:
         "luggage_count": _select_luggage(order.find_tokens(Kind.LUGGAGE)),
         "child_seats": _select_child_seats(order.find_tokens(Kind.CHILD_SEATS)),
     }
-    return {
+    readings: Readings = {
         name: _read_total(tokens)
         for name, tokens in addends.items()
         if 0 < _sum_counts(tokens) <= MAX_COUNTS[name]
     }
+    return readings | _multiply_luggage(readings, addends["luggage_count"])
+
+
+def _multiply_luggage(readings: Readings, tokens: list[Token]) -> Readings:
+    """Read 每人一件 and "2 bags each"."""
+    if len(tokens) != 1 or not tokens[0].is_a("per_person") or "pax_count" not in readings:
+        return {}
+    total = tokens[0].value * readings["pax_count"].value
+    is_multiplied = tokens[0].value < total <= MAX_COUNTS["luggage_count"]
+    return {"luggage_count": Reading(total, tokens[0], "inferred", tokens[0].value)} if is_multiplied else {}
 
 
 def _sum_counts(tokens: list[Token]) -> int:

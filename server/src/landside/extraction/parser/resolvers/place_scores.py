@@ -21,6 +21,7 @@ SCORES_BY_TAG = {
 MAX_HAN_CITY_LENGTH = 3
 MAX_LATIN_CITY_LENGTH = 10
 LABEL_SCORE = 5.0
+END_LABEL_BONUS = 1.0
 CUE_SCORE = 2.0
 OTHER_LABEL_PENALTY = 2.5
 OTHER_LABELS = load_tags("non_place_labels")
@@ -40,12 +41,17 @@ def score_place(place: Token) -> float:
 
 def _score_label(place: Token) -> float:
     if has_place_label(place):
-        return LABEL_SCORE if _starts_value(place) else CUE_SCORE
+        return (
+            LABEL_SCORE + END_LABEL_BONUS * place.has_label("pickup", "dropoff")
+            if _starts_value(place)
+            else CUE_SCORE
+        )
     return -OTHER_LABEL_PENALTY if place.has_label(*OTHER_LABELS) and not place.has_label("emoji") else 0.0
 
 
 def _score_cue(place: Token) -> float:
-    if place.is_a("on_arrow", "beside_direction"):
+    is_next_place = place.follows("then", max_gap=Gap.NONE) and place.left.text.endswith(("去", "到"))
+    if is_next_place or place.is_a("on_arrow", "beside_direction"):
         return CUE_SCORE
     if place.role not in (None, "located") and (has_evidence(place) or _is_beside_route_word(place)):
         return CUE_SCORE

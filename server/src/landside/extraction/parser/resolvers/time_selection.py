@@ -130,7 +130,8 @@ def _may_be_pickup(time: Token, has_flight: bool) -> bool:
     """Match a lone time that shorthand merely puts after the flight number, or that the car "departs" at."""
     if time.role == "beside_flight":
         return time.follows(Kind.FLIGHT, Kind.DATE)
-    is_car_departure = time.has_label("departure") and not has_flight
+    follows_job_code = time.follows(Kind.DATE) and time.left.follows("job_code")
+    is_car_departure = (time.has_label("departure") or follows_job_code) and not has_flight
     return is_car_departure or (
         time.is_a("weak_departure") and time.precedes("from") and not time.right.precedes(Kind.AIRPORT)
     )

@@ -203,6 +203,8 @@ def _apply_label(time: Token) -> str | None:
     """A label decides, unless a cue directly beside the time says otherwise."""
     if time.is_a("closely_cued") or time.role == "range_end":
         return time.role
+    if time.role == "pickup" and time.has_label("emoji"):
+        return time.role
     if label_role := look_up_tag(time.label, ROLES_BY_LABEL):
         return label_role
     if time.role is None and _follows_flight(time):

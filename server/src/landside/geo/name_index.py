@@ -42,17 +42,18 @@ class NameIndex(Generic[Value]):
                 yield match
 
     def _match_longest(self, tokens: list[re.Match[str]], start_index: int) -> NameMatch[Value] | None:
-        longest_match = None
-        key = ""
-        for index in range(start_index, len(tokens)):
-            if key and not _are_adjacent(tokens[index - 1], tokens[index]):
-                break
-            key += tokens[index].group()
-            if values := self.values_by_key.get(key):
-                longest_match = NameMatch(tokens[start_index].start(), tokens[index].end(), values)
+        key = tokens[start_index][0]
+        values, end_index = self.values_by_key.get(key), start_index
+        for index in range(start_index + 1, len(tokens)):
             if key not in self._key_prefixes:
                 break
-        return longest_match
+            key += tokens[index][0]
+            is_known = key in self._key_prefixes or key in self.values_by_key
+            if not is_known or not _are_adjacent(tokens[index - 1], tokens[index]):
+                break
+            if key in self.values_by_key:
+                values, end_index = self.values_by_key[key], index
+        return NameMatch(tokens[start_index].start(), tokens[end_index].end(), values) if values else None
 
 
 def _are_adjacent(left: re.Match[str], right: re.Match[str]) -> bool:

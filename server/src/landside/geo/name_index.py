@@ -33,27 +33,26 @@ class NameIndex(Generic[Value]):
 
     def find_matches(self, folded_text: str) -> Iterator[NameMatch[Value]]:
         """Yield the leftmost-longest, non-overlapping matches in the result of `fold_text`."""
-        tokens = list(TOKEN_PATTERN.finditer(folded_text))
         previous_end = 0
-        for index, token in enumerate(tokens):
-            is_known = token[0] in self._key_prefixes or token[0] in self.values_by_key
-            if is_known and token.start() >= previous_end and (match := self._match_longest(tokens, index)):
+        for token in TOKEN_PATTERN.finditer(folded_text):
+            key = token[0]
+            is_known = key in self._key_prefixes or key in self.values_by_key
+            if is_known and token.start() >= previous_end and (match := self._match_longest(token)):
                 previous_end = match.end
                 yield match
 
-    def _match_longest(self, tokens: list[re.Match[str]], start_index: int) -> NameMatch[Value] | None:
-        key = tokens[start_index][0]
-        values, end_index = self.values_by_key.get(key), start_index
-        for index in range(start_index + 1, len(tokens)):
-            if key not in self._key_prefixes:
-                break
-            key += tokens[index][0]
+    def _match_longest(self, first: re.Match[str]) -> NameMatch[Value] | None:
+        token, key = first, first[0]
+        values, end = self.values_by_key.get(key), first.end()
+        while key in self._key_prefixes and (next_token := TOKEN_PATTERN.search(token.string, token.end())):
+            key += next_token[0]
             is_known = key in self._key_prefixes or key in self.values_by_key
-            if not is_known or not _are_adjacent(tokens[index - 1], tokens[index]):
+            if not is_known or not _are_adjacent(token, next_token):
                 break
+            token = next_token
             if key in self.values_by_key:
-                values, end_index = self.values_by_key[key], index
-        return NameMatch(tokens[start_index].start(), tokens[end_index].end(), values) if values else None
+                values, end = self.values_by_key[key], token.end()
+        return NameMatch(first.start(), end, values) if values else None
 
 
 def _are_adjacent(left: re.Match[str], right: re.Match[str]) -> bool:

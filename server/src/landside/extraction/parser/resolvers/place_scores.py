@@ -1,8 +1,10 @@
 """Separates real places from other unknown words."""
 
+from functools import lru_cache
+
 from landside.extraction.parser.label_values import has_place_label
 from landside.extraction.parser.recognizers.place_runs import SPECIFIC_TAGS
-from landside.extraction.parser.tokens import Gap, Kind, Token, select_tokens
+from landside.extraction.parser.tokens import Gap, Kind, Tags, Token, select_tokens
 from landside.extraction.parser.vocabulary import load_tags
 
 MIN_SCORE = 2.0
@@ -35,11 +37,17 @@ def score_place(place: Token) -> float:
         return CONFIDENT_SCORE
     if len(place.text) < 2 or place.is_a("abroad"):
         return 0.0
-    shape_score = max((SCORES_BY_TAG.get(tag, 0.0) for tag in place.tags), default=0.0)
-    return shape_score + _score_label(place) + _score_cue(place)
+    return _score_shape(place.tags) + _score_label(place) + _score_cue(place)
+
+
+@lru_cache(maxsize=1024)
+def _score_shape(tags: Tags) -> float:
+    return max((SCORES_BY_TAG.get(tag, 0.0) for tag in tags), default=0.0)
 
 
 def _score_label(place: Token) -> float:
+    if not place.label:
+        return 0.0
     if has_place_label(place):
         return (
             LABEL_SCORE + END_LABEL_BONUS * place.has_label("pickup", "dropoff")

@@ -37,6 +37,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 30_000,
+  // A worker keeps the module graph of every page test that it has run.
+  workerIdleMemoryLimit: '2GB',
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
     // Only the device layer branches on the platform.

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStore, RecordKey, RecordStore } from '@/shared/device';
-import { DAY_MS } from '@/shared/lib/time';
+// The segment's index loads React Native, and the sync simulation runs this module in plain Node.
+import { DAY_MS } from '@/shared/lib/time/units';
 
 import type { Change, QueuedChange } from './change';
 import { ChangeQueue, type ChangeRevisions } from './change-queue';

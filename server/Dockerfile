@@ -8,7 +8,7 @@ RUN poetry install --only-root
 
 FROM python:3.11-slim-bookworm
 RUN apt-get update \
-    && apt-get install --yes --no-install-recommends tesseract-ocr tesseract-ocr-script-hant \
+    && apt-get install --yes --no-install-recommends tesseract-ocr tesseract-ocr-script-hant tesseract-ocr-script-hans \
     && rm -rf /var/lib/apt/lists/* \
     && useradd --create-home landside
 WORKDIR /app

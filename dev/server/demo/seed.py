@@ -11,6 +11,7 @@ from demo.catalog import Label, Passenger, Place, Source
 from demo.schedule import FIXED_BOOKINGS, generate_routine_bookings
 from demo.trips import Fields, build_drafts, build_trip_fields, describe_place
 from landside.account.registration import ensure_email_account
+from landside.extensions import db
 from landside.sync.collections import COLLECTIONS
 from landside.sync.push import apply_push
 from landside.sync.validation import ValidatedPush
@@ -33,6 +34,7 @@ def seed_demo_accounts(now: datetime) -> None:
     """Fill each demo account that has never held a record."""
     for email, language in DEMO_LANGUAGES_BY_EMAIL.items():
         account = ensure_email_account(email)
+        db.session.commit()
         if account.sync_version == 0:
             apply_push(account.id, _build_push(account.id, language, now.astimezone(TIME_ZONE)))
 

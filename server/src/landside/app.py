@@ -32,6 +32,7 @@ BLUEPRINTS = [
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 MAX_REQUEST_BYTES = 32 * 1024 * 1024
 DATABASE_TIMEOUT_SECONDS = 5
+DATABASE_CONNECTION_LIFETIME_SECONDS = 240
 SECURITY_HEADERS = {
     "Strict-Transport-Security": "max-age=63072000; includeSubDomains",
     "Cache-Control": "no-store",
@@ -73,14 +74,16 @@ def _init_database(app: APIFlask, config: Config) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = config.database_url
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "hide_parameters": True,
-        "pool_pre_ping": True,
+        # Replaces idle connections before a firewall drops them, without the round trip of a ping.
+        "pool_recycle": DATABASE_CONNECTION_LIFETIME_SECONDS,
         "pool_size": config.database_pool_size,
         "max_overflow": 0,
         "pool_timeout": DATABASE_TIMEOUT_SECONDS,
         "connect_args": {
             "connect_timeout": DATABASE_TIMEOUT_SECONDS,
-            # Releases an account's lock if the API's machine disappears in the middle of a push.
-            "options": "-c idle_in_transaction_session_timeout=30s",
+            # The timeout releases an account's lock if the API's machine disappears during a push.
+            # In another time zone, JSON instants can have offsets with seconds, which Pydantic rejects.
+            "options": "-c idle_in_transaction_session_timeout=30s -c timezone=UTC",
         },
     }
     db.init_app(app)

@@ -1,13 +1,18 @@
 """The API's one error shape, `{code, message, fields?}`."""
 
 import logging
+import math
+import time
 from http import HTTPStatus
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
 from flask import Response, jsonify
 from flask.json.provider import DefaultJSONProvider
+from flask_limiter import RateLimitExceeded
 from sqlalchemy import exc
+
+from landside.extensions import limiter
 
 logger = logging.getLogger(__name__)
 
@@ -32,7 +37,6 @@ _CODES_BY_STATUS = {
     405: "method_not_allowed",
     413: "payload_too_large",
     422: "validation_failed",
-    429: "rate_limited",
     500: "internal_error",
 }
 
@@ -65,6 +69,14 @@ def _render_error(error: HTTPError) -> Response:
     return response
 
 
+def _render_rate_limit(error: RateLimitExceeded) -> Response:
+    # Flask-Limiter's own headers would cost two more Redis commands on every request.
+    response = _render_error(ApiError(HTTPStatus.TOO_MANY_REQUESTS, "rate_limited", str(error.description)))
+    if limit := limiter.current_limit:
+        response.headers["Retry-After"] = str(math.ceil(limit.reset_at - time.time()))
+    return response
+
+
 def _render_database_outage(error: Exception) -> Response:
     logger.error("Database unavailable", exc_info=error)
     return _render_error(
@@ -84,5 +96,6 @@ class _JsonProvider(DefaultJSONProvider):
 def register_error_handlers(app: APIFlask) -> None:
     app.json = _JsonProvider(app)
     app.error_processor(_render_error)
+    app.register_error_handler(RateLimitExceeded, _render_rate_limit)
     app.register_error_handler(exc.OperationalError, _render_database_outage)
     app.register_error_handler(exc.TimeoutError, _render_database_outage)

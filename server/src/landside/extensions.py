@@ -5,7 +5,7 @@ from datetime import datetime
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy import Connection, DateTime, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase
 
 
@@ -22,6 +22,9 @@ class Base(DeclarativeBase):
 
 db = SQLAlchemy(metadata=Base.metadata)
 # Without Redis each process counts in memory. Requests that are in flight when it fails are let through.
-limiter = Limiter(
-    get_remote_address, headers_enabled=True, in_memory_fallback_enabled=True, swallow_errors=True
-)
+limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)
+
+
+def connect_with_autocommit() -> Connection:
+    """For a read that needs no transaction, which saves the round trips of BEGIN and COMMIT."""
+    return db.engine.connect().execution_options(isolation_level="AUTOCOMMIT")

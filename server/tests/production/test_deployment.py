@@ -74,9 +74,18 @@ def test_push_reaches_a_socket_on_another_process(deployment, phone, email, conn
     assert socket.receive_event(timeout=10) == ["changed"]
 
 
-def test_socket_hears_nothing_of_another_account(deployment, phone, connect_socket):
+def test_push_is_not_echoed_to_its_own_session(deployment, phone, email, connect_socket):
+    own_socket, other_socket = connect_socket(phone.token), connect_socket(deployment.create_token(email))
+
+    push_trip(phone)
+
+    assert other_socket.receive_event(timeout=10) == ["changed"]
+    assert own_socket.receive_event(timeout=0.3) is None
+
+
+def test_socket_receives_no_event_of_another_account(deployment, phone, email, connect_socket):
     other_socket = connect_socket(deployment.create_token("other@example.com"))
-    own_socket = connect_socket(phone.token)
+    own_socket = connect_socket(deployment.create_token(email))
 
     push_trip(phone)
 
@@ -84,9 +93,10 @@ def test_socket_hears_nothing_of_another_account(deployment, phone, connect_sock
     assert other_socket.receive_event(timeout=0.3) is None
 
 
-def test_socket_hears_nothing_after_sign_out(deployment, phone, email, connect_socket):
+def test_socket_receives_no_event_after_sign_out(deployment, phone, email, connect_socket):
     signed_out_phone = deployment.sign_in(email)
-    signed_out_socket, own_socket = connect_socket(signed_out_phone.token), connect_socket(phone.token)
+    signed_out_socket = connect_socket(signed_out_phone.token)
+    own_socket = connect_socket(deployment.create_token(email))
     signed_out_phone.post("/auth/sign-out")
 
     push_trip(phone)

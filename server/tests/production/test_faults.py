@@ -154,7 +154,7 @@ def test_extraction_is_refused_without_redis_and_recovers(deployment, phone):
 
 
 def test_live_updates_recover_with_redis(deployment, phone):
-    other_phone_socket = PhoneSocket(deployment.api_urls[0], phone.token)
+    other_phone_socket = PhoneSocket(deployment.api_urls[0], deployment.create_token(phone.email))
     deployment.redis.restart()
 
     def is_push_announced():

@@ -67,11 +67,11 @@ class Deployment:
             return start_session(ensure_email_account(email).id)
 
     def sign_in(self, email, api_index=0):
-        """Return an HTTP client with a new session, whose token is in its `token` attribute."""
+        """Return an HTTP client with a new session, and the attributes `token` and `email`."""
         token = self.create_token(email)
         headers = {"Authorization": f"Bearer {token}"}
         client = httpx.Client(base_url=self.api_urls[api_index], headers=headers, timeout=40, trust_env=False)
-        client.token = token
+        client.token, client.email = token, email
         return client
 
     def create_celery_process(self, role, *options):

@@ -65,6 +65,25 @@ def test_instant_with_an_offset_is_returned_in_utc(signed_in_client):
     assert pull_trip(signed_in_client)["pickupAt"] == "2027-01-14T21:30:00.000Z"
 
 
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"fare": "999999999999.99"},
+        {"originLat": 25.123456789012344},
+        {"pickupAt": "1900-01-01T00:00:00.001Z"},
+        {"pickupDate": "0001-01-01"},
+        {"notes": "\"}], \\u0000 '; 🚐"},
+    ],
+)
+def test_extreme_value_survives_an_edit_of_another_field(signed_in_client, fields):
+    change = build_change(**fields)
+    push(signed_in_client, trips=[change])
+
+    push(signed_in_client, trips=[build_change(change["id"], 1, paxCount=2)])
+
+    assert pull(signed_in_client)["trips"][0].items() >= fields.items()
+
+
 def test_unstorable_characters_are_replaced(signed_in_client):
     push(signed_in_client, trips=[build_change(notes="a\x00b\ud83d", stops=[{"text": "c\x00"}])])
 

@@ -11,14 +11,14 @@ from landside.account.models import AccountTombstone
 from landside.auth.digest import compute_digest
 from landside.auth.models import AuthSession
 from landside.errors import ApiError
-from landside.extensions import db
+from landside.extensions import connect_with_autocommit, db
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
 
 # Built once, because they run on every request or push.
 _SELECT_ACCOUNT_ID = select(AuthSession.account_id).where(AuthSession.id == bindparam("session_id"))
-_SELECT_SESSION_IDS = select(AuthSession.id).where(
+SELECT_SESSION_IDS = select(AuthSession.id).where(
     AuthSession.account_id == bindparam("account_id"), AuthSession.expires_at > func.now()
 )
 
@@ -54,13 +54,13 @@ def end_session(session_id: UUID) -> None:
 
 
 def list_session_ids(account_id: UUID) -> list[UUID]:
-    return list(db.session.connection().scalars(_SELECT_SESSION_IDS, {"account_id": account_id}))
+    return list(db.session.connection().scalars(SELECT_SESSION_IDS, {"account_id": account_id}))
 
 
 def authenticate_token(token: str) -> Principal:
     """Return the token's principal, or raise a 401. Holds no database connection afterwards."""
     principal, expires_at = _decode_token(token)
-    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+    with connect_with_autocommit() as connection:
         account_id = connection.scalar(_SELECT_ACCOUNT_ID, {"session_id": principal.session_id})
         if account_id == principal.account_id and expires_at > datetime.now(UTC):
             return principal

@@ -1,9 +1,9 @@
-"""The four kinds of synced record, and the statements that read and write each."""
+"""The four kinds of synced record, and the statement that writes each."""
 
 from dataclasses import dataclass
 from functools import cached_property
 
-from sqlalchemy import Executable, Table, bindparam, select
+from sqlalchemy import JSON, Executable, Table, bindparam, func, select, text
 from sqlalchemy.dialects.postgresql import insert
 
 from landside.extensions import Base
@@ -29,25 +29,12 @@ class Collection:
         return frozenset(self.fields_model.model_fields)
 
     @cached_property
-    def select_by_ids(self) -> Executable:
-        columns = self.table.c
-        return select(self.table).where(
-            columns.owner_id == bindparam("account_id"), columns.id.in_(bindparam("ids"))
-        )
-
-    @cached_property
-    def select_by_versions(self) -> Executable:
-        columns = self.table.c
-        return select(self.table).where(
-            columns.owner_id == bindparam("account_id"),
-            columns.version > bindparam("since"),
-            columns.version <= bindparam("until"),
-            columns.deleted_at.is_(None),
-        )
-
-    @cached_property
     def upsert(self) -> Executable:
-        statement = insert(self.table)
+        """Writes the parameter `rows`, a JSON array, which costs far less than a parameter per value."""
+        row_type = text(f"NULL::{self.table.name}")
+        rows = func.json_populate_recordset(row_type, bindparam("rows", type_=JSON))
+        column_names = self.table.c.keys()
+        statement = insert(self.table).from_select(column_names, select(rows.table_valued(*column_names)))
         new_values = {
             column.name: statement.excluded[column.name] for column in self.table.c if not column.primary_key
         }

@@ -1,6 +1,7 @@
-"""The pull cursor: the account's epoch and the last version that the phone has seen."""
+"""The pull cursor. Any that this database did not issue raises `cursor_reset`, and the phone recovers."""
 
 import re
+from typing import NamedTuple
 from uuid import UUID
 
 from landside.errors import ApiError
@@ -8,18 +9,27 @@ from landside.errors import ApiError
 _CURSOR_PATTERN = re.compile(r"(?P<epoch>[0-9a-f]{32})\.(?P<version>[0-9]{1,18})")
 
 
-def format_cursor(epoch: UUID, version: int) -> str:
-    return f"{epoch.hex}.{version}"
+class Cursor(NamedTuple):
+    epoch: UUID
+    # The last version that the phone has seen.
+    version: int
 
 
-def parse_cursor(cursor: str, current_epoch: UUID, current_version: int) -> int:
-    """Return the version in `cursor`, or 0 if it is empty.
+def format_cursor(cursor: Cursor) -> str:
+    return f"{cursor.epoch.hex}.{cursor.version}"
 
-    Any cursor that this database did not issue raises `cursor_reset`, from which a phone recovers.
-    """
-    if not cursor:
-        return 0
-    match = _CURSOR_PATTERN.fullmatch(cursor)
-    if not match or match["epoch"] != current_epoch.hex or int(match["version"]) > current_version:
-        raise ApiError(409, "cursor_reset", "Push every record and deleted id, then pull without a cursor.")
-    return int(match["version"])
+
+def parse_cursor(text: str) -> Cursor:
+    match = _CURSOR_PATTERN.fullmatch(text)
+    if not match:
+        raise _build_reset_error()
+    return Cursor(UUID(match["epoch"]), int(match["version"]))
+
+
+def check_cursor(cursor: Cursor, current_epoch: UUID, current_version: int) -> None:
+    if cursor.epoch != current_epoch or cursor.version > current_version:
+        raise _build_reset_error()
+
+
+def _build_reset_error() -> ApiError:
+    return ApiError(409, "cursor_reset", "Push every record and deleted id, then pull without a cursor.")

@@ -9,8 +9,10 @@ from collections.abc import Mapping
 from datetime import UTC, datetime, timedelta
 from typing import Any
 
+from landside.schemas import format_instant
 from landside.sync.schemas import Change
 
+# JSON values by column name.
 Row = dict[str, Any]
 
 _DEFAULT_KEY = "*"
@@ -28,11 +30,13 @@ def merge_change(row: Row | None, change: Change, field_names: frozenset[str]) -
     }
     if row and not newer_timestamps:
         return None
+    updated_at = (
+        max(datetime.fromisoformat(row["updated_at"]), change.updated_at) if row else change.updated_at
+    )
     return {
         **(row or dict.fromkeys(field_names)),
-        **change.model_dump(include=set(newer_timestamps), by_alias=False),
-        "id": change.id,
-        "updated_at": max(row["updated_at"], change.updated_at) if row else change.updated_at,
+        **change.model_dump(mode="json", include={"id", *newer_timestamps}, by_alias=False),
+        "updated_at": format_instant(updated_at),
         "field_timestamps": _pack_timestamps(stored_timestamps | newer_timestamps),
     }
 

@@ -1,72 +1,64 @@
-"""Reads one page of an account's changes from one snapshot."""
+"""Reads one page of an account's changes. It takes one statement, and so one snapshot."""
 
 from datetime import UTC, datetime
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, literal, select, union_all
+from sqlalchemy import bindparam, literal_column, select, union_all
 
 from landside.account.models import Account
 from landside.auth.sessions import build_account_deleted_error
-from landside.extensions import db
-from landside.sync.collections import COLLECTIONS, Collection
-from landside.sync.cursor import format_cursor, parse_cursor
-from landside.sync.models import TombstoneRow, VersionedRow
+from landside.extensions import connect_with_autocommit
+from landside.sync.collections import COLLECTIONS
+from landside.sync.cursor import Cursor, check_cursor, format_cursor, parse_cursor
+from landside.sync.entries import (
+    ENTRY_TABLES,
+    TOMBSTONE_TABLE,
+    aggregate_entries,
+    group_records,
+    select_entries,
+)
 from landside.sync.schemas import PullResponse
 
 PAGE_SIZE = 500
-_TOMBSTONES = "deleted_ids"
-_ROW_MODELS: dict[str, type[VersionedRow]] = {
-    _TOMBSTONES: TombstoneRow,
-    **{item.name: item.row_model for item in COLLECTIONS},
-}
 
-_ACCOUNT_QUERY = select(Account.sync_epoch, Account.sync_version).where(Account.id == bindparam("account_id"))
-# Lists the next changed rows of all tables in version order, reading at most one page of each index.
-_PAGE_INDEX_QUERY = (
+# The next changed rows of all tables in version order, reading at most one page of each index.
+_PAGE = (
     union_all(
         *(
-            select(literal(name).label("name"), model.id, model.version)
-            .where(model.owner_id == bindparam("account_id"), model.version > bindparam("since"))
-            .order_by(model.version)
-            .limit(PAGE_SIZE)
-            for name, model in _ROW_MODELS.items()
+            select_entries(table)
+            .where(table.c.version > bindparam("since"))
+            .order_by(table.c.version)
+            .limit(literal_column(str(PAGE_SIZE)))
+            for table in ENTRY_TABLES
         )
     )
     .order_by("version")
-    .limit(PAGE_SIZE)
+    .limit(literal_column(str(PAGE_SIZE)))
+)
+_SELECT_PAGE = select(Account.sync_epoch, Account.sync_version, aggregate_entries(_PAGE)).where(
+    Account.id == bindparam("account_id")
 )
 
 
-def read_page(account_id: UUID, cursor: str) -> PullResponse:
-    connection = db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    account = connection.execute(_ACCOUNT_QUERY, {"account_id": account_id}).one_or_none()
-    if account is None:
+def read_page(account_id: UUID, cursor_text: str) -> PullResponse:
+    cursor = parse_cursor(cursor_text) if cursor_text else None
+    parameters = {"account_id": account_id, "since": cursor.version if cursor else 0}
+    with connect_with_autocommit() as connection:
+        result = connection.execute(_SELECT_PAGE, parameters).one_or_none()
+    if result is None:
         raise build_account_deleted_error()
-    since = parse_cursor(cursor, account.sync_epoch, account.sync_version)
+    epoch, last_version, entries = result
+    if cursor:
+        check_cursor(cursor, epoch, last_version)
 
-    parameters = {"account_id": account_id, "since": since}
-    entries = connection.execute(_PAGE_INDEX_QUERY, parameters).all() if since < account.sync_version else []
-    until = entries[-1].version if len(entries) == PAGE_SIZE else account.sync_version
-    changed_names = {entry.name for entry in entries}
-    records = {
-        item.name: _read_records(account_id, item, since, until) if item.name in changed_names else []
-        for item in COLLECTIONS
-    }
-    db.session.commit()
+    until = max(entry["version"] for entry in entries) if len(entries) == PAGE_SIZE else last_version
+    records = group_records(entries)
     return PullResponse.model_validate(
         {
-            **records,
-            "deleted_ids": [entry.id for entry in entries if entry.name == _TOMBSTONES],
-            "cursor": format_cursor(account.sync_epoch, until),
-            "has_more": until < account.sync_version,
+            **{collection.name: records[collection.table.name] for collection in COLLECTIONS},
+            "deleted_ids": [tombstone["id"] for tombstone in records[TOMBSTONE_TABLE.name]],
+            "cursor": format_cursor(Cursor(epoch, until)),
+            "has_more": until < last_version,
             "server_time": datetime.now(UTC),
         }
     )
-
-
-def _read_records(account_id: UUID, collection: Collection, since: int, until: int) -> list[dict[str, Any]]:
-    parameters = {"account_id": account_id, "since": since, "until": until}
-    result = db.session.connection().execute(collection.select_by_versions, parameters)
-    column_names = list(result.keys())
-    return [dict(zip(column_names, row, strict=True)) for row in result.all()]

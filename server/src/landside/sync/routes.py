@@ -6,9 +6,10 @@ from apiflask import APIBlueprint
 from sqlalchemy import update
 
 from landside.account.models import Account
-from landside.auth.guard import auth, get_account_id, get_account_key
+from landside.auth.guard import auth, get_account_id, get_account_key, get_principal
 from landside.config import get_config
 from landside.extensions import db, limiter
+from landside.sync.live_updates import notify_sessions
 from landside.sync.pull import read_page
 from landside.sync.push import apply_push
 from landside.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
@@ -27,9 +28,11 @@ limit_per_account = limiter.limit(lambda: get_config().sync_limit_per_account, k
 @blueprint.doc(operation_id="pushChanges", responses={429: "`rate_limited`", 503: "`service_unavailable`"})
 def push_changes(json_data: PushRequest) -> PushResponse:
     """Apply queued changes"""
-    account_id = get_account_id()
-    push = validate_push(json_data, account_id)
-    apply_push(account_id, push)
+    principal = get_principal()
+    push = validate_push(json_data, principal.account_id)
+    session_ids = apply_push(principal.account_id, push)
+    # The phone that pushed pulls next in any case.
+    notify_sessions([id_ for id_ in session_ids if id_ != principal.session_id])
     if push.deleted_ids:
         start_purge()
     return PushResponse(rejected_changes=push.rejected_changes, server_time=datetime.now(UTC))

@@ -5,7 +5,7 @@ Under gevent a round trip to PostgreSQL costs more than most queries, so a reque
 
 from collections import defaultdict
 from collections.abc import Iterable
-from typing import Any, TypedDict
+from typing import TypedDict
 
 from sqlalchemy import (
     CompoundSelect,
@@ -34,7 +34,7 @@ class Entry(TypedDict):
     record: Row
 
 
-def select_entries(table: Table) -> Select[Any]:
+def select_entries(table: Table) -> Select[str, int, Row]:
     """Select the entries in `table` of the parameter `account_id`, without the records that await a purge."""
     query = select(
         literal_column(f"'{table.name}'", Text).label("table_name"),
@@ -44,7 +44,7 @@ def select_entries(table: Table) -> Select[Any]:
     return query if table is TOMBSTONE_TABLE else query.where(table.c.deleted_at.is_(None))
 
 
-def aggregate_entries(query: CompoundSelect[Any]) -> ScalarSelect[list[Entry]]:
+def aggregate_entries(query: CompoundSelect[str, int, Row]) -> ScalarSelect[list[Entry]]:
     """Return the result of `query` as one JSON array."""
     entries = func.json_agg(query.subquery("entry").table_valued())
     return select(func.coalesce(entries, literal_column("'[]'"))).scalar_subquery()

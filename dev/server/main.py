@@ -56,7 +56,7 @@ def main() -> None:
 
     services = replace(build_services(config), mailer=ConsoleMailer(), generate_code=generate_dev_code)
     app = create_app(config, services)
-    CORS(app, max_age=3600, expose_headers=["Retry-After"])  # For the browser preview.
+    CORS(app, max_age=3600)  # For the browser preview.
     with app.app_context():
         upgrade()
         seed_demo_accounts(get_demo_time())

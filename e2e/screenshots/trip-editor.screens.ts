@@ -152,6 +152,5 @@ test('Trip editor with a duplicate', async ({ page, t, account, openApp, capture
   await captureScreen('editor-duplicate');
 
   await getButton(page, t('editor:field.paymentMethod')).click();
-  // The dropdown library has no prop that names its Modal. The list inside it has the field's label.
-  await captureScreen('editor-select', { disabledRules: ['aria-dialog-name'] });
+  await captureScreen('editor-select');
 });

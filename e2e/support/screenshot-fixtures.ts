@@ -17,12 +17,10 @@ const VARIANTS = [
 // This rule asks for tab-key access to a scroll view without controls, such as the image viewer.
 const WEB_ONLY_RULE = 'scrollable-region-focusable';
 
-type CaptureScreen = (name: string, options?: { disabledRules: string[] }) => Promise<void>;
+type CaptureScreen = (name: string) => Promise<void>;
 
-async function listSeriousViolations(page: Page, disabledRules: string[] = []): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .disableRules([WEB_ONLY_RULE, ...disabledRules])
-    .analyze();
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).disableRules([WEB_ONLY_RULE]).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
@@ -33,16 +31,14 @@ async function listSeriousViolations(page: Page, disabledRules: string[] = []): 
 export const test = baseTest.extend<{ captureScreen: CaptureScreen }>({
   /** Saves the current screen in both themes and sizes, and checks its accessibility. */
   captureScreen: ({ page, locale }, provide) =>
-    provide(async (name, options) => {
+    provide(async (name) => {
       for (const { colorScheme, width, height } of VARIANTS) {
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize({ width, height });
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${locale}.${colorScheme}.${width}.png` });
         if (width === 390)
-          expect
-            .soft(await listSeriousViolations(page, options?.disabledRules), `${name} ${colorScheme}`)
-            .toEqual([]);
+          expect.soft(await listSeriousViolations(page), `${name} ${colorScheme}`).toEqual([]);
       }
     }),
 });

@@ -9,7 +9,6 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet'));
-jest.mock('react-native-element-dropdown', () => jest.requireActual('./dropdown'));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
 // FlashList renders only the items that fit the measured viewport.

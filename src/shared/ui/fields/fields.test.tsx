@@ -11,14 +11,33 @@ it('shows the error of a field in place of its warning', () => {
   expect(screen.queryByText('Check this')).toBeNull();
 });
 
-it('reports the option chosen in a Select', () => {
-  const onChange = jest.fn();
-  renderUi(
-    <Select label="Method" value={null} options={[{ value: 'cash', label: 'Cash' }]} onChange={onChange} />,
-  );
-  fireEvent.press(screen.getByRole('button', { name: 'Method' }));
-  fireEvent.press(screen.getByRole('radio', { name: 'Cash' }));
-  expect(onChange).toHaveBeenCalledWith('cash');
+describe('Select', () => {
+  function openSelect(onChange = jest.fn()): void {
+    const options = [
+      { value: 'cash', label: 'Cash' },
+      { value: 'card', label: 'Card' },
+    ];
+    renderUi(<Select label="Method" value="card" options={options} onChange={onChange} />);
+    fireEvent.press(screen.getByRole('button', { name: 'Method' }));
+  }
+
+  it('marks the current option', () => {
+    openSelect();
+    expect(screen.getByRole('radio', { name: 'Card' })).toBeChecked();
+  });
+
+  it('reports the chosen option', () => {
+    const onChange = jest.fn();
+    openSelect(onChange);
+    fireEvent.press(screen.getByRole('radio', { name: 'Cash' }));
+    expect(onChange).toHaveBeenCalledWith('cash');
+  });
+
+  it('closes after a choice', () => {
+    openSelect();
+    fireEvent.press(screen.getByRole('radio', { name: 'Cash' }));
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
 });
 
 describe('TimeField', () => {

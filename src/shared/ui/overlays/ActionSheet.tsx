@@ -19,9 +19,10 @@ interface ActionSheetProps extends Omit<SheetProps, 'children' | 'footer'> {
 
 /** A menu that closes itself before it runs the chosen action. */
 export function ActionSheet({ actions, ...sheet }: ActionSheetProps) {
+  const isRadioGroup = actions.every(({ isSelected }) => isSelected !== undefined);
   return (
     <Sheet {...sheet}>
-      <View>
+      <View {...(isRadioGroup && { role: 'radiogroup', 'aria-label': sheet.title })}>
         {actions.map(({ label, description, icon, isDestructive, isSelected, onPress }, index) => (
           <ListRow
             key={index}

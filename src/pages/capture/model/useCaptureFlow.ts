@@ -13,14 +13,14 @@ import type { DayKey } from '@/shared/lib/time';
 import { useAppNavigation } from '@/shared/navigation';
 import { showErrorToast, showToast, useLeaveGuard } from '@/shared/ui';
 
-import type { useCaptureInputs } from './useCaptureInputs';
+import type { CaptureInputs } from './useCaptureInputs';
 import { useCaptureStorage } from './useCaptureStorage';
 
 type Routes = ReactNavigation.RootParamList;
 type Destination = ['TripEditor', Routes['TripEditor']] | ['OrderReview', Routes['OrderReview']];
 
 interface FlowOptions {
-  inputs: ReturnType<typeof useCaptureInputs>;
+  inputs: CaptureInputs;
   source: CaptureSource | null;
   day: DayKey | undefined;
   isRecording: boolean;
@@ -39,7 +39,7 @@ export function useCaptureFlow({ inputs, source, day, isRecording }: FlowOptions
   const { submission } = inputs;
 
   /** The page stays in the stack for as long as another tab holds input. */
-  function leave(destination?: Destination): void {
+  function leavePage(destination?: Destination): void {
     const [name, params] = destination ?? [];
     setFailure(null);
     if (inputs.hasUnsubmittedContent) {
@@ -79,23 +79,28 @@ export function useCaptureFlow({ inputs, source, day, isRecording }: FlowOptions
     if (result.kind === 'failed') return setFailure(result.failure);
     await storage
       .storeExtraction(submission, result)
-      .then((capture) => leave(getDestination(capture)), reportSaveError);
+      .then((capture) => leavePage(getDestination(capture)), reportSaveError);
   }
 
   async function saveDraft(): Promise<void> {
     if (!submission) return;
     await storage.storeDraft(submission, failure).then(() => {
       showToast({ message: t('draftSaved'), icon: 'checkmark-circle', tone: 'success' });
-      leave();
+      leavePage();
     }, reportSaveError);
   }
 
   async function enterManually(): Promise<void> {
     const prefill = day ? { pickupDate: day } : {};
-    if (!submission) return leave(['TripEditor', { mode: 'create', prefill: { ...prefill, ...source } }]);
+    if (!submission) return leavePage(['TripEditor', { mode: 'create', prefill: { ...prefill, ...source } }]);
     await storage
       .storeDraft(submission, failure, prefill)
-      .then((tripId) => leave(['TripEditor', { mode: 'edit', tripId }]), reportSaveError);
+      .then((tripId) => leavePage(['TripEditor', { mode: 'edit', tripId }]), reportSaveError);
+  }
+
+  function startDictation(): void {
+    setFailure(null);
+    inputs.update({ tab: 'text', isDictating: true });
   }
 
   return {
@@ -106,5 +111,6 @@ export function useCaptureFlow({ inputs, source, day, isRecording }: FlowOptions
     dismissFailure: () => setFailure(null),
     saveDraft,
     enterManually,
+    startDictation,
   };
 }

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
 import type { CaptureKind } from '@/entities/capture';
-import type { ExtractionInput } from '@/features/order-extraction';
+import { findInputProblem, type ExtractionInput } from '@/features/order-extraction';
 import type { IncomingShare, LocalFile } from '@/shared/device';
 
 export interface AudioClip {
   file: LocalFile;
   durationMs?: number;
+  isImported?: boolean;
 }
 
 interface Inputs {
@@ -60,8 +61,11 @@ export function useCaptureInputs(share: IncomingShare | undefined) {
   return {
     ...inputs,
     submission,
+    problem: submission && findInputProblem(submission.input),
     hasContent: hasContent(inputs),
     hasUnsubmittedContent: hasContent({ ...inputs, ...submission?.reset }),
     update: (update: Partial<Inputs>) => setInputs((current) => ({ ...current, ...update })),
   };
 }
+
+export type CaptureInputs = ReturnType<typeof useCaptureInputs>;

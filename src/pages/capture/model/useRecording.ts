@@ -28,7 +28,13 @@ export interface Recording {
 
 const EMPTY_METER: Meter = { elapsedMs: 0, levels: [] };
 
-export function useRecording(onRecorded: (clip: AudioClip) => void): Recording {
+interface RecordingOptions {
+  /** A recording stops once this is false, even one that was still starting. */
+  isEnabled: boolean;
+  onRecorded: (clip: AudioClip) => void;
+}
+
+export function useRecording({ isEnabled, onRecorded }: RecordingOptions): Recording {
   const { t } = useTranslation('capture');
   const { recorder, haptics, screen } = useDeviceServices();
   const { isDenied, markDenied } = usePermissionDenial('microphone');
@@ -50,6 +56,10 @@ export function useRecording(onRecorded: (clip: AudioClip) => void): Recording {
       if (!isMountedRef.current) session.stop();
     };
   }, [session, screen]);
+
+  useEffect(() => {
+    if (!isEnabled) session?.stop();
+  }, [isEnabled, session]);
 
   function handleFinish(result: RecordingResult): void {
     setSession(null);

@@ -173,6 +173,51 @@ describe('voice', () => {
     expect(screen.getByText('Replace this recording?')).toBeOnTheScreen();
   });
 
+  it('keeps a recording when the next one fails', async () => {
+    const { services } = await renderCapture();
+    await recordOrder();
+    await press('Record again');
+    await press('Replace');
+    await screen.findByRole('button', { name: 'Stop recording' });
+    act(() => services.device.finishRecording({ kind: 'failed' }));
+    expect(screen.getByText('Recording ready')).toBeOnTheScreen();
+  });
+
+  it('stops recording when another tab is opened', async () => {
+    await renderCapture();
+    await openTab('Voice');
+    await press('Start recording');
+    await openTab('Text');
+    await openTab('Voice');
+    expect(screen.getByText('Recording ready')).toBeOnTheScreen();
+  });
+
+  it('restores a removed recording on Undo', async () => {
+    await renderCapture();
+    await recordOrder();
+    await press('Remove the recording');
+    await press('Undo');
+    expect(screen.getByText('Recording ready')).toBeOnTheScreen();
+  });
+
+  it('names an imported file', async () => {
+    await renderCapture();
+    await openTab('Voice');
+    await press('Import an audio file');
+    expect(screen.getByText(FAKE_AUDIO.name)).toBeOnTheScreen();
+  });
+
+  it('refuses an imported file over three minutes before any upload', async () => {
+    const { services } = await renderCapture();
+    services.audioPlayer.load = (_uri, onStatus) => {
+      onStatus({ isPlaying: false, positionMs: 0, durationMs: 200_000 });
+      return { play() {}, pause() {}, release() {} };
+    };
+    await openTab('Voice');
+    await press('Import an audio file');
+    expect(screen.getByRole('button', { name: 'Extract' })).toBeDisabled();
+  });
+
   it('offers the recorder again after access is granted in Settings', async () => {
     const { services } = await renderCapture({
       permissions: { ...createFakeServices().device.permissions, microphone: 'denied' },

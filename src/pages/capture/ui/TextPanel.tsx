@@ -21,7 +21,7 @@ export function TextPanel({ text, isDictating, onChange, onImagePasted }: TextPa
   const { clipboard } = useDeviceServices();
   const height = usePanelHeight();
 
-  async function paste(): Promise<void> {
+  async function pasteClipboard(): Promise<void> {
     const copiedText = await clipboard.readText();
     if (copiedText.trim() !== '') {
       if (!text.includes(copiedText))
@@ -33,7 +33,7 @@ export function TextPanel({ text, isDictating, onChange, onImagePasted }: TextPa
     else showErrorToast(t('text.nothingToPaste'));
   }
 
-  function clear(): void {
+  function clearText(): void {
     onChange('');
     showToast({
       message: t('text.cleared'),
@@ -62,7 +62,7 @@ export function TextPanel({ text, isDictating, onChange, onImagePasted }: TextPa
             variant={text === '' ? 'primary' : 'soft'}
             icon="clipboard-outline"
             label={t('text.paste')}
-            onPress={paste}
+            onPress={pasteClipboard}
             className="flex-1"
           />
           {text !== '' && (
@@ -70,7 +70,7 @@ export function TextPanel({ text, isDictating, onChange, onImagePasted }: TextPa
               variant="soft"
               icon="close"
               label={t('common:clear')}
-              onPress={clear}
+              onPress={clearText}
               className="flex-1"
             />
           )}

@@ -1,54 +1,16 @@
-import { clsx } from 'clsx';
-import { View } from 'react-native';
-
-import { AudioPlayback } from '@/entities/capture';
 import { useDeviceServices } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
-import {
-  Badge,
-  Button,
-  Card,
-  EmptyState,
-  IconTile,
-  Pressable,
-  showErrorToast,
-  Text,
-  useConfirm,
-} from '@/shared/ui';
+import { Button, EmptyState, showErrorToast, useConfirm } from '@/shared/ui';
 
 import type { AudioClip } from '../model/useCaptureInputs';
 import type { Recording } from '../model/useRecording';
-import { LevelMeter } from './LevelMeter';
+import { ClipCard } from './ClipCard';
+import { RecorderCard } from './RecorderCard';
 
 interface VoicePanelProps {
   clip: AudioClip | null;
   recording: Recording;
   onChange: (clip: AudioClip | null) => void;
-}
-
-function RecorderCard({ recording }: { recording: Recording }) {
-  const { t } = useTranslation('capture');
-  const { isRecording } = recording;
-  return (
-    <Card isFlush className="items-center gap-4 px-4 pb-7 pt-8">
-      {isRecording ? (
-        <Badge label={t('voice.recording')} tone="danger" icon="ellipse" />
-      ) : (
-        <Badge label={t('voice.ready')} icon="mic" />
-      )}
-      <LevelMeter meter={recording.meter} />
-      <Pressable
-        aria-label={t(isRecording ? 'voice.stop' : 'voice.start')}
-        onPress={isRecording ? recording.stop : recording.start}
-        className="-mt-2 h-20 w-20 items-center justify-center rounded-full border-4 border-border"
-      >
-        <View className={clsx('bg-danger', isRecording ? 'h-8 w-8 rounded-lg' : 'h-16 w-16 rounded-full')} />
-      </Pressable>
-      <Text variant="footnote" color="muted" className="text-center">
-        {t('voice.prompt')}
-      </Text>
-    </Card>
-  );
 }
 
 export function VoicePanel({ clip, recording, onChange }: VoicePanelProps) {
@@ -64,34 +26,26 @@ export function VoicePanel({ clip, recording, onChange }: VoicePanelProps) {
       isDestructive: true,
     });
 
+  /** The clip stays until a new one replaces it, so a recording that fails loses nothing. */
   async function recordAgain(): Promise<void> {
-    if (!(await confirmReplacement())) return;
-    onChange(null);
-    await recording.start();
+    if (await confirmReplacement()) await recording.start();
   }
 
   async function importFile(): Promise<void> {
     const result = await audioFilePicker.pickAudioFile();
     if (result.kind === 'cancelled') return;
     if (result.kind !== 'picked') return showErrorToast(t('fileUnreadable'));
-    if (!clip || (await confirmReplacement())) onChange({ file: result.file });
+    if (!clip || (await confirmReplacement())) onChange({ file: result.file, isImported: true });
   }
 
   function renderBody() {
-    if (clip) {
+    if (clip && !recording.isRecording) {
       return (
-        <Card isFlush className="items-center gap-4 px-4 pb-3 pt-8">
-          <IconTile icon="mic" size={72} />
-          <Text role="heading" variant="subheading" className="-mt-1 text-center">
-            {t('voice.recorded')}
-          </Text>
-          <AudioPlayback
-            uri={clip.file.uri}
-            durationMs={clip.durationMs}
-            onDuration={(durationMs) => onChange({ ...clip, durationMs })}
-          />
-          <Button variant="text" icon="refresh" label={t('voice.again')} onPress={recordAgain} />
-        </Card>
+        <ClipCard
+          clip={clip}
+          onChange={onChange}
+          onRecordAgain={recording.isDenied ? undefined : recordAgain}
+        />
       );
     }
     if (!recording.isDenied) return <RecorderCard recording={recording} />;

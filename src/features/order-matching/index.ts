@@ -1,4 +1,4 @@
 export { findDuplicateTrip } from './model/find-duplicate';
-export { findTargetTrips } from './model/find-target-trips';
+export { findTargetTrips, listPossibleTrips } from './model/find-target-trips';
 export type { MatchContext } from './model/identity';
-export { getTripUpdate } from './model/trip-update';
+export { getTripUpdate, isRepeatedShift } from './model/trip-update';

@@ -48,6 +48,15 @@ export function updateOrders(
   }));
 }
 
+export function updateOrder(
+  store: LocalStore,
+  captureId: string,
+  orderIndex: number,
+  getUpdate: (order: Order) => Partial<Order>,
+): Promise<void> {
+  return updateOrders(store, captureId, (order, index) => (index === orderIndex ? getUpdate(order) : null));
+}
+
 /** Adds `edits` (changed `TripInput` values) to the order's earlier edits. */
 export function saveOrderEdits(
   store: LocalStore,
@@ -55,9 +64,7 @@ export function saveOrderEdits(
   orderIndex: number,
   edits: Order['edits'],
 ): Promise<void> {
-  return updateOrders(store, captureId, (order, index) =>
-    index === orderIndex ? { edits: { ...order.edits, ...edits } } : null,
-  );
+  return updateOrder(store, captureId, orderIndex, (order) => ({ edits: { ...order.edits, ...edits } }));
 }
 
 export function setOrderOutcomes(

@@ -20,12 +20,20 @@ export interface OrderHint {
   alternativeValue: string | number | null;
 }
 
+/** A change such as "one hour later", which names no time. */
+export interface TimeShift {
+  field: 'pickupAt' | 'flightAt';
+  /** Negative for an earlier time. */
+  minutes: number;
+}
+
 /** One order of a message, as the server read it. */
 export interface ParsedOrder {
   intent: ExtractedOrderIntent;
   fields: OrderFields;
   /** Identifies the existing trip of an update or a cancellation. */
   matchFields: Pick<OrderFields, keyof MatchFields>;
+  timeShift?: TimeShift;
   confidence: Partial<Record<OrderField, number>>;
   /** Has an entry for each field that the driver should check. */
   hints: Partial<Record<OrderField, OrderHint>>;

@@ -1,6 +1,6 @@
 import type { ParsedOrder } from '@/entities/capture';
 import type { Passengers } from '@/entities/passenger';
-import type { Trip, TripStatus } from '@/entities/trip';
+import { isTimed, isTripOver, type Trip, type TripIndex, type TripStatus } from '@/entities/trip';
 import { DAY_MS } from '@/shared/lib/time';
 
 import { compareIdentity, compareValues, getOrderDay, listTripsOnDay, type MatchContext } from './identity';
@@ -15,6 +15,10 @@ interface TargetTrips {
   candidates: Trip[];
   /** Set when one candidate agrees with the message better than every other. */
   match: Trip | undefined;
+}
+
+function listSearchedTrips(index: TripIndex, capturedAt: number): Trip[] {
+  return [...index.listBetween(capturedAt - DAY_MS, capturedAt + SEARCH_PERIOD_MS), ...index.listUntimed()];
 }
 
 /** The number of values that agree, or null if one contradicts the trip. */
@@ -34,9 +38,7 @@ export function findTargetTrips(
   statuses = OPEN_STATUSES,
 ): TargetTrips {
   const day = getOrderDay(matchFields);
-  const trips = day
-    ? listTripsOnDay(index, day)
-    : [...index.listBetween(capturedAt - DAY_MS, capturedAt + SEARCH_PERIOD_MS), ...index.listUntimed()];
+  const trips = day ? listTripsOnDay(index, day) : listSearchedTrips(index, capturedAt);
   const ranking = trips
     .filter(({ status }) => statuses.includes(status))
     .flatMap((trip) => {
@@ -50,4 +52,19 @@ export function findTargetTrips(
   const isDayOnly = [passengerName, passengerPhone, flightNo, pickupAt].every((value) => value === undefined);
   const isCertain = best && (isDayOnly ? !runnerUp : best.agreementCount > (runnerUp?.agreementCount ?? 0));
   return { candidates: ranking.map(({ trip }) => trip), match: isCertain ? best.trip : undefined };
+}
+
+/** The coming trips that an undated message such as "make it 6:15" does not rule out, the nearest first. */
+export function listPossibleTrips(
+  matchFields: MatchFields,
+  capturedAt: number,
+  { index, passengers }: MatchContext,
+): Trip[] {
+  if (getOrderDay(matchFields) !== null) return [];
+  return listSearchedTrips(index, capturedAt).filter(
+    (trip) =>
+      OPEN_STATUSES.includes(trip.status) &&
+      !(isTimed(trip) && isTripOver(trip, capturedAt)) &&
+      countAgreements(matchFields, trip, passengers) !== null,
+  );
 }

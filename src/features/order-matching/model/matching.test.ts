@@ -5,7 +5,7 @@ import type { Passenger } from '@/entities/passenger';
 import { createTripIndex, type Trip } from '@/entities/trip';
 
 import { findDuplicateTrip } from './find-duplicate';
-import { findTargetTrips } from './find-target-trips';
+import { findTargetTrips, listPossibleTrips } from './find-target-trips';
 import { isSameName, type MatchContext } from './identity';
 
 const DAY = '2027-01-15';
@@ -77,6 +77,27 @@ describe('findTargetTrips', () => {
   it('finds a pick-up on the eve of the named flight day', () => {
     const trip = buildTrip({ pickupAt: toInstant('23:30'), flightAt: toInstant('02:30', '2027-01-16') });
     expect(findTargets({ pickupDate: '2027-01-16' }, [trip]).match).toBe(trip);
+  });
+});
+
+describe('listPossibleTrips', () => {
+  const listTrips = (matchFields: ParsedOrder['matchFields'], trips: Trip[]) =>
+    listPossibleTrips(matchFields, toInstant('06:00'), buildContext(trips));
+
+  it('leaves out a trip that was over when the message arrived', () => {
+    const comingTrip = buildTrip();
+    expect(listTrips({}, [buildTrip({ pickupAt: toInstant('03:00') }), comingTrip])).toEqual([comingTrip]);
+  });
+
+  it('leaves out another passenger’s trip', () => {
+    const unnamedTrip = buildTrip();
+    expect(listTrips({ passengerName: 'Ms Lin' }, [buildTrip({ passengerId: 'chen' }), unnamedTrip])).toEqual(
+      [unnamedTrip],
+    );
+  });
+
+  it('is empty when the message names a day', () => {
+    expect(listTrips({ pickupDate: '2027-01-20' }, [buildTrip()])).toEqual([]);
   });
 });
 

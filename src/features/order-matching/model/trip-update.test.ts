@@ -2,7 +2,7 @@ import { buildOrder } from '@test/builders/capture';
 import { buildTrip, toInstant } from '@test/builders/trip';
 import fc from 'fast-check';
 
-import type { OrderFields } from '@/entities/capture';
+import type { OrderFields, TimeShift } from '@/entities/capture';
 import type { TripInput } from '@/entities/trip';
 import { MINUTE_MS } from '@/shared/lib/time';
 
@@ -89,4 +89,62 @@ it('adds a note to the existing notes', () => {
 it('is empty when the trip already has the values', () => {
   const fields = { pickupAt: toInstant('08:00'), passengerName: 'Mr Chen', orderText: 'again' };
   expect(getUpdate({ passengerName: 'David Chen' }, fields)).toEqual({});
+});
+
+it('takes the half of the day that is nearer to the old pick-up', () => {
+  const order = buildOrder({
+    intent: 'update',
+    fields: { pickupAt: toInstant('05:30') },
+    hints: { pickupAt: { reasonCode: 'half_day_guessed', alternativeValue: toInstant('17:30') } },
+    ...DATED,
+  });
+  expect(getTripUpdate(buildInput({ pickupAt: toInstant('17:00') }), order).pickupAt).toBe(
+    toInstant('17:30'),
+  );
+});
+
+describe('a shift without a time', () => {
+  const times = { pickupAt: toInstant('08:00'), dropoffAt: toInstant('09:00'), flightAt: toInstant('07:20') };
+
+  function getShiftUpdate(trip: Partial<TripInput>, timeShift: TimeShift) {
+    const order = buildOrder({ intent: 'update', fields: { orderText: 'the shift' }, timeShift });
+    const { orderText, ...update } = getTripUpdate(buildInput(trip), order);
+    return update;
+  }
+
+  it.each([
+    [60, '09:00', '10:00'],
+    [-30, '07:30', '08:30'],
+  ])(
+    'moves the pick-up and the drop-off by %i min, and not the flight',
+    (minutes, pickupTime, dropoffTime) => {
+      expect(getShiftUpdate(times, { field: 'pickupAt', minutes })).toEqual({
+        pickupAt: toInstant(pickupTime),
+        dropoffAt: toInstant(dropoffTime),
+      });
+    },
+  );
+
+  it('moves the whole trip when an arrival is delayed', () => {
+    expect(
+      getShiftUpdate({ ...times, direction: 'from_airport' }, { field: 'flightAt', minutes: 40 }),
+    ).toEqual({
+      pickupAt: toInstant('08:40'),
+      dropoffAt: toInstant('09:40'),
+      flightAt: toInstant('08:00'),
+    });
+  });
+
+  it('moves only the flight when a departure is delayed', () => {
+    const trip = { ...times, direction: 'to_airport', flightAt: toInstant('12:00') } as const;
+    expect(getShiftUpdate(trip, { field: 'flightAt', minutes: 40 })).toEqual({
+      flightAt: toInstant('12:40'),
+    });
+  });
+
+  it('becomes a note when the trip has no time to move', () => {
+    expect(getShiftUpdate({ pickupAt: null }, { field: 'pickupAt', minutes: 60 })).toEqual({
+      notes: 'the shift',
+    });
+  });
 });

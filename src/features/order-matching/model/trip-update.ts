@@ -1,77 +1,12 @@
-import type { OrderFields, ParsedOrder } from '@/entities/capture';
-import { getPickupDay, type TripInput } from '@/entities/trip';
+import type { ParsedOrder } from '@/entities/capture';
+import type { TripInput } from '@/entities/trip';
 import { isSameText } from '@/shared/lib/text';
-import {
-  combineDayAndTime,
-  DAY_MS,
-  getDayStart,
-  getMinuteOfDay,
-  shiftInstant,
-  toDayKey,
-} from '@/shared/lib/time';
 import { isDeepEqual } from '@/shared/storage';
 
-import { getOrderDay, isSameName } from './identity';
-
-type Times = Pick<TripInput, 'pickupAt' | 'pickupDate' | 'dropoffAt' | 'flightAt'>;
+import { isSameName } from './identity';
+import { getNewTimes, isShiftApplicable } from './trip-times';
 
 const MAX_LONG_TEXT_LENGTH = 20_000;
-
-/** A time written without a date means the occurrence that is nearest to the trip's old time. */
-function moveNear(instant: number | undefined, reference: number | null): number | undefined {
-  if (instant === undefined || reference === null) return instant;
-  const sameDayInstant = combineDayAndTime(toDayKey(reference), getMinuteOfDay(instant));
-  const dayShift =
-    Math.abs(sameDayInstant - reference) > 0.75 * DAY_MS ? Math.sign(reference - sameDayInstant) : 0;
-  return sameDayInstant + dayShift * DAY_MS;
-}
-
-function readNewTimes(
-  trip: Times,
-  { fields, matchFields, spans }: ParsedOrder,
-): Pick<OrderFields, keyof Times> {
-  const isDateWritten = spans.pickupDate !== undefined || getOrderDay(matchFields) !== null;
-  if (isDateWritten || (fields.pickupAt ?? fields.flightAt ?? fields.dropoffAt) === undefined) {
-    // A date that only names the trip is not a new date.
-    return fields.pickupDate === getOrderDay(matchFields) ? { ...fields, pickupDate: undefined } : fields;
-  }
-  const reference =
-    trip.pickupAt ?? (trip.pickupDate === null ? null : getDayStart(trip.pickupDate) + DAY_MS / 2);
-  return {
-    pickupAt: moveNear(fields.pickupAt, reference),
-    dropoffAt: moveNear(fields.dropoffAt, trip.dropoffAt ?? reference),
-    flightAt: moveNear(fields.flightAt, trip.flightAt ?? reference),
-  };
-}
-
-function getNewPickupAt(trip: TripInput, next: Pick<OrderFields, keyof Times>): number | null {
-  const isLandingTimeOnly = (next.pickupAt ?? next.flightAt) === next.flightAt;
-  if (trip.direction === 'from_airport' && next.flightAt && trip.flightAt && isLandingTimeOnly) {
-    return shiftInstant(trip.pickupAt, next.flightAt - trip.flightAt) ?? next.pickupAt ?? null;
-  }
-  if (next.pickupAt) return next.pickupAt;
-  if (!next.pickupDate || trip.pickupAt === null) return trip.pickupAt;
-  // The pick-up can be on the eve of a flight that stays on its day.
-  if (next.flightAt && trip.flightAt && toDayKey(trip.flightAt) === next.pickupDate) return trip.pickupAt;
-  return combineDayAndTime(next.pickupDate, getMinuteOfDay(trip.pickupAt));
-}
-
-/** The drop-off moves with the pick-up, and the flight moves with it by whole days. */
-function getNewTimes(trip: TripInput, order: ParsedOrder): Times {
-  const next = readNewTimes(trip, order);
-  const pickupAt = getNewPickupAt(trip, next);
-  const pickupDate = pickupAt === null ? (next.pickupDate ?? trip.pickupDate) : null;
-  const [oldDay, newDay] = [getPickupDay(trip), getPickupDay({ pickupAt, pickupDate })];
-  const dayShiftMs = oldDay && newDay ? getDayStart(newDay) - getDayStart(oldDay) : 0;
-  const shiftMs = pickupAt !== null && trip.pickupAt !== null ? pickupAt - trip.pickupAt : dayShiftMs;
-  const isAcrossMidnight = Math.abs(shiftMs) < DAY_MS / 4;
-  return {
-    pickupAt,
-    pickupDate,
-    dropoffAt: next.dropoffAt ?? shiftInstant(trip.dropoffAt, shiftMs),
-    flightAt: next.flightAt ?? shiftInstant(trip.flightAt, isAcrossMidnight ? 0 : dayShiftMs),
-  };
-}
 
 function appendText(text: string | null, addition: string | undefined): string | null {
   if (!addition || text?.includes(addition)) return text;
@@ -92,9 +27,6 @@ export function getTripUpdate(trip: TripInput, order: ParsedOrder): Partial<Trip
     destText,
     destLat = null,
     destLng = null,
-    ...rest
-  } = order.fields;
-  const {
     passengerName,
     notes,
     specialNeeds,
@@ -104,7 +36,9 @@ export function getTripUpdate(trip: TripInput, order: ParsedOrder): Partial<Trip
     direction,
     airport,
     ...otherFields
-  } = rest;
+  } = order.fields;
+  // A shift of a time that the trip does not have is kept in the sender's words.
+  const isShiftNoted = order.timeShift && !isShiftApplicable(trip, order.timeShift);
   const values: Partial<TripInput> = {
     ...otherFields,
     ...getNewTimes(trip, order),
@@ -114,7 +48,7 @@ export function getTripUpdate(trip: TripInput, order: ParsedOrder): Partial<Trip
     ...(isNewText(trip.originText, originText) && { originText, originLat, originLng }),
     ...(isNewText(trip.destText, destText) && { destText, destLat, destLng }),
     ...(isNewText(trip.passengerName, passengerName, isSameName) && { passengerName }),
-    notes: appendText(trip.notes, notes),
+    notes: appendText(trip.notes, isShiftNoted ? orderText : notes),
     specialNeeds: appendText(trip.specialNeeds, specialNeeds),
   };
   const changedEntries = Object.entries(values).filter(
@@ -122,4 +56,9 @@ export function getTripUpdate(trip: TripInput, order: ParsedOrder): Partial<Trip
   );
   if (changedEntries.length === 0) return {};
   return { ...Object.fromEntries(changedEntries), orderText: appendText(trip.orderText, orderText) };
+}
+
+/** Whether the trip already holds the message of a shift, which would move it a second time. */
+export function isRepeatedShift(trip: TripInput, { timeShift, fields: { orderText } }: ParsedOrder): boolean {
+  return timeShift !== undefined && orderText !== undefined && (trip.orderText ?? '').includes(orderText);
 }

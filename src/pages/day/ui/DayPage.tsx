@@ -1,60 +1,28 @@
-import { isThisYear } from 'date-fns/isThisYear';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { isTimed } from '@/entities/trip';
-import { useDeviceServices } from '@/shared/device';
-import { useFormatters, useTranslation } from '@/shared/i18n';
-import { getDayStart, toDayKey, type DayKey } from '@/shared/lib/time';
+import { useTranslation } from '@/shared/i18n';
+import { getDayStart, type DayKey } from '@/shared/lib/time';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
 import { useIsLoadedSince } from '@/shared/storage';
 import {
   Banner,
   EmptyState,
   FloatingButton,
-  Icon,
-  Pressable,
   Screen,
   SegmentedControl,
   SkeletonList,
   StackHeader,
-  Text,
 } from '@/shared/ui';
 import { DayActions, DayRowItem, useDayTrips } from '@/widgets/trip-list';
 
 import { DaySummary } from './DaySummary';
+import { DayTitle } from './DayTitle';
 import { Timeline } from './Timeline';
 import { WeekStrip } from './WeekStrip';
 
 const VIEWS = ['list', 'timeline'] as const;
-
-function DayTitle({ day, onChange }: { day: DayKey; onChange: (day: DayKey) => void }) {
-  const { t } = useTranslation('calendar');
-  const { formatDay, formatShortDay } = useFormatters();
-  const { dateTimePicker } = useDeviceServices();
-
-  async function pickDay(): Promise<void> {
-    const result = await dateTimePicker.pick({
-      mode: 'date',
-      value: new Date(getDayStart(day)),
-      title: t('day.choose'),
-    });
-    if (result.kind === 'picked') onChange(toDayKey(result.value));
-  }
-
-  return (
-    <Pressable
-      accessibilityHint={t('day.choose')}
-      onPress={pickDay}
-      className="min-h-11 flex-row items-center gap-1"
-    >
-      <Text variant="subheading" className="shrink">
-        {isThisYear(getDayStart(day)) ? formatDay(day) : formatShortDay(day)}
-      </Text>
-      <Icon name="chevron-down" size={14} color="muted" />
-    </Pressable>
-  );
-}
 
 export function DayPage() {
   const { t } = useTranslation('calendar');

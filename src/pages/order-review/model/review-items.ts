@@ -1,10 +1,18 @@
-import { getOrderValues, type Capture, type IndexedOrder, type Order } from '@/entities/capture';
+import {
+  getOrderValues,
+  type Capture,
+  type IndexedOrder,
+  type Order,
+  type OrderOutcome,
+} from '@/entities/capture';
 import { getCommissionUpdate, type Sources } from '@/entities/source';
 import type { Trip, TripInput } from '@/entities/trip';
 import {
   findDuplicateTrip,
   findTargetTrips,
   getTripUpdate,
+  isRepeatedShift,
+  listPossibleTrips,
   type MatchContext,
 } from '@/features/order-matching';
 import { toTripInput } from '@/features/save-trip';
@@ -18,10 +26,12 @@ export type MatchedItem = IndexedOrder & {
   trip: Trip;
   current: TripInput;
   update: Partial<TripInput>;
-  candidates: Trip[];
+  /** The trips that the driver can choose from. */
+  choices: Trip[];
 };
 
-export type UnmatchedItem = IndexedOrder & { kind: 'unmatched'; candidates: Trip[] };
+/** `matchCount` is 0 when `choices` are only the trips that the message does not rule out. */
+export type UnmatchedItem = IndexedOrder & { kind: 'unmatched'; choices: Trip[]; matchCount: number };
 
 export type ReviewItem = NewItem | MatchedItem | UnmatchedItem;
 
@@ -52,25 +62,39 @@ export function createReviewItem(
   const defaultTrip = isRepeatedCancellation
     ? findTargetTrips(order.matchFields, capture.capturedAt, context, ['cancelled']).match
     : match;
-  const trip = chosenTripId ? candidates.find(({ id }) => id === chosenTripId) : defaultTrip;
-  if (!trip) return { ...indexedOrder, kind: 'unmatched', candidates };
+  const choices =
+    candidates.length > 0 ? candidates : listPossibleTrips(order.matchFields, capture.capturedAt, context);
+  const trip = chosenTripId ? choices.find(({ id }) => id === chosenTripId) : defaultTrip;
+  if (!trip) return { ...indexedOrder, kind: 'unmatched', choices, matchCount: candidates.length };
 
   const current = toTripInput(trip, resolveMergedRecord(context.passengers, trip.passengerId));
-  const matched = { ...indexedOrder, trip, current, candidates };
+  const matched = { ...indexedOrder, trip, current, choices };
   return order.intent === 'cancel'
     ? { ...matched, kind: 'cancellation', update: trip.status === 'cancelled' ? {} : { status: 'cancelled' } }
     : { ...matched, kind: 'change', update: getChangeUpdate(current, order, context.sources) };
 }
 
-/** Whether the calendar already holds what the order says. */
-export function isAlreadySaved(item: ReviewItem): boolean {
-  if (item.kind === 'new') return item.duplicate !== undefined;
-  return item.kind !== 'unmatched' && Object.keys(item.update).length === 0;
+/** Whether the trip of a change or a cancellation needs no update. */
+export function isUpToDate({ update }: MatchedItem): boolean {
+  return Object.keys(update).length === 0;
 }
 
-/** A duplicate can be ticked, since two bookings can look alike. */
+/** Whether the calendar appears to hold what the order says. Such an item starts unticked. */
+export function isAlreadySaved(item: ReviewItem): boolean {
+  if (item.kind === 'new') return item.duplicate !== undefined;
+  return item.kind !== 'unmatched' && (isUpToDate(item) || isRepeatedShift(item.current, item.order));
+}
+
+/** A duplicate or a repeated shift can be ticked, since two bookings or two delays can look alike. */
 export function isSelectable(item: ReviewItem): boolean {
-  return item.kind === 'new' || (item.kind !== 'unmatched' && !isAlreadySaved(item));
+  return item.kind === 'new' || (item.kind !== 'unmatched' && !isUpToDate(item));
+}
+
+export function assignOutcome(
+  items: readonly ReviewItem[],
+  outcome: OrderOutcome,
+): Record<number, OrderOutcome> {
+  return Object.fromEntries(items.map(({ orderIndex }) => [orderIndex, outcome]));
 }
 
 /** Turns a change that found no trip into a new order: what identified the trip, then the new values. */

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { listWaitingOrders, useCapture } from '@/entities/capture';
 import { usePassengers } from '@/entities/passenger';
@@ -51,14 +51,20 @@ export function useOrderReview(captureId: string) {
     isSelected: isSelectable(item) && (selectionByOrderIndex[item.orderIndex] ?? !isAlreadySaved(item)),
   }));
 
-  const setSelected = useCallback((orderIndexes: readonly number[], isSelected: boolean) => {
-    const updates = Object.fromEntries(orderIndexes.map((orderIndex) => [orderIndex, isSelected]));
+  function setSelected(targetItems: readonly ReviewItem[], isSelected: boolean): void {
+    const updates = Object.fromEntries(targetItems.map(({ orderIndex }) => [orderIndex, isSelected]));
     setSelectionByOrderIndex((current) => ({ ...current, ...updates }));
-  }, []);
+  }
+
+  /** Unticks every row, or if none is ticked, restores the initial ticks. */
+  function toggleAll(): void {
+    if (rows.some(({ isSelected }) => isSelected)) setSelected(items, false);
+    else setSelectionByOrderIndex({});
+  }
 
   function chooseTrip(orderIndex: number, tripId: string): void {
     setTripIdByOrderIndex((current) => ({ ...current, [orderIndex]: tripId }));
   }
 
-  return { capture, rows, setSelected, chooseTrip };
+  return { capture, items, rows, setSelected, toggleAll, chooseTrip };
 }

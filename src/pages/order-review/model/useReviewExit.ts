@@ -8,8 +8,11 @@ import { useAppNavigation } from '@/shared/navigation';
 import { useLocalStore } from '@/shared/storage';
 import { showErrorToast, showToast, useConfirm } from '@/shared/ui';
 
-import { isAlreadySaved, type ReviewItem } from './review-items';
-import { assignOutcome } from './useReviewSave';
+import { assignOutcome, isAlreadySaved, type ReviewItem } from './review-items';
+
+function countUnsavedItems(items: readonly ReviewItem[]): number {
+  return items.filter((item) => !isAlreadySaved(item)).length;
+}
 
 /** Leaving keeps the unsaved orders in Drafts and says so. They go only when the driver discards them. */
 export function useReviewExit(captureId: string, items: readonly ReviewItem[]) {
@@ -33,7 +36,7 @@ export function useReviewExit(captureId: string, items: readonly ReviewItem[]) {
 
   const handleLeave = useEffectEvent(() => {
     const waitingItems = listWaitingItems();
-    const count = waitingItems.filter((item) => !isAlreadySaved(item)).length;
+    const count = countUnsavedItems(waitingItems);
     if (count > 0 && !wasAskedRef.current)
       showToast({ message: t('keptToast', { count }), icon: 'document-text' });
     if (count === 0 && waitingItems.length > 0) dismissItems(waitingItems).catch(crashReporting.captureError);
@@ -43,7 +46,7 @@ export function useReviewExit(captureId: string, items: readonly ReviewItem[]) {
   /** Asks about the orders that are still unsaved, then leaves. */
   async function finishReview(): Promise<void> {
     const waitingItems = listWaitingItems();
-    const count = waitingItems.filter((item) => !isAlreadySaved(item)).length;
+    const count = countUnsavedItems(waitingItems);
     const isDiscarded =
       count > 0 &&
       (await confirm({

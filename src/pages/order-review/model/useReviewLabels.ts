@@ -23,8 +23,15 @@ export function useReviewLabels() {
     return t(isConfirming ? 'saveAndConfirm' : 'save', { items: formatCounts(items, 'tripCount') });
   }
 
+  /** "Change to Ms Wang’s trip" */
+  function formatCardTitle({ order }: ReviewItem, passengerName: string | null | undefined): string {
+    const kind = order.intent === 'cancel' ? 'cancellation' : 'change';
+    return passengerName ? t(`${kind}.named`, { name: passengerName }) : t(`${kind}.unnamed`);
+  }
+
   return {
     formatTitle: (items: readonly ReviewItem[]) => formatCounts(items, 'orderCount') || t('title'),
     formatSaveLabel,
+    formatCardTitle,
   };
 }

@@ -1,4 +1,4 @@
-import { setOrderOutcomes, type OrderOutcome } from '@/entities/capture';
+import { setOrderOutcomes } from '@/entities/capture';
 import { useSettings } from '@/entities/settings';
 import {
   isActiveConflict,
@@ -14,16 +14,9 @@ import { useTranslation } from '@/shared/i18n';
 import { useLocalStore, type LocalStore } from '@/shared/storage';
 import { showErrorToast, showToast, useConfirm } from '@/shared/ui';
 
-import { isAlreadySaved, type ReviewItem } from './review-items';
+import { assignOutcome, isAlreadySaved, type ReviewItem } from './review-items';
 import { planEdit, type PlannedEdit } from './review-plan';
 import type { ReviewRow } from './useOrderReview';
-
-export function assignOutcome(
-  items: readonly ReviewItem[],
-  outcome: OrderOutcome,
-): Record<number, OrderOutcome> {
-  return Object.fromEntries(items.map(({ orderIndex }) => [orderIndex, outcome]));
-}
 
 /** For each edit, the connections of its trip before and after the save. */
 function listConnectionChanges(store: LocalStore, edits: readonly PlannedEdit[]) {

@@ -1,8 +1,10 @@
 import { usePhoneFormatter } from '@/entities/passenger';
 import { useMoneyFormatter } from '@/entities/settings';
-import type { TripFields, TripInput } from '@/entities/trip';
+import type { TripInput } from '@/entities/trip';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { toDayKey } from '@/shared/lib/time';
+
+import { usePickupFormatter } from './usePickupFormatter';
 
 const SHOWN_FIELDS = [
   'flightAt',
@@ -40,19 +42,13 @@ export interface ValueChange {
   newText: string;
 }
 
-export function useValueFormatters() {
+/** Returns a function that lists each value that `update` alters, as the driver reads it before and after. */
+export function useValueChanges(): (current: TripInput, update: Partial<TripInput>) => ValueChange[] {
   const { t } = useTranslation(['orderReview', 'trip']);
   const { formatDay, formatTime, formatDayTime } = useFormatters();
   const formatMoney = useMoneyFormatter();
   const formatPhone = usePhoneFormatter();
-
-  function formatWhen({
-    pickupAt,
-    pickupDate,
-  }: Partial<Pick<TripFields, 'pickupAt' | 'pickupDate'>>): string | null {
-    if (pickupAt) return formatDayTime(pickupAt);
-    return pickupDate ? formatDay(pickupDate) : null;
-  }
+  const formatPickup = usePickupFormatter();
 
   function formatValue(trip: TripInput, field: ShownField): string | null {
     const value = trip[field];
@@ -76,11 +72,10 @@ export function useValueFormatters() {
       const prefix = formatDay(toDayKey(next.pickupAt));
       return { field, prefix, oldText: formatTime(current.pickupAt), newText: formatTime(next.pickupAt) };
     }
-    return { field, prefix: null, oldText: formatWhen(current), newText: formatWhen(next) ?? '' };
+    return { field, prefix: null, oldText: formatPickup(current), newText: formatPickup(next) ?? '' };
   }
 
-  /** Each value that `update` alters, as the driver reads it before and after. */
-  function listValueChanges(current: TripInput, update: Partial<TripInput>): ValueChange[] {
+  return (current, update) => {
     const next = { ...current, ...update };
     const changes = SHOWN_FIELDS.filter((field) => field in update).map((field): ValueChange => ({
       field,
@@ -90,7 +85,5 @@ export function useValueFormatters() {
     }));
     if ('pickupAt' in update || 'pickupDate' in update) changes.unshift(getPickupChange(current, next));
     return changes.filter(({ oldText, newText }) => oldText !== newText);
-  }
-
-  return { formatWhen, listValueChanges };
+  };
 }

@@ -5,8 +5,11 @@ import { useTranslation } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib/text';
 import { Badge, Button, Text } from '@/shared/ui';
 
-import { isAlreadySaved, type MatchedItem } from '../model/review-items';
-import { useValueFormatters, type ValueChange } from '../model/useValueFormatters';
+import { isAlreadySaved, isUpToDate, type MatchedItem } from '../model/review-items';
+import { usePickupFormatter } from '../model/usePickupFormatter';
+import { useReviewLabels } from '../model/useReviewLabels';
+import { useValueChanges, type ValueChange } from '../model/useValueChanges';
+import { HintBadge } from './HintBadge';
 import { BadgeRow, ReviewCardFrame, type Selection } from './ReviewCardFrame';
 import { VerdictBadge } from './VerdictBadge';
 
@@ -35,6 +38,23 @@ function ChangeLine({ change: { field, prefix, oldText, newText } }: { change: V
   );
 }
 
+function OutcomeBadges({
+  item,
+  trip,
+  selectedTrips,
+}: Pick<MatchedOrderCardProps, 'item' | 'trip' | 'selectedTrips'>) {
+  const { t } = useTranslation('orderReview');
+  if (isUpToDate(item)) return <Badge icon="copy" label={t(`${item.kind}.upToDate`)} />;
+  if (item.kind === 'cancellation')
+    return <Badge tone="danger" icon="close-circle" label={t('cancellation.badge')} />;
+  return (
+    <>
+      {isAlreadySaved(item) && <Badge icon="copy" label={t('change.repeated')} />}
+      {trip.pickupAt !== null && <VerdictBadge isChange trip={trip} selectedTrips={selectedTrips} />}
+    </>
+  );
+}
+
 export function MatchedOrderCard({
   item,
   trip,
@@ -45,17 +65,17 @@ export function MatchedOrderCard({
   onAddFee,
 }: MatchedOrderCardProps) {
   const { t } = useTranslation('orderReview');
-  const { formatWhen, listValueChanges } = useValueFormatters();
+  const { formatCardTitle } = useReviewLabels();
+  const listValueChanges = useValueChanges();
+  const formatPickup = usePickupFormatter();
   const formatRoute = useRouteFormatter();
-  const { kind, current, update, order, candidates } = item;
-  const title = current.passengerName
-    ? t(`${kind}.named`, { name: current.passengerName })
-    : t(`${kind}.unnamed`);
+  const { kind, current, update, order, choices } = item;
+  const title = formatCardTitle(item, current.passengerName);
   const changes = listValueChanges(current, update);
-  const isUpToDate = isAlreadySaved(item);
   const isCancellation = kind === 'cancellation';
-  const canAddFee = isCancellation && !isUpToDate;
-  const hasOtherTrips = candidates.length > 1;
+  const canAddFee = isCancellation && !isUpToDate(item);
+  const hasOtherTrips = choices.some(({ id }) => id !== trip.id);
+  // What the parser inferred, such as the day, comes from the trip instead.
   const hintCount = changes.filter(
     ({ field }) => (order.hints[field]?.reasonCode ?? 'inferred') !== 'inferred',
   ).length;
@@ -63,7 +83,7 @@ export function MatchedOrderCard({
   return (
     <ReviewCardFrame
       label={title}
-      selection={isUpToDate ? undefined : selection}
+      selection={isUpToDate(item) ? undefined : selection}
       onPress={onPress}
       actions={
         (canAddFee || hasOtherTrips) && (
@@ -78,25 +98,17 @@ export function MatchedOrderCard({
       {changes.map((change) => (
         <ChangeLine key={change.field} change={change} />
       ))}
-      {isCancellation && <Text className="line-through">{formatWhen(current) ?? t('noDate')}</Text>}
+      {isCancellation && <Text className="line-through">{formatPickup(current) ?? t('noDate')}</Text>}
       <Text variant="footnote" color="muted">
         {joinParts([
-          !isCancellation && changes[0]?.field !== 'pickupAt' && formatWhen(current),
+          !isCancellation && changes[0]?.field !== 'pickupAt' && formatPickup(current),
           formatRoute(current),
           current.flightNo,
         ])}
       </Text>
       <BadgeRow>
-        {isCancellation && !isUpToDate && (
-          <Badge tone="danger" icon="close-circle" label={t('cancellation.badge')} />
-        )}
-        {isUpToDate && <Badge icon="copy" label={t(`${kind}.upToDate`)} />}
-        {!isCancellation && !isUpToDate && trip.pickupAt !== null && (
-          <VerdictBadge isChange trip={trip} selectedTrips={selectedTrips} />
-        )}
-        {hintCount > 0 && (
-          <Badge tone="warning" icon="alert-circle" label={t('toCheck', { count: hintCount })} />
-        )}
+        <OutcomeBadges item={item} trip={trip} selectedTrips={selectedTrips} />
+        <HintBadge count={hintCount} />
       </BadgeRow>
     </ReviewCardFrame>
   );

@@ -8,7 +8,8 @@ import { joinParts } from '@/shared/lib/text';
 import { Badge, Text } from '@/shared/ui';
 
 import type { NewItem } from '../model/review-items';
-import { useValueFormatters } from '../model/useValueFormatters';
+import { usePickupFormatter } from '../model/usePickupFormatter';
+import { HintBadge } from './HintBadge';
 import { BadgeRow, ReviewCardFrame, type Selection } from './ReviewCardFrame';
 import { VerdictBadge } from './VerdictBadge';
 
@@ -23,11 +24,10 @@ interface NewOrderCardProps {
 export function NewOrderCard({ item, trip, selectedTrips, selection, onPress }: NewOrderCardProps) {
   const { t } = useTranslation(['orderReview', 'trip']);
   const { formatTime } = useFormatters();
-  const { formatWhen } = useValueFormatters();
+  const formatPickup = usePickupFormatter();
   const formatRoute = useRouteFormatter();
   const { duplicate, values, order } = item;
-  const when = formatWhen(trip) ?? t('noDate');
-  const hintCount = Object.keys(getOpenHints(order)).length;
+  const pickupText = formatPickup(trip) ?? t('noDate');
   const summary = joinParts([
     trip.direction === 'charter' && t('trip:direction.charter'),
     trip.vehicleType,
@@ -38,10 +38,10 @@ export function NewOrderCard({ item, trip, selectedTrips, selection, onPress }: 
   ]);
 
   return (
-    <ReviewCardFrame label={`${when}, ${formatRoute(trip)}`} selection={selection} onPress={onPress}>
+    <ReviewCardFrame label={`${pickupText}, ${formatRoute(trip)}`} selection={selection} onPress={onPress}>
       <View className="flex-row gap-3">
         <Text weight="bold" className="flex-1">
-          {when}
+          {pickupText}
         </Text>
         {trip.fare !== null && <Text weight="semibold">{formatAmount(trip.fare)}</Text>}
       </View>
@@ -66,9 +66,7 @@ export function NewOrderCard({ item, trip, selectedTrips, selection, onPress }: 
           <VerdictBadge trip={trip} selectedTrips={selectedTrips} />
         )}
         <MissingInfoBadge fields={listMissingRequiredFields(trip)} />
-        {hintCount > 0 && !duplicate && (
-          <Badge tone="warning" icon="alert-circle" label={t('toCheck', { count: hintCount })} />
-        )}
+        {!duplicate && <HintBadge count={Object.keys(getOpenHints(order)).length} />}
       </BadgeRow>
     </ReviewCardFrame>
   );

@@ -65,12 +65,18 @@ describe('verdicts', () => {
 });
 
 describe('saving', () => {
-  it('saves the ticked orders with their estimates in one commit', async () => {
-    const { store, listTrips } = await renderReview([buildNewOrder('10:00'), buildNewOrder('14:00')]);
-    const commit = jest.spyOn(store, 'commit');
+  it('saves the ticked orders with their estimates', async () => {
+    const { listTrips } = await renderReview([buildNewOrder('10:00'), buildNewOrder('14:00')]);
     await press('Save and confirm 2 trips');
     const savedTrip = { estKm: 40, estDurationMin: 30, captureId: 'capture' };
     await waitFor(() => expect(listTrips()).toMatchObject([savedTrip, savedTrip]));
+  });
+
+  it('saves all orders in one commit', async () => {
+    const { store, listTrips } = await renderReview([buildNewOrder('10:00'), buildNewOrder('14:00')]);
+    const commit = jest.spyOn(store, 'commit');
+    await press('Save and confirm 2 trips');
+    await waitFor(() => expect(listTrips()).toHaveLength(2));
     expect(commit).toHaveBeenCalledTimes(1);
   });
 
@@ -95,6 +101,13 @@ describe('saving', () => {
     await press('Save and confirm 1 trip');
     expect(await screen.findByText('1 trip has a conflict')).toBeOnTheScreen();
     expect(listTrips()).toHaveLength(1);
+  });
+
+  it('ticks every order again after Untick all', async () => {
+    await renderReview(['06:00', '09:00', '12:00', '15:00', '18:00'].map((time) => buildNewOrder(time)));
+    await press('Untick all');
+    await press('Tick all');
+    expect(screen.getByRole('button', { name: 'Save and confirm 5 trips' })).toBeOnTheScreen();
   });
 
   it('keeps an unticked order in Drafts', async () => {
@@ -126,10 +139,42 @@ describe('changes and cancellations', () => {
   });
   const cancellation = buildOrder({ intent: 'cancel', matchFields: WANG });
 
-  it('shows the old and the new value, and changes nothing before the tap', async () => {
-    const { listTrips } = await renderReview([change], [WANG_TRIP]);
+  it('shows the old and the new value', async () => {
+    await renderReview([change], [WANG_TRIP]);
     expect(await screen.findByText('Fri 15 Jan  08:00 → 07:30')).toBeOnTheScreen();
+  });
+
+  it('changes nothing before the tap', async () => {
+    const { listTrips } = await renderReview([change], [WANG_TRIP]);
+    await screen.findByRole('button', { name: 'Apply change' });
     expect(listTrips()).toMatchObject([{ pickupAt: toInstant('08:00') }]);
+  });
+
+  describe('a message that only shifts the time', () => {
+    const shift = buildOrder({
+      intent: 'update',
+      matchFields: WANG,
+      fields: { orderText: 'Ms Wang one hour later' },
+      timeShift: { field: 'pickupAt', minutes: 60 },
+    });
+
+    it('shows the old and the new time', async () => {
+      await renderReview([shift], [WANG_TRIP]);
+      expect(await screen.findByText('Fri 15 Jan  08:00 → 09:00')).toBeOnTheScreen();
+    });
+
+    it('starts unticked when the trip already holds it', async () => {
+      await renderReview([shift], [{ ...WANG_TRIP, orderText: 'the order\nMs Wang one hour later' }]);
+      expect(screen.getByRole('checkbox', { name: 'Change to Ms Wang’s trip' })).not.toBeChecked();
+    });
+
+    it('moves the trip that the driver chooses when it names none', async () => {
+      const { listTrips } = await renderReview([{ ...shift, matchFields: {} }], [WANG_TRIP]);
+      await press('Choose the trip');
+      await userEvent.press(screen.getByRole('radio', { name: /08:00/ }));
+      await press('Apply change');
+      await waitFor(() => expect(listTrips()).toMatchObject([{ pickupAt: toInstant('09:00') }]));
+    });
   });
 
   it('keeps the duration of a moved trip', async () => {

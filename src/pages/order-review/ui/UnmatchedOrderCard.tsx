@@ -3,7 +3,8 @@ import { joinParts } from '@/shared/lib/text';
 import { Badge, Button, Text } from '@/shared/ui';
 
 import type { UnmatchedItem } from '../model/review-items';
-import { useValueFormatters } from '../model/useValueFormatters';
+import { usePickupFormatter } from '../model/usePickupFormatter';
+import { useReviewLabels } from '../model/useReviewLabels';
 import { BadgeRow, ReviewCardFrame } from './ReviewCardFrame';
 
 interface UnmatchedOrderCardProps {
@@ -12,24 +13,18 @@ interface UnmatchedOrderCardProps {
   onAddAsNew: () => unknown;
 }
 
-export function UnmatchedOrderCard({
-  item: { order, candidates },
-  onChooseTrip,
-  onAddAsNew,
-}: UnmatchedOrderCardProps) {
+export function UnmatchedOrderCard({ item, onChooseTrip, onAddAsNew }: UnmatchedOrderCardProps) {
   const { t } = useTranslation('orderReview');
-  const { formatWhen } = useValueFormatters();
-  const { matchFields, fields, intent } = order;
-  const kind = intent === 'cancel' ? 'cancellation' : 'change';
-  const title = matchFields.passengerName
-    ? t(`${kind}.named`, { name: matchFields.passengerName })
-    : t(`${kind}.unnamed`);
-  const summary = joinParts([formatWhen(matchFields), matchFields.flightNo]);
-  const count = candidates.length;
-  const action =
-    count > 0
-      ? { label: t('chooseTrip'), onPress: onChooseTrip }
-      : { label: t('addAsNew'), onPress: onAddAsNew };
+  const { formatCardTitle } = useReviewLabels();
+  const formatPickup = usePickupFormatter();
+  const { order, choices, matchCount } = item;
+  const { matchFields, fields } = order;
+  const title = formatCardTitle(item, matchFields.passengerName);
+  const summary = joinParts([formatPickup(matchFields), matchFields.flightNo]);
+  const hasChoices = choices.length > 0;
+  const action = hasChoices
+    ? { label: t('chooseTrip'), onPress: onChooseTrip }
+    : { label: t('addAsNew'), onPress: onAddAsNew };
 
   return (
     <ReviewCardFrame
@@ -48,7 +43,11 @@ export function UnmatchedOrderCard({
         <Badge
           tone="warning"
           icon="search"
-          label={count > 0 ? t('candidateCount', { count }) : t('noMatch')}
+          label={
+            matchCount > 0
+              ? t('candidateCount', { count: matchCount })
+              : t(hasChoices ? 'unknownTrip' : 'noMatch')
+          }
         />
       </BadgeRow>
     </ReviewCardFrame>

@@ -42,6 +42,7 @@ export const orderReview = defineNamespace({
       named: 'Change to {{name}}’s trip',
       unnamed: 'Change to a trip',
       upToDate: 'Already up to date',
+      repeated: 'Already applied once',
     },
     cancellation: {
       named: 'Cancel {{name}}’s trip',
@@ -81,6 +82,7 @@ export const orderReview = defineNamespace({
     candidateCount_one: '{{count}} trip matches',
     candidateCount_other: '{{count}} trips match',
     noMatch: 'No open trip matches',
+    unknownTrip: 'Not clear which trip',
     chooseTrip: 'Choose the trip',
     otherTrip: 'Not this trip?',
     whichTrip: 'Which trip is this about?',
@@ -138,7 +140,12 @@ export const orderReview = defineNamespace({
       savedTrip: '{{time}} 的行程',
       otherOrder: '{{time}} 的訂單',
     },
-    change: { named: '{{name}}的行程異動', unnamed: '行程異動', upToDate: '行程已是最新' },
+    change: {
+      named: '{{name}}的行程異動',
+      unnamed: '行程異動',
+      upToDate: '行程已是最新',
+      repeated: '已套用過一次',
+    },
     cancellation: {
       named: '取消{{name}}的行程',
       unnamed: '取消行程',
@@ -176,6 +183,7 @@ export const orderReview = defineNamespace({
     },
     candidateCount: '有 {{count}} 趟可能符合',
     noMatch: '找不到符合的行程',
+    unknownTrip: '看不出是哪一趟',
     chooseTrip: '選擇行程',
     otherTrip: '不是這一趟？',
     whichTrip: '這則訊息是指哪一趟？',

@@ -28,7 +28,7 @@ interface TripCardProps {
   conflict?: ConflictKind;
   /** For lists that span several days. */
   isDayShown?: boolean;
-  /** Replaces the start of the summary line, such as "leave by 04:20". */
+  /** Joins the summary line, such as "leave by 04:20". */
   note?: string;
 }
 

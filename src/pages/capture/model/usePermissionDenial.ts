@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useDeviceServices, type ImageSource } from '@/shared/device';
 
-type PermissionName = ImageSource | 'microphone';
+export type PermissionName = ImageSource | 'microphone';
 
 /** Checks again when the app returns to the foreground, as it does from the system's Settings. */
 export function usePermissionDenial(name: PermissionName): { isDenied: boolean; markDenied: () => void } {

@@ -2,19 +2,11 @@ import { View } from 'react-native';
 
 import { useDeviceServices, type ImageSource, type LocalFile } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
-import {
-  ActionTile,
-  Banner,
-  Button,
-  Card,
-  EmptyState,
-  IconButton,
-  PrivateImage,
-  showErrorToast,
-} from '@/shared/ui';
+import { ActionTile, Button, Card, EmptyState, IconButton, PrivateImage, showErrorToast } from '@/shared/ui';
 
 import { usePanelHeight } from '../model/usePanelHeight';
 import { usePermissionDenial } from '../model/usePermissionDenial';
+import { DenialBanner } from './DenialBanner';
 
 const IMAGE_SOURCES = ['gallery', 'camera'] as const;
 
@@ -24,8 +16,8 @@ interface PhotoPanelProps {
 }
 
 export function PhotoPanel({ image, onChange }: PhotoPanelProps) {
-  const { t } = useTranslation(['capture', 'common']);
-  const { imagePicker, clipboard, links } = useDeviceServices();
+  const { t } = useTranslation('capture');
+  const { imagePicker, clipboard } = useDeviceServices();
   const height = usePanelHeight();
   const denials = { camera: usePermissionDenial('camera'), gallery: usePermissionDenial('gallery') };
 
@@ -46,14 +38,7 @@ export function PhotoPanel({ image, onChange }: PhotoPanelProps) {
   return (
     <>
       {IMAGE_SOURCES.filter((source) => denials[source].isDenied).map((source) => (
-        <Banner
-          key={source}
-          tone="warning"
-          icon="lock-closed"
-          title={t(`denied.${source}.title`)}
-          message={t(`denied.${source}.message`)}
-          action={{ label: t('common:openSettings'), onPress: links.openAppSettings }}
-        />
+        <DenialBanner key={source} permission={source} />
       ))}
       {image ? (
         <>

@@ -5,6 +5,7 @@ import { Button, EmptyState, showErrorToast, useConfirm } from '@/shared/ui';
 import type { AudioClip } from '../model/useCaptureInputs';
 import type { Recording } from '../model/useRecording';
 import { ClipCard } from './ClipCard';
+import { DenialBanner } from './DenialBanner';
 import { RecorderCard } from './RecorderCard';
 
 interface VoicePanelProps {
@@ -62,6 +63,7 @@ export function VoicePanel({ clip, recording, onChange }: VoicePanelProps) {
 
   return (
     <>
+      {clip && recording.isDenied && <DenialBanner permission="microphone" />}
       {renderBody()}
       <Button
         variant="secondary"

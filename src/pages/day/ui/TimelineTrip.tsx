@@ -8,7 +8,6 @@ import {
   isTripOver,
   listMissingFields,
   useEndTimeFormatter,
-  useRouteFormatter,
   useToleranceFormatter,
   type ConflictKind,
   type DelayTolerance,
@@ -33,7 +32,6 @@ interface TimelineTripProps {
 function useBlockText({ block: { trip, start, end }, conflict, tolerance }: TimelineTripProps) {
   const { t } = useTranslation(['calendar', 'trip']);
   const { formatTime, formatShortDay, formatDayTime } = useFormatters();
-  const formatRoute = useRouteFormatter();
   const formatEndTime = useEndTimeFormatter();
   const formatTolerance = useToleranceFormatter();
   const passenger = usePassenger(trip.passengerId);
@@ -41,12 +39,16 @@ function useBlockText({ block: { trip, start, end }, conflict, tolerance }: Time
   const isContinued = trip.pickupAt < start;
   const endsOnOtherDay = toDayKey(getEndAt(trip)) !== toDayKey(start);
   const isEndShown = isContinued || endsOnOtherDay || end - start >= TALL_BLOCK_MS;
-  const route = joinParts([trip.direction === 'charter' && t('trip:direction.charter'), formatRoute(trip)]);
+  const origin = joinParts([
+    trip.direction === 'charter' && t('trip:direction.charter'),
+    trip.originText ?? t('trip:unknownOrigin'),
+  ]);
 
   return {
-    title: isContinued
-      ? joinParts([t('day.since', { day: formatShortDay(trip.pickupAt) }), route])
-      : `${formatTime(trip.pickupAt)} ${route}`,
+    departure: isContinued
+      ? joinParts([t('day.since', { day: formatShortDay(trip.pickupAt) }), origin])
+      : `${formatTime(trip.pickupAt)} ${origin}`,
+    arrival: `→ ${trip.destText ?? t('trip:unknownDestination')}`,
     detail: joinParts([
       conflict && t(`trip:conflict.${conflict}`),
       trip.status === 'pending' && t('trip:status.pending'),
@@ -63,10 +65,16 @@ function useBlockText({ block: { trip, start, end }, conflict, tolerance }: Time
 export function TimelineTrip(props: TimelineTripProps) {
   const { block, conflict } = props;
   const navigation = useAppNavigation();
-  const { title, detail } = useBlockText(props);
+  const { departure, arrival, detail } = useBlockText(props);
   const restingTone: Tone = isTripOver(block.trip, useNow()) ? 'neutral' : 'accent';
   const tone = conflict ? CONFLICT_STYLES[conflict].tone : restingTone;
   const durationMs = block.end - block.start;
+  const hasTwoTitleLines = durationMs >= HOUR_MS;
+  const titleProps = {
+    variant: 'label',
+    color: tone === 'neutral' ? 'secondary' : TONE_COLORS[tone],
+    numberOfLines: 1,
+  } as const;
 
   return (
     <Pressable
@@ -78,14 +86,17 @@ export function TimelineTrip(props: TimelineTripProps) {
       )}
     >
       <View className="flex-row gap-1">
-        <Text
-          variant="label"
-          color={tone === 'neutral' ? 'secondary' : TONE_COLORS[tone]}
-          numberOfLines={durationMs >= HOUR_MS ? 2 : 1}
-          className="flex-1"
-        >
-          {title}
-        </Text>
+        <View className={clsx('flex-1 flex-row gap-x-1', hasTwoTitleLines && 'flex-wrap')}>
+          <Text {...titleProps} className="shrink">
+            {departure}
+          </Text>
+          {/* On one line the origin is shortened first, so that it cannot hide the destination. */}
+          {(hasTwoTitleLines || block.columnCount === 1) && (
+            <Text {...titleProps} className={hasTwoTitleLines ? 'max-w-full' : 'max-w-[45%]'}>
+              {arrival}
+            </Text>
+          )}
+        </View>
         {conflict && <Icon name={CONFLICT_STYLES[conflict].icon} size={15} color={TONE_COLORS[tone]} />}
       </View>
       <Text variant="caption" color="secondary" numberOfLines={durationMs >= TALL_BLOCK_MS ? 2 : 1}>

@@ -229,6 +229,12 @@ describe('changes and cancellations', () => {
     expect(screen.getByText('Already cancelled')).toBeOnTheScreen();
   });
 
+  it('does not offer to add a cancellation as a new trip', async () => {
+    await renderReview([cancellation]);
+    await screen.findByText('No open trip matches');
+    expect(screen.queryByRole('button', { name: 'Add as a new trip' })).toBeNull();
+  });
+
   it('opens a change that matches no trip as a new one', async () => {
     await renderReview([change]);
     await press('Add as a new trip');

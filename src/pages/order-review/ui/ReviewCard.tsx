@@ -45,6 +45,8 @@ export function ReviewCard({
       showErrorToast(t('saveFailed')),
     );
 
+  const onAddAsNew = item.order.intent === 'cancel' ? undefined : addAsNew;
+
   if (item.kind === 'new') {
     return (
       trip && (
@@ -62,7 +64,7 @@ export function ReviewCard({
   return (
     <>
       {item.kind === 'unmatched' ? (
-        <UnmatchedOrderCard item={item} onChooseTrip={() => setIsChoosing(true)} onAddAsNew={addAsNew} />
+        <UnmatchedOrderCard item={item} onChooseTrip={() => setIsChoosing(true)} onAddAsNew={onAddAsNew} />
       ) : (
         <MatchedOrderCard
           item={item}
@@ -79,7 +81,7 @@ export function ReviewCard({
         trips={item.choices}
         chosenTripId={trip?.id}
         onChoose={onChooseTrip}
-        onAddAsNew={addAsNew}
+        onAddAsNew={onAddAsNew}
         onClose={() => setIsChoosing(false)}
       />
     </>

@@ -14,7 +14,7 @@ interface TripChoiceSheetProps {
   trips: readonly Trip[];
   chosenTripId: string | undefined;
   onChoose: (tripId: string) => void;
-  onAddAsNew: () => unknown;
+  onAddAsNew: (() => unknown) | undefined;
   onClose: () => void;
 }
 
@@ -32,6 +32,7 @@ export function TripChoiceSheet({
   const formatPickup = usePickupFormatter();
   const formatRoute = useRouteFormatter();
   const choices = trips.slice(0, MAX_CHOICE_COUNT).map((trip): SheetAction => ({
+    icon: 'car-outline',
     label: joinParts([
       formatPickup(trip) ?? t('noDate'),
       resolveMergedRecord(passengers, trip.passengerId)?.name,
@@ -46,7 +47,9 @@ export function TripChoiceSheet({
       isOpen={isOpen}
       onClose={onClose}
       title={t('whichTrip')}
-      actions={[...choices, { icon: 'add', label: t('addAsNew'), onPress: onAddAsNew }]}
+      actions={
+        onAddAsNew ? [...choices, { icon: 'add', label: t('addAsNew'), onPress: onAddAsNew }] : choices
+      }
     />
   );
 }

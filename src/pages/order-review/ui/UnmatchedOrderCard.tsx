@@ -10,7 +10,8 @@ import { BadgeRow, ReviewCardFrame } from './ReviewCardFrame';
 interface UnmatchedOrderCardProps {
   item: UnmatchedItem;
   onChooseTrip: () => void;
-  onAddAsNew: () => unknown;
+  /** Absent for a cancellation. */
+  onAddAsNew: (() => unknown) | undefined;
 }
 
 export function UnmatchedOrderCard({ item, onChooseTrip, onAddAsNew }: UnmatchedOrderCardProps) {
@@ -24,13 +25,13 @@ export function UnmatchedOrderCard({ item, onChooseTrip, onAddAsNew }: Unmatched
   const hasChoices = choices.length > 0;
   const action = hasChoices
     ? { label: t('chooseTrip'), onPress: onChooseTrip }
-    : { label: t('addAsNew'), onPress: onAddAsNew };
+    : onAddAsNew && { label: t('addAsNew'), onPress: onAddAsNew };
 
   return (
     <ReviewCardFrame
       label={title}
       icon="help-circle-outline"
-      actions={<Button variant="soft" size="small" {...action} className="mb-3.5" />}
+      actions={action && <Button variant="soft" size="small" {...action} className="mb-3.5" />}
     >
       <Text weight="bold">{title}</Text>
       {summary !== '' && <Text>{summary}</Text>}

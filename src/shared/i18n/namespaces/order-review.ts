@@ -3,14 +3,15 @@ import { defineNamespace } from '../define-namespace';
 export const orderReview = defineNamespace({
   en: {
     title: 'Orders',
-    orderCount_one: '{{count}} order',
-    orderCount_other: '{{count}} orders',
-    tripCount_one: '{{count}} trip',
-    tripCount_other: '{{count}} trips',
-    changeCount_one: '{{count}} change',
-    changeCount_other: '{{count}} changes',
-    cancellationCount_one: '{{count}} cancellation',
-    cancellationCount_other: '{{count}} cancellations',
+    // The no-break spaces keep each count with its noun when a title or a button wraps.
+    orderCount_one: '{{count}}\u00a0order',
+    orderCount_other: '{{count}}\u00a0orders',
+    tripCount_one: '{{count}}\u00a0trip',
+    tripCount_other: '{{count}}\u00a0trips',
+    changeCount_one: '{{count}}\u00a0change',
+    changeCount_other: '{{count}}\u00a0changes',
+    cancellationCount_one: '{{count}}\u00a0cancellation',
+    cancellationCount_other: '{{count}}\u00a0cancellations',
     twoParts: '{{first}} and {{second}}',
     threeParts: '{{first}}, {{second}} and {{third}}',
     originalMessage: 'original message',

@@ -1,7 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 
+import tokens from './src/shared/ui/theme/tokens.json';
+
 const BUNDLE_ID = 'app.landside.driver';
-const BRAND_COLOR = '#1659C9';
+const BRAND_COLOR = tokens.colors.light.accent;
 
 const IOS_PERMISSION_TEXTS = {
   en: {
@@ -16,14 +18,52 @@ const IOS_PERMISSION_TEXTS = {
   },
 };
 
+/** Libraries declare these, and Gradle would merge them into the app's manifest. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // Push messages and install tracking, from the dependencies of expo-notifications.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Launcher badge counts, from ShortcutBadger in expo-notifications.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const plugins: ExpoConfig['plugins'] = [
   './plugins/with-release-environment-check',
-  // Mods run in reverse order, so this precedes expo-notifications to undo its entitlement.
+  ['./plugins/with-android-accent-color', { light: BRAND_COLOR, dark: tokens.colors.dark.accent }],
+  // Mods run in reverse order, so these two precede the plugins whose output they change.
   './plugins/without-push-entitlement',
+  './plugins/with-share-extension-name',
   'expo-apple-authentication',
   ['expo-audio', { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
   'expo-image-picker',
-  ['expo-localization', { supportedLocales: Object.keys(IOS_PERMISSION_TEXTS) }],
+  [
+    'expo-localization',
+    {
+      // Android keeps only these resources, and libraries file their Traditional Chinese under zh-TW.
+      supportedLocales: { ios: Object.keys(IOS_PERMISSION_TEXTS), android: ['en', 'zh-TW'] },
+      // Otherwise a phone set to Arabic or Hebrew mirrors the English screens.
+      supportsRTL: false,
+    },
+  ],
   ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
   ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
   ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
@@ -56,6 +96,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: BRAND_COLOR,
   locales: {
     en: { ios: IOS_PERMISSION_TEXTS.en },
     'zh-Hant': { ios: IOS_PERMISSION_TEXTS['zh-Hant'] },
@@ -63,6 +104,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: BUNDLE_ID,
     usesAppleSignIn: true,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       ...IOS_PERMISSION_TEXTS.en,
@@ -76,18 +118,16 @@ const config: ExpoConfig = {
   android: {
     package: BUNDLE_ID,
     scheme: BUNDLE_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
     // Passengers' details stay out of cloud backups; the server restores them at sign-in.
     allowBackup: false,
     // Without an exact alarm, Android delivers a reminder up to an hour late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.USE_BIOMETRIC',
-      'android.permission.USE_FINGERPRINT',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins,
 };

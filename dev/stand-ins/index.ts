@@ -13,7 +13,7 @@ import { chooseFile, createBrowserFiles, downloadFile, toLocalFile } from './fil
 import { createLocalStorageStore } from './key-value-store';
 import { createSimulatedNotifications } from './notifications';
 import { installTextInputState } from './text-input-state';
-import { createRecordingServices } from './outputs';
+import { createOutputServices } from './outputs';
 import { createBrowserPermission } from './permissions';
 import { openRecordStore } from './record-store';
 import { createBrowserRecorder } from './recorder';
@@ -37,7 +37,7 @@ const socialSignIn: SocialSignIn = {
 
 export function createBrowserServices(): DeviceServices {
   installTextInputState();
-  const { links, sharing, screen, outputs, receiveShare } = createRecordingServices();
+  const { links, sharing, screen, outputs, receiveShare } = createOutputServices();
   const { notifications, controls } = createSimulatedNotifications(createBrowserPermission('notifications'));
 
   window.standIns = Object.assign(outputs, controls, {

@@ -15,7 +15,7 @@ export interface RecordedOutputs {
 /** `links.openAppSettings` records this in `openedUrls`. */
 const APP_SETTINGS_URL = 'app-settings:';
 
-export function createRecordingServices() {
+export function createOutputServices() {
   const incomingShares = createBufferedEmitter<IncomingShare>();
   const outputs: RecordedOutputs = {
     openedUrls: [],

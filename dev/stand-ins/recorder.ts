@@ -45,7 +45,7 @@ function recordStream(stream: MediaStream, { onProgress, onFinish }: RecordingLi
 export function createBrowserRecorder(): Recorder {
   const permission = createBrowserPermission('microphone');
   return {
-    ...permission,
+    getPermission: permission.getPermission,
     async startRecording(listeners) {
       if ((await permission.requestPermission()) !== 'granted') return { kind: 'denied' };
       try {

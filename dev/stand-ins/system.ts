@@ -15,7 +15,6 @@ export function getBrowserLocale(): DeviceLocale {
 }
 
 export const browserNetwork: Network = {
-  isOnline: async () => navigator.onLine,
   subscribe(listener) {
     const handleChange = () => listener(navigator.onLine);
     window.addEventListener('online', handleChange);

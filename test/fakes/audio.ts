@@ -23,7 +23,7 @@ export function createFakeRecorder(permission: Permission) {
   }
 
   const recorder: Recorder = {
-    ...permission,
+    getPermission: permission.getPermission,
     async startRecording(listeners) {
       if ((await permission.requestPermission()) !== 'granted') return { kind: 'denied' };
       activeListeners = listeners;

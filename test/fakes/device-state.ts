@@ -11,7 +11,6 @@ import { FAKE_AUDIO, FAKE_IMAGE } from './files';
 
 /** Assign to a field to arrange a test; read it to assert. */
 export interface FakeDeviceState {
-  isOnline: boolean;
   locale: DeviceLocale;
   permissions: Record<PermissionName, SimulatedPermissionState>;
   clipboardText: string;
@@ -29,7 +28,6 @@ export interface FakeDeviceState {
 
 export function createDeviceState(): FakeDeviceState {
   return {
-    isOnline: true,
     locale: {
       languageTag: 'en-TW',
       regionCode: 'TW',

@@ -4,7 +4,7 @@ import { type AppVisibility, type DeviceServices, mergeDateTimeSelection } from 
 
 import { createEmitter } from '../../dev/stand-ins/emitter';
 import { createSimulatedNotifications } from '../../dev/stand-ins/notifications';
-import { createRecordingServices } from '../../dev/stand-ins/outputs';
+import { createOutputServices } from '../../dev/stand-ins/outputs';
 import { createSimulatedPermission, type PermissionName } from '../../dev/stand-ins/permissions';
 import { createFakeAudioPlayer, createFakeRecorder } from './audio';
 import { createDeviceState, type FakeDeviceState } from './device-state';
@@ -52,7 +52,7 @@ function createInputServices(state: FakeDeviceState) {
 
 /** In-memory `DeviceServices`, plus `device`, through which a test arranges and inspects the phone. */
 export function createFakeServices() {
-  const { links, sharing, screen, outputs, receiveShare } = createRecordingServices();
+  const { links, sharing, screen, outputs, receiveShare } = createOutputServices();
   const state = Object.assign(outputs, createDeviceState());
   const networkChanges = createEmitter<boolean>();
   const visibilityChanges = createEmitter<AppVisibility>();
@@ -68,7 +68,7 @@ export function createFakeServices() {
     openRecordStore: createFakeOpenRecordStore(),
     keyValueStore: createFakeKeyValueStore(),
     secureStore: createFakeKeyValueStore(),
-    network: { isOnline: async () => state.isOnline, subscribe: networkChanges.subscribe },
+    network: { subscribe: networkChanges.subscribe },
     appLifecycle: { subscribe: visibilityChanges.subscribe },
     haptics: { play: (feedback) => void state.playedHaptics.push(feedback) },
     links,
@@ -87,10 +87,7 @@ export function createFakeServices() {
     {
       receiveShare,
       setVisibility: visibilityChanges.emit,
-      setOnline(isOnline: boolean) {
-        state.isOnline = isOnline;
-        networkChanges.emit(isOnline);
-      },
+      setOnline: networkChanges.emit,
     },
   );
 

@@ -23,3 +23,8 @@ it('rewinds at the end', () => {
   emitStatus({ didJustFinish: true, currentTime: 4, duration: 4 });
   expect(player.seekTo).toHaveBeenCalledWith(0);
 });
+
+it('leaves the audio session active for a recording that replaces the clip', () => {
+  loadClip();
+  expect(jest.mocked(createAudioPlayer).mock.lastCall?.[1]).toMatchObject({ keepAudioSessionActive: true });
+});

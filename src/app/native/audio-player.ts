@@ -1,14 +1,18 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { type AudioPlayerOptions, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import type { AudioPlayer } from '@/shared/device';
 
-const STATUS_INTERVAL_MS = 200;
+const PLAYER_OPTIONS: AudioPlayerOptions = {
+  updateInterval: 200,
+  // Otherwise iOS deactivates the audio session 100 ms after `pause`, which ends a recording begun by then.
+  keepAudioSessionActive: true,
+};
 
 export const audioPlayer: AudioPlayer = {
   load(uri, onStatus) {
     // By default, the iPhone's silent switch mutes playback.
     void setAudioModeAsync({ playsInSilentMode: true });
-    const player = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS });
+    const player = createAudioPlayer({ uri }, PLAYER_OPTIONS);
 
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
       if (status.didJustFinish) {

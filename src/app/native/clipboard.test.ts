@@ -23,3 +23,11 @@ it('reads a copied image', async () => {
   jest.mocked(getImageAsync).mockResolvedValue({ data, size: { width: 1, height: 1 } });
   expect(await clipboard.readImage()).toEqual({ uri: data });
 });
+
+it('treats an unreadable image as absent', async () => {
+  jest.mocked(hasImageAsync).mockResolvedValue(true);
+  jest
+    .mocked(getImageAsync)
+    .mockRejectedValue(new Error('App has no permission to read this clipboard item'));
+  expect(await clipboard.readImage()).toBeNull();
+});

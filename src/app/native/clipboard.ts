@@ -9,8 +9,13 @@ export const clipboard: Clipboard = {
   async readImage() {
     // Unlike a read, this check shows no paste prompt on iOS.
     if (!(await hasImageAsync())) return null;
-    const image = await getImageAsync({ format: 'png' });
-    return image && prepareImage(image.data);
+    try {
+      const image = await getImageAsync({ format: 'png' });
+      return image && (await prepareImage(image.data));
+    } catch {
+      // Android throws when the app that copied the image no longer grants access to it.
+      return null;
+    }
   },
   writeText: async (text) => void (await setStringAsync(text)),
 };

@@ -3,17 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Files, LocalFile } from '@/shared/device';
 
-export const EXPORT_DIRECTORY_NAME = 'Exports';
-
-/** Apart from the first, these are the names that Expo's modules use on iOS and Android. */
-const CACHE_DIRECTORY_NAMES = [
-  EXPORT_DIRECTORY_NAME,
-  'Audio',
-  'ExpoAudio',
-  'DocumentPicker',
-  'ImageManipulator',
-  'ImagePicker',
-];
+import { removeCacheFiles } from './cache-files';
 
 export function describeFile(uri: string, mimeType?: string): LocalFile {
   const file = new File(uri);
@@ -57,10 +47,6 @@ export const files: Files = {
   async removeAll(accountId) {
     const directory = getAccountDirectory(accountId);
     if (directory.exists) directory.delete();
-    // The cache holds the originals of picked and recorded files, and the last CSV export.
-    for (const name of CACHE_DIRECTORY_NAMES) {
-      const cacheDirectory = new Directory(Paths.cache, name);
-      if (cacheDirectory.exists) cacheDirectory.delete();
-    }
+    removeCacheFiles();
   },
 };

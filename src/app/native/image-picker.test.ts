@@ -14,7 +14,7 @@ beforeEach(() => {
   jest.mocked(prepareImage).mockResolvedValue(FAKE_IMAGE);
   picker.launchImageLibraryAsync.mockResolvedValue(PICKED_RESULT);
   picker.launchCameraAsync.mockResolvedValue(PICKED_RESULT);
-  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false } as never);
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ status: 'denied' } as never);
 });
 
 it('picks from the gallery without a permission', async () => {
@@ -22,7 +22,7 @@ it('picks from the gallery without a permission', async () => {
 });
 
 it('takes a photo once the camera is allowed', async () => {
-  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true } as never);
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ status: 'granted' } as never);
   expect(await imagePicker.pickImage('camera')).toEqual({ kind: 'picked', file: FAKE_IMAGE });
 });
 
@@ -43,4 +43,11 @@ it('reports a corrupt image', async () => {
 it('recovers the image picked before the activity was destroyed', async () => {
   picker.getPendingResultAsync.mockResolvedValue(PICKED_RESULT);
   expect(await imagePicker.getPendingImage()).toBe(FAKE_IMAGE);
+});
+
+it('can prompt for the camera again after a one-time grant has expired', async () => {
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ status: 'granted' } as never);
+  await imagePicker.pickImage('camera');
+  picker.getCameraPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true } as never);
+  expect(await imagePicker.getPermission('camera')).toBe('undetermined');
 });

@@ -2,6 +2,7 @@ import * as ExpoImagePicker from 'expo-image-picker';
 
 import type { FilePickResult, ImagePicker, ImageSource } from '@/shared/device';
 
+import { createPermission } from './permission';
 import { prepareImage } from './prepare-image';
 
 const OPTIONS: ExpoImagePicker.ImagePickerOptions = {
@@ -10,8 +11,13 @@ const OPTIONS: ExpoImagePicker.ImagePickerOptions = {
   preferredAssetRepresentationMode: ExpoImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
+const cameraPermission = createPermission(
+  ExpoImagePicker.getCameraPermissionsAsync,
+  ExpoImagePicker.requestCameraPermissionsAsync,
+);
+
 async function launchPicker(source: ImageSource): Promise<FilePickResult> {
-  if (source === 'camera' && !(await ExpoImagePicker.requestCameraPermissionsAsync()).granted) {
+  if (source === 'camera' && (await cameraPermission.requestPermission()) !== 'granted') {
     return { kind: 'denied' };
   }
   const { assets } = await (source === 'camera'
@@ -22,8 +28,7 @@ async function launchPicker(source: ImageSource): Promise<FilePickResult> {
 
 export const imagePicker: ImagePicker = {
   // The system's photo picker runs outside the app and needs no permission.
-  getPermission: async (source) =>
-    source === 'gallery' ? 'granted' : (await ExpoImagePicker.getCameraPermissionsAsync()).status,
+  getPermission: async (source) => (source === 'gallery' ? 'granted' : cameraPermission.getPermission()),
   pickImage: (source) => launchPicker(source).catch(() => ({ kind: 'failed' })),
   async getPendingImage() {
     const result = await ExpoImagePicker.getPendingResultAsync();

@@ -8,6 +8,7 @@ import type { DeviceServices } from '@/shared/device';
 import { appLifecycle } from './app-lifecycle';
 import { audioFilePicker } from './audio-file-picker';
 import { audioPlayer } from './audio-player';
+import { removeExpiredCacheFiles } from './cache-files';
 import { clipboard } from './clipboard';
 import { createCrashReporting } from './crash-reporting';
 import { createDateTimePicker } from './date-time-picker';
@@ -29,8 +30,15 @@ import { createSocialSignIn } from './social-sign-in';
 /** Call it once, before the first render: it starts crash reporting and holds the splash screen. */
 export function createNativeServices(config: AppConfig): DeviceServices {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+  const crashReporting = createCrashReporting(config.sentryDsn);
+  try {
+    removeExpiredCacheFiles();
+  } catch (error) {
+    crashReporting.captureError(error);
+  }
+
   return {
-    crashReporting: createCrashReporting(config.sentryDsn),
+    crashReporting,
     platform,
     appVersion: Constants.expoConfig?.version,
     createId: randomUUID,

@@ -1,4 +1,5 @@
 import { openSettings, openURL } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import type { Links } from '@/shared/device';
 
@@ -6,7 +7,8 @@ import type { Links } from '@/shared/device';
 function tryOpenUrl(url: string): Promise<boolean> {
   return openURL(url).then(
     () => true,
-    () => false,
+    // On iOS it also rejects when the user cancels the system's prompt to call, which is not a failure.
+    () => Platform.OS === 'ios' && url.startsWith('tel:'),
   );
 }
 

@@ -10,14 +10,9 @@ it.each([
   [true, true],
   [false, false],
   [null, true],
-])('maps isConnected %s to %s', async (isConnected, expected) => {
-  jest.mocked(NetInfo.fetch).mockResolvedValueOnce({ isConnected } as NetInfoState);
-  expect(await createNetwork().isOnline()).toBe(expected);
-});
-
-it('reports a lost connection', () => {
+])('reports isConnected %s as %s', (isConnected, expected) => {
   const listener = jest.fn();
   createNetwork().subscribe(listener);
-  jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({ isConnected: false } as NetInfoState);
-  expect(listener).toHaveBeenCalledWith(false);
+  jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({ isConnected } as NetInfoState);
+  expect(listener).toHaveBeenCalledWith(expected);
 });

@@ -14,6 +14,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -40,6 +41,11 @@ it('schedules on the reminder channel at the given time', async () => {
     date: REMINDER.fireAtMs,
     channelId: 'reminders',
   });
+});
+
+it('marks a reminder as time-sensitive', async () => {
+  await createNotifications().schedule(REMINDER);
+  expect(getLastRequest()?.content.interruptionLevel).toBe('timeSensitive');
 });
 
 it('never passes a past trigger', async () => {
@@ -96,4 +102,11 @@ it('is denied after a refusal', async () => {
   expoNotifications.requestPermissionsAsync.mockResolvedValue(refusal);
   await createNotifications().requestPermission();
   expect(await createNotifications().getPermission()).toBe('denied');
+});
+
+it('is denied on Android when only the reminder channel is turned off', async () => {
+  const channel = { importance: ExpoNotifications.AndroidImportance.NONE };
+  expoNotifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' } as never);
+  expoNotifications.getNotificationChannelAsync.mockResolvedValue(channel as never);
+  expect(await createNotifications().getPermission()).toBe(Platform.OS === 'android' ? 'denied' : 'granted');
 });

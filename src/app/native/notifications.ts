@@ -15,9 +15,17 @@ const MIN_TRIGGER_DELAY_MS = 2000;
 // iOS returns a date trigger as an interval without its start, so the time is kept in the data.
 const dataSchema = z.object({ tripId: z.string(), fireAtMs: z.number() });
 
+/** Android lets the user turn off one channel while the permission stays granted. */
+async function isChannelBlocked(): Promise<boolean> {
+  const channel = await ExpoNotifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === ExpoNotifications.AndroidImportance.NONE;
+}
+
 async function getPermission(): Promise<PermissionStatus> {
   const { status, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
-  if (Platform.OS !== 'android' || status !== 'denied' || !canAskAgain) return status;
+  if (Platform.OS !== 'android') return status;
+  if (status === 'granted') return (await isChannelBlocked()) ? 'denied' : status;
+  if (!canAskAgain) return status;
   // Android reports `denied` before the first prompt as well as after a refusal.
   return (await keyValueStore.get(HAS_REQUESTED_KEY)) === null ? 'undetermined' : 'denied';
 }
@@ -36,10 +44,17 @@ async function listScheduled(): Promise<ScheduledNotification[]> {
   });
 }
 
-async function schedule({ id, fireAtMs, title, body, tripId }: ScheduledNotification): Promise<void> {
+async function scheduleNotification({
+  id,
+  fireAtMs,
+  title,
+  body,
+  tripId,
+}: ScheduledNotification): Promise<void> {
   await ExpoNotifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: { tripId, fireAtMs } },
+    // At the default level, the Sleep focus of iOS silences the reminder of an early pick-up.
+    content: { title, body, sound: true, interruptionLevel: 'timeSensitive', data: { tripId, fireAtMs } },
     trigger: {
       type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
       date: Math.max(fireAtMs, Date.now() + MIN_TRIGGER_DELAY_MS),
@@ -83,7 +98,7 @@ export function createNotifications(): Notifications {
       });
     },
     listScheduled,
-    schedule,
+    schedule: scheduleNotification,
     cancel: (id) => ExpoNotifications.cancelScheduledNotificationAsync(id),
     async clearAll() {
       await ExpoNotifications.cancelAllScheduledNotificationsAsync();

@@ -7,6 +7,7 @@ import {
   type RecordingOptions,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
+  setIsAudioActiveAsync,
 } from 'expo-audio';
 import { Platform } from 'react-native';
 
@@ -14,6 +15,7 @@ import { MAX_RECORDING_MS, type Recorder, type RecordingListeners } from '@/shar
 
 import { appLifecycle } from './app-lifecycle';
 import { describeFile } from './files';
+import { createPermission } from './permission';
 
 const PROGRESS_INTERVAL_MS = 100;
 const SILENCE_DB = -60;
@@ -30,26 +32,31 @@ const RECORDING_OPTIONS: Partial<RecordingOptions> = {
     : { outputFormat: 'mpeg4', audioEncoder: 'aac' }),
 };
 
+const microphonePermission = createPermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync);
+
 function toLevel(decibels = SILENCE_DB): number {
   return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DB));
 }
 
-function releaseRecorder(audioRecorder: AudioRecorder): void {
-  audioRecorder.release();
-  // While recording is allowed, iOS keeps the audio session in its play-and-record category.
-  void setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+/** Lets other apps resume their audio, and leaves the play-and-record category of iOS. */
+function restoreAudioSession(): void {
+  // On Android, this call would disable the app's own playback.
+  if (Platform.OS === 'ios') setIsAudioActiveAsync(false).catch(() => {});
+  setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }).catch(() => {});
 }
 
 /** Returns the function that stops the recording. */
 function monitorRecording(audioRecorder: AudioRecorder, listeners: RecordingListeners): () => void {
   // The native duration returns to 0 when the recording stops.
   let elapsedMs = 0;
-  let isStopRequested = false;
+  let state: 'recording' | 'stopping' | 'finished' = 'recording';
 
   const timer = setInterval(() => {
     const { durationMillis, metering } = audioRecorder.getStatus();
     elapsedMs = Math.min(Math.max(elapsedMs, durationMillis), MAX_RECORDING_MS);
     listeners.onProgress({ elapsedMs, level: toLevel(metering) });
+    // A phone call pauses the recorder without an event, and expo-audio resumes it without the time limit.
+    if (!audioRecorder.isRecording) stopRecording();
   }, PROGRESS_INTERVAL_MS);
 
   // expo-audio only pauses in the background, and an unfinished MP4 file is lost with the process.
@@ -62,17 +69,19 @@ function monitorRecording(audioRecorder: AudioRecorder, listeners: RecordingList
   });
 
   function stopRecording(): void {
-    if (isStopRequested) return;
-    isStopRequested = true;
+    if (state !== 'recording') return;
+    state = 'stopping';
     audioRecorder.stop().catch(() => finishRecording(null));
   }
 
   function finishRecording(uri: string | null): void {
-    isStopRequested = true;
+    if (state === 'finished') return;
+    state = 'finished';
     clearInterval(timer);
     unsubscribe();
     subscription.remove();
-    releaseRecorder(audioRecorder);
+    audioRecorder.release();
+    restoreAudioSession();
     listeners.onFinish(
       uri
         ? { kind: 'recorded', file: describeFile(uri, 'audio/mp4'), durationMs: elapsedMs }
@@ -84,20 +93,27 @@ function monitorRecording(audioRecorder: AudioRecorder, listeners: RecordingList
 }
 
 export const recorder: Recorder = {
-  getPermission: async () => (await getRecordingPermissionsAsync()).status,
-  requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
+  getPermission: microphonePermission.getPermission,
   async startRecording(listeners) {
-    if (!(await requestRecordingPermissionsAsync()).granted) return { kind: 'denied' };
+    if ((await microphonePermission.requestPermission()) !== 'granted') return { kind: 'denied' };
 
     let audioRecorder: AudioRecorder | undefined;
     try {
-      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+      // By default, music from another app keeps playing into the microphone.
+      await setAudioModeAsync({
+        allowsRecording: true,
+        playsInSilentMode: true,
+        interruptionMode: 'doNotMix',
+      });
       audioRecorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
       await audioRecorder.prepareToRecordAsync();
       audioRecorder.record({ forDuration: MAX_RECORDING_MS / 1000 });
+      // On iOS, `record` returns normally when the recording could not start.
+      if (!audioRecorder.isRecording) throw new Error('AudioRecorder.record did not start the recording');
       return { kind: 'started', stop: monitorRecording(audioRecorder, listeners) };
     } catch {
-      if (audioRecorder) releaseRecorder(audioRecorder);
+      audioRecorder?.release();
+      restoreAudioSession();
       return { kind: 'failed' };
     }
   },

@@ -1,8 +1,9 @@
 import { mockAppState } from '@test/mocks/app-state';
 import { isRunningInExpoGo } from 'expo';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { clearSharedPayloads, getSharedPayloads, shareAsync, type SharePayload } from 'expo-sharing';
 
+import { prepareImage } from './prepare-image';
 import { sharing } from './sharing';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
@@ -11,7 +12,10 @@ jest.mock('expo-sharing', () => ({
   getSharedPayloads: jest.fn(),
   clearSharedPayloads: jest.fn(),
 }));
-jest.mock('./prepare-image', () => ({ prepareImage: async (uri: string) => ({ uri: `${uri}.jpg` }) }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('./prepare-image', () => ({
+  prepareImage: jest.fn(async (uri: string) => ({ uri: `${uri}.jpg` })),
+}));
 
 const TEXT_PAYLOAD: SharePayload = { shareType: 'text', value: '10/15 06:30 桃機' };
 const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
@@ -49,6 +53,17 @@ it('delivers a copy of an image shared while the app was in the background', asy
   emitAppState('active');
   await flushPromises();
   expect(listener).toHaveBeenCalledWith({ kind: 'image', file: { uri: 'content://chat/1.jpg' } });
+});
+
+it('delivers a copy of an image that cannot be decoded, since the original is deleted', async () => {
+  const original = new File(Paths.cache, 'shared.png');
+  original.write('not a PNG');
+  jest.mocked(prepareImage).mockRejectedValueOnce(new Error('Could not decode'));
+  jest.mocked(clearSharedPayloads).mockImplementation(() => original.delete());
+  setPayloads([{ shareType: 'image', value: original.uri, mimeType: 'image/png' }]);
+  sharing.subscribeToIncoming(listener);
+  await flushPromises();
+  expect(await new File(listener.mock.lastCall[0].file.uri).text()).toBe('not a PNG');
 });
 
 it('keeps a share for the next subscriber', async () => {

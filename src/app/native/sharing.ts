@@ -6,15 +6,18 @@ import { Share } from 'react-native';
 import type { IncomingShare, Sharing, Unsubscribe } from '@/shared/device';
 
 import { appLifecycle } from './app-lifecycle';
-import { describeFile, EXPORT_DIRECTORY_NAME } from './files';
+import { copyToCache, EXPORT_DIRECTORY_NAME } from './cache-files';
+import { describeFile } from './files';
 import { prepareImage } from './prepare-image';
 
 // getResolvedSharedPayloadsAsync is avoided because it sends a request to any shared URL.
 async function readShare(payloads: SharePayload[]): Promise<IncomingShare> {
   const image = payloads.find(({ shareType }) => shareType === 'image');
   if (!image) return { kind: 'text', text: payloads.map(({ value }) => value).join('\n') };
-  // An unreadable image still opens Capture, where extraction explains the problem.
-  const file = await prepareImage(image.value).catch(() => describeFile(image.value, image.mimeType));
+  // An image that the phone cannot decode still opens Capture, where extraction explains the problem.
+  const file = await prepareImage(image.value).catch(async () =>
+    describeFile(await copyToCache(image.value), image.mimeType),
+  );
   return { kind: 'image', file };
 }
 

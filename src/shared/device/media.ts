@@ -1,5 +1,5 @@
 import type { LocalFile } from './files';
-import type { Permission, PermissionStatus } from './permission';
+import type { PermissionStatus } from './permission';
 import type { Unsubscribe } from './system';
 
 export const MAX_RECORDING_MS = 180_000;
@@ -36,14 +36,15 @@ export type RecordingResult = { kind: 'recorded'; file: LocalFile; durationMs: n
 
 export interface RecordingListeners {
   onProgress(progress: RecordingProgress): void;
-  /** Called once: after `stop`, at `MAX_RECORDING_MS`, or when the app goes to the background. */
+  /** Called once: after `stop`, at `MAX_RECORDING_MS`, on a phone call, or when the app goes to the background. */
   onFinish(result: RecordingResult): void;
 }
 
 export type RecordingStartResult =
   { kind: 'started'; stop(): void } | { kind: 'denied' } | { kind: 'failed' };
 
-export interface Recorder extends Permission {
+export interface Recorder {
+  getPermission(): Promise<PermissionStatus>;
   /** Requests the permission if it is needed. */
   startRecording(listeners: RecordingListeners): Promise<RecordingStartResult>;
 }

@@ -16,7 +16,6 @@ export interface KeyValueStore extends SecureStore {
 }
 
 export interface Network {
-  isOnline(): Promise<boolean>;
   /** Calls `listener` on each change. It may also be called with an unchanged value. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }

@@ -28,7 +28,7 @@ function createProject(platform, testMatch) {
       '/node_modules/@react-native/babel-preset/',
     ],
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/test/mocks/styleSheet.ts',
+      '\\.css$': '<rootDir>/test/mocks/style-sheet.ts',
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',
     },

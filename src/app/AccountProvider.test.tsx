@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Session } from '@/entities/session';
 import { createTripChange, useTrips } from '@/entities/trip';
 import { useDeleteAccount, useSignOut } from '@/features/account';
+import { DAY_MS } from '@/shared/lib/time';
 import { useLocalStore } from '@/shared/storage';
 import { Button, Text } from '@/shared/ui';
 import { buildPullResponse, buildPushResponse } from '@test/builders/sync';
@@ -13,7 +14,6 @@ import { renderAccountGate } from '@test/render-account-gate';
 
 const PUSH = 'POST /sync/push';
 const PULL = 'GET /sync/pull';
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MEI = { token: 'mei-token', accountId: 'mei', email: 'mei@example.com' };
 const BEN = { token: 'ben-token', accountId: 'ben', email: 'ben@example.com' };
 const REMINDER = { id: 'r', tripId: 'a', title: 'Ms Okafor', body: '', fireAtMs: Date.UTC(2100, 0) };

@@ -1,8 +1,9 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import { createStore } from 'zustand/vanilla';
 
 import type { Account } from '@/entities/session';
 import { clearRecords, wipeAccountData } from '@/features/account';
+import { useRequiredContext } from '@/shared/lib/context';
 import { createMutex } from '@/shared/storage';
 
 import { type AccountRuntime, openAccountRuntime, type RuntimeDependencies } from './account-runtime';
@@ -108,7 +109,5 @@ export class AccountController {
 export const AccountControllerContext = createContext<AccountController | null>(null);
 
 export function useAccountController(): AccountController {
-  const controller = useContext(AccountControllerContext);
-  if (!controller) throw new Error('useAccountController requires an AccountProvider');
-  return controller;
+  return useRequiredContext(AccountControllerContext, 'AccountControllerContext');
 }

@@ -1,4 +1,6 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
+
+import { useRequiredContext } from '@/shared/lib/context';
 
 import type { ApiError } from './api-error';
 
@@ -16,7 +18,5 @@ export interface ApiClient {
 export const ApiClientContext = createContext<ApiClient | null>(null);
 
 export function useApiClient(): ApiClient {
-  const client = useContext(ApiClientContext);
-  if (!client) throw new Error('useApiClient requires an ApiClientContext provider');
-  return client;
+  return useRequiredContext(ApiClientContext, 'ApiClientContext');
 }

@@ -1,3 +1,5 @@
+import isDeepEqual from 'fast-deep-equal';
+
 import type {
   BaseRecord,
   Collection,
@@ -7,7 +9,6 @@ import type {
   SyncedCollectionName,
   SyncedRecord,
 } from './collection';
-import { isDeepEqual } from './is-deep-equal';
 
 /** The type of `fields` excludes these, but a spread record still carries them. */
 const STAMPED_FIELDS = ['id', 'createdAt', 'updatedAt', 'deletedAt'];

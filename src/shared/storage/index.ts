@@ -1,9 +1,10 @@
+export { default as isDeepEqual } from 'fast-deep-equal';
+
 export { deleteAccountKeys } from './account-keys';
 export { type Change, createChange, expandFieldGroups, type QueuedChange } from './change';
 export { defineCollection, type Fields, formatRecordKey, SYNCED_COLLECTION_NAMES } from './collection';
-export { isDeepEqual } from './is-deep-equal';
 export { type LocalState, selectRecords } from './local-state';
-export { createLocalStore, type LocalStore, type PulledRecord, UNDO_WINDOW_MS } from './local-store';
+export { createLocalStore, type LocalStore, type PulledRecord } from './local-store';
 export {
   LocalStoreContext,
   useIsHistoryLoaded,
@@ -16,3 +17,4 @@ export {
 export { createMutex } from './mutex';
 export type { AnyRecord } from './record-table';
 export { createStoredValueParser, serializeStoredValue } from './stored-format';
+export { UNDO_WINDOW_MS } from './undo-windows';

@@ -1,5 +1,7 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import { useStore } from 'zustand';
+
+import { useRequiredContext } from '@/shared/lib/context';
 
 import type { BaseRecord, Collection } from './collection';
 import { type LocalState, selectRecords } from './local-state';
@@ -8,9 +10,7 @@ import type { LocalStore } from './local-store';
 export const LocalStoreContext = createContext<LocalStore | null>(null);
 
 export function useLocalStore(): LocalStore {
-  const store = useContext(LocalStoreContext);
-  if (!store) throw new Error('useLocalStore requires a LocalStoreContext provider');
-  return store;
+  return useRequiredContext(LocalStoreContext, 'LocalStoreContext');
 }
 
 export function useLocalState<T>(selector: (state: LocalState) => T): T {

@@ -145,11 +145,25 @@ describe('applyPull', () => {
 });
 
 describe('commitDeletion', () => {
-  it('hides the record and holds the deletion back during the undo window', async () => {
+  it('hides the record at once', async () => {
+    const { store } = await createPhoneWithTrips({});
+    await store.commitDeletion(trips, 'a');
+    expect(store.getRecords(trips).has('a')).toBe(false);
+  });
+
+  it('requests a push when the undo window closes', async () => {
+    const { store } = await createPhoneWithTrips({});
+    const listener = jest.fn();
+    store.subscribeToQueue(listener);
+    await store.commitDeletion(trips, 'a');
+    jest.runAllTimers();
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('holds the deletion back during the undo window', async () => {
     const { store } = await createPhoneWithTrips({});
     await store.commitDeletion(trips, 'a');
     jest.advanceTimersByTime(UNDO_WINDOW_MS);
-    expect(store.getRecords(trips).has('a')).toBe(false);
     expect(store.getPushableChanges()).toEqual([]);
   });
 

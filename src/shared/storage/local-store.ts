@@ -1,8 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStore, RecordKey, RecordStore } from '@/shared/device';
-// The segment's index loads React Native, and the sync simulation runs this module in plain Node.
-import { DAY_MS } from '@/shared/lib/time/units';
 
 import type { Change, QueuedChange } from './change';
 import { ChangeQueue, type ChangeRevisions } from './change-queue';
@@ -13,18 +11,14 @@ import type {
   SyncedCollection,
   SyncedCollectionName,
 } from './collection';
-import { createMutex } from './mutex';
 import { type LocalState, selectRecords } from './local-state';
+import { createMutex } from './mutex';
 import { RecordCache } from './record-cache';
+import { RecordLoader } from './record-loader';
 import { type AnyRecord, parseRecordRow, type RecordUpdate } from './record-table';
 import { getNextUpdatedAt, stampChanges } from './stamp-changes';
 import { createSyncStateRow, INITIAL_SYNC_STATE, readSyncState, type SyncState } from './sync-state';
-
-export const UNDO_WINDOW_MS = 5000;
-/** Covers the toast's entrance and exit, during which Undo can still be tapped. */
-const UNDO_GRACE_MS = 1000;
-const RECENT_PERIOD_MS = 45 * DAY_MS;
-const HISTORY_CHUNK_SIZE = 500;
+import { UndoWindows } from './undo-windows';
 
 interface LocalStoreOptions {
   accountId: string;
@@ -48,13 +42,10 @@ export class LocalStore {
   private readonly recordStore: RecordStore;
   private readonly queue: ChangeQueue;
   private readonly cache: RecordCache;
-  /** Records that ended before this instant are loaded by `loadHistory`. */
-  readonly recentCutoff: number;
+  private readonly loader: RecordLoader;
   private readonly runExclusive = createMutex();
   private readonly queueListeners = new Set<() => void>();
-  /** Not stored: after a restart the Undo button is gone, so the deletion is pushed at once. */
-  private readonly undoTimers = new Map<QueuedChange, ReturnType<typeof setTimeout>>();
-  private lastHistoryKey: RecordKey | undefined;
+  private readonly undoWindows = new UndoWindows(() => this.notifyQueueListeners());
   private isClosed = false;
 
   constructor(options: LocalStoreOptions) {
@@ -62,9 +53,9 @@ export class LocalStore {
     this.collections = options.collections;
     this.recordStore = options.recordStore;
     this.getCurrentTime = options.getCurrentTime ?? (() => Date.now());
-    this.recentCutoff = this.getCurrentTime() - RECENT_PERIOD_MS;
     this.queue = new ChangeQueue(options.keyValueStore, options.accountId);
-    this.cache = new RecordCache(options.collections, this.queue, options.recordStore);
+    this.cache = new RecordCache(options.collections, this.queue);
+    this.loader = new RecordLoader(options.recordStore, this.cache, this.getCurrentTime());
     this.state = createStore<LocalState>(() => ({
       accountId: options.accountId,
       records: this.cache.getLiveRecords(),
@@ -73,6 +64,11 @@ export class LocalStore {
       queuedEntryCount: 0,
       syncState: INITIAL_SYNC_STATE,
     }));
+  }
+
+  /** Records that ended before this instant are loaded by `loadHistory`. */
+  get recentCutoff(): number {
+    return this.loader.recentCutoff;
   }
 
   getRecords<T extends BaseRecord>(collection: Collection<T>): ReadonlyMap<string, T> {
@@ -112,10 +108,9 @@ export class LocalStore {
       const updatedAt = getNextUpdatedAt(record, this.getServerTime());
       const deletion = { collection: name, id, updatedAt, fields: { deletedAt: updatedAt } };
       await this.queue.append([deletion]);
-      const timer = setTimeout(() => this.releaseDeletion(deletion), UNDO_WINDOW_MS + UNDO_GRACE_MS);
-      this.undoTimers.set(deletion, timer);
+      this.undoWindows.open(deletion);
       this.publish([deletion]);
-      return () => this.undoDeletion(deletion);
+      return () => this.undoWindows.undo(deletion, () => this.reviseQueue(new Map([[deletion, null]])));
     });
   }
 
@@ -139,14 +134,8 @@ export class LocalStore {
   async loadRecent(): Promise<void> {
     await this.queue.load();
     const syncState = await readSyncState(this.recordStore);
-    const recentKeys = this.cache.loadRows(await this.recordStore.readRecentRows(this.recentCutoff));
-    const queuedKeys = this.queue.getChanges();
-    await this.cache.loadMissingRecords(queuedKeys);
-    let keys: RecordKey[] = [...recentKeys, ...queuedKeys];
-    do {
-      this.publish(keys, syncState);
-      keys = await this.cache.loadReferencedRecords(keys);
-    } while (keys.length > 0);
+    await this.loader.loadRecent(this.queue.getChanges());
+    this.publish([], syncState);
   }
 
   /** Loads the remaining records in chunks; each read yields to the UI and to waiting writes. */
@@ -164,11 +153,13 @@ export class LocalStore {
 
   /** Returns the queued changes in order, without deletions that can still be undone. */
   getPushableChanges(): QueuedChange[] {
-    return this.queue.getChanges().filter((change) => !this.undoTimers.has(change));
+    return this.queue.getChanges().filter((change) => !this.undoWindows.isOpen(change));
   }
 
   reviseQueue(revisions: ChangeRevisions): Promise<void> {
-    return this.runWhileOpen(() => this.applyRevisions(revisions));
+    return this.runWhileOpen(() =>
+      this.queue.revise(revisions).finally(() => this.publish([...revisions.keys()])),
+    );
   }
 
   /** Returns the ids of all pulled records and tombstones. */
@@ -199,50 +190,21 @@ export class LocalStore {
     return this.runExclusive(async () => {
       if (this.isClosed) return;
       this.isClosed = true;
-      this.undoTimers.forEach(clearTimeout);
+      this.undoWindows.clearTimers();
       await this.recordStore.close();
     });
   }
 
   private async loadHistoryChunk(): Promise<void> {
     if (this.isClosed || this.state.getState().isHistoryLoaded) return;
-    const rows = await this.recordStore.readHistoryRows(
-      this.recentCutoff,
-      HISTORY_CHUNK_SIZE,
-      this.lastHistoryKey,
-    );
-    this.publish(this.cache.loadRows(rows));
-    this.lastHistoryKey = rows.at(-1);
-    if (rows.length < HISTORY_CHUNK_SIZE) this.state.setState({ isHistoryLoaded: true });
+    const { keys, isLastChunk } = await this.loader.loadHistoryChunk();
+    this.publish(keys);
+    if (isLastChunk) this.state.setState({ isHistoryLoaded: true });
   }
 
   private async ensureLoaded(keys: RecordKey[]): Promise<void> {
     if (this.state.getState().isHistoryLoaded) return;
-    this.publish(await this.cache.loadMissingRecords(keys));
-  }
-
-  private releaseDeletion(deletion: QueuedChange): void {
-    this.undoTimers.delete(deletion);
-    this.notifyQueueListeners();
-  }
-
-  private async undoDeletion(deletion: QueuedChange): Promise<boolean> {
-    if (!this.undoTimers.has(deletion)) return false;
-    clearTimeout(this.undoTimers.get(deletion));
-    try {
-      await this.reviseQueue(new Map([[deletion, null]]));
-      return true;
-    } finally {
-      this.releaseDeletion(deletion);
-    }
-  }
-
-  private async applyRevisions(revisions: ChangeRevisions): Promise<void> {
-    try {
-      await this.queue.revise(revisions);
-    } finally {
-      this.publish([...revisions.keys()]);
-    }
+    this.publish(await this.loader.loadMissing(keys));
   }
 
   private runWhileOpen<T>(task: () => Promise<T>): Promise<T> {

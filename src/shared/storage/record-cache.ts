@@ -1,19 +1,15 @@
-import type { RecordKey, RecordRow, RecordStore } from '@/shared/device';
+import type { RecordKey, RecordRow } from '@/shared/device';
 
 import type { ChangeQueue } from './change-queue';
 import type { BaseRecord, Collection } from './collection';
 import { RecordTable } from './record-table';
 import { SYNC_STATE_KEY } from './sync-state';
 
-/** The in-memory tables of all collections, filled from the record store. */
+/** The in-memory tables of all collections. */
 export class RecordCache {
   private readonly tables = new Map<string, RecordTable>();
 
-  constructor(
-    collections: readonly Collection<BaseRecord>[],
-    queue: ChangeQueue,
-    private readonly recordStore: RecordStore,
-  ) {
+  constructor(collections: readonly Collection<BaseRecord>[], queue: ChangeQueue) {
     for (const collection of collections) {
       const getQueuedChanges = (id: string) => queue.getRecordChanges(collection.name, id);
       this.tables.set(collection.name, new RecordTable(collection, getQueuedChanges));
@@ -35,19 +31,6 @@ export class RecordCache {
     const recordRows = rows.filter((row) => row.collection !== SYNC_STATE_KEY.collection);
     for (const row of recordRows) this.getTable(row.collection).loadRow(row);
     return recordRows;
-  }
-
-  /** Loads those of `keys` that are stored but not yet in memory, and returns their keys. */
-  async loadMissingRecords(keys: RecordKey[]): Promise<RecordKey[]> {
-    const missingKeys = keys.filter(({ collection, id }) => !this.getTable(collection).stored.has(id));
-    return this.loadRows(await this.recordStore.readRows(missingKeys));
-  }
-
-  /** Loads the records that those of `keys` refer to and that are not yet in memory, and returns their keys. */
-  loadReferencedRecords(keys: RecordKey[]): Promise<RecordKey[]> {
-    return this.loadMissingRecords(
-      keys.flatMap(({ collection, id }) => this.getTable(collection).listReferencedKeys(id)),
-    );
   }
 
   /** Recomputes the live records of `keys`, and returns a function that notifies their listeners. */

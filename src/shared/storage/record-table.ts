@@ -1,10 +1,10 @@
+import isDeepEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import type { RecordKey, RecordRow } from '@/shared/device';
 
 import type { QueuedChange } from './change';
 import type { BaseRecord, Collection, Fields } from './collection';
-import { isDeepEqual } from './is-deep-equal';
 import { createStoredValueParser, serializeStoredValue } from './stored-format';
 
 /** A record of any collection. One with `deletedAt` is a tombstone. */

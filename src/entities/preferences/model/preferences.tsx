@@ -1,8 +1,9 @@
-import { createContext, useCallback, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
 import { listMapApps, useDeviceServices, type DeviceServices, type MapApp } from '@/shared/device';
 import { LANGUAGES, resolveLanguage, setLanguage } from '@/shared/i18n';
+import { useRequiredContext } from '@/shared/lib/context';
 import { createStoredValueParser, serializeStoredValue } from '@/shared/storage';
 
 // Not partitioned by account, because Sign-in needs the language and the theme too.
@@ -73,7 +74,5 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
 }
 
 export function usePreferences(): Preferences {
-  const preferences = useContext(PreferencesContext);
-  if (!preferences) throw new Error('usePreferences requires a PreferencesProvider');
-  return preferences;
+  return useRequiredContext(PreferencesContext, 'PreferencesContext');
 }

@@ -1,5 +1,7 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import { useStore } from 'zustand';
+
+import { useRequiredContext } from '@/shared/lib/context';
 
 import type { Account, Session, SessionState } from './session';
 
@@ -9,9 +11,7 @@ export const SessionContext = createContext<Session | null>(null);
 export const AccountContext = createContext<Account | null>(null);
 
 export function useSession(): Session {
-  const session = useContext(SessionContext);
-  if (!session) throw new Error('useSession requires a SessionContext provider');
-  return session;
+  return useRequiredContext(SessionContext, 'SessionContext');
 }
 
 export function useSessionState<T>(selector: (state: SessionState) => T): T {
@@ -19,7 +19,5 @@ export function useSessionState<T>(selector: (state: SessionState) => T): T {
 }
 
 export function useAccount(): Account {
-  const account = useContext(AccountContext);
-  if (!account) throw new Error('useAccount requires an AccountContext provider');
-  return account;
+  return useRequiredContext(AccountContext, 'AccountContext');
 }

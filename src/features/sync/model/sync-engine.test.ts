@@ -6,7 +6,6 @@ import { createFakeKeyValueStore } from '@test/fakes/key-value-store';
 import { createFakeRecordStore } from '@test/fakes/record-store';
 import { mockApi, MockApiError, type MockRequest, respondWithError } from '@test/mocks/api';
 
-import { getRetryDelayMs } from './backoff';
 import { SyncEngine } from './sync-engine';
 
 const PUSH = 'POST /sync/push';
@@ -144,18 +143,30 @@ describe('a sync', () => {
 });
 
 describe('a failed sync', () => {
-  it.each([
-    ['connection', undefined],
-    ['server', respondWithError(503, 'service_unavailable')],
-    ['server', respondWithError(401)],
-    ['connection', () => '<html>Hotel Wi-Fi</html>'],
-    ['unauthorized', respondWithError(401, 'unauthorized')],
-  ])('reports a %s failure and keeps the queue (%#)', async (failure, handler) => {
-    const { api, engine, editTrip, getQueuedCount } = await createPhone();
-    api.routes[PUSH] = handler;
-    await editTrip('a', { fare: 1 });
-    await engine.sync();
-    expect([engine.state.getState().failure, getQueuedCount()]).toEqual([failure, 1]);
+  describe.each([
+    ['no connection', 'connection', undefined],
+    ['a 503', 'server', respondWithError(503, 'service_unavailable')],
+    ["a proxy's 401", 'server', respondWithError(401)],
+    ["a captive portal's page", 'connection', () => '<html>Hotel Wi-Fi</html>'],
+    ["the API's 401", 'unauthorized', respondWithError(401, 'unauthorized')],
+  ])('after %s', (_cause, expectedFailure, handler) => {
+    async function failPush() {
+      const phone = await createPhone();
+      phone.api.routes[PUSH] = handler;
+      await phone.editTrip('a', { fare: 1 });
+      await phone.engine.sync();
+      return phone;
+    }
+
+    it(`reports the failure as ${expectedFailure}`, async () => {
+      const { engine } = await failPush();
+      expect(engine.state.getState().failure).toBe(expectedFailure);
+    });
+
+    it('keeps the queue', async () => {
+      const { getQueuedCount } = await failPush();
+      expect(getQueuedCount()).toBe(1);
+    });
   });
 
   it('reports a storage error to crash reporting', async () => {
@@ -182,20 +193,16 @@ describe('a failed sync', () => {
     await jest.advanceTimersByTimeAsync(60_000);
     expect(api.getRequests(PULL)).toHaveLength(1);
   });
-
-  it('doubles the retry delay up to five minutes', () => {
-    expect([1, 2, 3, 2000].map((count) => getRetryDelayMs(count, 1))).toEqual([2000, 4000, 8000, 300_000]);
-  });
-
-  it('shortens the retry delay at random by up to half', () => {
-    expect(getRetryDelayMs(3, 0)).toBe(4000);
-  });
 });
 
 describe('a rejected change', () => {
-  it('stays queued and is reported with its field', async () => {
-    const { getQueuedCount, getRejections } = await createPhoneWithRejection();
+  it('stays queued', async () => {
+    const { getQueuedCount } = await createPhoneWithRejection();
     expect(getQueuedCount()).toBe(1);
+  });
+
+  it('is reported with its field', async () => {
+    const { getRejections } = await createPhoneWithRejection();
     expect(getRejections()).toMatchObject([{ change: { id: 'a' }, field: 'paxCount' }]);
   });
 

@@ -1,7 +1,8 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/entities/session';
+import { useRequiredContext } from '@/shared/lib/context';
 import { useLocalState, useLocalStore } from '@/shared/storage';
 
 import { isSuperseded, type Rejection } from './rejections';
@@ -10,9 +11,7 @@ import type { SyncEngine, SyncEngineState } from './sync-engine';
 export const SyncEngineContext = createContext<SyncEngine | null>(null);
 
 export function useSyncEngine(): SyncEngine {
-  const engine = useContext(SyncEngineContext);
-  if (!engine) throw new Error('useSyncEngine requires a SyncEngineContext provider');
-  return engine;
+  return useRequiredContext(SyncEngineContext, 'SyncEngineContext');
 }
 
 export type SyncStatusKind =

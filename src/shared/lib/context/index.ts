@@ -1,0 +1,1 @@
+export { useRequiredContext } from './useRequiredContext';

@@ -1,0 +1,8 @@
+import { type Context, useContext } from 'react';
+
+/** Throws an error that names `contextName` when `context` has no provider. */
+export function useRequiredContext<T>(context: Context<T | null>, contextName: string): T {
+  const value = useContext(context);
+  if (value === null) throw new Error(`${contextName} has no provider above this component`);
+  return value;
+}

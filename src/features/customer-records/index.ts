@@ -1,25 +1,18 @@
+export { createNameSchema, createNotesSchema, createPhoneSchema } from './model/contact-form';
 export { createCustomerFilter, getFoldedName } from './model/customer-search';
 export {
   type BalanceTotals,
   listTripsUpToMonth,
+  sortOldestFirst,
   splitByMonth,
   sumBalance,
   sumPassengerDebt,
-  usePassengerTrips,
-  useSourceTrips,
-  sortOldestFirst,
 } from './model/ledger';
-export {
-  createNameSchema,
-  createNotesSchema,
-  createPhoneSchema,
-  pickEditedFields,
-} from './model/contact-form';
-export { usePassengerLabel } from './model/usePassengerLabel';
-export { useCustomerActions } from './model/useCustomerActions';
-export { ContactFields, FormTextField } from './ui/ContactFields';
+export { usePassengerTrips, useSourceTrips } from './model/linked-trips';
+export { useCustomerLabel } from './model/useCustomerLabel';
+export { ContactFields } from './ui/ContactFields';
+export { CustomerEditor } from './ui/CustomerEditor';
 export { CustomerHeading } from './ui/CustomerHeading';
-export { DeletionRow } from './ui/DeletionRow';
-export { MergePicker } from './ui/MergePicker';
-export { UnavailableCustomerScreen } from './ui/UnavailableCustomerScreen';
+export { FormTextField } from './ui/FormTextField';
 export { MonthStepper } from './ui/MonthStepper';
+export { UnavailableCustomerScreen } from './ui/UnavailableCustomerScreen';

@@ -7,7 +7,7 @@ export interface Customer {
   mergedIntoId: string | null;
 }
 
-type Contact = Pick<Customer, 'name' | 'phone' | 'notes'>;
+export type Contact = Pick<Customer, 'name' | 'phone' | 'notes'>;
 
 /** The target keeps its own values and gains the missing ones. A second phone number goes into the notes. */
 export function mergeContacts(

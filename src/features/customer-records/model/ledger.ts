@@ -1,7 +1,3 @@
-import { useMemo } from 'react';
-
-import { usePassengers } from '@/entities/passenger';
-import { useSources } from '@/entities/source';
 import {
   getAmountToCollect,
   getFareOwedBySource,
@@ -9,11 +5,8 @@ import {
   getUnpaidCommission,
   isEarned,
   type Trip,
-  useTrips,
 } from '@/entities/trip';
-import { listMergedIds } from '@/shared/lib/merge';
 import { getDayRange, getMonthEnd, getMonthStart, type DayKey } from '@/shared/lib/time';
-import { useIsHistoryLoaded } from '@/shared/storage';
 
 export interface BalanceTotals {
   unpaidFare: number;
@@ -64,28 +57,4 @@ export function sumPassengerDebt(trips: readonly Trip[]): number {
   let debt = 0;
   for (const trip of trips) if (isEarned(trip)) debt += getAmountToCollect(trip);
   return debt;
-}
-
-function useLinkedTrips(
-  field: 'sourceId' | 'passengerId',
-  records: Parameters<typeof listMergedIds>[0],
-  id: string | undefined,
-): Trip[] | null {
-  const trips = useTrips();
-  const isHistoryLoaded = useIsHistoryLoaded();
-  return useMemo(() => {
-    if (id === undefined || !isHistoryLoaded) return null;
-    const ids = new Set<string | null>(listMergedIds(records, id));
-    return sortOldestFirst([...trips.values()].filter((trip) => ids.has(trip[field])));
-  }, [field, records, id, trips, isHistoryLoaded]);
-}
-
-/** The trips of a source and of those merged into it, oldest first; null until the history has loaded. */
-export function useSourceTrips(sourceId: string | undefined): Trip[] | null {
-  return useLinkedTrips('sourceId', useSources(), sourceId);
-}
-
-/** The trips of a passenger and of those merged into them, oldest first; null until the history has loaded. */
-export function usePassengerTrips(passengerId: string | undefined): Trip[] | null {
-  return useLinkedTrips('passengerId', usePassengers(), passengerId);
 }

@@ -5,7 +5,7 @@ import { listMergedIds } from '@/shared/lib/merge';
 import { useAppNavigation } from '@/shared/navigation';
 import { useLocalStore, type Change, type Fields } from '@/shared/storage';
 
-import { usePassengerLabel } from './usePassengerLabel';
+import { useCustomerLabel } from './useCustomerLabel';
 import { mergeContacts, type Customer } from './customer';
 
 /** The editor and the customer's page below it. */
@@ -28,7 +28,7 @@ export function useCustomerActions(
   const commit = useCommit();
   const deleteRecords = useDeletion();
   const formatPhone = usePhoneFormatter();
-  const getLabel = usePassengerLabel();
+  const getLabel = useCustomerLabel();
 
   return {
     async mergeCustomer(duplicate, target, targetFields) {

@@ -1,23 +1,7 @@
-import { useController } from 'react-hook-form';
-
 import { useTranslation } from '@/shared/i18n';
-import { TextField, type FieldStatus, type TextFieldProps } from '@/shared/ui';
+import type { FieldStatus } from '@/shared/ui';
 
-/** A TextField for the value `name` of the enclosing FormProvider. */
-export function FormTextField({ name, ...props }: TextFieldProps & { name: string }) {
-  const { field, fieldState } = useController({ name });
-  const { ref, value, onChange, onBlur } = field;
-  return (
-    <TextField
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-      {...props}
-    />
-  );
-}
+import { FormTextField } from './FormTextField';
 
 interface ContactFieldsProps {
   phoneStatus?: FieldStatus;

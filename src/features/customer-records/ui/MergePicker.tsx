@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/shared/ui';
 
-import { usePassengerLabel } from '../model/usePassengerLabel';
+import { useCustomerLabel } from '../model/useCustomerLabel';
 import type { Customer } from '../model/customer';
 import { createCustomerFilter, getFoldedName } from '../model/customer-search';
 
@@ -38,7 +38,7 @@ export function MergePicker<T extends Customer>({
   onClose,
 }: MergePickerProps<T>) {
   const { t } = useTranslation(['customers', 'common']);
-  const getLabel = usePassengerLabel();
+  const getLabel = useCustomerLabel();
   const [query, setQuery] = useState('');
   const [targetId, setTargetId] = useState(initialTarget?.id);
   const target = candidates.find(({ id }) => id === targetId);

@@ -1,13 +1,12 @@
+import { buildPassenger } from '@test/builders/customers';
 import { buildTrip, toInstant } from '@test/builders/trip';
-
-import { passengerCollection, type Passenger } from '@/entities/passenger';
 
 import { buildPassengerRows, sortPassengerRows } from './passenger-rows';
 
 const PASSENGERS = new Map(
   [{ id: 'unnamed' }, { id: 'park', name: 'Park' }, { id: 'chen', name: 'chen' }].map((fields) => [
     fields.id,
-    { ...passengerCollection.defaults, ...fields } as Passenger,
+    buildPassenger(fields),
   ]),
 );
 const TRIPS = [
@@ -24,4 +23,9 @@ it.each([
 ] as const)('sorts by %s', (sort, expectedIds) => {
   const rows = sortPassengerRows(buildPassengerRows(PASSENGERS, TRIPS), sort);
   expect(rows.map(({ passenger }) => passenger.id)).toEqual(expectedIds);
+});
+
+it('counts the fee of a cancelled trip but not the trip', () => {
+  const trip = buildTrip({ passengerId: 'unnamed', status: 'cancelled', cancellationFee: 300_00 });
+  expect(buildPassengerRows(PASSENGERS, [trip])[0]).toMatchObject({ tripCount: 0, debt: 300_00 });
 });

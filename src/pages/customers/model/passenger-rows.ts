@@ -9,6 +9,7 @@ export type PassengerSort = (typeof PASSENGER_SORTS)[number];
 
 export interface PassengerRow {
   passenger: Passenger;
+  /** Excludes cancelled trips, as `latestTripAt` does. */
   tripCount: number;
   /** 0 without trips. */
   latestTripAt: number;
@@ -32,9 +33,10 @@ export function buildPassengerRows(passengers: Passengers, trips: Iterable<Trip>
   for (const trip of trips) {
     const row = rowsById.get(trip.passengerId);
     if (!row) continue;
+    if (isEarned(trip)) row.debt += getAmountToCollect(trip);
+    if (trip.status === 'cancelled') continue;
     row.tripCount += 1;
     row.latestTripAt = Math.max(row.latestTripAt, getLedgerTime(trip));
-    if (isEarned(trip)) row.debt += getAmountToCollect(trip);
   }
   return rows;
 }

@@ -1,7 +1,7 @@
+import { buildSource } from '@test/builders/customers';
 import { AGENCY, buildAgencyTrip, moneyTripsArbitrary } from '@test/builders/source-trips';
 import fc from 'fast-check';
 
-import { sourceCollection, type Source } from '@/entities/source';
 import { sumTrips } from '@/entities/trip';
 import { sumBalance } from '@/features/customer-records';
 
@@ -9,7 +9,7 @@ import { buildSourceRows, groupTripsBySource, sortSourceRows } from './source-ro
 
 const SOURCES = new Map(
   [AGENCY, { id: 'fleet', name: 'Everglow Fleet' }, { id: 'merged', mergedIntoId: AGENCY.id }].map(
-    (fields) => [fields.id, { ...sourceCollection.defaults, ...fields } as Source],
+    (fields) => [fields.id, buildSource(fields)],
   ),
 );
 
@@ -20,7 +20,7 @@ it('adds up to the totals of all trips, linked or not', () => {
       const sumColumn = (name: 'tripCount' | 'net' | 'balance') =>
         rows.reduce((sum, row) => sum + row[name], 0);
       expect([sumColumn('tripCount'), sumColumn('net'), sumColumn('balance')]).toEqual([
-        trips.length,
+        trips.length - sumTrips(trips).cancelledCount,
         sumTrips(trips).net,
         sumBalance(trips).balance,
       ]);

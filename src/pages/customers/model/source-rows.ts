@@ -27,6 +27,7 @@ interface SourceGroup {
 }
 
 export interface SourceRow extends SourceGroup {
+  /** Excludes cancelled trips. */
   tripCount: number;
   net: number;
   /** Covers all time, whatever the period. */
@@ -66,7 +67,7 @@ function buildSourceRow(group: SourceGroup, range: TimeRange | null): SourceRow 
   for (const trip of group.trips) {
     const isInPeriod =
       range === null || (getLedgerTime(trip) >= range.start && getLedgerTime(trip) < range.end);
-    if (isInPeriod) totals.tripCount += 1;
+    if (isInPeriod && trip.status !== 'cancelled') totals.tripCount += 1;
     if (!isEarned(trip)) continue;
     if (isInPeriod) totals.net += getNetAmount(trip);
     totals.balance += getSourceBalance(trip);

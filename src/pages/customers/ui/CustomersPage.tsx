@@ -49,5 +49,5 @@ export function CustomersPage() {
     );
   }
   const List = tab === 'sources' ? SourceList : PassengerList;
-  return <List header={header} query={query} addAction={addAction} />;
+  return <List header={header} query={query.trim()} addAction={addAction} />;
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from '@/shared/i18n';
-import { Chip } from '@/shared/ui';
+import { Chip, ChipRow } from '@/shared/ui';
 
 import type { PassengerSort } from '../model/passenger-rows';
 import type { SourceSort } from '../model/source-rows';
@@ -10,7 +10,6 @@ interface SortChipsProps<Sort> {
   onChange: (sort: Sort) => void;
 }
 
-/** Place inside a ChipRow. */
 export function SortChips<Sort extends PassengerSort | SourceSort>({
   sorts,
   value,
@@ -18,15 +17,19 @@ export function SortChips<Sort extends PassengerSort | SourceSort>({
 }: SortChipsProps<Sort>) {
   const { t } = useTranslation('customers');
   const getLabel = (sort: PassengerSort | SourceSort) => t(`sort.${sort}`);
-  return sorts.map((sort) => (
-    <Chip
-      key={sort}
-      role="radio"
-      label={getLabel(sort)}
-      aria-label={t('sortBy', { label: getLabel(sort) })}
-      icon={sort === value ? 'swap-vertical' : undefined}
-      isSelected={sort === value}
-      onPress={() => onChange(sort)}
-    />
-  ));
+  return (
+    <ChipRow>
+      {sorts.map((sort) => (
+        <Chip
+          key={sort}
+          role="radio"
+          label={getLabel(sort)}
+          aria-label={t('sortBy', { label: getLabel(sort) })}
+          icon={sort === value ? 'swap-vertical' : undefined}
+          isSelected={sort === value}
+          onPress={() => onChange(sort)}
+        />
+      ))}
+    </ChipRow>
+  );
 }

@@ -38,7 +38,7 @@ export function UnlinkedTripsPage() {
             title={sourceType ? t(`trip:sourceType.${sourceType}`) : t('unlinked.noSource')}
             subtitle={joinParts([
               sourceType && t('unlinked.noName'),
-              t('common:tripCount', { count: trips.length }),
+              t('common:tripCount', { count: trips.filter(({ status }) => status !== 'cancelled').length }),
             ])}
           />
           {trips.length > 0 && (

@@ -4,6 +4,7 @@ import type { Action } from '@/shared/ui';
 
 export interface CustomerListProps {
   header: ReactNode;
+  /** Trimmed. */
   query: string;
   addAction: Action;
 }

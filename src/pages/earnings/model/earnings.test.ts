@@ -57,6 +57,15 @@ it('adds days, sources and source types up to the total, to the cent', () => {
   );
 });
 
+it('adds the trip counts of the sources up to the completed count', () => {
+  fc.assert(
+    fc.property(tripsArbitrary, (trips) => {
+      const { totals, sharesBySourceId } = summarizeJanuary(trips);
+      expect(sumNumbers(sharesBySourceId.map(({ tripCount }) => tripCount))).toBe(totals.completedCount);
+    }),
+  );
+});
+
 it('splits all receivables into due and upcoming', () => {
   fc.assert(
     fc.property(tripsArbitrary, (trips) => {

@@ -17,6 +17,7 @@ export interface Share<Key> {
   /** Null for the trips without one. */
   key: Key | null;
   net: number;
+  /** Completed trips; a cancellation adds only its fee to `net`. */
   tripCount: number;
 }
 
@@ -41,7 +42,10 @@ function groupTrips<Key>(trips: readonly Trip[], getKey: (trip: Trip) => Key): M
 
 function listShares<Key>(trips: readonly Trip[], getKey: (trip: Trip) => Key | null): Share<Key>[] {
   return [...groupTrips(trips, getKey)]
-    .map(([key, group]) => ({ key, net: sumTrips(group).net, tripCount: group.length }))
+    .map(([key, group]) => {
+      const { net, completedCount } = sumTrips(group);
+      return { key, net, tripCount: completedCount };
+    })
     .sort((first, second) => second.net - first.net);
 }
 

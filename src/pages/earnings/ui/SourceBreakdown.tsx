@@ -47,11 +47,14 @@ export function SourceBreakdown({ earnings, month }: { earnings: Earnings; month
   const [grouping, setGrouping] = useState<(typeof GROUPINGS)[number]>('name');
   const rows =
     grouping === 'name'
-      ? earnings.sharesBySourceId.map(({ key: sourceId, ...share }) => ({
-          share: { ...share, key: sourceId },
-          name: (sourceId && sources.get(sourceId)?.name) || t('noSource'),
-          onPress: sourceId ? () => navigation.navigate('SourceDetail', { sourceId, month }) : undefined,
-        }))
+      ? earnings.sharesBySourceId.map((share) => {
+          const source = share.key === null ? undefined : sources.get(share.key);
+          return {
+            share,
+            name: source?.name ?? t('noSource'),
+            onPress: source && (() => navigation.navigate('SourceDetail', { sourceId: source.id, month })),
+          };
+        })
       : earnings.sharesBySourceType.map((share) => ({
           share,
           name: share.key ? t(`trip:sourceType.${share.key}`) : t('noSource'),

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { type Passenger, usePhoneFormatter } from '@/entities/passenger';
 import { useMoneyFormatter } from '@/entities/settings';
 import { sumTrips, type Trip } from '@/entities/trip';
-import { CustomerHeading, sumPassengerDebt, usePassengerLabel } from '@/features/customer-records';
+import { CustomerHeading, sumPassengerDebt, useCustomerLabel } from '@/features/customer-records';
 import { useLinkActions } from '@/features/trip-contact';
 import { useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
@@ -24,7 +24,7 @@ export function PassengerSummary({ passenger, trips }: { passenger: Passenger; t
   const { t } = useTranslation(['passenger', 'source', 'trip']);
   const formatMoney = useMoneyFormatter();
   const formatPhone = usePhoneFormatter();
-  const getLabel = usePassengerLabel();
+  const getLabel = useCustomerLabel();
   const { name, phone, notes } = passenger;
   const { completedCount, cancelledCount, fare, net } = sumTrips(trips);
   const debt = sumPassengerDebt(trips);
@@ -56,7 +56,7 @@ export function PassengerSummary({ passenger, trips }: { passenger: Passenger; t
         <Card testID="passenger-totals" variant="outlined" isFlush className="px-1.5 py-3.5">
           <StatRow
             stats={[
-              { label: t('source:stats.trips'), value: String(completedCount) },
+              { label: t('source:stats.completed'), value: String(completedCount) },
               { label: t('fares'), value: formatAmount(fare) },
               { label: t('source:stats.net'), value: formatAmount(net) },
               { label: t('source:stats.cancelled'), value: String(cancelledCount) },

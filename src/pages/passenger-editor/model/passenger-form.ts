@@ -7,8 +7,6 @@ import { formatPhone } from '@/shared/lib/phone';
 
 const MAX_NAME_LENGTH = 1000;
 
-export type PassengerFields = Pick<Passenger, 'name' | 'phone' | 'notes'>;
-
 export function createPassengerSchema(region: string | null) {
   return z
     .object({
@@ -25,7 +23,7 @@ export function createPassengerSchema(region: string | null) {
 export function toFormValues(
   passenger: Passenger | undefined,
   region: string | null,
-): Record<keyof PassengerFields, string> {
+): Record<'name' | 'phone' | 'notes', string> {
   return {
     name: passenger?.name ?? '',
     phone: passenger?.phone ? formatPhone(passenger.phone, region) : '',

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import {
@@ -11,124 +11,66 @@ import {
 } from '@/entities/passenger';
 import {
   ContactFields,
-  DeletionRow,
+  CustomerEditor,
   FormTextField,
-  MergePicker,
-  pickEditedFields,
   UnavailableCustomerScreen,
-  useCustomerActions,
-  usePassengerLabel,
+  useCustomerLabel,
   usePassengerTrips,
 } from '@/features/customer-records';
-import { useCommit } from '@/shared/commit';
 import { useDeviceServices } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
-import { findDuplicateRecord, listDistinctRecords } from '@/shared/lib/merge';
+import { findDuplicateRecord } from '@/shared/lib/merge';
 import { parsePhone } from '@/shared/lib/phone';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
-import { createChange } from '@/shared/storage';
-import {
-  Button,
-  ListGroup,
-  ListRow,
-  Screen,
-  StackHeader,
-  useLeaveGuard,
-  type FieldStatus,
-} from '@/shared/ui';
 
-import { createPassengerSchema, toFormValues, type PassengerFields } from '../model/passenger-form';
+import { createPassengerSchema, toFormValues } from '../model/passenger-form';
+
+function useDuplicatePassenger(phone: string | null, ownId: string | undefined): Passenger | undefined {
+  const passengers = usePassengers();
+  return useMemo(
+    () => (phone ? findDuplicateRecord(passengers, ownId, (other) => other.phone === phone) : undefined),
+    [passengers, ownId, phone],
+  );
+}
 
 function PassengerForm({ passenger }: { passenger: Passenger | undefined }) {
-  const { t } = useTranslation(['passenger', 'customers', 'common']);
+  const { t } = useTranslation('passenger', { keyPrefix: 'editor' });
   const navigation = useAppNavigation();
-  const { createId, getLocale } = useDeviceServices();
+  const { regionCode } = useDeviceServices().getLocale();
   const passengers = usePassengers();
-  const passengerId = passenger?.id;
-  const trips = usePassengerTrips(passengerId);
-  const getLabel = usePassengerLabel();
+  const trips = usePassengerTrips(passenger?.id);
+  const getLabel = useCustomerLabel();
   const formatPhone = usePhoneFormatter();
-  const commit = useCommit();
-  const [initialPassenger] = useState(passenger);
-  const [isMerging, setIsMerging] = useState(false);
-  const { regionCode } = getLocale();
   const form = useForm({
     resolver: zodResolver(createPassengerSchema(regionCode)),
     defaultValues: toFormValues(passenger, regionCode),
   });
-  const { allowLeave } = useLeaveGuard(form.formState.isDirty);
-  const { mergeCustomer, deleteCustomer } = useCustomerActions(passengerCollection, allowLeave);
-  const phone = parsePhone(useWatch({ control: form.control, name: 'phone' }), regionCode);
-  const duplicate = useMemo(
-    () =>
-      phone === null
-        ? undefined
-        : findDuplicateRecord(passengers, passengerId, (other) => other.phone === phone),
-    [passengers, passengerId, phone],
-  );
-
-  function openPassenger(id: string): void {
-    allowLeave();
-    if (passenger) navigation.goBack();
-    else navigation.replace('PassengerDetail', { passengerId: id });
-  }
-
-  function getPhoneStatus(): FieldStatus {
-    if (!duplicate) return {};
-    const name = getLabel(duplicate);
-    const action = passenger
-      ? { label: t('customers:merge.into', { name }), onPress: () => setIsMerging(true) }
-      : { label: t('customers:form.open', { name }), onPress: () => openPassenger(duplicate.id) };
-    return { warning: t('editor.duplicatePhone', { name }), action };
-  }
-
-  async function savePassenger(fields: PassengerFields): Promise<void> {
-    if (duplicate && fields.phone !== initialPassenger?.phone) {
-      return form.setError('phone', { message: getPhoneStatus().warning }, { shouldFocus: true });
-    }
-    const id = passengerId ?? createId();
-    const editedFields = pickEditedFields(fields, initialPassenger);
-    if (await commit([createChange(passengerCollection, id, editedFields)])) openPassenger(id);
-  }
+  const phoneText = useWatch({ control: form.control, name: 'phone' });
+  const record = useDuplicatePassenger(parsePhone(phoneText, regionCode), passenger?.id);
 
   return (
     <FormProvider {...form}>
-      <Screen
-        header={
-          <StackHeader
-            title={t(passenger ? 'editor.editTitle' : 'editor.newTitle')}
-            backKind="close"
-            onBack={navigation.goBack}
-          />
-        }
-        footer={
-          <Button label={t('common:save')} onPress={form.handleSubmit(savePassenger)} className="grow" />
-        }
-      >
-        <FormTextField name="name" label={t('editor.name')} icon="person-outline" autoCapitalize="words" />
-        <ContactFields phoneStatus={getPhoneStatus()} notesPlaceholder={t('editor.notesPlaceholder')} />
-        {passenger && (
-          <ListGroup className="mt-2">
-            <ListRow
-              icon="git-merge-outline"
-              title={t('editor.merge')}
-              subtitle={t('editor.mergeHint')}
-              onPress={() => setIsMerging(true)}
-            />
-            <DeletionRow tripCount={trips?.length} onDelete={() => deleteCustomer(passenger)} />
-          </ListGroup>
+      <CustomerEditor
+        title={t(passenger ? 'editTitle' : 'newTitle')}
+        collection={passengerCollection}
+        customer={passenger}
+        identityField="phone"
+        duplicate={record && { record, warning: t('duplicatePhone', { name: getLabel(record) }) }}
+        tripCount={trips?.length}
+        merge={{
+          title: t('merge'),
+          hint: t('mergeHint'),
+          records: passengers,
+          getSubtitle: ({ name, phone }) => name && phone && formatPhone(phone),
+        }}
+        onOpen={(passengerId) => navigation.replace('PassengerDetail', { passengerId })}
+        renderFields={(phoneStatus) => (
+          <>
+            <FormTextField name="name" label={t('name')} icon="person-outline" autoCapitalize="words" />
+            <ContactFields phoneStatus={phoneStatus} notesPlaceholder={t('notesPlaceholder')} />
+          </>
         )}
-      </Screen>
-      {passenger && isMerging && (
-        <MergePicker
-          duplicate={passenger}
-          candidates={listDistinctRecords(passengers)}
-          initialTarget={duplicate}
-          getSubtitle={(candidate) => candidate.name && candidate.phone && formatPhone(candidate.phone)}
-          onMerge={(target) => mergeCustomer(passenger, target)}
-          onClose={() => setIsMerging(false)}
-        />
-      )}
+      />
     </FormProvider>
   );
 }

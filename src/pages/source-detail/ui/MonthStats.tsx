@@ -20,7 +20,7 @@ export function MonthStats({ trips }: { trips: readonly Trip[] }) {
     <Card testID="month-stats" variant="outlined" isFlush className="px-1.5 py-3.5">
       <StatRow
         stats={[
-          { label: t('stats.trips'), value: String(completedCount) },
+          { label: t('stats.completed'), value: String(completedCount) },
           { label: t('stats.net'), value: formatAmount(net) },
           { label: t('stats.netPerKm'), value: netPerKm === null ? '–' : formatMoney(roundRate(netPerKm)) },
           { label: t('stats.cancelled'), value: String(cancelledCount) },

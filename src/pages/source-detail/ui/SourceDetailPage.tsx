@@ -2,113 +2,54 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useSource, type Source } from '@/entities/source';
-import { getLedgerTime, type Trip } from '@/entities/trip';
+import type { Trip } from '@/entities/trip';
 import {
-  splitByMonth,
   MonthStepper,
+  splitByMonth,
   UnavailableCustomerScreen,
   useSourceTrips,
 } from '@/features/customer-records';
-import { useLinkActions } from '@/features/trip-contact';
-import { useFormatters, useTranslation } from '@/shared/i18n';
-import { getMonthStart, toDayKey, useToday, type DayKey } from '@/shared/lib/time';
-import { useAppNavigation, useRouteParams } from '@/shared/navigation';
-import { Button, EmptyState, IconButton, StackHeader } from '@/shared/ui';
+import { getMonthStart, useToday, type DayKey } from '@/shared/lib/time';
+import { useRouteParams } from '@/shared/navigation';
 import { TripLedgerScreen, usePassengerLine } from '@/widgets/trip-ledger';
 
+import { EmptyMonth } from './EmptyMonth';
 import { MonthStats } from './MonthStats';
+import { SourceFooter } from './SourceFooter';
+import { SourceHeader } from './SourceHeader';
 import { SourceSummary } from './SourceSummary';
 
 interface SourceLedgerProps {
   source: Source;
+  /** Oldest first. */
   trips: Trip[];
   initialMonth: DayKey;
 }
 
 function SourceLedger({ source, trips, initialMonth }: SourceLedgerProps) {
-  const { t } = useTranslation(['source', 'common', 'tripContact']);
-  const { formatMonth } = useFormatters();
-  const navigation = useAppNavigation();
-  const { startCall } = useLinkActions();
   const formatPassengerLine = usePassengerLine();
   const [month, setMonth] = useState(initialMonth);
   const { monthTrips } = useMemo(() => splitByMonth(trips, month), [trips, month]);
-  const { id: sourceId, phone } = source;
-  const latestTrip = trips.at(-1);
-  const latestMonth = latestTrip && getMonthStart(toDayKey(getLedgerTime(latestTrip)));
-  const openEditor = () => navigation.navigate('SourceEditor', { sourceId });
 
   return (
     <TripLedgerScreen
       trips={monthTrips}
       owner="source"
       formatDetail={formatPassengerLine}
-      header={
-        <StackHeader
-          onBack={navigation.goBack}
-          actions={
-            <>
-              {phone ? (
-                <IconButton
-                  icon="call-outline"
-                  label={t('tripContact:call')}
-                  onPress={() => startCall(phone)}
-                />
-              ) : null}
-              <IconButton icon="create-outline" label={t('common:edit')} onPress={openEditor} />
-            </>
-          }
-        />
-      }
+      header={<SourceHeader source={source} />}
       summary={
         <>
-          <SourceSummary source={source} trips={trips} onEdit={openEditor} />
-          <View className="-mx-3 -my-2">
-            <MonthStepper month={month} onChange={setMonth} />
-          </View>
+          <SourceSummary source={source} trips={trips} />
+          {trips.length > 0 && (
+            <View className="-mx-3 -my-2">
+              <MonthStepper month={month} onChange={setMonth} />
+            </View>
+          )}
           {monthTrips.length > 0 && <MonthStats trips={monthTrips} />}
         </>
       }
-      emptyState={
-        latestMonth ? (
-          <EmptyState
-            icon="calendar-clear-outline"
-            tone="neutral"
-            title={t('empty.month')}
-            secondaryAction={{
-              label: t('empty.showMonth', { month: formatMonth(latestMonth) }),
-              onPress: () => setMonth(latestMonth),
-            }}
-          />
-        ) : (
-          <EmptyState icon="car-sport-outline" title={t('empty.title')} message={t('empty.message')} />
-        )
-      }
-      footer={
-        latestTrip ? (
-          <>
-            <Button
-              variant="secondary"
-              icon="share-outline"
-              label={t('statement')}
-              onPress={() => navigation.navigate('Statement', { sourceId, month })}
-              className="min-w-[45%] grow"
-            />
-            <Button
-              label={t('settleUp')}
-              onPress={() => navigation.navigate('Settlement', { sourceId })}
-              className="min-w-[45%] grow"
-            />
-          </>
-        ) : (
-          <Button
-            icon="add"
-            label={t('addTrip')}
-            onPress={() => navigation.navigate('TripEditor', { mode: 'create', prefill: { sourceId } })}
-            className="grow"
-          />
-        )
-      }
+      emptyState={<EmptyMonth latestTrip={trips.at(-1)} onChangeMonth={setMonth} />}
+      footer={<SourceFooter sourceId={source.id} month={month} hasTrips={trips.length > 0} />}
     />
   );
 }

@@ -6,6 +6,7 @@ import type { Trip } from '@/entities/trip';
 import { CustomerHeading, sumBalance, sumPassengerDebt } from '@/features/customer-records';
 import { useTranslation } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib/text';
+import { useAppNavigation } from '@/shared/navigation';
 import { Banner } from '@/shared/ui';
 
 import { BalanceCard } from './BalanceCard';
@@ -13,12 +14,12 @@ import { BalanceCard } from './BalanceCard';
 interface SourceSummaryProps {
   source: Source;
   trips: readonly Trip[];
-  onEdit: () => void;
 }
 
 /** The part of a source's page that covers all months. */
-export function SourceSummary({ source, trips, onEdit }: SourceSummaryProps) {
+export function SourceSummary({ source, trips }: SourceSummaryProps) {
   const { t } = useTranslation(['source', 'trip']);
+  const navigation = useAppNavigation();
   const formatMoney = useMoneyFormatter();
   const duplicate = findDuplicateSource(useSources(), source.name, source.id);
   const totals = useMemo(() => sumBalance(trips), [trips]);
@@ -43,7 +44,12 @@ export function SourceSummary({ source, trips, onEdit }: SourceSummaryProps) {
         <Banner icon="archive-outline" title={t('archived.title')} message={t('archived.message')} />
       )}
       {duplicate && (
-        <Banner icon="git-merge-outline" tone="warning" title={t('duplicateNotice')} onPress={onEdit} />
+        <Banner
+          icon="git-merge-outline"
+          tone="warning"
+          title={t('duplicateNotice')}
+          onPress={() => navigation.navigate('SourceEditor', { sourceId: source.id })}
+        />
       )}
       <BalanceCard totals={totals} passengerDebt={passengerDebt} />
       {source.notes ? <Banner icon="document-text-outline" message={source.notes} /> : null}

@@ -47,17 +47,17 @@ export function createSourceSchema(region: string | null) {
 }
 
 export type SourceFormValues = z.input<ReturnType<typeof createSourceSchema>>;
-export type SourceFields = Omit<Source, 'id' | 'isArchived' | 'mergedIntoId' | 'updatedAt'>;
+export type EditableSource = Omit<Source, 'id' | 'isArchived' | 'mergedIntoId' | 'updatedAt'>;
 
 function getCommissionKind({
   commissionPercent,
   commissionAmount,
-}: SourceFields): SourceFormValues['commission']['kind'] {
+}: EditableSource): SourceFormValues['commission']['kind'] {
   if (commissionPercent !== null) return 'percent';
   return commissionAmount === null ? 'none' : 'amount';
 }
 
-export function toFormValues(source: SourceFields, region: string | null): SourceFormValues {
+export function toFormValues(source: EditableSource, region: string | null): SourceFormValues {
   return {
     name: source.name,
     type: source.type,

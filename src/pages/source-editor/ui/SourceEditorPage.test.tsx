@@ -63,6 +63,15 @@ it('offers a merge for a rename to an existing name', async () => {
   await expectSources(store, [{ mergedIntoId: FLEET.id }, FLEET]);
 });
 
+it('keeps an unsaved note in a merge', async () => {
+  const { store } = await renderScreen(EDIT_ROUTE, { sources: [AGENCY, FLEET] });
+  await typeText('Name', FLEET.name);
+  await typeText('Notes', 'Pays late');
+  await pressButton('Merge into “Everglow Fleet”');
+  await pressButton('Merge');
+  await expectSources(store, [{ mergedIntoId: FLEET.id }, { notes: 'Pays late' }]);
+});
+
 it('separates merged sources on Undo', async () => {
   const { store } = await renderScreen(EDIT_ROUTE, { sources: [{ ...AGENCY, notes: 'Pays late' }, FLEET] });
   await pressButton(/Merge into another source/);

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { useCurrency } from '@/entities/settings';
 import { SOURCE_ICONS, SOURCE_TYPES } from '@/entities/source';
-import { FormTextField } from '@/features/customer-records';
+import { ContactFields, FormTextField } from '@/features/customer-records';
 import { PaymentMethod } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { getCurrencySymbol } from '@/shared/lib/money';
-import { Card, Chip, ChipRow, SegmentedControl, Text } from '@/shared/ui';
+import { Card, Chip, ChipRow, SegmentedControl, Text, type FieldStatus } from '@/shared/ui';
 
 import { COMMISSION_KINDS, type SourceFormValues } from '../model/source-form';
 
@@ -23,7 +23,7 @@ function FieldGroup({ label, children }: { label: string; children: ReactNode })
   );
 }
 
-export function TypeField() {
+function TypeField() {
   const { t } = useTranslation(['source', 'trip']);
   const { field } = useController<SourceFormValues, 'type'>({ name: 'type' });
   return (
@@ -72,7 +72,7 @@ function CommissionField() {
 }
 
 /** The values that choosing this source fills in on a trip. */
-export function DefaultsCard() {
+function DefaultsCard() {
   const { t } = useTranslation(['source', 'trip']);
   const { field: payerField } = useController<SourceFormValues, 'payer'>({ name: 'payer' });
   const { field: methodField } = useController<SourceFormValues, 'paymentMethod'>({ name: 'paymentMethod' });
@@ -108,5 +108,17 @@ export function DefaultsCard() {
         </Text>
       </View>
     </Card>
+  );
+}
+
+export function SourceFields({ nameStatus }: { nameStatus: FieldStatus }) {
+  const { t } = useTranslation('source', { keyPrefix: 'editor' });
+  return (
+    <>
+      <FormTextField name="name" label={t('name')} placeholder={t('namePlaceholder')} {...nameStatus} />
+      <TypeField />
+      <DefaultsCard />
+      <ContactFields notesPlaceholder={t('notesPlaceholder')} />
+    </>
   );
 }

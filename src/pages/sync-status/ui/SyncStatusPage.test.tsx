@@ -2,10 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTripChange } from '@/entities/trip';
 import type { LocalStore } from '@/shared/storage';
+import { AGENCY } from '@test/builders/source-trips';
 import { buildPullResponse, buildPushResponse } from '@test/builders/sync';
 import { buildTrip } from '@test/builders/trip';
 import { mockApi, respondWithError } from '@test/mocks/api';
 import { renderScreen } from '@test/render-screen';
+import { pressButton } from '@test/user-actions';
 
 const PUSH = 'POST /sync/push';
 
@@ -42,6 +44,14 @@ it('syncs on request', async () => {
   mockWorkingApi();
   fireEvent.press(screen.getByRole('button', { name: 'Sync now' }));
   expect(await screen.findByRole('heading', { name: 'Up to date' })).toBeOnTheScreen();
+});
+
+it('opens the editor of a rejected source on Fix', async () => {
+  mockWorkingApi().routes[PUSH] = ({ body }) =>
+    buildPushResponse({ rejectedChanges: [{ ...body.sources[0], code: 'invalid_value', field: 'name' }] });
+  await renderScreen({ name: 'SyncStatus' }, { sources: [AGENCY], prepareStore: storeSettings });
+  await pressButton('Fix');
+  expect(await screen.findByRole('heading', { name: 'Edit source' })).toBeOnTheScreen();
 });
 
 describe('a rejected change', () => {

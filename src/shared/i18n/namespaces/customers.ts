@@ -51,7 +51,6 @@ export const customers = defineNamespace({
       commissionDue: 'You owe {{amount}}',
     },
     form: {
-      sourceName: 'Name',
       phone: 'Phone',
       notes: 'Notes',
       tooLong: 'Use at most {{max}} characters.',
@@ -111,7 +110,6 @@ export const customers = defineNamespace({
     },
     ledger: { unpaid: '待收款', open: '尚未完成', past: '過去的行程', commissionDue: '待回金 {{amount}}' },
     form: {
-      sourceName: '名稱',
       phone: '電話',
       notes: '備註',
       tooLong: '最多 {{max}} 個字。',

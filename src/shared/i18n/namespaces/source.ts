@@ -13,7 +13,7 @@ export const source = defineNamespace({
       unpaidCommission: 'Commission you owe',
       passengerDebt: 'Separately, passengers still owe you {{amount}}.',
     },
-    stats: { trips: 'Completed', net: 'Net', netPerKm: 'Net per km', cancelled: 'Cancelled' },
+    stats: { completed: 'Completed', net: 'Net', netPerKm: 'Net per km', cancelled: 'Cancelled' },
     empty: {
       title: 'No trips yet',
       message: 'Choose this source on a trip, and its fares and commission add up here.',
@@ -26,6 +26,7 @@ export const source = defineNamespace({
     editor: {
       newTitle: 'New source',
       editTitle: 'Edit source',
+      name: 'Name',
       namePlaceholder: 'A fleet, agency, group or person',
       nameRequired: 'Enter a name.',
       duplicateName: 'That name already belongs to “{{name}}”.',
@@ -66,7 +67,7 @@ export const source = defineNamespace({
       unpaidCommission: '未付回金',
       passengerDebt: '另外，乘客還有 {{amount}} 沒付。',
     },
-    stats: { trips: '完成趟數', net: '淨收入', netPerKm: '每公里淨賺', cancelled: '取消' },
+    stats: { completed: '完成趟數', net: '淨收入', netPerKm: '每公里淨賺', cancelled: '取消' },
     empty: {
       title: '還沒有行程',
       message: '在行程裡選擇這個來源，車資和回金就會在這裡加總。',
@@ -79,6 +80,7 @@ export const source = defineNamespace({
     editor: {
       newTitle: '新增來源',
       editTitle: '編輯來源',
+      name: '名稱',
       namePlaceholder: '車隊、旅行社、群組或介紹人',
       nameRequired: '請輸入名稱。',
       duplicateName: '已經有「{{name}}」這個來源。',

@@ -1,6 +1,8 @@
 import type { Passengers } from '@/entities/passenger';
 import type { Sources } from '@/entities/source';
 import { stripFlightZeros, type Trip } from '@/entities/trip';
+import { getFoldedName } from '@/features/customer-records';
+import type { SourceType } from '@/shared/api';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 import { foldText } from '@/shared/lib/text';
 import { getDayStart } from '@/shared/lib/time';
@@ -15,6 +17,7 @@ export interface SearchEntry {
   phone: string;
   /** After merges. */
   sourceId: string | null;
+  sourceType: SourceType | null;
 }
 
 /** Survives folding and cannot be typed, so no match spans two fields. */
@@ -49,13 +52,15 @@ function foldTripText(trip: Trip): string {
 function createEntry(trip: Trip, passengers: Passengers, sources: Sources): SearchEntry {
   const passenger = resolveMergedRecord(passengers, trip.passengerId);
   const source = resolveMergedRecord(sources, trip.sourceId);
-  const names = [passenger?.name, source?.name ?? trip.sourceName].join(FIELD_SEPARATOR);
+  const passengerName = passenger ? getFoldedName(passenger) : '';
+  const sourceName = source ? getFoldedName(source) : foldText(trip.sourceName ?? '');
   return {
     trip,
     dateAt: trip.pickupAt ?? (trip.pickupDate === null ? null : getDayStart(trip.pickupDate)),
-    text: [foldTripText(trip), foldText(names)].join(FIELD_SEPARATOR),
+    text: [foldTripText(trip), passengerName, sourceName].join(FIELD_SEPARATOR),
     phone: passenger?.phone ?? '',
     sourceId: source?.id ?? null,
+    sourceType: source?.type ?? trip.sourceType,
   };
 }
 

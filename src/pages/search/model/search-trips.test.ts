@@ -12,7 +12,7 @@ const passenger = buildPassenger({
   name: '王小明',
   phone: '+886912345678',
 });
-const source = buildSource({ id: 'sunrise', name: 'Sunrise Travel' });
+const source = buildSource({ id: 'sunrise', name: 'Sunrise Travel', type: 'agency' });
 const target = buildTrip({
   id: 'target',
   status: 'completed',
@@ -69,6 +69,7 @@ it('lists every trip, newest first, without a query', () => {
 it.each<Partial<SearchFilters>>([
   { status: 'completed' },
   { sourceId: 'sunrise' },
+  { sourceType: 'agency' },
   { firstDay: '2027-01-15', lastDay: '2027-01-15' },
 ])('filters by %j', (filters) => {
   expect(searchIds('', filters)).toEqual(['target']);

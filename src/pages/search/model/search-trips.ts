@@ -1,4 +1,5 @@
 import { stripFlightZeros, type Trip, type TripStatus } from '@/entities/trip';
+import type { SourceType } from '@/shared/api';
 import { parsePhoneQuery } from '@/shared/lib/phone';
 import { foldText } from '@/shared/lib/text';
 import { getDayRange, type DayKey } from '@/shared/lib/time';
@@ -8,11 +9,18 @@ import { type SearchEntry } from './search-index';
 export interface SearchFilters {
   status: TripStatus | null;
   sourceId: string | null;
+  sourceType: SourceType | null;
   firstDay: DayKey | null;
   lastDay: DayKey | null;
 }
 
-export const NO_FILTERS: SearchFilters = { status: null, sourceId: null, firstDay: null, lastDay: null };
+export const NO_FILTERS: SearchFilters = {
+  status: null,
+  sourceId: null,
+  sourceType: null,
+  firstDay: null,
+  lastDay: null,
+};
 
 /** One folded word or phrase of the query. */
 export interface SearchTerm {
@@ -43,10 +51,11 @@ function filterByTerm(entries: readonly SearchEntry[], { text, phoneDigits }: Se
 }
 
 function applyFilters(entries: readonly SearchEntry[], filters: SearchFilters): readonly SearchEntry[] {
-  const { status, sourceId, firstDay, lastDay } = filters;
+  const { status, sourceId, sourceType, firstDay, lastDay } = filters;
   let matches = entries;
   if (status) matches = matches.filter((entry) => entry.trip.status === status);
   if (sourceId) matches = matches.filter((entry) => entry.sourceId === sourceId);
+  if (sourceType) matches = matches.filter((entry) => entry.sourceType === sourceType);
   if (firstDay || lastDay) {
     const startAt = firstDay ? getDayRange(firstDay).start : -Infinity;
     const endAt = lastDay ? getDayRange(lastDay).end : Infinity;

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { useSources } from '@/entities/source';
+import { SOURCE_TYPES, useSources } from '@/entities/source';
 import { TRIP_STATUSES } from '@/entities/trip';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { listDistinctRecords } from '@/shared/lib/merge';
 import type { DayKey } from '@/shared/lib/time';
-import { ActionSheet, Button, Chip, ChipRow, DateField, Sheet } from '@/shared/ui';
+import { ActionSheet, Button, Chip, ChipRow, DateField, Sheet, type SheetAction } from '@/shared/ui';
 
 import type { SearchFilters } from '../model/search-trips';
 
@@ -43,12 +43,34 @@ function DateRangeFields({ filters: { firstDay, lastDay }, onChange }: SearchFil
   );
 }
 
+/** All trips, then each named source, then each source type. */
+function useSourceChoices({ filters, onChange }: SearchFilterBarProps): SheetAction[] {
+  const { t } = useTranslation(['search', 'trip', 'common']);
+  const sources = useSources();
+  const noSourceFilter = { sourceId: null, sourceType: null };
+  const choices = [
+    { ...noSourceFilter, label: t('common:all') },
+    ...listDistinctRecords(sources).map(({ id, name }) => ({ ...noSourceFilter, sourceId: id, label: name })),
+    ...SOURCE_TYPES.map((sourceType) => ({
+      ...noSourceFilter,
+      sourceType,
+      label: t('anyOfType', { type: t(`trip:sourceType.${sourceType}`) }),
+    })),
+  ];
+  return choices.map(({ label, sourceId, sourceType }) => ({
+    label,
+    isSelected: sourceId === filters.sourceId && sourceType === filters.sourceType,
+    onPress: () => onChange({ sourceId, sourceType }),
+  }));
+}
+
 export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
   const { t } = useTranslation(['search', 'trip', 'common']);
   const { formatDayRange, formatShortDay } = useFormatters();
-  const sources = useSources();
+  const sourceChoices = useSourceChoices({ filters, onChange });
   const [openFilter, setOpenFilter] = useState<FilterName | null>(null);
-  const { status, sourceId, firstDay, lastDay } = filters;
+  const { status, sourceId, sourceType, firstDay, lastDay } = filters;
+  const sourceLabel = sourceChoices.find(({ isSelected }) => isSelected)?.label;
 
   function formatDates(): string | null {
     if (firstDay && lastDay) return formatDayRange(firstDay, lastDay);
@@ -78,7 +100,7 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
     <View className="px-4 pb-2">
       <ChipRow>
         {renderChip('status', status && t(`trip:status.${status}`))}
-        {renderChip('source', sourceId && sources.get(sourceId)?.name)}
+        {renderChip('source', (sourceId ?? sourceType) && sourceLabel)}
         {renderChip('dates', formatDates())}
       </ChipRow>
       <ActionSheet
@@ -89,16 +111,7 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
           onPress: () => onChange({ status: value }),
         }))}
       />
-      <ActionSheet
-        {...getSheetProps('source')}
-        actions={[{ id: null, name: t('common:all') }, ...listDistinctRecords(sources)].map(
-          ({ id, name }) => ({
-            label: name,
-            isSelected: id === sourceId,
-            onPress: () => onChange({ sourceId: id }),
-          }),
-        )}
-      />
+      <ActionSheet {...getSheetProps('source')} actions={sourceChoices} />
       <Sheet
         {...getSheetProps('dates')}
         footer={<Button label={t('common:done')} onPress={() => setOpenFilter(null)} className="grow" />}

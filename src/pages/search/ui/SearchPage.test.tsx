@@ -8,7 +8,7 @@ const trips = [
     flightNo: 'CI100',
     notes: 'The passenger asked twice for a printed receipt',
   }),
-  buildTrip({ flightNo: 'BR198' }),
+  buildTrip({ flightNo: 'BR198', sourceType: 'referral' }),
 ];
 
 async function searchFor(query: string) {
@@ -41,5 +41,12 @@ it('filters by status', async () => {
   await searchFor('');
   fireEvent.press(screen.getByRole('button', { name: 'Status' }));
   fireEvent.press(await screen.findByRole('radio', { name: 'Completed' }));
+  expect(await screen.findByText('1 trip found')).toBeOnTheScreen();
+});
+
+it('filters trips without a named source by their source type', async () => {
+  await searchFor('');
+  fireEvent.press(screen.getByRole('button', { name: 'Source' }));
+  fireEvent.press(await screen.findByRole('radio', { name: /Peer referral/ }));
   expect(await screen.findByText('1 trip found')).toBeOnTheScreen();
 });

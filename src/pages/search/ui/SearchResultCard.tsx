@@ -2,42 +2,15 @@ import { View } from 'react-native';
 
 import { usePassenger, usePhoneFormatter } from '@/entities/passenger';
 import { useSource } from '@/entities/source';
-import {
-  getBilledAmount,
-  StatusBadge,
-  stripFlightZeros,
-  type Trip,
-  useRouteFormatter,
-} from '@/entities/trip';
+import { getBilledAmount, StatusBadge, type Trip, useRouteFormatter } from '@/entities/trip';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
-import { findFoldedRanges, joinParts, type TextRange } from '@/shared/lib/text';
+import { joinParts } from '@/shared/lib/text';
 import { useAppNavigation } from '@/shared/navigation';
 import { Card, HighlightedText, Text } from '@/shared/ui';
 
+import { findExcerpt, findMatches } from '../model/search-matches';
 import type { SearchTerm } from '../model/search-trips';
-
-const EXCERPT_LEAD_LENGTH = 16;
-
-function findMatches(text: string, terms: readonly SearchTerm[]): TextRange[] {
-  return terms.flatMap((term) => {
-    const variants = [term.text, stripFlightZeros(term.text), term.phoneDigits ?? ''];
-    return (
-      variants.map((variant) => findFoldedRanges(text, variant)).find((ranges) => ranges.length > 0) ?? []
-    );
-  });
-}
-
-/** The first of `texts` that matches, cut to start just before the match. */
-function findExcerpt(texts: readonly (string | null)[], terms: readonly SearchTerm[]): string | null {
-  for (const text of texts) {
-    const [match] = text ? findMatches(text, terms) : [];
-    if (!text || !match) continue;
-    const start = match.start - EXCERPT_LEAD_LENGTH;
-    return start > 0 ? `…${text.slice(start)}` : text;
-  }
-  return null;
-}
 
 export function SearchResultCard({ trip, terms }: { trip: Trip; terms: readonly SearchTerm[] }) {
   const { t } = useTranslation('search');

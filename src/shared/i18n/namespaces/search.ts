@@ -4,6 +4,7 @@ export const search = defineNamespace({
   en: {
     placeholder: 'Passenger, flight, address, note',
     filter: { status: 'Status', source: 'Source', dates: 'Dates' },
+    anyOfType: 'Type: {{type}}',
     firstDay: 'From',
     lastDay: 'Until',
     since: 'From {{day}}',
@@ -22,6 +23,7 @@ export const search = defineNamespace({
   'zh-TW': {
     placeholder: '乘客、航班、地址、備註',
     filter: { status: '狀態', source: '來源', dates: '日期' },
+    anyOfType: '類型：{{type}}',
     firstDay: '開始日期',
     lastDay: '結束日期',
     since: '{{day}}起',

@@ -1,46 +1,8 @@
-import { useEffect, useState } from 'react';
-import { View } from 'react-native';
-
-import { type SocialProvider, useDeviceServices } from '@/shared/device';
 import { useTranslation } from '@/shared/i18n';
-import { Button, Divider, Text, TextField } from '@/shared/ui';
+import { Banner, Button, TextField } from '@/shared/ui';
 
 import type { SignInFlow } from '../model/useSignIn';
-
-function useSocialProviders(): SocialProvider[] {
-  const { socialSignIn, crashReporting } = useDeviceServices();
-  const [providers, setProviders] = useState<SocialProvider[]>([]);
-  useEffect(() => {
-    socialSignIn.listProviders().then(setProviders, crashReporting.captureError);
-  }, [socialSignIn, crashReporting]);
-  return providers;
-}
-
-function SocialButtons({ flow }: { flow: SignInFlow }) {
-  const { t } = useTranslation('signIn');
-  const providers = useSocialProviders();
-  if (providers.length === 0) return null;
-  return (
-    <>
-      <View className="flex-row items-center gap-2">
-        <Divider className="flex-1" />
-        <Text variant="caption" color="muted">
-          {t('or')}
-        </Text>
-        <Divider className="flex-1" />
-      </View>
-      {providers.map((provider) => (
-        <Button
-          key={provider}
-          variant="secondary"
-          icon={`logo-${provider}`}
-          label={t(`provider.${provider}`)}
-          onPress={() => flow.signInWith(provider)}
-        />
-      ))}
-    </>
-  );
-}
+import { SocialButtons } from './SocialButtons';
 
 interface EmailStepProps {
   flow: SignInFlow;
@@ -53,6 +15,9 @@ export function EmailStep({ flow, email, onChangeEmail }: EmailStepProps) {
   const sendCode = () => flow.sendCode(email);
   return (
     <>
+      {flow.error && flow.error !== 'emailInvalid' && (
+        <Banner tone="danger" icon="alert-circle" title={t(`error.${flow.error}`)} />
+      )}
       <TextField
         label={t('email')}
         icon="mail-outline"
@@ -62,7 +27,7 @@ export function EmailStep({ flow, email, onChangeEmail }: EmailStepProps) {
           onChangeEmail(text);
           flow.clearError();
         }}
-        error={flow.error ? t(`error.${flow.error}`) : undefined}
+        error={flow.error === 'emailInvalid' ? t('error.emailInvalid') : undefined}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

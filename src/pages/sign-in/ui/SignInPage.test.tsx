@@ -4,6 +4,7 @@ import { Text } from '@/shared/ui';
 import { createFakeServices } from '@test/fakes';
 import { mockApi, respondWithError } from '@test/mocks/api';
 import { renderAccountGate } from '@test/render-account-gate';
+import { pressButton } from '@test/user-actions';
 
 const REQUEST_CODE = 'POST /auth/code/request';
 const VERIFY_CODE = 'POST /auth/code/verify';
@@ -110,6 +111,13 @@ describe('social sign-in', () => {
 
   it('offers only the configured providers', () => {
     expect(screen.queryByText('Continue with Apple')).toBeNull();
+  });
+
+  it('reports a refused ID token apart from the email field', async () => {
+    api.routes['POST /auth/social'] = respondWithError(401, 'id_token_invalid');
+    await pressButton('Continue with Google');
+    expect(screen.getByText(/That sign-in didn’t work/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email')).not.toHaveProp('aria-invalid', true);
   });
 
   it('exchanges the ID token for a session', async () => {

@@ -81,13 +81,19 @@ function getMoneyCells(trip: Trip, currency: string) {
 }
 
 function getRecordCells(trip: Trip) {
-  const { estKm, actualKm, estDurationMin, notes, orderText, originLat, originLng, destLat, destLng, id } =
-    trip;
   return {
-    ...{ estKm, actualKm, estDurationMin, notes, orderText, originLat, originLng, destLat, destLng },
+    estKm: trip.estKm,
+    actualKm: trip.actualKm,
+    estDurationMin: trip.estDurationMin,
+    notes: trip.notes,
+    orderText: trip.orderText,
+    originLat: trip.originLat,
+    originLng: trip.originLng,
+    destLat: trip.destLat,
+    destLng: trip.destLng,
     createdAt: formatLocalTime(trip.createdAt),
     updatedAt: formatLocalTime(trip.updatedAt),
-    id,
+    id: trip.id,
   };
 }
 

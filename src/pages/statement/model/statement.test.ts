@@ -7,12 +7,9 @@ import { sumBalance } from '@/features/customer-records';
 import { fromDecimalString } from '@/shared/lib/money';
 
 import { buildStatement } from './statement';
-import {
-  formatStatementCsv,
-  formatStatementText,
-  listSummaryRows,
-  preventWordBreaks,
-} from './statement-format';
+import { formatStatementCsv } from './statement-csv';
+import { listSummaryRows, preventWordBreaks } from './statement-labels';
+import { formatStatementText } from './statement-text';
 
 const JANUARY = '2027-01-01';
 const CONTEXT = { sourceName: 'Sunrise Travel', currency: 'TWD', passengers: new Map() };

@@ -32,6 +32,7 @@ export interface Statement {
 
 function buildLine(trip: Trip): StatementLine {
   const fare = getBilledAmount(trip) ?? 0;
+  // Subtracting from 0 avoids the negative zero that negation gives.
   const passengerPart = 0 - getPassengerPart(trip);
   const commission = trip.status === 'completed' ? 0 - (trip.commissionAmount ?? 0) : 0;
   const balance = getSourceBalance(trip);

@@ -5,7 +5,8 @@ import { useTranslation } from '@/shared/i18n';
 import { showErrorToast } from '@/shared/ui';
 
 import type { Statement } from './statement';
-import { formatStatementCsv, formatStatementText } from './statement-format';
+import { formatStatementCsv } from './statement-csv';
+import { formatStatementText } from './statement-text';
 
 /** File systems allow 255 bytes in a name, and a character takes up to 4. */
 const MAX_FILE_NAME_CHARACTERS = 40;

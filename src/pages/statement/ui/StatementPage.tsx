@@ -12,19 +12,17 @@ import { Button, EmptyState, ListGroupItem, ListScreen, StackHeader } from '@/sh
 import { LedgerRow, usePassengerLine } from '@/widgets/trip-ledger';
 
 import { buildStatement } from '../model/statement';
-import { formatBreakdown, preventWordBreaks } from '../model/statement-format';
+import { formatBreakdown, preventWordBreaks } from '../model/statement-labels';
 import { useStatementSharing } from '../model/useStatementSharing';
 import { StatementSummary, StatementWarnings } from './StatementSummary';
 
-function StatementPreview({
-  source,
-  trips,
-  initialMonth,
-}: {
+interface StatementPreviewProps {
   source: Source;
   trips: Trip[];
   initialMonth: DayKey;
-}) {
+}
+
+function StatementPreview({ source, trips, initialMonth }: StatementPreviewProps) {
   const { t } = useTranslation('statement');
   const navigation = useAppNavigation();
   const formatPassengerLine = usePassengerLine();

@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/shared/navigation';
 import { Banner, Button, Card, Divider, Text } from '@/shared/ui';
 
 import type { Statement } from '../model/statement';
-import { formatClosingLabel, listSummaryRows } from '../model/statement-format';
+import { formatClosingLabel, listSummaryRows } from '../model/statement-labels';
 
 /** Names the trips that make the statement incomplete; each banner opens the first of them. */
 export function StatementWarnings({ statement }: { statement: Statement }) {

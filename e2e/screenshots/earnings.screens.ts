@@ -1,4 +1,5 @@
 import { expect, getVisibleText, toInstant } from '../support/fixtures';
+import { LONG_PASSENGER_NAME, LONG_SOURCE_NAME } from '../support/long-text';
 import { test } from '../support/screenshot-fixtures';
 
 test('Earnings', async ({ page, t, account, addDemoData, openApp, captureScreen }) => {
@@ -25,4 +26,27 @@ test('Earnings without trips', async ({ page, t, openApp, captureScreen }) => {
   await page.getByRole('tab', { name: t('tabs:Earnings') }).click();
   await expect(getVisibleText(page, t('earnings:emptyMessage'))).toBeVisible();
   await captureScreen('earnings-empty');
+});
+
+test('Earnings with long text and large amounts', async ({ page, t, account, openApp, captureScreen }) => {
+  await account.addTrip({
+    status: 'completed',
+    pickupAt: toInstant('09:00', -2),
+    passengerId: await account.addPassenger({ name: LONG_PASSENGER_NAME }),
+    sourceId: await account.addSource({ name: LONG_SOURCE_NAME }),
+    fare: '1280000.50',
+    costs: '128000.25',
+    amountPaid: '500',
+    actualKm: 14_100,
+  });
+  await openApp();
+  await page.getByRole('tab', { name: t('tabs:Earnings') }).click();
+  await captureScreen('earnings-long');
+
+  await page.getByRole('heading', { name: t('earnings:unpaid') }).evaluate((title) => title.scrollIntoView());
+  await captureScreen('earnings-long-end');
+
+  await page.getByRole('button', { name: t('earnings:receivable.due') }).click();
+  await page.getByRole('tab', { name: t('earnings:receivable.upcoming') }).click();
+  await captureScreen('unpaid-empty');
 });

@@ -7,9 +7,11 @@ from dataclasses import replace
 import pytest
 from werkzeug import Response
 
+from landside.extraction.pipeline import Extractor
 from landside.extraction.recognition import RecognizedText
 from tests.support.config import build_config
-from tests.support.media import FixedRecognizer, encode_audio, encode_image, generate_tone, post_extract
+from tests.support.media import StubRecognizer, encode_audio, encode_image, generate_tone, post_extract
+from tests.support.parsing import build_context
 
 TEXT = "🚕 明天早上五點半 從 Moonlit Cabin 出發 航班 br 198 兩位 電話 0912-345-678 車資1,200"
 
@@ -25,8 +27,8 @@ def config(database_url, httpserver):
 def services(services):
     return replace(
         services,
-        text_recognizer=FixedRecognizer(RecognizedText(TEXT)),
-        transcriber=FixedRecognizer(TEXT),
+        text_recognizer=StubRecognizer(RecognizedText(TEXT)),
+        transcriber=StubRecognizer(TEXT),
         language_model=replace(services.language_model, timeout_seconds=0.5),
     )
 
@@ -53,16 +55,21 @@ def extract(signed_in_client, endpoint):
     return extract_with_answer
 
 
-def test_asks_for_a_strict_json_schema(extract, httpserver):
+def test_sends_the_model_name_and_the_text(extract, httpserver):
     extract()
 
     request = httpserver.log[0][0].json
-    order_schema = request["response_format"]["json_schema"]["schema"]["$defs"]["ModelOrder"]
     assert (request["model"], request["messages"][-1]) == ("small", {"role": "user", "content": TEXT})
-    assert (order_schema["required"], order_schema["additionalProperties"]) == (
-        [*order_schema["properties"]],
-        False,
-    )
+
+
+def test_asks_for_a_strict_json_schema(extract, httpserver):
+    extract()
+
+    order_schema = httpserver.log[0][0].json["response_format"]["json_schema"]["schema"]["$defs"][
+        "ModelOrder"
+    ]
+    assert order_schema["required"] == list(order_schema["properties"])
+    assert order_schema["additionalProperties"] is False
 
 
 def test_sends_an_image_as_a_data_url(extract, httpserver):
@@ -79,9 +86,9 @@ def test_resolves_the_written_date_against_the_capture_time(extract):
 
 
 def test_a_landing_time_is_also_the_pick_up_time(extract):
-    fields = extract({"direction": "from_airport", "flight_date": "明天", "flight_time": "早上五點半"})[
-        "extracted"
-    ]
+    order = {"direction": "from_airport", "flight_date": "明天", "flight_time": "早上五點半"}
+
+    fields = extract(order)["extracted"]
 
     assert fields["pickupAt"] == fields["flightAt"] == "2027-01-10T21:30:00.000Z"
 
@@ -99,6 +106,7 @@ def test_a_flight_after_midnight_departs_the_day_after_the_pick_up(extract):
         ({"flight_no": "br 198"}, "flightNo", "BR198"),
         ({"passenger_phone": "0912345678"}, "passengerPhone", "+886912345678"),
         ({"fare": 1200}, "fare", "1200.00"),
+        ({"amount_paid": 1200}, "amountPaid", "1200.00"),
         ({"pax_count": 2}, "paxCount", 2),
     ],
 )
@@ -134,10 +142,48 @@ def test_flags_a_value_that_the_parser_reads_differently(extract):
     assert body["hints"] == {"paxCount": {"reasonCode": "conflicting_values"}}
 
 
-def test_flags_a_time_that_falls_on_the_next_day(extract):
+def test_midnight_in_the_evening_is_on_the_day_after_the_written_date(extract):
     body = extract({"pickup_date": "1/20", "pickup_time": "晚上12點"}, text="1/20 晚上12點 板橋送機")
 
-    assert "pickupAt" in body["hints"]
+    assert body["extracted"]["pickupAt"] == "2027-01-20T16:00:00.000Z"
+
+
+@pytest.mark.parametrize(
+    ("date_quote", "time_quote", "reason_code", "alternative_value"),
+    [
+        ("1/20", "晚上12點", "inferred", "2027-01-19T16:00:00.000Z"),
+        ("1/20", "6點", "half_day_guessed", "2027-01-20T10:00:00.000Z"),
+        ("1月5日", "14:00", "date_rolled_over", "2027-01-05T06:00:00.000Z"),
+    ],
+)
+def test_offers_the_other_reading_of_an_ambiguous_time(
+    extract, date_quote, time_quote, reason_code, alternative_value
+):
+    body = extract(
+        {"pickup_date": date_quote, "pickup_time": time_quote}, text=f"{date_quote} {time_quote} 送機"
+    )
+
+    assert body["hints"] == {"pickupAt": {"reasonCode": reason_code, "alternativeValue": alternative_value}}
+
+
+def test_offers_this_year_for_a_date_that_rolled_over(extract):
+    body = extract({"pickup_date": "1月5日"}, text="1月5日 板橋送機")
+
+    assert body["hints"]["pickupDate"]["alternativeValue"] == "2027-01-05"
+
+
+def test_flags_a_wrong_weekday_that_the_model_did_not_quote(extract):
+    body = extract({"pickup_date": "1/20", "pickup_time": "14:00"}, text="1/20(五) 14:00 板橋送機")
+
+    assert body["hints"]["pickupAt"]["reasonCode"] == "weekday_mismatch"
+
+
+def test_leaves_out_a_time_whose_date_does_not_resolve(extract):
+    body = extract(
+        {"pickup_date": "some day", "pickup_time": "14:00", "fare": 900}, text="some day 14:00 $900"
+    )
+
+    assert "pickupAt" not in body["extracted"]
 
 
 def test_flags_a_fare_in_a_foreign_currency(extract):
@@ -205,3 +251,12 @@ def test_the_parser_answers_after_a_timeout(signed_in_client, endpoint):
     endpoint.respond_with_handler(answer_late)
 
     assert post_extract(signed_in_client, text=TEXT).json["extracted"]["flightNo"] == "BR198"
+
+
+def test_the_parser_answers_a_request_that_spent_the_models_time_in_the_queue(services, endpoint):
+    endpoint.respond_with_json(build_completion('{"orders": [{"flight_no": "CI100"}]}'))
+    extractor = Extractor(services.text_recognizer, services.transcriber, services.language_model)
+
+    response = extractor.extract_orders(TEXT.encode(), build_context(), queued_seconds=25)
+
+    assert response.extracted.flight_no == "BR198"

@@ -10,10 +10,11 @@ from landside.extraction.errors import ExtractionError
 from landside.extraction.model_server import ModelServer
 from landside.extraction.speech.remote import RemoteTranscriber
 from tests.support.config import build_config
-from tests.support.media import encode_audio, generate_tone, post_extract
+from tests.support.media import encode_audio, generate_tone, get_error, post_extract
 
 PATH = "/v1/audio/transcriptions"
 RECORDING = encode_audio(generate_tone(1), "ipod", "aac")
+MANDARIN_ORDER = "明天早上五點半送機，板橋到桃園機場，三個人"
 
 
 @pytest.fixture
@@ -42,13 +43,18 @@ def test_sends_a_wav_file_the_model_and_the_key(signed_in_client, endpoint):
     assert post_extract(signed_in_client, audio=RECORDING).json["text"] == "16000 large Bearer key"
 
 
-def test_reads_a_mandarin_order_with_every_field_flagged(signed_in_client, endpoint):
-    endpoint.respond_with_json({"text": "明天早上五點半送機，板橋到桃園機場，三個人"})
+def test_reads_a_mandarin_order(signed_in_client, endpoint):
+    endpoint.respond_with_json({"text": MANDARIN_ORDER})
 
     body = post_extract(signed_in_client, audio=RECORDING).json
 
     assert (body["extracted"]["pickupAt"], body["extracted"]["paxCount"]) == ("2027-01-10T21:30:00.000Z", 3)
-    assert max(body["confidence"].values()) < 0.8
+
+
+def test_flags_every_field_of_a_transcript(signed_in_client, endpoint):
+    endpoint.respond_with_json({"text": MANDARIN_ORDER})
+
+    assert max(post_extract(signed_in_client, audio=RECORDING).json["confidence"].values()) < 0.8
 
 
 @pytest.mark.parametrize(
@@ -59,7 +65,7 @@ def test_reports_a_failing_server(signed_in_client, endpoint, status, content):
 
     response = post_extract(signed_in_client, audio=RECORDING)
 
-    assert (response.status_code, response.json["code"]) == (503, "transcription_unavailable")
+    assert get_error(response) == (503, "transcription_unavailable")
 
 
 @pytest.mark.parametrize("suffix", ["/", "/v1", "/v1/", PATH])
@@ -70,7 +76,7 @@ def test_accepts_an_origin_a_base_url_or_the_full_url(httpserver, endpoint, suff
     assert transcriber.transcribe_speech(generate_tone(1), "en") == "hello"
 
 
-def test_gives_up_on_a_response_that_never_ends(httpserver, endpoint):
+def test_times_out_on_a_response_that_streams_slowly(httpserver, endpoint):
     def stream_slowly():
         for _ in range(10):
             time.sleep(0.05)

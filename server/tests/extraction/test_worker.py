@@ -44,54 +44,66 @@ def deployment(tmp_path_factory):
 
 
 @pytest.fixture
-def phone(deployment):
+def api_client(deployment):
     with deployment.sign_in("driver@example.com") as client:
         yield client
 
 
-def post_marked_inputs(phone):
+def post_marked_inputs(api_client):
     responses = [
-        phone.post("/extract", data=FORM | {"text": f"15/10 06:30 BR198 Passenger: {MARKER}"}),
-        phone.post("/extract", data=FORM, files={"image": encode_image(draw_text([f"Passenger: {MARKER}"]))}),
+        api_client.post("/extract", data=FORM | {"text": f"15/10 06:30 BR198 Passenger: {MARKER}"}),
+        api_client.post(
+            "/extract", data=FORM, files={"image": encode_image(draw_text([f"Passenger: {MARKER}"]))}
+        ),
     ]
     assert all(MARKER in response.json()["text"] for response in responses)
 
 
-def test_logs_no_input(deployment, phone):
-    post_marked_inputs(phone)
+def post_stalling_input(api_client):
+    return api_client.post("/extract", data=FORM, files={"audio": encode_audio(generate_tone(1))})
+
+
+def test_logs_no_input(deployment, api_client):
+    post_marked_inputs(api_client)
 
     log_text = "".join(path.read_text() for path in deployment.directory.glob("*.log"))
     assert "extraction.extract" in log_text
     assert MARKER not in log_text
 
 
-def test_leaves_no_input_in_redis(deployment, phone):
-    post_marked_inputs(phone)
+def test_leaves_no_input_in_redis(deployment, api_client):
+    post_marked_inputs(api_client)
 
     with Redis.from_url(deployment.redis_url) as redis:
         assert [key for key in redis.scan_iter() if not key.startswith((b"_kombu.binding", b"LIMITS"))] == []
 
 
-def test_a_refusal_reaches_the_phone_with_its_code(phone):
-    response = phone.post("/extract", data=FORM, files={"image": encode_image()[:40]})
+def test_a_refusal_reaches_the_client_with_its_code(api_client):
+    response = api_client.post("/extract", data=FORM, files={"image": encode_image()[:40]})
 
     assert (response.status_code, response.json()["code"]) == (422, "image_corrupt")
 
 
 @pytest.mark.faults
-def test_a_stalled_task_times_out_within_30_seconds_and_frees_the_worker(phone):
+def test_a_stalled_task_times_out_within_30_seconds(api_client):
     started_at = time.monotonic()
-    response = phone.post("/extract", data=FORM, files={"audio": encode_audio(generate_tone(1))})
+    response = post_stalling_input(api_client)
 
     assert (response.status_code, response.json()["code"]) == (504, "extraction_timeout")
     assert time.monotonic() - started_at < 30
-    assert phone.post("/extract", data=FORM | {"text": "hello"}).is_success
 
 
-def test_answers_503_while_redis_is_down(deployment, phone):
+@pytest.mark.faults
+def test_the_worker_takes_the_next_task_after_a_timeout(api_client):
+    post_stalling_input(api_client)
+
+    assert api_client.post("/extract", data=FORM | {"text": "hello"}).is_success
+
+
+def test_answers_503_while_redis_is_down(deployment, api_client):
     deployment.redis.kill()
     try:
-        response = phone.post("/extract", data=FORM | {"text": "hello"})
+        response = api_client.post("/extract", data=FORM | {"text": "hello"})
     finally:
         deployment.redis.restart()
 

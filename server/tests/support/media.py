@@ -6,6 +6,8 @@ import av
 import numpy as np
 from PIL import Image, ImageDraw, ImageFont
 
+from landside.extraction.errors import ExtractionError
+
 FORM = {"timeZone": "Asia/Taipei", "locale": "zh-TW", "capturedAt": "2027-01-10T09:00:00+08:00"}
 
 
@@ -15,6 +17,10 @@ def post_extract(client, **fields):
         key: (BytesIO(value), key) if isinstance(value, bytes) else value for key, value in fields.items()
     }
     return client.post("/extract", data=FORM | data, content_type="multipart/form-data")
+
+
+def get_error(response):
+    return response.status_code, response.json.get("code")
 
 
 def encode_image(image=None, image_format="PNG", **options):
@@ -44,7 +50,22 @@ def encode_audio(samples, container_format="wav", codec="pcm_s16le", sample_rate
     return buffer.getvalue()
 
 
-class FixedRecognizer:
+def get_error_code(decode, content):
+    try:
+        decode(content)
+    except ExtractionError as error:
+        return error.code
+    return None
+
+
+def corrupt_bytes(content, random):
+    corrupted = bytearray(content)
+    for _ in range(8):
+        corrupted[random.randrange(min(len(content), 400))] = random.randrange(256)
+    return bytes(corrupted)
+
+
+class StubRecognizer:
     """A text recognizer and transcriber that returns, or raises, `result`."""
 
     def __init__(self, result):

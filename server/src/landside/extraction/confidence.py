@@ -4,13 +4,14 @@ from collections.abc import Iterable
 
 from landside.extraction.recognition import RecognizedText
 from landside.extraction.schemas import LOW_CONFIDENCE_THRESHOLD, ExtractedOrder, Hint, ReasonCode
+from landside.extraction.utf16 import count_utf16_units
 
 _FLAGGED_CONFIDENCE = 0.6
 # `pickupAt` is read from two places, and its date's span has the other key.
 _SPAN_KEYS = {"pickupAt": ("pickupAt", "pickupDate")}
 
 
-def flag_fields(order: ExtractedOrder, fields: Iterable[str], reason_code: ReasonCode) -> None:
+def _flag_fields(order: ExtractedOrder, fields: Iterable[str], reason_code: ReasonCode) -> None:
     """A field that is already flagged keeps its own, more specific hint."""
     for field in fields:
         if order.confidence[field] >= LOW_CONFIDENCE_THRESHOLD:
@@ -27,13 +28,9 @@ def flag_misread_fields(orders: list[ExtractedOrder], recognized: RecognizedText
 
     for order in orders:
         fields = [field for field in order.confidence if field != "orderText" and is_doubtful(order, field)]
-        flag_fields(order, fields, "text_recognition")
+        _flag_fields(order, fields, "text_recognition")
 
 
 def flag_misheard_fields(orders: list[ExtractedOrder]) -> None:
     for order in orders:
-        flag_fields(order, order.confidence.keys() - {"orderText"}, "speech_recognition")
-
-
-def count_utf16_units(text: str) -> int:
-    return len(text.encode("utf-16-le")) // 2
+        _flag_fields(order, order.confidence.keys() - {"orderText"}, "speech_recognition")

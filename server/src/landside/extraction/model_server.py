@@ -1,6 +1,7 @@
 """HTTP access to an operator's own transcription or language model server."""
 
 import time
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from typing import Any
 
@@ -23,25 +24,31 @@ class ModelServer:
     api_key: SecretStr | None
 
     def post_request(self, path: str, timeout_seconds: float, **body: Any) -> bytes:
-        """Post `body`, given as httpx's keyword arguments, to `/v1/{path}`."""
+        """Post `body`, given as httpx's keyword arguments, to `/v1/{path}`. Raises `ModelServerError`."""
+        # httpx's timeout applies to each read, so only another thread can limit the whole request.
+        executor = ThreadPoolExecutor(1)
+        try:
+            return executor.submit(self._send_request, path, timeout_seconds, body).result(timeout_seconds)
+        except (httpx.HTTPError, TimeoutError) as error:
+            raise ModelServerError(type(error).__name__) from None
+        finally:
+            executor.shutdown(wait=False)
+
+    def _send_request(self, path: str, timeout_seconds: float, body: dict[str, Any]) -> bytes:
         base_url = self.url.rstrip("/").removesuffix(f"/{path}").removesuffix("/v1")
         headers = {"Authorization": f"Bearer {self.api_key.get_secret_value()}"} if self.api_key else {}
         timeout = httpx.Timeout(timeout_seconds, connect=_CONNECT_TIMEOUT_SECONDS)
         deadline = time.monotonic() + timeout_seconds
-        try:
-            with httpx.stream(
-                "POST", f"{base_url}/v1/{path}", headers=headers, timeout=timeout, **body
-            ) as response:
-                return _read_response(response, deadline)
-        except httpx.HTTPError as error:
-            raise ModelServerError(type(error).__name__) from None
+        with httpx.stream(
+            "POST", f"{base_url}/v1/{path}", headers=headers, timeout=timeout, **body
+        ) as response:
+            return _read_response(response, deadline)
 
 
 def _read_response(response: httpx.Response, deadline: float) -> bytes:
     if not response.is_success:
         raise ModelServerError(f"status {response.status_code}")
     content = bytearray()
-    # httpx's timeout applies to each read, so a slow stream needs a deadline of its own.
     for chunk in response.iter_bytes():
         content += chunk
         if len(content) > _MAX_RESPONSE_BYTES or time.monotonic() > deadline:

@@ -14,8 +14,8 @@ from landside.extraction.recognition import Pixels, Samples, TextRecognizer, Tra
 from landside.extraction.schemas import ExtractedOrder, ExtractResponse, build_response
 from landside.extraction.speech.audio import decode_audio
 
-# The language model gives up early enough for the built-in parser's orders to be returned.
-_MODEL_DEADLINE_SECONDS = TASK_SOFT_TIMEOUT_SECONDS - 2
+# Counted from the request, so that the parser's orders are still returned in time after the model times out.
+_MODEL_TIMEOUT_SECONDS = TASK_SOFT_TIMEOUT_SECONDS - 2
 
 
 @dataclass(frozen=True)
@@ -24,9 +24,11 @@ class Extractor:
     transcriber: Transcriber
     language_model: LanguageModel | None = None
 
-    def extract_orders(self, content: bytes, context: ParseContext) -> ExtractResponse:
+    def extract_orders(
+        self, content: bytes, context: ParseContext, queued_seconds: float = 0
+    ) -> ExtractResponse:
         """`content` is UTF-8 text, an image file or an audio file, as `context.input_kind` says."""
-        deadline = time.monotonic() + _MODEL_DEADLINE_SECONDS
+        deadline = time.monotonic() + _MODEL_TIMEOUT_SECONDS - queued_seconds
         if context.input_kind == "image":
             return self._extract_from_image(decode_image(content), context, deadline)
         if context.input_kind == "speech":

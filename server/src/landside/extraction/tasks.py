@@ -7,20 +7,18 @@ and return value. Celery logs both of those, and a queued message stays in Redis
 import logging
 import time
 import traceback
-from datetime import datetime
 from typing import cast
-from uuid import uuid4
-from zoneinfo import ZoneInfo
+from uuid import UUID, uuid4
 
 from celery import current_app, shared_task
 from celery.backends.base import KeyValueStoreBackend
 from celery.exceptions import OperationalError, SoftTimeLimitExceeded
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 from redis import RedisError
 
 from landside.extraction import limits
 from landside.extraction.errors import ErrorCode, ExtractionError
-from landside.extraction.parser import InputKind, ParseContext
+from landside.extraction.parser import ParseContext
 from landside.extraction.pipeline import Extractor
 from landside.extraction.schemas import ExtractResponse
 from landside.services import get_services
@@ -30,6 +28,22 @@ _POLL_INTERVAL_SECONDS = 0.02
 logger = logging.getLogger(__name__)
 
 
+class _Job(BaseModel):
+    """The task's argument. It holds none of the input."""
+
+    context: ParseContext
+    id: UUID = Field(default_factory=uuid4)
+    queued_at: float = Field(default_factory=time.time)
+
+    @property
+    def input_key(self) -> str:
+        return f"extraction:{self.id}:input"
+
+    @property
+    def outcome_key(self) -> str:
+        return f"extraction:{self.id}:outcome"
+
+
 class _Outcome(BaseModel):
     result: ExtractResponse | ErrorCode
 
@@ -37,20 +51,11 @@ class _Outcome(BaseModel):
 def run_extraction(content: bytes, context: ParseContext) -> ExtractResponse:
     """Queue the extraction and wait for it. Raises `ExtractionError`."""
     deadline = time.monotonic() + limits.RESULT_TIMEOUT_SECONDS
-    job_id = str(uuid4())
+    job = _Job(context=context)
     try:
-        _get_backend().set(_format_input_key(job_id), content)
-        extract.apply_async(
-            (
-                job_id,
-                context.input_kind,
-                context.time_zone.key,
-                context.locale,
-                context.captured_at.isoformat(),
-            ),
-            expires=limits.RESULT_TIMEOUT_SECONDS,
-        )
-        result = _wait_for_result(job_id, deadline)
+        _get_backend().set(job.input_key, content)
+        run_job.apply_async((job.model_dump_json(),), expires=limits.RESULT_TIMEOUT_SECONDS)
+        result = _wait_for_result(job, deadline)
     except (OperationalError, RedisError) as error:
         logger.error("Extraction queue unavailable: %s", type(error).__name__)
         raise ExtractionError("extraction_unavailable") from None
@@ -59,10 +64,10 @@ def run_extraction(content: bytes, context: ParseContext) -> ExtractResponse:
     return result
 
 
-def _wait_for_result(job_id: str, deadline: float) -> ExtractResponse | ErrorCode:
-    while (outcome := _pop_value(_format_outcome_key(job_id))) is None:
+def _wait_for_result(job: _Job, deadline: float) -> ExtractResponse | ErrorCode:
+    while (outcome := _pop_value(job.outcome_key)) is None:
         if time.monotonic() > deadline:
-            _get_backend().delete(_format_input_key(job_id))
+            _get_backend().delete(job.input_key)
             return "extraction_timeout"
         time.sleep(_POLL_INTERVAL_SECONDS)
     return _Outcome.model_validate_json(outcome).result
@@ -74,19 +79,19 @@ def _wait_for_result(job_id: str, deadline: float) -> ExtractResponse | ErrorCod
     soft_time_limit=limits.TASK_SOFT_TIMEOUT_SECONDS,
     time_limit=limits.TASK_HARD_TIMEOUT_SECONDS,
 )
-def extract(job_id: str, input_kind: InputKind, time_zone: str, locale: str, captured_at: str) -> None:
-    content = _pop_value(_format_input_key(job_id))
+def run_job(job_json: str) -> None:
+    job = _Job.model_validate_json(job_json)
+    content = _pop_value(job.input_key)
     if content is not None:
-        context = ParseContext(ZoneInfo(time_zone), locale, datetime.fromisoformat(captured_at), input_kind)
-        outcome = _Outcome(result=_compute_result(content, context))
-        _get_backend().set(_format_outcome_key(job_id), outcome.model_dump_json().encode())
+        outcome = _Outcome(result=_compute_result(content, job))
+        _get_backend().set(job.outcome_key, outcome.model_dump_json().encode())
 
 
-def _compute_result(content: bytes, context: ParseContext) -> ExtractResponse | ErrorCode:
+def _compute_result(content: bytes, job: _Job) -> ExtractResponse | ErrorCode:
     services = get_services()
     extractor = Extractor(services.text_recognizer, services.transcriber, services.language_model)
     try:
-        return extractor.extract_orders(content, context)
+        return extractor.extract_orders(content, job.context, queued_seconds=time.time() - job.queued_at)
     except ExtractionError as error:
         return error.code
     except SoftTimeLimitExceeded:
@@ -107,11 +112,3 @@ def _pop_value(key: str) -> bytes | None:
     if value is not None:
         _get_backend().delete(key)
     return value
-
-
-def _format_input_key(job_id: str) -> str:
-    return f"extraction:{job_id}:input"
-
-
-def _format_outcome_key(job_id: str) -> str:
-    return f"extraction:{job_id}:outcome"

@@ -1,6 +1,6 @@
 """The capture time is Tuesday 12 January 2027, 09:00."""
 
-from datetime import date, time
+from datetime import date, timedelta
 
 import pytest
 
@@ -37,15 +37,16 @@ def test_reads_a_date(text):
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
-        ("0500", time(5)),
-        ("0740hrs", time(7, 40)),
-        ("9.20pm", time(21, 20)),
-        ("下午3點半", time(15, 30)),
-        ("中午12:30", time(12, 30)),
-        ("凌晨12點", time(0)),
-        ("清晨四點一刻", time(4, 15)),
-        ("quarter to six in the evening", time(17, 45)),
-        ("six oh five a m", time(6, 5)),
+        ("0500", timedelta(hours=5)),
+        ("0740hrs", timedelta(hours=7, minutes=40)),
+        ("9.20pm", timedelta(hours=21, minutes=20)),
+        ("下午3點半", timedelta(hours=15, minutes=30)),
+        ("中午12:30", timedelta(hours=12, minutes=30)),
+        ("凌晨12點", timedelta(hours=0)),
+        ("清晨四點一刻", timedelta(hours=4, minutes=15)),
+        ("quarter to six in the evening", timedelta(hours=17, minutes=45)),
+        ("six oh five a m", timedelta(hours=6, minutes=5)),
+        ("晚上12點", timedelta(hours=24)),
     ],
 )
 def test_reads_a_time(text, expected):

@@ -1,16 +1,19 @@
 """Builds response orders from a model's answer, with the built-in parser's orders as a second opinion."""
 
 from dataclasses import replace
+from datetime import datetime
 from typing import Any
 
 from pydantic.alias_generators import to_camel
 
-from landside.extraction.language_model.evidence import SourceText
+from landside.extraction.language_model.evidence import CheckedValue, SourceText
+from landside.extraction.language_model.schedule import ScheduleChecker
 from landside.extraction.language_model.schema import ModelOrder
-from landside.extraction.language_model.values import CheckedValue, ValueChecker
+from landside.extraction.language_model.values import ValueChecker
 from landside.extraction.parser import ParseContext
 from landside.extraction.parser.geocoding import add_coordinates
 from landside.extraction.schemas import ExtractedFields, ExtractedOrder, Hint, MatchFields
+from landside.schemas import format_instant
 
 _SUPPORTED_CONFIDENCE = 0.9
 _DOUBTED_CONFIDENCE = 0.5
@@ -20,7 +23,7 @@ _EXACT_FIELDS = frozenset(
     | {"pax_count", "luggage_count", "child_seats", "fare"}
 )
 # These doubts concern the value itself, so the model's agreement does not remove them.
-_READER_INDEPENDENT_REASONS = ("clock_change", "foreign_currency")
+_READER_INDEPENDENT_REASONS = ("clock_change", "foreign_currency", "weekday_mismatch")
 _IDENTIFYING_FIELDS = ("flight_no", "passenger_name", "passenger_phone")
 
 
@@ -66,17 +69,26 @@ def _build_order(order: ModelOrder, values: dict[str, CheckedValue], checker: Va
     text = checker.source.text
     order_text = order.order_text if order.order_text and order.order_text in text else text.strip()
     fields = add_coordinates({name: checked.value for name, checked in values.items()})
-    reason_codes = {to_camel(name): checked.reason_code for name, checked in values.items()}
+    hints = {to_camel(name): _build_hint(checked) for name, checked in values.items()}
     return ExtractedOrder(
         extracted=ExtractedFields(**fields, order_text=order_text),
         confidence={
-            key: _DOUBTED_CONFIDENCE if code else _SUPPORTED_CONFIDENCE for key, code in reason_codes.items()
+            key: _DOUBTED_CONFIDENCE if hint else _SUPPORTED_CONFIDENCE for key, hint in hints.items()
         },
         intent=order.intent,
         match_fields=match_fields,
         spans=spans,
-        hints={key: Hint(reason_code=code) for key, code in reason_codes.items() if code},
+        hints={key: hint for key, hint in hints.items() if hint},
     )
+
+
+def _build_hint(checked: CheckedValue) -> Hint | None:
+    if not checked.reason_code:
+        return None
+    if isinstance(checked.alternative, datetime):
+        return Hint(reason_code=checked.reason_code, alternative_value=format_instant(checked.alternative))
+    alternative_value = checked.alternative.isoformat() if checked.alternative else None
+    return Hint(reason_code=checked.reason_code, alternative_value=alternative_value)
 
 
 def _build_match_fields(
@@ -85,8 +97,9 @@ def _build_match_fields(
     """Keep only what the text states: an invented value would select the wrong trip."""
     if order.intent == "create":
         return MatchFields()
+    previous_date = ScheduleChecker(checker.source, checker.context).check_date(order.previous_date)
     candidates = {name: values.get(name) for name in _IDENTIFYING_FIELDS}
-    candidates["pickup_date"] = checker.check_date(order.previous_date) or values.get("pickup_date")
+    candidates["pickup_date"] = previous_date or values.get("pickup_date")
     if order.intent == "cancel" and "pickup_date" in values:
         candidates["pickup_at"] = values.get("pickup_at")
     stated: dict[str, Any] = {

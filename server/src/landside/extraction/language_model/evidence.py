@@ -2,12 +2,24 @@
 
 import re
 import unicodedata
+from dataclasses import dataclass
+from datetime import date
 from decimal import Decimal
+from typing import Any
 
-from landside.extraction.confidence import count_utf16_units
-from landside.extraction.schemas import TextSpan
+from landside.extraction.schemas import ReasonCode, TextSpan
+from landside.extraction.utf16 import count_utf16_units
 
 _NUMBER = re.compile(r"(?<![\d:/.A-Za-z-])\d+(?:,\d{3})*(?:\.\d+)?(?![\d:/-])")
+
+
+@dataclass(frozen=True)
+class CheckedValue:
+    value: Any
+    span: TextSpan | None = None
+    reason_code: ReasonCode | None = None
+    alternative: date | None = None
+    """The next most likely date or instant."""
 
 
 def _fold_text(text: str) -> str:
@@ -21,6 +33,18 @@ class SourceText:
         self._folded = "".join(pieces)
         self._indexes = [index for index, piece in enumerate(pieces) for _ in piece]
         self._numbers = {Decimal(match[0].replace(",", "")): match.span() for match in _NUMBER.finditer(text)}
+
+    def check_quote(
+        self,
+        quote: str,
+        value: object,
+        reason_code: ReasonCode | None = None,
+        alternative: date | None = None,
+    ) -> CheckedValue:
+        """Return `value`, which was read from `quote`, flagged if the text does not contain `quote`."""
+        if span := self.find_quote(quote):
+            return CheckedValue(value, span, reason_code, alternative)
+        return CheckedValue(value, reason_code="unsupported_by_text")
 
     def find_quote(self, quote: str) -> TextSpan | None:
         """Width, case, spacing and punctuation are ignored. Part of a longer number is no match."""

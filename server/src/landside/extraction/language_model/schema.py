@@ -58,6 +58,7 @@ class ModelOrder(_StrictModel):
     fare: Amount | None = None
     passenger_payable_amount: Amount | None = Field(None, description="What the driver collects.")
     commission_amount: Amount | None = Field(None, description="What the driver owes the source (回金).")
+    amount_paid: Amount | None = Field(None, description="What is already paid, such as a deposit.")
     payment_method: PaymentMethod | None = None
 
 

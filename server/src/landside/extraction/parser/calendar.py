@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
-from datetime import date, time, timedelta
+from datetime import date, timedelta
 
 from landside.extraction.parser.reading import Reading
 
@@ -151,7 +151,3 @@ def _convert_hour(hour: int, period: str) -> int:
     if period == "evening":
         return hour % 12 + (24 if hour % 12 < 5 else 12)
     return hour % 12 + (12 if period in ("pm", "afternoon") else 0)
-
-
-def convert_to_clock(offset: timedelta) -> time:
-    return time(offset.seconds // 3600, offset.seconds // 60 % 60)

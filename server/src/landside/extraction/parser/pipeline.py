@@ -1,8 +1,8 @@
 """Runs the parser's stages in order."""
 
-from datetime import date, time
+from datetime import date, timedelta
 
-from landside.extraction.parser.calendar import DAY, convert_to_clock, resolve_date, resolve_time
+from landside.extraction.parser.calendar import resolve_date, resolve_time
 from landside.extraction.parser.context import ParseContext
 from landside.extraction.parser.intent import classify_orders
 from landside.extraction.parser.labels import recognize_labels
@@ -50,13 +50,7 @@ def parse_date(text: str, context: ParseContext) -> Reading[date] | None:
     return resolve_date(dates[0].value, context.today) if dates else None
 
 
-def parse_time(text: str, context: ParseContext) -> Reading[time] | None:
-    """Resolve the first time of day in `text`, such as "9.20am" or 早上五點半."""
+def parse_time(text: str, context: ParseContext) -> Reading[timedelta] | None:
+    """Resolve the first time in `text` to the time since the day's start: 24 hours for 晚上12點."""
     times = select_tokens(tokenize_text(f"time: {text}", context).tokens, Kind.TIME)
-    if not times:
-        return None
-    offset = resolve_time(times[0].value)
-    alternative = None if offset.alternative is None else convert_to_clock(offset.alternative)
-    clock = Reading(convert_to_clock(offset.value), reason_code=offset.reason_code, alternative=alternative)
-    # 晚上12點 is on the day after the written date, which a clock time cannot express.
-    return clock.doubt_unless(offset.value < DAY)
+    return resolve_time(times[0].value) if times else None

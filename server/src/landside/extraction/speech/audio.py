@@ -14,7 +14,11 @@ from landside.extraction.recognition import SAMPLE_RATE, Samples
 # Other demuxers, such as the playlist ones, would open files and URLs that the upload names.
 _DEMUXER_OPTIONS = {"format_whitelist": "mov,aac,mp3,wav,ogg,amr", "protocol_whitelist": "none"}
 # (offset, bytes) pairs that tell a corrupt file of a supported format from another format.
-_SIGNATURES = ((4, b"ftyp"), (8, b"WAVE"), (0, b"OggS"), (0, b"ID3"), (0, b"#!AMR"))
+_SIGNATURES = (
+    *((4, b"ftyp"), (8, b"WAVE"), (0, b"OggS"), (0, b"ID3"), (0, b"#!AMR")),
+    # The frame headers of raw AAC and MP3.
+    *((0, b"\xff\xf1"), (0, b"\xff\xf9"), (0, b"\xff\xfb"), (0, b"\xff\xf3")),
+)
 _MIN_SAMPLE_COUNT = SAMPLE_RATE // 4
 _MIN_PEAK_TO_PEAK_AMPLITUDE = 200
 

@@ -2,7 +2,15 @@
 
 import os
 
+from gunicorn.glogging import Logger
+
 from landside.logs import LOGGING_CONFIG
+
+
+class ErrorOnlyLogger(Logger):
+    def access(self, *_arguments: object) -> None:
+        """Skip building the access line, since `landside.request_log` logs each request."""
+
 
 wsgi_app = "landside.wsgi:app"
 bind = f"0.0.0.0:{os.environ.get('PORT') or 8000}"
@@ -15,4 +23,5 @@ reuse_port = True
 # Longer than a proxy's usual idle timeout of 60 s, so that the proxy closes a connection first.
 keepalive = 75
 control_socket_disable = True
+logger_class = ErrorOnlyLogger
 logconfig_dict = LOGGING_CONFIG

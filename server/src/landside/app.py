@@ -11,11 +11,12 @@ from landside.account.routes import blueprint as account_blueprint
 from landside.auth.routes import blueprint as auth_blueprint
 from landside.config import Config
 from landside.errors import ERROR_SCHEMA, register_error_handlers
-from landside.extensions import db, limiter
+from landside.extensions import db
 from landside.extraction.routes import blueprint as extraction_blueprint
 from landside.geo.routes import blueprint as geo_blueprint
 from landside.health import blueprint as health_blueprint
-from landside.jobs import REDIS_TIMEOUT_SECONDS, create_celery
+from landside.jobs import create_celery
+from landside.rate_limits import RateLimiter
 from landside.request_log import init_request_log
 from landside.services import Services
 from landside.sync.live_updates import init_live_updates
@@ -59,11 +60,11 @@ def create_app(config: Config, services: Services) -> APIFlask:
     app = create_api()
     app.extensions["landside.config"] = config
     app.extensions["landside.services"] = services
+    app.extensions["landside.rate_limiter"] = RateLimiter(config.redis_url)
     app.extensions["celery"] = create_celery(app, config.redis_url)
     init_request_log(app)
     app.after_request(_add_security_headers)
     _init_database(app, config)
-    _init_limiter(app, config)
     init_live_updates(app, config)
     proxy_count = config.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
@@ -88,15 +89,6 @@ def _init_database(app: APIFlask, config: Config) -> None:
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
-
-
-def _init_limiter(app: APIFlask, config: Config) -> None:
-    app.config["RATELIMIT_STORAGE_URI"] = config.redis_url or "memory://"
-    app.config["RATELIMIT_STORAGE_OPTIONS"] = {
-        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-        "socket_timeout": REDIS_TIMEOUT_SECONDS,
-    }
-    limiter.init_app(app)
 
 
 def _add_security_headers(response: Response) -> Response:

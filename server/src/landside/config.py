@@ -14,7 +14,6 @@ MIN_SECRET_DISTINCT_CHARACTERS = 10
 
 
 def _validate_rate_limit(rate_limit: str) -> str:
-    # Flask-Limiter skips a limit that it cannot parse, which would leave the endpoint unprotected.
     parse_many(rate_limit)
     return rate_limit
 

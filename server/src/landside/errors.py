@@ -1,18 +1,13 @@
 """The API's one error shape, `{code, message, fields?}`."""
 
 import logging
-import math
-import time
 from http import HTTPStatus
 from typing import Any
 
 from apiflask import APIFlask, HTTPError
 from flask import Response, jsonify
 from flask.json.provider import DefaultJSONProvider
-from flask_limiter import RateLimitExceeded
 from sqlalchemy import exc
-
-from landside.extensions import limiter
 
 logger = logging.getLogger(__name__)
 
@@ -44,8 +39,15 @@ _CODES_BY_STATUS = {
 class ApiError(HTTPError):
     """Raise in a request to answer `status_code` with the error shape."""
 
-    def __init__(self, status_code: int, code: str, message: str, fields: dict[str, str] | None = None):
-        super().__init__(status_code, message)
+    def __init__(
+        self,
+        status_code: int,
+        code: str,
+        message: str,
+        fields: dict[str, str] | None = None,
+        headers: dict[str, str] | None = None,
+    ):
+        super().__init__(status_code, message, headers=headers)
         self.code = code
         self.fields = fields
 
@@ -69,14 +71,6 @@ def _render_error(error: HTTPError) -> Response:
     return response
 
 
-def _render_rate_limit(error: RateLimitExceeded) -> Response:
-    # Flask-Limiter's own headers would cost two more Redis commands on every request.
-    response = _render_error(ApiError(HTTPStatus.TOO_MANY_REQUESTS, "rate_limited", str(error.description)))
-    if limit := limiter.current_limit:
-        response.headers["Retry-After"] = str(math.ceil(limit.reset_at - time.time()))
-    return response
-
-
 def _render_database_outage(error: Exception) -> Response:
     logger.error("Database unavailable", exc_info=error)
     return _render_error(
@@ -96,6 +90,5 @@ class _JsonProvider(DefaultJSONProvider):
 def register_error_handlers(app: APIFlask) -> None:
     app.json = _JsonProvider(app)
     app.error_processor(_render_error)
-    app.register_error_handler(RateLimitExceeded, _render_rate_limit)
     app.register_error_handler(exc.OperationalError, _render_database_outage)
     app.register_error_handler(exc.TimeoutError, _render_database_outage)

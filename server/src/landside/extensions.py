@@ -2,8 +2,6 @@
 
 from datetime import datetime
 
-from flask_limiter import Limiter
-from flask_limiter.util import get_remote_address
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import Connection, DateTime, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase
@@ -21,8 +19,6 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata)
-# Without Redis each process counts in memory. Requests that are in flight when it fails are let through.
-limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)
 
 
 def connect_with_autocommit() -> Connection:

@@ -70,7 +70,6 @@ LOGGING_CONFIG: dict[str, Any] = {
         "landside": {"level": "INFO"},
         "alembic.runtime.migration": {"level": "INFO"},
         "gunicorn.error": {"level": "INFO", "propagate": True},
-        "gunicorn.access": {"level": "WARNING"},
         # Socket.IO adds a plain-text handler to these unless they have a level.
         "socketio.server": {"level": "ERROR"},
         "engineio.server": {"level": "ERROR"},

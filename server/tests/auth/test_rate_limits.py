@@ -1,6 +1,10 @@
 import pytest
+from limits import parse
 
+from landside.errors import ApiError
+from landside.rate_limits import RateLimiter
 from tests.support.config import build_config
+from tests.support.processes import find_free_port
 
 
 @pytest.fixture
@@ -62,3 +66,13 @@ def test_sync_is_limited_per_account(sign_in):
     statuses = [client.get("/sync/pull").status_code for client in (phone, phone, other_phone)]
 
     assert statuses == [200, 429, 200]
+
+
+def test_limits_hold_while_redis_is_down():
+    limiter, limit = RateLimiter(f"redis://127.0.0.1:{find_free_port()}"), parse("1/hour")
+    limiter.count_request(limit, "key")
+
+    with pytest.raises(ApiError) as error:
+        limiter.count_request(limit, "key")
+
+    assert error.value.code == "rate_limited"

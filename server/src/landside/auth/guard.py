@@ -17,8 +17,3 @@ def get_principal() -> Principal:
 
 def get_account_id() -> UUID:
     return get_principal().account_id
-
-
-def get_account_key() -> str:
-    """The `key_func` of a per-account rate limit, whose decorator goes below `auth_required`."""
-    return str(get_account_id())

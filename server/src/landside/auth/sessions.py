@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -15,6 +16,7 @@ from landside.extensions import connect_with_autocommit, db
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+TOKEN_CACHE_SIZE = 10_000
 
 # Built once, because they run on every request or push.
 _SELECT_ACCOUNT_ID = select(AuthSession.account_id).where(AuthSession.id == bindparam("session_id"))
@@ -59,7 +61,7 @@ def list_session_ids(account_id: UUID) -> list[UUID]:
 
 def authenticate_token(token: str) -> Principal:
     """Return the token's principal, or raise a 401. Holds no database connection afterwards."""
-    principal, expires_at = _decode_token(token)
+    principal, expires_at = _decode_token(token, _derive_signing_secret())
     with connect_with_autocommit() as connection:
         account_id = connection.scalar(_SELECT_ACCOUNT_ID, {"session_id": principal.session_id})
         if account_id == principal.account_id and expires_at > datetime.now(UTC):
@@ -73,19 +75,22 @@ def build_account_deleted_error() -> ApiError:
     return ApiError(401, "account_deleted", "The account was deleted.")
 
 
-def _load_signing_key() -> jwt.Key:
-    return jwt.Key.load(compute_digest("session-token"), TOKEN_ALGORITHM)
+def _derive_signing_secret() -> bytes:
+    return compute_digest("session-token")
 
 
 def _encode_token(principal: Principal, expires_at: datetime) -> str:
     claims = {"sub": str(principal.account_id), "sid": str(principal.session_id), "exp": expires_at}
-    return jwt.encode(claims, _load_signing_key(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, jwt.Key.load(_derive_signing_secret(), TOKEN_ALGORITHM), TOKEN_ALGORITHM)
 
 
-def _decode_token(token: str) -> tuple[Principal, datetime]:
+# A phone sends the same token all day. Its session row and expiry are still checked on every request.
+@lru_cache(maxsize=TOKEN_CACHE_SIZE)
+def _decode_token(token: str, secret: bytes) -> tuple[Principal, datetime]:
+    key = jwt.Key.load(secret, TOKEN_ALGORITHM)
     try:
         # The caller checks expiry, because an expired token must still learn of its account's deletion.
-        claims = jwt.decode(token, _load_signing_key(), [TOKEN_ALGORITHM], options={"verify_exp": False})
+        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"verify_exp": False})
     except (jwt.InvalidTokenError, UnicodeError):
         raise ApiError(401, "unauthorized", "The bearer token is missing or invalid.") from None
     return Principal(UUID(claims["sub"]), UUID(claims["sid"])), datetime.fromtimestamp(claims["exp"], UTC)

@@ -10,15 +10,15 @@ from flask import request
 from pydantic import AfterValidator, Field
 from pydantic.json_schema import SkipJsonSchema
 
-from landside.auth.guard import auth, get_account_key
+from landside.auth.guard import auth, get_account_id
 from landside.errors import ApiError
-from landside.extensions import db, limiter
 from landside.extraction import limits
 from landside.extraction.errors import ERROR_RESPONSES, ErrorCode, ExtractionError
 from landside.extraction.parser import InputKind, ParseContext
 from landside.extraction.pipeline import check_text_length
 from landside.extraction.schemas import ExtractResponse
 from landside.extraction.tasks import run_extraction
+from landside.rate_limits import enforce_rate_limit
 from landside.schemas import ApiModel, Instant
 
 blueprint = APIBlueprint("extraction", __name__)
@@ -61,14 +61,12 @@ def allow_long_text_field() -> None:
 
 @blueprint.post("/extract")
 @blueprint.auth_required(auth)
-@limiter.limit(limits.RATE_LIMIT, key_func=get_account_key)
 @blueprint.input(ExtractRequest, location="files")
 @blueprint.output(ExtractResponse)
 @blueprint.doc(operation_id="extractOrders", responses=_describe_errors())
 def extract_orders(files_data: ExtractRequest) -> ExtractResponse:
     """Read the orders in a text, an image or a recording"""
-    # Authentication took a database connection, which must not be held during the wait.
-    db.session.close()
+    enforce_rate_limit(limits.RATE_LIMIT, get_account_id())
     try:
         input_kind, content = _read_input(files_data)
         time_zone, locale = ZoneInfo(files_data.time_zone), files_data.locale.replace("_", "-")

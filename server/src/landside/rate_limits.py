@@ -1,0 +1,64 @@
+"""Rate limits, counted in Redis.
+
+This calls `limits` directly, because Flask-Limiter's hooks took an eighth of a sync request's time.
+"""
+
+import logging
+import math
+import time
+from functools import cache
+from http import HTTPStatus
+from typing import cast
+
+from flask import current_app, request
+from limits import RateLimitItem, parse_many
+from limits.storage import MemoryStorage, RedisStorage
+from limits.strategies import FixedWindowRateLimiter
+from redis import RedisError
+
+from landside.errors import ApiError
+from landside.jobs import REDIS_TIMEOUT_SECONDS
+
+REDIS_RETRY_DELAY_SECONDS = 10
+
+logger = logging.getLogger(__name__)
+_parse_limits = cache(parse_many)
+
+
+class RateLimiter:
+    """Without `redis_url`, and while Redis is down, each process counts in memory."""
+
+    def __init__(self, redis_url: str | None) -> None:
+        self._memory_limiter = FixedWindowRateLimiter(MemoryStorage())
+        self._redis_limiter = FixedWindowRateLimiter(_create_redis_storage(redis_url)) if redis_url else None
+        self._redis_retry_time = 0.0
+
+    def count_request(self, limit: RateLimitItem, key: str) -> None:
+        if self._redis_limiter and time.monotonic() >= self._redis_retry_time:
+            try:
+                return _count_request(self._redis_limiter, limit, key)
+            except RedisError:
+                logger.warning("Redis is unavailable; rate limits are counted in memory")
+                self._redis_retry_time = time.monotonic() + REDIS_RETRY_DELAY_SECONDS
+        return _count_request(self._memory_limiter, limit, key)
+
+
+def _create_redis_storage(redis_url: str) -> RedisStorage:
+    return RedisStorage(
+        redis_url, socket_connect_timeout=REDIS_TIMEOUT_SECONDS, socket_timeout=REDIS_TIMEOUT_SECONDS
+    )
+
+
+def _count_request(limiter: FixedWindowRateLimiter, limit: RateLimitItem, key: str) -> None:
+    if limiter.hit(limit, key):
+        return
+    retry_seconds = math.ceil(limiter.get_window_stats(limit, key).reset_time - time.time())
+    headers = {"Retry-After": str(max(retry_seconds, 1))}
+    raise ApiError(HTTPStatus.TOO_MANY_REQUESTS, "rate_limited", f"The limit is {limit}.", headers=headers)
+
+
+def enforce_rate_limit(limits_text: str, key: object) -> None:
+    """Count a request of `key` to this endpoint, and raise a 429 past a limit like `3/minute;10/hour`."""
+    limiter = cast(RateLimiter, current_app.extensions["landside.rate_limiter"])
+    for limit in _parse_limits(limits_text):
+        limiter.count_request(limit, f"{request.endpoint}/{key}")

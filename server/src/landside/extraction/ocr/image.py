@@ -29,7 +29,8 @@ def decode_image(content: bytes) -> Pixels:
         with Image.open(BytesIO(content), formats=_FORMATS) as image:
             if image.width * image.height > MAX_IMAGE_PIXELS:
                 raise ExtractionError("image_too_many_pixels")
-            return np.asarray(_resize_image(_convert_to_rgb(ImageOps.exif_transpose(image))))
+            ImageOps.exif_transpose(image, in_place=True)
+            return np.asarray(_resize_image(_convert_to_rgb(image)))
     except Image.DecompressionBombError:
         raise ExtractionError("image_too_many_pixels") from None
     except (OSError, SyntaxError, ValueError, EOFError, RuntimeError):

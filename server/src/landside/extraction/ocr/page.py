@@ -65,7 +65,7 @@ def build_screenshot_page(image: Pixels) -> Page:
     is_background = np.isin(labels, list(regions))
     nearest_indexes = _find_nearest_indexes(is_background)
     background = reduced[is_background][nearest_indexes]
-    ink = _get_channel_maximum(cv2.absdiff(image, _enlarge_image(background)[:height, :width]))
+    ink = _compute_channel_maximum(cv2.absdiff(image, _enlarge_image(background)[:height, :width]))
     # Where two backgrounds meet, a bubble's antialiased outline differs from both and would pass for ink.
     is_outline = (_measure_gradient(background) > _MIN_OUTLINE_GRADIENT).astype(np.uint8)
     ink[_enlarge_image(cv2.dilate(is_outline, np.ones((3, 3), np.uint8)))[:height, :width].view(bool)] = 0
@@ -112,7 +112,7 @@ def _find_nearest_indexes(is_source: NDArray[np.bool_]) -> Labels:
 
 
 def _measure_gradient(image: Pixels) -> Pixels:
-    return _get_channel_maximum(cv2.morphologyEx(image, cv2.MORPH_GRADIENT, np.ones((3, 3), np.uint8)))
+    return _compute_channel_maximum(cv2.morphologyEx(image, cv2.MORPH_GRADIENT, np.ones((3, 3), np.uint8)))
 
 
 def _enlarge_image(image: cv2.typing.MatLike) -> Pixels:
@@ -121,6 +121,6 @@ def _enlarge_image(image: cv2.typing.MatLike) -> Pixels:
     )
 
 
-def _get_channel_maximum(image: cv2.typing.MatLike) -> Pixels:
+def _compute_channel_maximum(image: cv2.typing.MatLike) -> Pixels:
     red, green, blue = cv2.split(image)
     return cast(Pixels, cv2.max(cv2.max(red, green), blue))

@@ -13,7 +13,8 @@ _MIN_FLAT_COLOR_SHARE = 0.03
 _MIN_SHARPNESS_GAIN = 1.1
 _PAPER_KERNEL_SIZE = 41
 _MAX_SKEW_DEGREES = 20
-_SKEW_STEP_DEGREES = 0.2
+_COARSE_STEP_DEGREES = 1
+_FINE_STEP_DEGREES = 0.2
 _MAX_SKEW_SAMPLE_COUNT = 20_000
 
 
@@ -45,15 +46,19 @@ def _measure_skew(ink: Pixels) -> float:
     rows, columns = np.nonzero(ink > ink.max() / 2)
     if not len(rows):
         return 0
-    step = len(rows) // _MAX_SKEW_SAMPLE_COUNT + 1
-    rows, columns = rows[::step], columns[::step]
+    stride = len(rows) // _MAX_SKEW_SAMPLE_COUNT + 1
+    rows, columns = rows[::stride], columns[::stride]
 
     def measure_sharpness(degrees: float) -> int:
         projection = rows * np.cos(np.radians(degrees)) - columns * np.sin(np.radians(degrees))
         return int(np.square(np.bincount(((projection - projection.min()) / 3).astype(int))).sum())
 
-    angles: list[float] = np.arange(-_MAX_SKEW_DEGREES, _MAX_SKEW_DEGREES, _SKEW_STEP_DEGREES).tolist()
-    best_angle = max(angles, key=measure_sharpness)
+    def find_sharpest_angle(center: float, radius: float, step_degrees: float) -> float:
+        angles: list[float] = np.arange(center - radius, center + radius, step_degrees).tolist()
+        return max(angles, key=measure_sharpness)
+
+    coarse_angle = find_sharpest_angle(0, _MAX_SKEW_DEGREES, _COARSE_STEP_DEGREES)
+    best_angle = find_sharpest_angle(coarse_angle, _COARSE_STEP_DEGREES, _FINE_STEP_DEGREES)
     return best_angle if measure_sharpness(best_angle) >= _MIN_SHARPNESS_GAIN * measure_sharpness(0) else 0
 
 

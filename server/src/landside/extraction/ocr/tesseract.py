@@ -2,14 +2,16 @@
 
 import os
 import subprocess
-from functools import cache
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from functools import cache, partial
 from io import BytesIO
-from typing import NamedTuple
 
 from PIL import Image, ImageOps
 
 from landside.extraction.errors import ExtractionError
 from landside.extraction.limits import TASK_SOFT_TIMEOUT_SECONDS
+from landside.extraction.ocr.characters import Character
 from landside.extraction.recognition import Pixels
 
 # The process must end before the task does, or it would outlive a killed worker.
@@ -22,28 +24,35 @@ _OPTIONS = ("--psm", "13", "-c", "preserve_interword_spaces=1", "-c", "tessedit_
 _TSV_COLUMN_COUNT = 12
 _WORD_LEVEL = "5"
 
-
-class Character(NamedTuple):
-    value: str
-    confidence: float
-    """Tesseract's confidence in the character's word, from 0 to 100."""
+StripReader = Callable[[list[Pixels]], list[list[Character]]]
+"""Returns the text of each strip, which is an image of one line in black on white."""
 
 
-def read_strips(strips: list[Pixels], model: str) -> list[list[Character]]:
-    """Return the text of each strip, which is an image of one line in black on white."""
+@contextmanager
+def start_tesseract(model: str) -> Iterator[StripReader]:
+    """Yield a reader for one call. Tesseract takes 0.25 s to load `model`, while the caller draws strips."""
+    with subprocess.Popen(
+        ["tesseract", "stdin", "stdout", "-l", _find_model(model), *_OPTIONS],
+        stdin=subprocess.PIPE,
+        stdout=subprocess.PIPE,
+        stderr=subprocess.DEVNULL,
+        # Celery already runs one process per core, and OpenMP threads would compete with them.
+        env={**os.environ, "OMP_THREAD_LIMIT": "1"},
+    ) as process:
+        try:
+            yield partial(_read_strips, process)
+        finally:
+            process.kill()
+
+
+def _read_strips(process: subprocess.Popen[bytes], strips: list[Pixels]) -> list[list[Character]]:
     try:
-        process = subprocess.run(
-            ["tesseract", "stdin", "stdout", "-l", _find_model(model), *_OPTIONS],
-            input=_encode_pages(strips),
-            capture_output=True,
-            check=True,
-            timeout=_TIMEOUT_SECONDS,
-            # Celery already runs one process per core, and OpenMP threads would compete with them.
-            env={**os.environ, "OMP_THREAD_LIMIT": "1"},
-        )
+        output, _ = process.communicate(_encode_pages(strips), _TIMEOUT_SECONDS)
     except subprocess.TimeoutExpired:
         raise ExtractionError("extraction_timeout") from None
-    return _parse_output(process.stdout.decode(), len(strips))
+    if process.returncode:
+        raise subprocess.CalledProcessError(process.returncode, process.args)
+    return _parse_output(output.decode(), len(strips))
 
 
 @cache

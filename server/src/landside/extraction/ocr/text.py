@@ -2,11 +2,10 @@
 
 import re
 
+from landside.extraction.ocr.characters import Character, join_characters
 from landside.extraction.ocr.geometry import Box
 from landside.extraction.ocr.lines import Line
-from landside.extraction.ocr.tesseract import Character
-from landside.extraction.ocr.voting import join_characters
-from landside.extraction.ocr.wrapping import PlacedText, list_separators
+from landside.extraction.ocr.wrapping import PositionedText, list_separators
 from landside.extraction.recognition import RecognizedText
 
 _MIN_CERTAIN_CONFIDENCE = 60
@@ -23,8 +22,10 @@ def assemble_text(
     lines: list[Line], readings: list[list[Character]], bubbles: dict[int, Box], page_width: int
 ) -> RecognizedText:
     rows = [row for row in zip(lines, readings, strict=True) if _is_message_text(*row, page_width)]
-    placed = [PlacedText(join_characters(reading), line.box, line.region_id) for line, reading in rows]
-    separators = ["", *list_separators(placed, bubbles, page_width)]
+    positioned_texts = [
+        PositionedText(join_characters(reading), line.box, line.region_id) for line, reading in rows
+    ]
+    separators = ["", *list_separators(positioned_texts, bubbles, page_width)]
 
     characters: list[Character] = []
     for separator, (_, reading) in zip(separators, rows, strict=False):

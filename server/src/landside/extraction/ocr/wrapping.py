@@ -20,13 +20,13 @@ _MIN_WRAP_WIDTH = 0.54
 
 
 @dataclass(frozen=True)
-class PlacedText:
+class PositionedText:
     text: str
     box: Box
     region_id: int
 
 
-def list_separators(lines: list[PlacedText], bubbles: dict[int, Box], page_width: int) -> list[str]:
+def list_separators(lines: list[PositionedText], bubbles: dict[int, Box], page_width: int) -> list[str]:
     """Return what stands between each line and the next: line breaks, a space or nothing."""
     text_lefts: dict[int, int] = {}
     for line in lines:
@@ -34,35 +34,33 @@ def list_separators(lines: list[PlacedText], bubbles: dict[int, Box], page_width
     widths = [line.box.right - text_lefts[line.region_id] for line in lines]
     # The text can be narrower than its bubble, whose padding is the same on both sides.
     widths += [
-        box.width - 2 * (text_lefts[key] - box.left) for key, box in bubbles.items() if key in text_lefts
+        box.width - 2 * (text_lefts[region_id] - box.left)
+        for region_id, box in bubbles.items()
+        if region_id in text_lefts
     ]
     wrap_width = max(widths, default=0)
     if wrap_width < _MIN_WRAP_WIDTH * page_width:
         wrap_width = page_width
     separators = []
-    for _, group in groupby(lines, key=lambda line: line.region_id):
-        message = list(group)
-        separators += [
-            *_list_message_separators(message, text_lefts[message[0].region_id] + wrap_width),
-            "\n",
-        ]
+    for region_id, message in groupby(lines, key=lambda line: line.region_id):
+        separators += [*_list_message_separators(list(message), text_lefts[region_id] + wrap_width), "\n"]
     return separators[:-1]
 
 
-def _list_message_separators(lines: list[PlacedText], right_limit: int) -> list[str]:
+def _list_message_separators(lines: list[PositionedText], right_limit: int) -> list[str]:
     pairs = list(pairwise(lines))
     is_full = [_is_full(previous, current, right_limit) for previous, current in pairs]
     # In a form the longest line is full by chance. In running text, even a label can be the wrapped part.
     is_running_text = len(pairs) >= 3 and sum(is_full) >= 0.7 * len(pairs)
     return [
-        _get_separator(
+        _select_separator(
             previous, current, is_line_full and (is_running_text or not _LABEL.match(current.text))
         )
         for (previous, current), is_line_full in zip(pairs, is_full, strict=True)
     ]
 
 
-def _is_full(previous: PlacedText, current: PlacedText, right_limit: int) -> bool:
+def _is_full(previous: PositionedText, current: PositionedText, right_limit: int) -> bool:
     """A line is full if the next line's first word would not have fitted on it."""
     first_token = match[0] if (match := _FIRST_TOKEN.match(current.text)) else ""
     # A Latin word needs a space too, and its letters can be wider than the line's average.
@@ -72,7 +70,7 @@ def _is_full(previous: PlacedText, current: PlacedText, right_limit: int) -> boo
     )
 
 
-def _get_separator(previous: PlacedText, current: PlacedText, may_be_wrapped: bool) -> str:
+def _select_separator(previous: PositionedText, current: PositionedText, may_be_wrapped: bool) -> str:
     if current.box.top - previous.box.bottom > 1.6 * max(previous.box.height, current.box.height):
         return "\n\n"
     ends_address = _ADDRESS_END.search(previous.text) and not _ADDRESS_CONTINUATION.match(current.text)

@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Iterator
+from queue import Empty, SimpleQueue
 from statistics import fmean
 
 import numpy as np
@@ -22,37 +23,60 @@ _WORD_COUNT_FOR_EARLY_REFUSAL = 25
 # Spoken orders score 0.6 to 0.85 and other languages at most 0.3.
 _MIN_TRIGRAM_SHARE = 0.4
 _MIN_TRIGRAM_COUNT = 5
-# Clear English on any subject scores above -3.3 a frame and other languages below -3.5.
-_MIN_FRAME_SCORE = -3.4
-_MIN_MEAN_POSTERIOR = 0.5
+# Clear English on any subject scores about -3.2 a frame and other languages below -4.4.
+_MIN_FRAME_SCORE = -3.8
+_MIN_MEAN_POSTERIOR = 0.6
 
 
 class SphinxTranscriber:
+    def __init__(self) -> None:
+        # Creating a decoder takes as long as decoding a second of speech.
+        self._idle_decoders: SimpleQueue[Decoder] = SimpleQueue()
+
     def transcribe_speech(self, samples: Samples, locale: str) -> str:
-        decoder = _create_decoder()
-        words: list[Segment] = []
-        for utterance in _split_utterances(samples):
-            if len(words) >= _WORD_COUNT_FOR_EARLY_REFUSAL:
-                _require_english(words)
-            words += _decode_utterance(decoder, utterance)
+        decoder = self._acquire_decoder()
+        words = _decode_recording(decoder, samples)
+        # After an exception the decoder is discarded, since a timeout can interrupt it mid-utterance.
+        self._idle_decoders.put(decoder)
         if len(words) < _MIN_WORD_COUNT:
             return ""
         _require_english(words)
         return " ".join(get_display_text(word.word) for word in words)
 
+    def _acquire_decoder(self) -> Decoder:
+        try:
+            decoder = self._idle_decoders.get_nowait()
+        except Empty:
+            return _create_decoder()
+        # Resets the noise estimate, which the previous recording would otherwise pass on to this one.
+        decoder.reinit_feat()
+        return decoder
+
 
 def _create_decoder() -> Decoder:
-    """Takes 60 ms. A shared decoder would carry state from one account's recording to the next."""
     return Decoder(
         lm=None,
         lmctl=str(MODEL_DIRECTORY / "orders.lmctl"),
         lmname="orders",
         dict=str(MODEL_DIRECTORY / "orders.dict"),
-        # The default search is too slow for a 3-minute recording, and no more accurate.
+        # The default search, with its second pass and wider beams, is too slow for a 3-minute recording
+        # and no more accurate. These values shift the scores that `_require_english` compares.
+        fwdflat=False,
         maxhmmpf=1500,
+        maxwpf=10,
+        wbeam=1e-20,
         topn=2,
         loglevel="FATAL",
     )
+
+
+def _decode_recording(decoder: Decoder, samples: Samples) -> list[Segment]:
+    words: list[Segment] = []
+    for utterance in _split_utterances(samples):
+        if len(words) >= _WORD_COUNT_FOR_EARLY_REFUSAL:
+            _require_english(words)
+        words += _decode_utterance(decoder, utterance)
+    return words
 
 
 def _split_utterances(samples: Samples) -> Iterator[Samples]:

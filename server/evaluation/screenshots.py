@@ -7,9 +7,9 @@ from pathlib import Path
 from random import Random
 from tempfile import TemporaryDirectory
 
-import cv2
-import numpy as np
 from PIL import Image
+
+from evaluation.photos import photograph_page
 
 STYLES = (
     "line-light",
@@ -47,7 +47,7 @@ def render_screenshot(text: str, locale: str, style: str, random: Random) -> byt
     line_count = sum(len(line.encode()) // 28 + 1 for line in text.split("\n"))
     if style == "printout":
         page = _capture_page(style, font_style, html.escape(text), (600, max(800, 28 * line_count)), 3)
-        return _photograph_page(page, random)
+        return _encode_image(photograph_page(page, random), "JPEG")
     width, pixel_ratio = random.choice(_DEVICES)
     body = _build_chat(text, style, _CHINESE_LABELS if locale.startswith("zh") else _ENGLISH_LABELS, random)
     page = _capture_page(style, font_style, body, (width, max(844, 26 * line_count + 400)), pixel_ratio)
@@ -115,24 +115,6 @@ def _capture_page(
         ]
         subprocess.run(command, capture_output=True, check=True)
         return Image.open(image_path).convert("RGB").crop((0, 0, width * pixel_ratio, height * pixel_ratio))
-
-
-def _photograph_page(page: Image.Image, random: Random) -> bytes:
-    """Put `page` on a desk, with rotation, perspective, a shadow, blur and sensor noise."""
-    width, height = page.size
-    corners = np.array([[0, 0], [width, 0], [width, height], [0, height]], np.float32)
-    rotation = cv2.getRotationMatrix2D((width / 2, height / 2), random.uniform(-6, 6), 0.85)
-    jitter = [[random.uniform(-0.02, 0.02) * width for _ in range(2)] for _ in corners]
-    moved_corners = (corners @ rotation[:, :2].T + rotation[:, 2] + jitter).astype(np.float32)
-    transform = cv2.getPerspectiveTransform(corners, moved_corners)
-    photo = cv2.warpPerspective(np.asarray(page), transform, page.size, borderValue=(110, 80, 60))
-
-    rows, columns = np.mgrid[:height, :width]
-    shadow = 1 / (1 + np.exp((random.uniform(0.2, 0.7) * width - columns - rows / 3) / 50))
-    lighting = (0.92 - 0.35 * shadow - 0.1 * rows / height)[..., None] * [1, 0.97, 0.9]
-    noise = np.random.default_rng(random.getrandbits(32)).normal(0, 5, photo.shape)
-    pixels = np.clip(cv2.GaussianBlur(photo, (0, 0), 1.1) * lighting + noise, 0, 255)
-    return _encode_image(Image.fromarray(pixels.astype(np.uint8)), "JPEG")
 
 
 def _encode_image(image: Image.Image, image_format: str) -> bytes:

@@ -18,3 +18,8 @@ it.each(['status', 'pickupAt', 'flightNo', 'amountPaid', 'commissionPaidAmount',
   'does not copy %s to a duplicate',
   (field) => expect(buildDuplicatePrefill(buildTrip())).not.toHaveProperty(field),
 );
+
+it('does not take the payer of a cancellation fee for the payer of the fare', () => {
+  const trip = buildTrip({ status: 'cancelled', cancellationFee: 300_00, passengerPayableAmount: 0 });
+  expect(buildDuplicatePrefill(trip)).not.toHaveProperty('passengerPayableAmount');
+});

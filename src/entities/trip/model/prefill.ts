@@ -31,7 +31,11 @@ const REUSABLE_FIELDS = [
 
 /** The same booking on a day that the driver has yet to choose. */
 export function buildDuplicatePrefill(trip: TripFields): Partial<TripFields> {
-  return Object.fromEntries(REUSABLE_FIELDS.map((field) => [field, trip[field]]));
+  // With a cancellation fee, `passengerPayableAmount` says who pays the fee and not who pays the fare.
+  const fields = REUSABLE_FIELDS.filter(
+    (field) => field !== 'passengerPayableAmount' || trip.cancellationFee === null,
+  );
+  return Object.fromEntries(fields.map((field) => [field, trip[field]]));
 }
 
 /** The same booking in the opposite direction. */

@@ -1,14 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { z } from 'zod';
 
 import { useCurrency, useMoneyFormatter } from '@/entities/settings';
 import { useTripUpdate, type Trip } from '@/entities/trip';
-import { createAmountSchema } from '@/features/payment';
 import { useTranslation } from '@/shared/i18n';
 import { formatMoneyInput } from '@/shared/lib/money';
-import { Button, MoneyField, useSheetGuard } from '@/shared/ui';
+import { Button, MoneyField, SegmentedControl, useSheetGuard } from '@/shared/ui';
+
+import {
+  cancellationSchema,
+  FEE_PAYERS,
+  getCancellationDefaults,
+  getCancellationFields,
+  type Cancellation,
+} from '../model/cancellation';
 
 interface CancellationFormProps {
   trip: Trip;
@@ -22,10 +28,11 @@ export function CancellationForm({ trip, onCancelled, onClose }: CancellationFor
   const formatMoney = useMoneyFormatter();
   const updateTrip = useTripUpdate();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ fee: createAmountSchema() })),
-    defaultValues: { fee: '' },
+    resolver: zodResolver(cancellationSchema),
+    defaultValues: getCancellationDefaults(trip),
   });
   const { field, fieldState } = useController({ control, name: 'fee' });
+  const { field: payerField } = useController({ control, name: 'payer' });
   useSheetGuard(fieldState.isDirty);
   const keepDepositAction = trip.amountPaid
     ? {
@@ -34,9 +41,8 @@ export function CancellationForm({ trip, onCancelled, onClose }: CancellationFor
       }
     : undefined;
 
-  async function cancelTrip({ fee }: { fee: number | null }): Promise<void> {
-    const fields = { status: 'cancelled', cancellationFee: fee || null } as const;
-    if (!(await updateTrip(trip, fields, t('done.cancel')))) return;
+  async function cancelTrip(cancellation: Cancellation): Promise<void> {
+    if (!(await updateTrip(trip, getCancellationFields(cancellation), t('done.cancel')))) return;
     onCancelled?.();
     onClose();
   }
@@ -52,6 +58,14 @@ export function CancellationForm({ trip, onCancelled, onClose }: CancellationFor
         hint={t('cancellation.feeHint')}
         action={keepDepositAction}
       />
+      {trip.sourceId !== null && field.value !== '' && (
+        <SegmentedControl
+          label={t('cancellation.payerLabel')}
+          options={FEE_PAYERS.map((value) => ({ value, label: t(`cancellation.payer.${value}`) }))}
+          value={payerField.value}
+          onChange={payerField.onChange}
+        />
+      )}
       <View className="flex-row flex-wrap gap-2 pt-1">
         <Button label={t('cancellation.keepTrip')} variant="secondary" className="grow" onPress={onClose} />
         <Button

@@ -4,6 +4,8 @@ import { openTripDetail } from '@test/trip-detail';
 import { pressButton } from '@test/user-actions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getSourceBalance } from '@/entities/trip';
+
 const STARTED = { status: 'in_progress', fare: 1200_00, estKm: 46.2 } as const;
 
 beforeEach(() => setCurrentTime(toInstant('07:48')));
@@ -91,10 +93,11 @@ describe('completion', () => {
 });
 
 describe('cancellation', () => {
-  async function cancelTrip(fee: string): Promise<void> {
+  async function cancelTrip(fee: string, payerLabel?: string): Promise<void> {
     await pressButton('More');
     await pressButton('Cancel trip');
     fireEvent.changeText(screen.getByLabelText('Cancellation fee (optional)'), fee);
+    if (payerLabel) fireEvent.press(screen.getByRole('radio', { name: payerLabel }));
     await pressButton('Cancel trip', 'Cancel this trip?');
   }
 
@@ -103,6 +106,20 @@ describe('cancellation', () => {
     await cancelTrip('300');
     expect(getTrip()).toMatchObject({ status: 'cancelled', cancellationFee: 300_00 });
   });
+
+  it.each([
+    [null, 'Source pays', 300_00],
+    [100_00, 'Passenger pays', 0],
+    [0, undefined, 300_00],
+  ])(
+    'with a passenger part of %s and the choice %s, bills the source %i',
+    async (passengerPayableAmount, payerLabel, expected) => {
+      const sources = [{ id: 'group', name: 'North Dispatch' }];
+      const { getTrip } = await openTripDetail({ sourceId: 'group', passengerPayableAmount }, { sources });
+      await cancelTrip('300', payerLabel);
+      expect(getSourceBalance(getTrip()!)).toBe(expected);
+    },
+  );
 
   it('restores the status and the fee on Undo', async () => {
     const { getTrip } = await openTripDetail({ status: 'in_progress' });

@@ -22,6 +22,18 @@ it('matches words in any order', () => {
   expect(search([buildTrip({ originText: 'Grand Hyatt Taipei' })], 'taipei hyatt')).toHaveLength(1);
 });
 
+it.each([
+  ['桃機', '桃園國際機場 T2'],
+  ['北車', '台北車站'],
+])('finds the short name %s', (query, originText) => {
+  expect(search([buildTrip({ originText })], query)).toMatchObject([{ address: { text: originText } }]);
+});
+
+it('leaves out short-name matches when an address contains the query', () => {
+  const trips = ['台北車站', '台中市北區'].map((originText) => buildTrip({ originText }));
+  expect(search(trips, '台北')).toHaveLength(1);
+});
+
 it('finds a stop with its coordinates', () => {
   const stop = { text: 'Jiufen', lat: 25.1, lng: 121.8 };
   expect(search([buildTrip({ stops: [stop] })], 'jiu')).toMatchObject([{ address: stop }]);

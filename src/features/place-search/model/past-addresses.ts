@@ -3,6 +3,8 @@ import { foldText } from '@/shared/lib/text';
 
 import type { AddressOption } from './address-option';
 
+const CHINESE_SHORT_NAME = /^[\u3400-\u9FFF]{2,4}$/;
+
 interface PastAddress {
   foldedText: string;
   useCount: number;
@@ -55,18 +57,29 @@ function toAddressOption({ trip, text }: PastAddress, kind: AddressOption['kind'
   return { address, kind, detail: airportLocation?.airport ?? null, airportLocation };
 }
 
-/** The first `limit` addresses that contain every word of `query`. */
+/** A Chinese short name keeps some characters of the full one, in order: 桃機 for 桃園國際機場. */
+function createShortNamePattern(query: string): RegExp | null {
+  const name = foldText(query);
+  return CHINESE_SHORT_NAME.test(name) ? new RegExp([...name].join('.*')) : null;
+}
+
+/** The first `limit` addresses that contain every word of `query`, or else those that it is a short name of. */
 export function searchPastAddresses(
   addresses: PastAddresses,
   query: string,
   { limit, kind }: { limit: number; kind: AddressOption['kind'] },
 ): AddressOption[] {
-  const words = query.split(/[\s,，]+/).map(foldText);
-  const options: AddressOption[] = [];
-  for (const address of addresses) {
-    if (options.length === limit) break;
-    if (words.every((word) => address.foldedText.includes(word)))
-      options.push(toAddressOption(address, kind));
+  function findOptions(isMatch: (foldedText: string) => boolean): AddressOption[] {
+    const options: AddressOption[] = [];
+    for (const address of addresses) {
+      if (options.length === limit) break;
+      if (isMatch(address.foldedText)) options.push(toAddressOption(address, kind));
+    }
+    return options;
   }
-  return options;
+
+  const words = query.split(/[\s,，]+/).map(foldText);
+  const options = findOptions((text) => words.every((word) => text.includes(word)));
+  const shortNamePattern = options.length === 0 && createShortNamePattern(query);
+  return shortNamePattern ? findOptions((text) => shortNamePattern.test(text)) : options;
 }

@@ -91,9 +91,25 @@ test('Trip detail and its sheets', async ({ page, locale, account, t, openApp, c
     await dismissSheet(page);
   }
 
+  await getButton(page, t('payment:markPaid')).click();
+  await page.getByRole('textbox', { name: t('payment:amount') }).fill('9000');
+  await getButton(page, t('payment:save')).click();
+  await captureScreen('trip-payment-error');
+  await page.mouse.click(200, 20);
+  await captureScreen('trip-discard');
+  await getButton(page, t('discard')).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await getButton(page, t('more')).click();
+  await page.getByRole('button', { name: t('tripDetail:menu.delete') }).click();
+  await captureScreen('trip-delete');
+  await getButton(page, t('cancel')).click();
+
   await getButton(page, t('more')).click();
   await page.getByRole('button', { name: t('tripStatus:action.cancel') }).click();
   await captureScreen('trip-cancel');
+  await page.getByRole('textbox', { name: t('tripStatus:cancellation.fee') }).fill('300');
+  await captureScreen('trip-cancel-fee');
   await getButton(page.getByRole('dialog'), t('tripStatus:action.cancel')).click();
   await captureScreen('trip-cancelled');
 });
@@ -124,6 +140,25 @@ test('Trip in progress with long text', async ({ page, locale, account, t, openA
   await captureScreen('trip-completed');
 });
 
+test('Overpaid charter of several days', async ({ page, account, t, openApp, captureScreen }) => {
+  await account.addTrip({
+    direction: 'charter',
+    destText: 'Sun Moon Lake',
+    pickupAt: toInstant('09:00'),
+    dropoffAt: toInstant('18:00', 2),
+    fare: '18000.00',
+    amountPaid: '20000.00',
+  });
+  await account.addTrip({ pickupAt: toInstant('14:00', 1) });
+  await openApp();
+  await page.context().setOffline(true);
+  await openTrip(page, '09:00');
+  await captureScreen('trip-charter-offline');
+
+  await getVisibleText(page, t('tripDetail:when.duration')).scrollIntoViewIfNeeded();
+  await captureScreen('trip-overpaid');
+});
+
 test('Draft, blocked and deleted', async ({ page, account, t, openApp, captureScreen }) => {
   const id = await account.addTrip({ status: 'pending', pickupDate: TODAY, destText: null });
   await openApp();
@@ -142,17 +177,15 @@ test('Draft, blocked and deleted', async ({ page, account, t, openApp, captureSc
   await captureScreen('trip-deleted');
 });
 
-test('Pick-up sign', async ({ page, locale, account, t, openApp }) => {
+test('Pick-up sign', async ({ page, locale, account, t, openApp, captureScreen }) => {
   const id = await addArrival(account, locale);
   await openApp();
   await openTrip(page, '08:30');
   await getButton(page, t('tripContact:showSign')).click();
-  await page.setViewportSize({ width: 844, height: 390 });
   const captureSign = async (name: string, text: string) => {
     await expect(page.getByRole('heading', { name: text })).toBeVisible();
-    await page.waitForTimeout(400);
+    await captureScreen(name, 'landscape');
     await expect(page.getByTestId('sign-lines')).toBeInViewport({ ratio: 1 });
-    await page.screenshot({ path: `build/screenshots/${name}.${locale}.png` });
   };
   const { passenger, longAddress } = getSampleText(locale);
   await captureSign('sign', passenger);

@@ -6,6 +6,7 @@ import { chooseFile, SCREENSHOT_PATH, SPOKEN_ORDER_PATH } from '../support/captu
 import { extractOrder, fillTrip, getTextField, openCapture, openNewTrip } from '../support/editor';
 import { expect, getVisibleText, toInstant } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';
+import { openTrip } from '../support/trip-detail';
 
 const ORDERS = {
   en: {
@@ -111,6 +112,33 @@ test('Trip editor from empty', async ({ page, t, locale, context, addDemoData, o
   await expect(getVisibleText(page, t('editor:route.unavailable'))).toBeVisible();
   await scrollToTop(getHeading(page, t('editor:section.where')));
   await captureScreen('editor-offline');
+});
+
+test('Trip editor with invalid values', async ({ page, t, locale, account, openApp, captureScreen }) => {
+  await account.addTrip({ pickupAt: toInstant('11:00'), destText: getOrders(locale).longAddress });
+  await openApp();
+  await openTrip(page, '11:00');
+  await getButton(page, t('edit')).click();
+  await captureScreen('editor-stored');
+
+  const typedValues = { passengerPhone: '0912', flightNo: 'BR12345', fare: '1000', amountPaid: '1200' };
+  for (const field of Object.keys(typedValues) as (keyof typeof typedValues)[])
+    await getTextField(page, t(`editor:field.${field}`)).fill(typedValues[field]);
+  await getButton(page, t('save')).click();
+  await expect(getVisibleText(page, t('editor:error.aboveFare'))).toBeVisible();
+  await captureScreen('editor-invalid');
+});
+
+test('Address search without results', async ({ page, t, openApp, captureScreen }) => {
+  await openApp();
+  await openNewTrip(page, t);
+  await searchAddress(page, t('editor:field.origin'), '');
+  await captureScreen('address-search-empty');
+
+  await page.route('**/places*', () => {});
+  await page.getByRole('searchbox').fill('Jiufen');
+  await expect(page.getByRole('progressbar', { name: t('loading') })).toBeVisible();
+  await captureScreen('address-search-loading');
 });
 
 test('Trip editor with a suggested pick-up', async ({ page, t, locale, openApp, captureScreen }) => {

@@ -17,7 +17,7 @@ const VARIANTS = [
 // This rule asks for tab-key access to a scroll view without controls, such as the image viewer.
 const WEB_ONLY_RULE = 'scrollable-region-focusable';
 
-type CaptureScreen = (name: string) => Promise<void>;
+type CaptureScreen = (name: string, orientation?: 'portrait' | 'landscape') => Promise<void>;
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).disableRules([WEB_ONLY_RULE]).analyze();
@@ -28,13 +28,21 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
+/** A browser outlines the button that has the focus after a key press; a phone does not. */
+function blurFocusedButton(page: Page): Promise<void> {
+  return page.evaluate(() => document.querySelector<HTMLElement>('[role=button]:focus-visible')?.blur());
+}
+
 export const test = baseTest.extend<{ captureScreen: CaptureScreen }>({
   /** Saves the current screen in both themes and sizes, and checks its accessibility. */
   captureScreen: ({ page, locale }, provide) =>
-    provide(async (name) => {
+    provide(async (name, orientation = 'portrait') => {
+      await blurFocusedButton(page);
       for (const { colorScheme, width, height } of VARIANTS) {
         await page.emulateMedia({ colorScheme });
-        await page.setViewportSize({ width, height });
+        await page.setViewportSize(
+          orientation === 'portrait' ? { width, height } : { width: height, height: width },
+        );
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${locale}.${colorScheme}.${width}.png` });
         if (width === 390)

@@ -61,6 +61,16 @@ test('acceptance check 6: paying 500 of 1,200 is partial and leaves a receivable
   await expect(page.getByTestId('receivable-total')).toHaveText('NT$700');
 });
 
+test('a double tap on Confirm does not also start the trip', async ({ page, account, openApp }) => {
+  await account.addTrip({ status: 'pending', pickupAt: toInstant('14:00') });
+  await openApp();
+  await openTrip(page, 'Banqiao');
+  await getButton(page, 'Confirm trip').dblclick({ delay: 100 });
+
+  await expect.poll(() => account.pullTrips()).toMatchObject([{ status: 'confirmed' }]);
+  await expect(getButton(page, 'Start trip')).toBeVisible();
+});
+
 test('a tap outside the payment sheet asks before it discards a typed amount', async ({
   page,
   account,

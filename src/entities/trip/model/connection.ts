@@ -60,6 +60,12 @@ export function getSpareMin(connection: Connection): number {
   return connection.gapMin - connection.neededMin;
 }
 
+/** The minutes in which both trips run. Less than `-gapMin` when `later` ends first. */
+export function getOverlapMin({ earlier, later }: Connection): number {
+  const sharedEndAt = Math.min(getEndAt(earlier), getEndAt(later));
+  return Math.max(Math.ceil((sharedEndAt - later.pickupAt) / MINUTE_MS), 0);
+}
+
 export function getSeverity(kind: ConflictKind | null): number {
   return kind === null ? 0 : SEVERITY[kind];
 }

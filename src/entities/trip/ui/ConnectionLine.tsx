@@ -2,8 +2,11 @@ import { useFormatters, useTranslation } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib/text';
 import { IconText, type IconName, type Tone } from '@/shared/ui';
 
-import { getSpareMin, type Connection } from '../model/connection';
+import { getOverlapMin, getSpareMin, type Connection } from '../model/connection';
 import { CONFLICT_STYLES } from './TripBadges';
+
+/** Makes a long line wrap between its parts and not inside one. */
+const NO_BREAK_SPACE = '\u00A0';
 
 interface ConnectionLineProps {
   connection: Connection;
@@ -27,10 +30,10 @@ export function ConnectionLine({ connection, variant = 'schedule', className }: 
   const { formatDuration } = useFormatters();
   const { kind, basis, gapMin, neededMin } = connection;
   const formatPart = (key: 'overlap' | 'gap' | 'drive' | 'spare' | 'short', minutes: number) =>
-    t(`connection.${key}`, { duration: formatDuration(minutes) });
+    t(`connection.${key}`, { duration: formatDuration(minutes) }).replaceAll(' ', NO_BREAK_SPACE);
 
   function formatText(): string {
-    if (kind === 'overlap') return formatPart('overlap', gapMin);
+    if (kind === 'overlap') return formatPart('overlap', getOverlapMin(connection));
     if (variant === 'past') return formatPart('gap', gapMin);
     const hasMargin = kind !== null && basis === 'route';
     return joinParts([

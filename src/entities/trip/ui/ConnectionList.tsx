@@ -3,14 +3,14 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import { useFormatters, useTranslation } from '@/shared/i18n';
-import { toDayKey } from '@/shared/lib/time';
+import { DAY_MS, toDayKey } from '@/shared/lib/time';
 import { Card, Text, useIsLargeText } from '@/shared/ui';
 
 import type { Connection } from '../model/connection';
-import { compareByPickup, isEndGuessed, type TimedTrip } from '../model/interval';
+import { compareByPickup, getEndAt, isEndGuessed, type TimedTrip } from '../model/interval';
 import { ConnectionLine } from './ConnectionLine';
 import { RouteText } from './RouteText';
-import { useEndTimeFormatter } from './TripRoute';
+import { useEndTimeFormatter } from './trip-formatters';
 
 interface TripRowProps {
   trip: TimedTrip;
@@ -20,9 +20,12 @@ interface TripRowProps {
 }
 
 function TripRow({ trip, isOnOtherDay, tag }: TripRowProps) {
-  const { formatTime, formatShortDay } = useFormatters();
+  const { formatTime, formatDayRange } = useFormatters();
   const formatEndTime = useEndTimeFormatter();
   const isLargeText = useIsLargeText();
+  const endAt = getEndAt(trip);
+  // From 24 hours on, the two times alone read as a shorter trip.
+  const isMultiDay = endAt - trip.pickupAt >= DAY_MS;
   return (
     <Card
       variant={tag ? 'tinted' : 'soft'}
@@ -30,9 +33,9 @@ function TripRow({ trip, isOnOtherDay, tag }: TripRowProps) {
       className={clsx('p-3', !isLargeText && 'flex-row items-center gap-3')}
     >
       <View>
-        {isOnOtherDay && (
+        {(isOnOtherDay || isMultiDay) && (
           <Text variant="caption" color="muted">
-            {formatShortDay(trip.pickupAt)}
+            {formatDayRange(toDayKey(trip.pickupAt), toDayKey(isMultiDay ? endAt : trip.pickupAt))}
           </Text>
         )}
         <Text variant="callout" weight="bold" isTabular>

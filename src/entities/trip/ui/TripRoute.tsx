@@ -5,34 +5,13 @@ import { useFormatters, useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
 import { Text, useIsLargeText } from '@/shared/ui';
 
-import { getEndAt, isEndGuessed, isTimed } from '../model/interval';
+import { isTimed } from '../model/interval';
 import { getBilledAmount } from '../model/money';
 import type { TripFields } from '../model/trip';
+import { RouteMarkers } from './RouteMarkers';
+import { useEndTimeFormatter } from './trip-formatters';
 
 const UNKNOWN_TIME = '--:--';
-
-/** Returns a function that formats a trip's end time, with a tilde when it is only the default duration. */
-export function useEndTimeFormatter(): (trip: TripFields & { pickupAt: number }) => string {
-  const { formatTime } = useFormatters();
-  return (trip) => `${isEndGuessed(trip) ? '~' : ''}${formatTime(getEndAt(trip))}`;
-}
-
-/** Returns a function that formats "Banqiao → Taoyuan Airport T1". */
-export function useRouteFormatter(): (trip: Pick<TripFields, 'originText' | 'destText'>) => string {
-  const { t } = useTranslation('trip');
-  return (trip) => `${trip.originText ?? t('unknownOrigin')} → ${trip.destText ?? t('unknownDestination')}`;
-}
-
-/** The origin's ring and the destination's square, joined by a line. `className` sets the spacing. */
-export function RouteMarkers({ className }: { className: string }) {
-  return (
-    <View className={clsx('items-center', className)}>
-      <View className="h-2 w-2 rounded-full border-2 border-muted" />
-      <View className="w-0.5 flex-1 rounded-full bg-border" />
-      <View className="h-2 w-2 rounded-sm bg-primary" />
-    </View>
-  );
-}
 
 interface PlaceProps {
   trip: TripFields;

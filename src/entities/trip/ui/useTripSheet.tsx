@@ -2,12 +2,12 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormatters } from '@/shared/i18n';
-import { joinParts } from '@/shared/lib/text';
 import { Sheet } from '@/shared/ui';
 
+import { isTimed } from '../model/interval';
 import type { Trip } from '../model/trip';
 import { useTrip } from '../model/trip-store';
-import { useRouteFormatter } from './TripRoute';
+import { useRouteFormatter } from './trip-formatters';
 
 interface TripSheetOptions extends Pick<ComponentProps<typeof Sheet>, 'title' | 'icon' | 'tone'> {
   /** The sheet closes once this is false, as after a change on another phone. */
@@ -34,7 +34,7 @@ export function useTripSheet({ isAvailable, renderForm, ...heading }: TripSheetO
   const sheet = trip && (
     <Sheet
       {...heading}
-      subtitle={joinParts([trip.pickupAt !== null && formatDayTime(trip.pickupAt), formatRoute(trip)])}
+      subtitle={isTimed(trip) ? `${formatDayTime(trip.pickupAt)}\n${formatRoute(trip)}` : formatRoute(trip)}
       isOpen={isOpen}
       onClose={closeSheet}
     >

@@ -10,7 +10,7 @@ export function usePaymentSheet(): { openPaymentSheet: (trip: Trip) => void; pay
   const { t } = useTranslation('payment');
   const { openSheet, sheet } = useTripSheet({
     title: t('title'),
-    icon: 'cash',
+    icon: 'wallet',
     tone: 'success',
     isAvailable: (trip) => getReceivable(trip) > 0,
     renderForm: (trip, closeSheet) => <PaymentForm trip={trip} onSaved={closeSheet} />,

@@ -1,24 +1,15 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { useSettings } from '@/entities/settings';
 import { searchPlaces, useApiClient, type PlaceSuggestion } from '@/shared/api';
 import { useLanguage } from '@/shared/i18n';
+import { useDebouncedValue } from '@/shared/lib/time';
 
 import type { AddressOption } from './address-option';
 
 const DEBOUNCE_MS = 200;
 const REQUEST_TIMEOUT_MS = 5000;
 const MAX_QUERY_LENGTH = 500;
-
-function useDebouncedValue<Value>(value: Value): Value {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return debouncedValue;
-}
 
 function toAddressOption({ text, lat, lng, kind, detail, terminal = null }: PlaceSuggestion): AddressOption {
   const isAirport = kind === 'airport' || kind === 'terminal';
@@ -34,7 +25,7 @@ export function usePlaceSuggestions(query: string): {
 } {
   const client = useApiClient();
   const { homeLat, homeLng } = useSettings();
-  const q = useDebouncedValue(query);
+  const q = useDebouncedValue(query, DEBOUNCE_MS);
   const params = { q, locale: useLanguage(), lat: homeLat ?? undefined, lng: homeLng ?? undefined };
   const isSearchable = query !== '' && query.length <= MAX_QUERY_LENGTH;
 

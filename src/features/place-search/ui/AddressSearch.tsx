@@ -3,16 +3,7 @@ import { View, type TextInput } from 'react-native';
 
 import type { Stop } from '@/entities/trip';
 import { useTranslation } from '@/shared/i18n';
-import {
-  Button,
-  FullScreenModal,
-  IconText,
-  Screen,
-  SearchField,
-  Spinner,
-  StackHeader,
-  Text,
-} from '@/shared/ui';
+import { Banner, Button, FullScreenModal, Screen, SearchField, Spinner, StackHeader } from '@/shared/ui';
 
 import type { AirportLocation } from '../model/address-option';
 import { useAddressOptions } from '../model/useAddressOptions';
@@ -61,26 +52,26 @@ export function AddressSearch({ label, initialAddress, passengerId, onDone }: Ad
   return (
     <FullScreenModal label={label} onClose={keepTypedText} onShow={() => inputRef.current?.focus()}>
       <Screen header={header}>
-        <View>
-          {options.map((option) => (
-            <AddressOptionRow
-              key={option.address.text}
-              option={option}
-              query={query}
-              onPress={() => onDone(option.address, option.airportLocation)}
-            />
-          ))}
-        </View>
-        {isUnavailable && <IconText icon="cloud-offline-outline" text={t('unavailable')} />}
+        {options.length > 0 && (
+          <View>
+            {options.map((option) => (
+              <AddressOptionRow
+                key={option.address.text}
+                option={option}
+                query={query}
+                onPress={() => onDone(option.address, option.airportLocation)}
+              />
+            ))}
+          </View>
+        )}
+        {isUnavailable && <Banner icon="cloud-offline-outline" message={t('unavailable')} />}
         {isLoading && options.length === 0 && <Spinner color="muted" />}
         {!isLoading && !isUnavailable && options.length === 0 && (
-          <Text variant="footnote" color="muted">
-            {t(query === '' ? 'prompt' : 'noMatches')}
-          </Text>
+          <Banner icon="location-outline" message={t(query === '' ? 'prompt' : 'noMatches')} />
         )}
         {query !== '' && (
           <Button
-            variant="soft"
+            variant="secondary"
             size="small"
             icon="create-outline"
             label={t('useTypedText')}

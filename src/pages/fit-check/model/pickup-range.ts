@@ -5,13 +5,14 @@ import {
   isScheduled,
   listTripConnections,
   shiftTimes,
+  suggestPickupAt,
   type Schedule,
   type TimedTrip,
 } from '@/entities/trip';
 import { getDayRange, MINUTE_MS, toDayKey } from '@/shared/lib/time';
 
 export type PickupAdvice =
-  /** Both limits are inclusive. A null limit means that no trip restricts that side on the day. */
+  /** Both limits are inclusive. A null limit means that nothing restricts that side on the day. */
   | { kind: 'range'; firstAt: number | null; lastAt: number | null }
   | { kind: 'nearest'; pickupAt: number }
   | { kind: 'none' };
@@ -45,14 +46,23 @@ function listBoundaries(schedule: Schedule, trip: TimedTrip, startAt: number, en
   return [...new Set(boundaries)].sort((first, second) => first - second);
 }
 
+/** The pick-up after which a departure is late for check-in; the order's own time if that is later still. */
+export function getLatestPickupAt(trip: TimedTrip, checkInLeadMin: number): number {
+  if (trip.direction !== 'to_airport' || trip.flightAt === null) return Infinity;
+  const driveMin = (getEndAt(trip) - trip.pickupAt) / MINUTE_MS;
+  return Math.max(suggestPickupAt(trip.flightAt, checkInLeadMin, driveMin), trip.pickupAt);
+}
+
 /**
  * Returns the unbroken range of conflict-free pick-up times around that of `trip`, or else the nearest
- * conflict-free time. It searches the rest of the pick-up day, to the minute, with the duration unchanged.
+ * conflict-free time. It searches the rest of the pick-up day up to `latestAt`, to the minute, with the
+ * duration unchanged.
  */
-export function findPickupAdvice(schedule: Schedule, trip: TimedTrip): PickupAdvice {
+export function findPickupAdvice(schedule: Schedule, trip: TimedTrip, latestAt = Infinity): PickupAdvice {
   const day = getDayRange(toDayKey(trip.pickupAt));
   const startAt = Math.max(day.start, ceilToMinute(Math.min(schedule.now, trip.pickupAt)));
-  const boundaries = listBoundaries(schedule, trip, startAt, day.end);
+  const endAt = Math.min(day.end, latestAt + MINUTE_MS);
+  const boundaries = listBoundaries(schedule, trip, startAt, endAt);
   const earlierBoundaries = boundaries.filter((instant) => instant <= trip.pickupAt).reverse();
   const laterBoundaries = boundaries.filter((instant) => instant > trip.pickupAt);
   const isFitting = (pickupAt: number) =>
@@ -64,7 +74,8 @@ export function findPickupAdvice(schedule: Schedule, trip: TimedTrip): PickupAdv
   );
   const laterChangeAt = laterBoundaries.find((instant) => isFitting(instant) !== isFittingNow);
   if (isFittingNow) {
-    const lastAt = laterChangeAt === undefined ? null : laterChangeAt - MINUTE_MS;
+    const rangeEndAt = laterChangeAt ?? endAt;
+    const lastAt = rangeEndAt === day.end ? null : rangeEndAt - MINUTE_MS;
     return { kind: 'range', firstAt: earlierChangeAt ?? null, lastAt };
   }
 

@@ -16,7 +16,7 @@ import {
 } from '@/features/schedule';
 
 import { applyEstimate, type Candidate } from './candidate';
-import { findPickupAdvice, moveTrip, type PickupAdvice } from './pickup-range';
+import { findPickupAdvice, getLatestPickupAt, moveTrip, type PickupAdvice } from './pickup-range';
 
 export interface FitResult {
   estimate: RouteEstimate | null;
@@ -31,7 +31,7 @@ export interface FitResult {
 
 export function useFitResult(candidate: Candidate): FitResult {
   const schedule = useSchedule();
-  const { airportWaitMin } = useSettings();
+  const { airportWaitMin, checkInLeadMin } = useSettings();
   const waypoints = listWaypoints(candidate);
   const route = useRouteEstimate(waypoints);
   const estimated = applyEstimate(candidate, route.estimate, airportWaitMin);
@@ -40,7 +40,10 @@ export function useFitResult(candidate: Candidate): FitResult {
   const connections = trip ? listTripConnections(schedule, trip) : [];
   const isLoadingConnections = useRoutePrefetch(listConnectionLegs(connections, schedule.now));
 
-  const advice = trip && trip.pickupAt >= schedule.now ? findPickupAdvice(schedule, trip) : null;
+  const advice =
+    trip && trip.pickupAt >= schedule.now
+      ? findPickupAdvice(schedule, trip, getLatestPickupAt(trip, checkInLeadMin))
+      : null;
   // Fetches the routes around the suggested time, which then corrects itself if a drive turns out longer.
   useTripConnections(trip && advice?.kind === 'nearest' ? moveTrip(trip, advice.pickupAt) : undefined);
 

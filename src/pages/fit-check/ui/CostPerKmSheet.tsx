@@ -4,17 +4,19 @@ import { z } from 'zod';
 
 import { createSettingsChange, useCurrency, useSettings } from '@/entities/settings';
 import { createAmountSchema } from '@/features/payment';
+import { useCommit } from '@/shared/commit';
 import { useTranslation } from '@/shared/i18n';
 import { formatMoneyInput } from '@/shared/lib/money';
 import { useLocalStore } from '@/shared/storage';
-import { Button, MoneyField, Sheet } from '@/shared/ui';
+import { Button, MoneyField, Sheet, useSheetGuard } from '@/shared/ui';
 
 function CostPerKmForm({ onSaved }: { onSaved: () => void }) {
   const { t } = useTranslation(['fitCheck', 'common']);
   const store = useLocalStore();
+  const commit = useCommit();
   const currency = useCurrency();
   const settings = useSettings();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(
       z.object({
         costPerKm: createAmountSchema().refine((amount) => amount !== null, t('cost.rateRequired')),
@@ -26,14 +28,10 @@ function CostPerKmForm({ onSaved }: { onSaved: () => void }) {
     field: { value, onChange },
     fieldState,
   } = useController({ control, name: 'costPerKm' });
+  useSheetGuard(fieldState.isDirty);
 
   const saveCostPerKm = handleSubmit(async (fields) => {
-    try {
-      await store.commit([createSettingsChange(store.accountId, fields)]);
-      onSaved();
-    } catch {
-      setError('costPerKm', { message: t('common:saveFailed') });
-    }
+    if (await commit([createSettingsChange(store.accountId, fields)])) onSaved();
   });
 
   return (

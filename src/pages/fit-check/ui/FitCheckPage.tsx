@@ -62,7 +62,7 @@ export function FitCheckPage() {
       (field) =>
         pastedOrder?.order.hints[field] && (pastedOrder.order.fields[field] ?? null) === values[field],
     );
-    return isLowConfidence ? t('doubtful') : undefined;
+    return isLowConfidence ? t('lowConfidence') : undefined;
   }
 
   const createTrip = form.handleSubmit((values) =>

@@ -47,6 +47,23 @@ describe('details', () => {
     expect(screen.getByText('Overlaps by 20 min')).toBeOnTheScreen();
   });
 
+  describe('during a charter of several days', () => {
+    const charter = buildTrip({
+      pickupAt: toInstant('09:00', '2027-01-14'),
+      dropoffAt: toInstant('18:00', '2027-01-16'),
+    });
+
+    it('counts only the time that both trips run as the overlap', async () => {
+      await openTripDetail(ARRIVAL, { trips: [charter] });
+      expect(screen.getByText('Overlaps by 50 min')).toBeOnTheScreen();
+    });
+
+    it('names the first and last day of the charter', async () => {
+      await openTripDetail(ARRIVAL, { trips: [charter] });
+      expect(screen.getByText('14–16 Jan')).toBeOnTheScreen();
+    });
+  });
+
   it('copies an address', async () => {
     const { services } = await openTripDetail({ originText: '台北市信義區松壽路2號' });
     await pressButton(/松壽路2號.*Copy address/);

@@ -1,3 +1,5 @@
+import { clsx } from 'clsx';
+
 import {
   buildDuplicatePrefill,
   getReceivable,
@@ -6,10 +8,12 @@ import {
   type Trip,
 } from '@/entities/trip';
 import { useTranslation } from '@/shared/i18n';
-import { useNow } from '@/shared/lib/time';
+import { useDebouncedValue, useNow } from '@/shared/lib/time';
 import { useAppNavigation } from '@/shared/navigation';
 import { Button } from '@/shared/ui';
 import { getMainStatusAction, STATUS_ACTION_ICONS } from '@/widgets/trip-status';
+
+const DOUBLE_TAP_MS = 500;
 
 interface TripFooterProps {
   trip: Trip;
@@ -23,8 +27,11 @@ export function TripFooter({ trip, onStatusAction, onMarkPaid }: TripFooterProps
   const navigation = useAppNavigation();
   const action = getMainStatusAction(trip, useNow());
   const isTripClosed = isClosed(trip);
-  const leadingProps = { variant: 'primary', className: 'grow-[3]' } as const;
-  const secondaryProps = { variant: 'secondary', className: 'grow' } as const;
+  // The second tap of a double tap would otherwise run the action that has replaced the first one.
+  const isActionNew = useDebouncedValue(action, DOUBLE_TAP_MS) !== action;
+  const guardClassName = isActionNew && 'pointer-events-none';
+  const leadingProps = { variant: 'primary', className: clsx('grow-[3]', guardClassName) } as const;
+  const secondaryProps = { variant: 'secondary', className: clsx('grow', guardClassName) } as const;
 
   const paymentButton = getReceivable(trip) > 0 && (
     <Button

@@ -1,14 +1,10 @@
 import { View } from 'react-native';
 
-import { useMoneyFormatter } from '@/entities/settings';
 import { useSource } from '@/entities/source';
 import {
-  ConflictBadge,
   type ConflictKind,
-  getAmountToCollect,
   getEndAt,
   getPickupDay,
-  isClosed,
   isTimed,
   StatusBadge,
   type Trip,
@@ -17,7 +13,9 @@ import {
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib/text';
 import { DAY_MS, toDayKey, useNow } from '@/shared/lib/time';
-import { Badge, Text } from '@/shared/ui';
+import { Text } from '@/shared/ui';
+
+import { KeyFacts } from './KeyFacts';
 
 function useSubtitle(trip: Trip): string {
   const { t } = useTranslation(['tripDetail', 'trip']);
@@ -38,29 +36,6 @@ function useSubtitle(trip: Trip): string {
   ]);
 }
 
-/** What the driver must not overlook before driving off. */
-function KeyFacts({ trip }: { trip: Trip }) {
-  const { t } = useTranslation('tripDetail');
-  const formatMoney = useMoneyFormatter();
-  const amountToCollect = getAmountToCollect(trip);
-  if (isClosed(trip)) return null;
-  if (trip.fare === null && !trip.childSeats && !trip.specialNeeds) return null;
-  return (
-    <View className="flex-row flex-wrap gap-1.5 pt-1.5">
-      {amountToCollect > 0 && (
-        <Badge label={t('collect', { amount: formatMoney(amountToCollect) })} icon="cash" tone="accent" />
-      )}
-      {trip.fare !== null && amountToCollect === 0 && <Badge label={t('collectNothing')} icon="cash" />}
-      {trip.childSeats ? (
-        <Badge label={t('childSeatCount', { count: trip.childSeats })} icon="happy" tone="warning" />
-      ) : null}
-      {trip.specialNeeds ? (
-        <Badge label={trip.specialNeeds} icon="accessibility" tone="warning" numberOfLines={1} />
-      ) : null}
-    </View>
-  );
-}
-
 export function TripHeading({ trip, conflictKind }: { trip: Trip; conflictKind: ConflictKind | null }) {
   const { t } = useTranslation('tripDetail');
   const { formatTime } = useFormatters();
@@ -78,15 +53,12 @@ export function TripHeading({ trip, conflictKind }: { trip: Trip; conflictKind: 
         >
           {isTimed(trip) ? `${formatTime(trip.pickupAt)} – ${formatEndTime(trip)}` : t('noTime')}
         </Text>
-        <View className="max-w-full flex-row flex-wrap gap-1.5 py-1">
-          {conflictKind && <ConflictBadge kind={conflictKind} />}
-          <StatusBadge status={trip.status} />
-        </View>
+        <StatusBadge status={trip.status} />
       </View>
       <Text variant="footnote" color="muted">
         {subtitle}
       </Text>
-      <KeyFacts trip={trip} />
+      <KeyFacts trip={trip} conflictKind={conflictKind} />
     </View>
   );
 }

@@ -20,6 +20,8 @@ export function TripNotices({ trip, isConfirmBlocked }: { trip: Trip; isConfirmB
   const openEditor = useEditorLink(trip, isConfirmBlocked);
   const extractionState = useExtractionState(trip);
   const missingFields = listMissingFields(trip, usePassenger(trip.passengerId)?.phone ?? null);
+  // The banner of an unread order already asks for the details.
+  const isOrderUnread = extractionState === 'waiting' || extractionState === 'failed';
   return (
     <>
       {extractionState && (
@@ -31,7 +33,7 @@ export function TripNotices({ trip, isConfirmBlocked }: { trip: Trip; isConfirmB
           onPress={openEditor}
         />
       )}
-      {missingFields.length > 0 && (
+      {missingFields.length > 0 && (isConfirmBlocked || !isOrderUnread) && (
         <Banner
           icon="alert-circle"
           tone={isConfirmBlocked ? 'danger' : 'warning'}

@@ -6,6 +6,7 @@ interface GridValue {
   label: string;
   /** A value that is null or false is left out. */
   value: string | null | false;
+  detail?: string;
   color?: TextColor;
 }
 
@@ -13,12 +14,13 @@ interface GridValue {
 export function ValueGrid({ values }: { values: readonly GridValue[] }) {
   return (
     <View className="flex-row flex-wrap gap-y-3">
-      {values.map(({ label, value, color }) =>
+      {values.map(({ label, value, detail, color }) =>
         value ? (
           <LabelledValue
             key={label}
             label={label}
             value={value}
+            detail={detail}
             color={color}
             className="min-w-[33%] max-w-full pr-2"
           />

@@ -9,16 +9,19 @@ import { ValueGrid } from './ValueGrid';
 function Times({ trip }: { trip: TimedTrip }) {
   const { t } = useTranslation('tripDetail');
   const { formatShortDay, formatTime, formatDuration } = useFormatters();
-  const formatInstant = (instant: number) => `${formatShortDay(instant)}\n${formatTime(instant)}`;
+  const describeInstant = (instant: number) => ({
+    value: formatTime(instant),
+    detail: formatShortDay(instant),
+  });
   const endAt = getEndAt(trip);
   return (
     <>
       <ValueGrid
         values={[
-          { label: t('when.pickup'), value: formatInstant(trip.pickupAt) },
+          { label: t('when.pickup'), ...describeInstant(trip.pickupAt) },
           {
             label: t(trip.dropoffAt === null ? 'when.estimatedEnd' : 'when.dropoff'),
-            value: formatInstant(endAt),
+            ...describeInstant(endAt),
           },
           { label: t('when.duration'), value: formatDuration((endAt - trip.pickupAt) / MINUTE_MS) },
         ]}

@@ -16,11 +16,18 @@ const MARKER_CLASSES = {
   destination: 'h-2 w-2 rounded-sm bg-primary',
 };
 
-function Waypoint({ kind, children }: { kind: keyof typeof MARKER_CLASSES; children: ReactNode }) {
+interface WaypointProps {
+  kind: keyof typeof MARKER_CLASSES;
+  /** Centres the marker on the field that stands in for the address. */
+  isMissing?: boolean;
+  children: ReactNode;
+}
+
+function Waypoint({ kind, isMissing, children }: WaypointProps) {
   return (
     <View className="flex-row gap-3.5">
       <View className="items-center">
-        <View className={clsx('h-2 w-0.5', kind !== 'origin' && 'bg-border')} />
+        <View className={clsx('w-0.5', isMissing ? 'h-[18px]' : 'h-2', kind !== 'origin' && 'bg-border')} />
         <View className={clsx('my-0.5', MARKER_CLASSES[kind])} />
         <View className={clsx('w-0.5 flex-1', kind !== 'destination' && 'bg-border')} />
       </View>
@@ -65,7 +72,7 @@ export function WhereCard({ trip, isConfirmBlocked }: { trip: Trip; isConfirmBlo
       title={t('section.where')}
       titleAccessory={trip.direction && <Badge label={t(`trip:direction.${trip.direction}`)} />}
     >
-      <Waypoint kind="origin">
+      <Waypoint kind="origin" isMissing={!trip.originText}>
         {trip.originText ? (
           <Address
             text={trip.originText}
@@ -80,7 +87,7 @@ export function WhereCard({ trip, isConfirmBlocked }: { trip: Trip; isConfirmBlo
           <Address text={text} detail={t('where.stop', { number: index + 1 })} />
         </Waypoint>
       ))}
-      <Waypoint kind="destination">
+      <Waypoint kind="destination" isMissing={!trip.destText}>
         {trip.destText ? (
           <Address
             text={trip.destText}

@@ -1,8 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { findSourceByName, type Source, type Sources } from '@/entities/source';
-import { estimateDurationMin, isAirportTrip, reverseDirection, type Stop } from '@/entities/trip';
-import type { AirportLocation } from '@/features/place-search';
+import { estimateDurationMin } from '@/entities/trip';
 import { getSourceDefaults } from '@/features/save-trip';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 import { formatMoneyInput, parseDecimal, parseMoney } from '@/shared/lib/money';
@@ -10,9 +9,7 @@ import { addDaysToKey, getDayStart } from '@/shared/lib/time';
 import { isDeepEqual } from '@/shared/storage';
 
 import { toTripTimes } from './form-times';
-import { toTripAddresses, type FormValues } from './form-values';
-
-export type FormPatch = Partial<FormValues>;
+import { toTripAddresses, type FormPatch, type FormValues } from './form-values';
 
 interface DependencyContext {
   sources: Sources;
@@ -89,42 +86,4 @@ export function addDependentValues(
   const dayPatch = { ...followPickupDay(previous, { ...previous, ...patch }), ...patch };
   const next = { ...previous, ...dayPatch };
   return { ...followRoute(previous, next, context), ...followSource(previous, next, context), ...dayPatch };
-}
-
-/** Sets one end of the trip. An airport fills what is empty, and replaces the airport that it takes the place of. */
-export function getAddressPatch(
-  values: FormValues,
-  field: 'origin' | 'destination',
-  address: Stop | null,
-  location: AirportLocation | null,
-): FormPatch {
-  if (!location) return { [field]: address };
-  const direction = field === 'origin' ? 'from_airport' : 'to_airport';
-  const isFlightEnd = !isAirportTrip(values) || values.direction === direction;
-  const otherEnd = field === 'origin' ? values.destination : values.origin;
-  if (!isFlightEnd && otherEnd !== null) return { [field]: address };
-
-  const isReplacement = values.direction === direction && values[field] !== null;
-  const airport = isReplacement ? location.airport : values.airport || location.airport;
-  const knownTerminal = values.airport === '' || airport === values.airport ? values.terminal : '';
-  const suggestedTerminal = airport === location.airport ? location.terminal : null;
-  return {
-    [field]: address,
-    direction: values.direction ?? direction,
-    airport,
-    terminal: (isReplacement ? suggestedTerminal || knownTerminal : knownTerminal || suggestedTerminal) ?? '',
-  };
-}
-
-export function getReversePatch({ origin, destination, stops, direction }: FormValues): FormPatch {
-  return {
-    origin: destination,
-    destination: origin,
-    stops: [...stops].reverse(),
-    ...(isAirportTrip({ direction }) && { direction: reverseDirection(direction) }),
-  };
-}
-
-export function getSourcePatch(source: Source | null): FormPatch {
-  return { sourceId: source?.id ?? null, sourceType: source?.type ?? null, sourceName: source?.name ?? null };
 }

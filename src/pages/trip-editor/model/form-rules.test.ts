@@ -8,10 +8,11 @@ import type { TripInput, TripStatus } from '@/entities/trip';
 import { toTripInput } from '@/features/save-trip';
 import { MINUTE_MS } from '@/shared/lib/time';
 
-import { addDependentValues, getAddressPatch, type FormPatch } from './dependent-values';
+import { addDependentValues } from './dependent-values';
+import { getAddressPatch } from './form-patches';
 import { createFormSchema } from './form-schema';
 import { toTimeValues, toTripTimes } from './form-times';
-import { applyFormValues, toFormValues } from './form-values';
+import { applyFormValues, toFormValues, type FormPatch } from './form-values';
 import { getHighlights } from './highlights';
 import { getChangedFields } from './trip-edit';
 
@@ -83,6 +84,11 @@ describe('typed text', () => {
     [{ airport: ' tpe' }, { airport: 'TPE' }],
     [{ terminal: 't2' }, { terminal: '2' }],
     [{ terminal: '第二航廈' }, { terminal: '2' }],
+    [{ terminal: '二航' }, { terminal: '2' }],
+    [{ terminal: '2號航廈' }, { terminal: '2' }],
+    [{ terminal: '航廈 2' }, { terminal: '2' }],
+    [{ terminal: 'T2航站楼' }, { terminal: '2' }],
+    [{ terminal: 'T-2' }, { terminal: '2' }],
     [{ terminal: 'Domestic' }, { terminal: 'Domestic' }],
     [{ notes: '  ' }, { notes: null }],
   ])('reads %j', (patch, expected) => {

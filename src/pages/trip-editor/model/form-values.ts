@@ -9,6 +9,7 @@ import {
 import { formatMoneyInput, parseDecimal, parseMoney } from '@/shared/lib/money';
 import { formatPhone, parsePhone } from '@/shared/lib/phone';
 
+import { normalizeAirport, normalizeTerminal } from './airport-text';
 import { toTimeValues, toTripTimes, type TimeValues } from './form-times';
 
 export const TEXT_FIELDS = [
@@ -58,9 +59,7 @@ export interface FormValues
 }
 
 export type FieldName = keyof FormValues;
-
-const TERMINAL_WORDS = /^(?:terminal|第)\s*|^t\s*(?=\d)|\s*(?:terminal|航[廈站])$/gi;
-const CHINESE_DIGITS = '一二三四五';
+export type FormPatch = Partial<FormValues>;
 
 function mapFields<Field extends string, Value>(fields: readonly Field[], getValue: (field: Field) => Value) {
   return Object.fromEntries(fields.map((field) => [field, getValue(field)])) as Record<Field, Value>;
@@ -68,18 +67,6 @@ function mapFields<Field extends string, Value>(fields: readonly Field[], getVal
 
 function pickChoices(values: Pick<TripFields, (typeof CHOICE_FIELDS)[number]>): typeof values {
   return mapFields(CHOICE_FIELDS, (field) => values[field]) as typeof values;
-}
-
-function normalizeAirport(text: string): string {
-  const code = text.normalize('NFKC').trim();
-  return /^[a-z]{3}$/i.test(code) ? code.toUpperCase() : text.trim();
-}
-
-/** "T2", "Terminal 2" and "第二航廈" all become "2", so that two trips at one terminal compare equal. */
-function normalizeTerminal(text: string): string {
-  const name = text.normalize('NFKC').trim().replace(TERMINAL_WORDS, '');
-  if (name.length !== 1) return /^\d+$/.test(name) ? name : text.trim();
-  return CHINESE_DIGITS.includes(name) ? String(CHINESE_DIGITS.indexOf(name) + 1) : name.toUpperCase();
 }
 
 /** `region` is the device's, in which a phone number needs no country code. */

@@ -4,8 +4,7 @@ import { formatMoneyInput } from '@/shared/lib/money';
 import { getMinuteOfDay, toDayKey } from '@/shared/lib/time';
 
 import { COUNT_LIMITS } from './form-schema';
-import type { FormPatch } from './dependent-values';
-import { MONEY_FIELDS, TEXT_FIELDS, type FieldName } from './form-values';
+import { MONEY_FIELDS, TEXT_FIELDS, type FieldName, type FormPatch } from './form-values';
 
 interface Highlight {
   reason: HintReasonCode | 'landing_time';

@@ -7,9 +7,9 @@ import { useSources } from '@/entities/source';
 import { useDeviceServices } from '@/shared/device';
 import { isDeepEqual } from '@/shared/storage';
 
-import { addDependentValues, type FormPatch } from './dependent-values';
+import { addDependentValues } from './dependent-values';
 import { createFormSchema } from './form-schema';
-import { toFormValues, type FieldName, type FormValues } from './form-values';
+import { toFormValues, type FieldName, type FormPatch, type FormValues } from './form-values';
 import type { Highlights } from './highlights';
 import type { EditorSubject } from './useEditorSubject';
 
@@ -23,7 +23,7 @@ export interface EditorForm {
   changeValues: (patch: FormPatch) => void;
   dismissHighlights: (fields: readonly FieldName[]) => void;
   /** Shows every error and resolves to the fields that have one. */
-  validate: (options: { isConfirming: boolean }) => Promise<FieldName[]>;
+  validateForm: (options: { isConfirming: boolean }) => Promise<FieldName[]>;
 }
 
 function useFieldSet(): [ReadonlySet<FieldName>, (fields: readonly FieldName[]) => void] {
@@ -78,7 +78,7 @@ export function useEditorForm(subject: EditorSubject): EditorForm {
   }
 
   // A sync or a late extraction result updates only the fields that the driver has not edited.
-  const takeStoredValues = useEffectEvent(() => {
+  const applyStoredValues = useEffectEvent(() => {
     writeValues(
       Object.fromEntries(
         Object.entries(storedValues).filter(([field]) => !editedFields.has(field as FieldName)),
@@ -86,9 +86,9 @@ export function useEditorForm(subject: EditorSubject): EditorForm {
     );
   });
   const storedValuesJson = JSON.stringify(storedValues);
-  useEffect(() => takeStoredValues(), [storedValuesJson]);
+  useEffect(() => applyStoredValues(), [storedValuesJson]);
 
-  async function validate({ isConfirming }: { isConfirming: boolean }): Promise<FieldName[]> {
+  async function validateForm({ isConfirming }: { isConfirming: boolean }): Promise<FieldName[]> {
     isConfirmingRef.current = isConfirming;
     await form.trigger();
     return listInvalidFields();
@@ -97,5 +97,5 @@ export function useEditorForm(subject: EditorSubject): EditorForm {
   const highlights = Object.fromEntries(
     Object.entries(subject.highlights).filter(([field]) => !checkedFields.has(field as FieldName)),
   );
-  return { form, region, editedFields, highlights, changeValues, dismissHighlights, validate };
+  return { form, region, editedFields, highlights, changeValues, dismissHighlights, validateForm };
 }

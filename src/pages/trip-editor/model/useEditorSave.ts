@@ -32,11 +32,15 @@ export function useEditorSave(
   const { readInput, setOrderOutcome, writeEdits } = useEditorWrite(subject, editor);
   const loadRoutes = useRouteLoader();
   const { saveAfterCheck, sheetProps } = useConflictCheck();
-  const exit = useEditorExit(subject, editor.editedFields.size > 0, () => void setOrderOutcome('dismissed'));
+  const exitEditor = useEditorExit(
+    subject,
+    editor.editedFields.size > 0,
+    () => void setOrderOutcome('dismissed'),
+  );
   const isSavingRef = useRef(false);
 
   async function checkAndSave(options: SaveOptions): Promise<void> {
-    const invalidFields = await editor.validate({ isConfirming: Boolean(options.isConfirming) });
+    const invalidFields = await editor.validateForm({ isConfirming: Boolean(options.isConfirming) });
     if (invalidFields.length > 0) {
       haptics.play('error');
       return onInvalid(invalidFields);
@@ -58,7 +62,7 @@ export function useEditorSave(
         return showErrorToast(t('common:saveFailed'));
       }
       haptics.play('success');
-      exit(tripId, options.buildNextPrefill);
+      exitEditor(tripId, options.buildNextPrefill);
     }
     // The order review shows each order's verdict itself.
     if (subject.isReview) return commitAndExit();
@@ -66,11 +70,11 @@ export function useEditorSave(
   }
 
   /** Each button guards against its own double tap; this guards against a tap on two of them. */
-  async function save(options: SaveOptions = {}): Promise<void> {
+  async function saveTrip(options: SaveOptions = {}): Promise<void> {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
     await checkAndSave(options).finally(() => (isSavingRef.current = false));
   }
 
-  return { save, sheetProps };
+  return { saveTrip, sheetProps };
 }

@@ -14,7 +14,8 @@ import { useTrip, type Trip, type TripInput } from '@/entities/trip';
 import { getSourceDefaults, toTripInput } from '@/features/save-trip';
 import { useDeviceServices } from '@/shared/device';
 
-import { findFormSource, getSourcePatch } from './dependent-values';
+import { findFormSource } from './dependent-values';
+import { getSourcePatch } from './form-patches';
 import { getHighlights, type Highlights } from './highlights';
 
 export type EditorParams = ReactNavigation.RootParamList['TripEditor'];

@@ -16,10 +16,15 @@ export function NeedsSection() {
   return (
     <>
       <SectionTitle title={t('section.needs')} />
-      <FormTextField name="vehicleType" />
+      <FormTextField name="vehicleType" placeholder={t('example.vehicleType')} />
       <SignField />
-      <FormTextField name="specialNeeds" multiline style={{ minHeight: 46 }} />
-      <FormTextField name="notes" multiline />
+      <FormTextField
+        name="specialNeeds"
+        placeholder={t('example.specialNeeds')}
+        multiline
+        style={{ minHeight: 46 }}
+      />
+      <FormTextField name="notes" placeholder={t('example.notes')} multiline />
     </>
   );
 }

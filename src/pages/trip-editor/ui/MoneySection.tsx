@@ -6,8 +6,8 @@ import { useTranslation } from '@/shared/i18n';
 import { parseMoney } from '@/shared/lib/money';
 import { Columns, SectionTitle, Select } from '@/shared/ui';
 
-import { getSourcePatch } from '../model/dependent-values';
 import { useEditor, useFormValues } from '../model/editor-context';
+import { getSourcePatch } from '../model/form-patches';
 import { AddButton } from './AddButton';
 import { FieldAnchor, FormMoneyField } from './FormFields';
 import { useDisclosure } from './useDisclosure';

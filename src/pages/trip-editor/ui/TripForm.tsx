@@ -33,10 +33,10 @@ export function TripForm({ params, subject }: { params: EditorParams; subject: E
     Keyboard.dismiss();
     scrollToFirst(fields);
   }
-  const { save, sheetProps } = useEditorSave(subject, editor, showFirstField);
+  const { saveTrip, sheetProps } = useEditorSave(subject, editor, showFirstField);
 
   const showMissingFields = useEffectEvent(() =>
-    editor.validate({ isConfirming: true }).then(showFirstField),
+    editor.validateForm({ isConfirming: true }).then(showFirstField),
   );
   const isConfirmationBlocked = params.mode === 'edit' && Boolean(params.missingFields?.length);
   useEffect(() => {
@@ -54,7 +54,7 @@ export function TripForm({ params, subject }: { params: EditorParams; subject: E
             onShowHighlight={() => showFirstField(highlightedFields)}
           />
         }
-        footer={<SaveButtons onSave={save} />}
+        footer={<SaveButtons onSave={saveTrip} />}
       >
         <View ref={contentRef} collapsable={false} className="gap-3">
           {subject.wasDeleted && <Banner icon="trash-outline" tone="warning" message={t('wasDeleted')} />}
@@ -74,7 +74,7 @@ export function TripForm({ params, subject }: { params: EditorParams; subject: E
           <MoneySection />
           <NeedsSection />
           <DistanceSection />
-          {!subject.isReview && <NextTripActions onSave={save} />}
+          {!subject.isReview && <NextTripActions onSave={saveTrip} />}
         </View>
       </Screen>
       <ConflictSheet {...sheetProps} />

@@ -1,11 +1,11 @@
 import { useSettings } from '@/entities/settings';
+import { suggestPickupAt } from '@/entities/trip';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { getMinuteOfDay, MINUTE_MS, toDayKey, useToday } from '@/shared/lib/time';
 import { Banner, Columns, SectionTitle } from '@/shared/ui';
 
 import { useEditor, useFormValues, useTimeValues } from '../model/editor-context';
 import { getDropoffDay, toTripTimes } from '../model/form-times';
-import { suggestPickupAt } from '../model/pickup-suggestion';
 import { useFormRoute } from '../model/useFormRoute';
 import { AddButton } from './AddButton';
 import { FormDateField, FormTimeField } from './FormFields';

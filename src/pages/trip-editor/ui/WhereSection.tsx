@@ -6,8 +6,8 @@ import { useFormatters, useTranslation } from '@/shared/i18n';
 import { joinParts } from '@/shared/lib/text';
 import { FieldMessage, IconButton, IconText, SectionTitle } from '@/shared/ui';
 
-import { getAddressPatch, getReversePatch } from '../model/dependent-values';
 import { useEditor, useFormValues } from '../model/editor-context';
+import { getAddressPatch, getReversePatch } from '../model/form-patches';
 import { useFormRoute } from '../model/useFormRoute';
 import { useKnownPassenger } from '../model/useKnownPassenger';
 import { AddButton } from './AddButton';

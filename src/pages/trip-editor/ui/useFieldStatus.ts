@@ -5,9 +5,9 @@ import { useFormatters, useTranslation } from '@/shared/i18n';
 import { formatPhone } from '@/shared/lib/phone';
 import type { FieldStatus } from '@/shared/ui';
 
-import { getReversePatch, type FormPatch } from '../model/dependent-values';
 import { useEditor } from '../model/editor-context';
-import type { FieldName } from '../model/form-values';
+import { getReversePatch } from '../model/form-patches';
+import type { FieldName, FormPatch } from '../model/form-values';
 
 function useAlternativeFormatter(): (field: FieldName, patch: FormPatch) => string {
   const { t } = useTranslation('trip');

@@ -48,6 +48,11 @@ export const editor = defineNamespace({
       estDurationMin: 'Estimated duration',
       actualKm: 'Actual distance',
     },
+    example: {
+      vehicleType: 'Sedan, SUV, 9-seat van',
+      specialNeeds: 'Wheelchair, pet, large items',
+      notes: 'Meeting point, gate code, anything else',
+    },
     unit: { km: 'km', min: 'min' },
     landingTime: 'Landing time',
     takeoffTime: 'Take-off time',
@@ -174,6 +179,11 @@ export const editor = defineNamespace({
       estKm: '預估里程',
       estDurationMin: '預估時間',
       actualKm: '實際里程',
+    },
+    example: {
+      vehicleType: '轎車、休旅車、九人座',
+      specialNeeds: '輪椅、寵物、大型行李',
+      notes: '會合地點、門禁或其他提醒',
     },
     unit: { km: '公里', min: '分' },
     landingTime: '降落時間',

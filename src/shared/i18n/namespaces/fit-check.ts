@@ -10,7 +10,7 @@ export const fitCheck = defineNamespace({
     swap: 'Swap pick-up and drop-off',
     via: 'Via {{stops}}',
     pastTime: 'This time has passed',
-    doubtful: 'Check this against the message',
+    lowConfidence: 'Check this against the message',
     createTrip: 'Create trip',
     paste: {
       action: 'Paste order',
@@ -90,7 +90,7 @@ export const fitCheck = defineNamespace({
     swap: '對調上下車地點',
     via: '途經 {{stops}}',
     pastTime: '這個時間已經過了',
-    doubtful: '請對照原訊息確認',
+    lowConfidence: '請對照原訊息確認',
     createTrip: '建立行程',
     paste: {
       action: '貼上訂單',
@@ -114,7 +114,7 @@ export const fitCheck = defineNamespace({
       unreachable: '會趕不到',
       tight: '時間很緊',
       fitsMessage: '前後都有足夠的時間',
-      noRoute: '無法估算車程，只以 {{duration}}的緩衝時間檢查。',
+      noRoute: '無法估算車程，只用 {{duration}}緩衝檢查。',
       noEnd: '還不知道這趟幾點結束，只檢查了車程。',
     },
     range: {
@@ -125,7 +125,7 @@ export const fitCheck = defineNamespace({
       exact: '只有 {{first}} 上車可以',
       nearest: '改成 {{time}} 上車就不衝突',
       none: '當天沒有其他排得進的時間',
-      try: '改試 {{time}}',
+      try: '試試 {{time}}',
     },
     landingRange: {
       between: '{{first}} 到 {{last}} 之間落地都可以',
@@ -140,7 +140,7 @@ export const fitCheck = defineNamespace({
       distance: '距離',
       drive: '車程',
       estimate: '預估成本',
-      formula: '{{distance}} × {{rate}} + 過路費',
+      formula: '{{distance}} × {{rate}}\n+ 過路費',
       rate: '每公里 {{rate}} + 過路費',
       tolls: '過路費',
       fare: '車資',

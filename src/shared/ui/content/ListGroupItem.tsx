@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Divider } from './ListRow';
+import { Divider } from './Divider';
 
 interface ListGroupItemProps {
   isFirst: boolean;

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIsLargeText } from '../layout/large-text';
@@ -7,7 +7,6 @@ import { Icon, type IconName } from '../primitives/Icon';
 import { Pressable } from '../primitives/Pressable';
 import { Text } from '../primitives/Text';
 import type { PressHandler } from '../primitives/usePressGuard';
-import { Card } from './Card';
 import { TitleBlock } from './TitleBlock';
 
 interface ListRowProps {
@@ -82,25 +81,5 @@ export function ListRow({
       )}
       {trailing && isLargeText ? <View className="w-full items-start pb-3">{trailing}</View> : trailing}
     </View>
-  );
-}
-
-export function Divider({ className }: { className?: string }) {
-  return <View className={clsx('h-px bg-hairline', className)} />;
-}
-
-/** An outlined card with a divider between its children. */
-export function ListGroup({ children, className }: { children: ReactNode; className?: string }) {
-  return (
-    <Card variant="outlined" isFlush className={clsx('px-3.5', className)}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((child, index) => (
-          <Fragment key={child.key}>
-            {index > 0 && <Divider />}
-            {child}
-          </Fragment>
-        ))}
-    </Card>
   );
 }

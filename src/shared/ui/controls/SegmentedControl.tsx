@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends string | number>({
   className,
 }: SegmentedControlProps<Value>) {
   const isLargeText = useIsLargeText();
-  const select = useSelectionFeedback(onChange);
+  const selectValue = useSelectionFeedback(onChange);
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             role={role}
             {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
-            onPress={() => select(option.value)}
+            onPress={() => selectValue(option.value)}
             className="min-h-11 shrink grow py-1"
           >
             <View

@@ -64,7 +64,7 @@ export function Stepper({
           )}
         >
           <Text weight="semibold" color={value === null ? 'muted' : 'primary'} isTabular>
-            {value === null ? '–' : valueText}
+            {value === null ? '?' : valueText}
           </Text>
         </View>
         <IconButton

@@ -16,7 +16,7 @@ export interface FieldProps extends FieldStatus {
 
 interface FieldFrameProps extends FieldProps {
   isFocused?: boolean;
-  /** An IconButton at the end of the label's line. */
+  /** A button at the end of the label's line. */
   labelAccessory?: ReactNode;
   children: ReactNode;
 }
@@ -41,7 +41,7 @@ export function FieldFrame({
   return (
     <View className={className}>
       {!isLabelHidden && (
-        <Text aria-hidden variant="label" className={clsx('mb-1.5', Boolean(labelAccessory) && 'pr-7')}>
+        <Text aria-hidden variant="label" className={clsx('mb-1.5', Boolean(labelAccessory) && 'pr-10')}>
           {label}
         </Text>
       )}

@@ -30,7 +30,7 @@ export function PickerField({
 }: PickerFieldProps) {
   const { t } = useTranslation(['ui', 'common']);
   const clearButton = onClear && valueText !== null && (
-    <ClearButton fieldLabel={field.label} onPress={onClear} />
+    <ClearButton fieldLabel={field.label} variant={field.isLabelHidden ? 'icon' : 'text'} onPress={onClear} />
   );
 
   function openPicker(): unknown {

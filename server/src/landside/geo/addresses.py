@@ -1,6 +1,7 @@
 """Resolves an address to the most precise known place, or to nothing when that would be a guess."""
 
 import re
+from functools import cache
 
 from landside.geo.airports import find_nearest_airport_record, get_airport, is_major_airport, load_terminals
 from landside.geo.areas import REGION_RADIUS_KM, resolve_area
@@ -31,7 +32,8 @@ def resolve_address(text: str, near: Coordinates | None = None) -> Place | None:
     `near` decides between places of the same name. `Place.kind` gives the precision.
     """
     text = " ".join(text.split())
-    if text.isupper() and (airport := get_airport(fold_text(text))):
+    folded_text = fold_text(text)
+    if text.isupper() and (airport := get_airport(folded_text)):
         return airport
     airport_mention = _find_airport_mention(text, near)
     mentions = [
@@ -41,10 +43,10 @@ def resolve_address(text: str, near: Coordinates | None = None) -> Place | None:
             airport_mention and airport_mention.start <= mention.start < mention.end <= airport_mention.end
         )
     ]
-    area = resolve_area(fold_text(text), mentions, near)
+    area = resolve_area(folded_text, mentions, near)
     points = [mention.places[0] for mention in mentions if not mention.places[0].kind.is_area]
     if airport_mention:
-        points.append(_select_terminal(fold_text(text), airport_mention))
+        points.append(_select_terminal(folded_text, airport_mention))
     point = next((point for point in points if _is_consistent(point, area, near)), None)
     return point or area or _correct_typo(text, near)
 
@@ -60,6 +62,7 @@ def _is_consistent(point: Place, area: Place | None, near: Coordinates | None) -
     return distance_km <= (HOTEL_RADIUS_KM if is_hotel else COUNTY_RADIUS_KM)
 
 
+@cache
 def _estimate_district_radius_km(point: Coordinates) -> float:
     """Bound the distance from `point` to its own district's centre: small in cities, large in mountains."""
     nearest_km = min(point.compute_distance_km(district.coordinates) for district in load_districts())

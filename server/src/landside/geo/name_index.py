@@ -1,7 +1,7 @@
 """Longest-match dictionary lookup of names in a text, in time linear in the text's length."""
 
 import re
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from dataclasses import dataclass
 from itertools import accumulate
 from typing import Generic, TypeVar
@@ -13,7 +13,7 @@ Value = TypeVar("Value")
 WORD_SEPARATOR_PATTERN = re.compile(r"[ .'’\-/]{0,3}")
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class NameMatch(Generic[Value]):
     start: int
     end: int
@@ -23,40 +23,46 @@ class NameMatch(Generic[Value]):
 class NameIndex(Generic[Value]):
     def __init__(self, entries: Iterable[tuple[str, Value]]) -> None:
         self.values_by_key: dict[str, list[Value]] = {}
-        self._key_prefixes: set[str] = set()
+        # Has each key and each leading part of one; true if a longer key starts with it.
+        self._is_extensible: dict[str, bool] = {}
         for name, value in entries:
-            prefixes = list(accumulate(split_tokens(name)))
-            self._key_prefixes.update(prefixes[:-1])
-            values = self.values_by_key.setdefault(prefixes[-1], [])
+            *prefixes, key = accumulate(split_tokens(name))
+            self._is_extensible |= dict.fromkeys(prefixes, True)
+            self._is_extensible.setdefault(key, False)
+            values = self.values_by_key.setdefault(key, [])
             if value not in values:
                 values.append(value)
 
-    def find_matches(self, folded_text: str) -> Iterator[NameMatch[Value]]:
-        """Yield the leftmost-longest, non-overlapping matches in the result of `fold_text`."""
-        previous_end = 0
-        for token in TOKEN_PATTERN.finditer(folded_text):
-            key = token[0]
-            is_known = key in self._key_prefixes or key in self.values_by_key
-            if is_known and token.start() >= previous_end and (match := self._match_longest(token)):
-                previous_end = match.end
-                yield match
+    def find_matches(self, folded_text: str) -> list[NameMatch[Value]]:
+        """Return the leftmost-longest, non-overlapping matches in the result of `fold_text`."""
+        # Tokens have the odd indexes, and the separators around them the even ones.
+        parts = TOKEN_PATTERN.split(folded_text)
+        offsets: list[int] = []
+        matches = []
+        last = 0
+        for first in [index for index in range(1, len(parts), 2) if parts[index] in self._is_extensible]:
+            if first > last and (longest := self._match_longest(parts, first)):
+                last, values = longest
+                offsets = offsets or list(accumulate(map(len, parts)))
+                matches.append(NameMatch(offsets[first - 1], offsets[last], values))
+        return matches
 
-    def _match_longest(self, first: re.Match[str]) -> NameMatch[Value] | None:
-        token, key = first, first[0]
-        values, end = self.values_by_key.get(key), first.end()
-        while key in self._key_prefixes and (next_token := TOKEN_PATTERN.search(token.string, token.end())):
-            key += next_token[0]
-            is_known = key in self._key_prefixes or key in self.values_by_key
-            if not is_known or not _are_adjacent(token, next_token):
-                break
-            token = next_token
+    def _match_longest(self, parts: list[str], index: int) -> tuple[int, list[Value]] | None:
+        """Return the last token's index and the values of the longest name that starts at `index`."""
+        key, longest = parts[index], None
+        while True:
             if key in self.values_by_key:
-                values, end = self.values_by_key[key], token.end()
-        return NameMatch(first.start(), end, values) if values else None
+                longest = index, self.values_by_key[key]
+            if not self._is_extensible[key] or index + 2 == len(parts):
+                return longest
+            key += parts[index + 2]
+            if key not in self._is_extensible or not _continues_name(parts[index], parts[index + 1]):
+                return longest
+            index += 2
 
 
-def _are_adjacent(left: re.Match[str], right: re.Match[str]) -> bool:
-    separator = left.string[left.end() : right.start()]
-    if HAN_PATTERN.match(left.group()):
-        return separator in ("", " ")
-    return WORD_SEPARATOR_PATTERN.fullmatch(separator) is not None
+def _continues_name(token: str, separator: str) -> bool:
+    """Tell whether `separator` may follow `token` inside a name."""
+    if separator in ("", " "):
+        return True
+    return not HAN_PATTERN.match(token) and WORD_SEPARATOR_PATTERN.fullmatch(separator) is not None

@@ -2,14 +2,15 @@
 
 import re
 import unicodedata
-from functools import lru_cache
+from collections.abc import Callable
 
 from opencc import OpenCC
 
+MAX_TABLE_SIZE = 65_536
 HAN_RANGE = "\u3400-\u9fff"
 UNSPACED_SCRIPT_RANGES = f"\u3040-\u30ff\uac00-\ud7af{HAN_RANGE}"
 # A token is one character of a script without word spacing, a run of digits, or a word.
-TOKEN_PATTERN = re.compile(rf"[{UNSPACED_SCRIPT_RANGES}]|\d+|[^\W\d_{UNSPACED_SCRIPT_RANGES}]+")
+TOKEN_PATTERN = re.compile(rf"([{UNSPACED_SCRIPT_RANGES}]|\d+|[^\W\d_{UNSPACED_SCRIPT_RANGES}]+)")
 HAN_PATTERN = re.compile(f"[{HAN_RANGE}]")
 DIVISION_SUFFIX_PATTERN = re.compile(r"(?<=..)[縣市區鄉鎮]$| (?:County|City|District|Township)$")
 
@@ -17,7 +18,19 @@ _japanese_to_traditional = OpenCC("jp2t")
 _traditional_to_simplified = OpenCC("t2s")
 
 
-@lru_cache(maxsize=65_536)
+class TranslationTable(dict[int, str]):
+    """A table for `str.translate` that computes each character's entry on first use."""
+
+    def __init__(self, translate_character: Callable[[str], str]) -> None:
+        self._translate_character = translate_character
+
+    def __missing__(self, code_point: int) -> str:
+        if len(self) >= MAX_TABLE_SIZE:
+            self.clear()
+        translation = self[code_point] = self._translate_character(chr(code_point))
+        return translation
+
+
 def _fold_character(character: str) -> str:
     if HAN_PATTERN.match(character):
         folded = _traditional_to_simplified.convert(_japanese_to_traditional.convert(character))
@@ -27,9 +40,12 @@ def _fold_character(character: str) -> str:
     return folded if len(folded) == 1 else character
 
 
+_folding_table = TranslationTable(_fold_character)
+
+
 def fold_text(text: str) -> str:
     """Return `text` in lower case and Simplified Chinese, without accents. Offsets are preserved."""
-    return text.lower() if text.isascii() else "".join(map(_fold_character, text))
+    return text.lower() if text.isascii() else text.translate(_folding_table)
 
 
 def split_tokens(text: str) -> list[str]:

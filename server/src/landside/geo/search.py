@@ -6,6 +6,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
 from heapq import nlargest
+from itertools import chain, product
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -29,6 +30,8 @@ class SearchIndex:
     sorted_keys: list[str]
     # Keys of Taiwan's places and of major airports, few enough to be scanned for every query.
     primary_keys: list[str]
+    # The keys that a typo is compared with: by length, and by initial unless they are primary.
+    typo_candidates: dict[tuple[int, str | None], list[str]]
 
     def list_keys_with_prefix(self, prefix: str) -> list[str]:
         start = bisect_left(self.sorted_keys, prefix)
@@ -50,7 +53,11 @@ def load_search_index() -> SearchIndex:
     for key, places in load_world_index().values_by_key.items():
         places_by_key[key].extend(places)
     unique_places = {key: list(dict.fromkeys(places)) for key, places in places_by_key.items()}
-    return SearchIndex(unique_places, sorted(unique_places), sorted(primary_keys))
+    sorted_keys = sorted(unique_places)
+    typo_candidates: dict[tuple[int, str | None], list[str]] = {}
+    for key in sorted_keys:
+        typo_candidates.setdefault((len(key), None if key in primary_keys else key[:1]), []).append(key)
+    return SearchIndex(unique_places, sorted_keys, sorted(primary_keys), typo_candidates)
 
 
 def search_places(query: str, near: Coordinates | None) -> list[Place]:
@@ -81,7 +88,9 @@ def search_misspelled_places(query: str, near: Coordinates | None, max_edit_coun
         return []
     index = load_search_index()
     cutoff = max_edit_count if query_key.isascii() and len(query_key) >= 10 else 1
-    keys = [*index.primary_keys, *index.list_keys_with_prefix(query_key[0])]
+    lengths = range(len(query_key) - cutoff, len(query_key) + cutoff + 1)
+    groups = product(lengths, (None, query_key[0]))
+    keys = list(chain.from_iterable(index.typo_candidates.get(group, []) for group in groups))
     matches = process.extract(query_key, keys, scorer=OSA.distance, score_cutoff=cutoff, limit=None)
     edit_counts = {
         place: edit_count

@@ -2,12 +2,13 @@
 
 import re
 from collections.abc import Callable, Iterable, Iterator
+from functools import lru_cache
 from operator import attrgetter
 
 from landside.extraction.parser.context import ParseContext
 from landside.extraction.parser.normalization import NormalizedText
 from landside.extraction.parser.tokens import EDGE, NO_TAGS, Gap, Kind, Tags, Token
-from landside.extraction.parser.vocabulary import compile_pattern, load_tag_index
+from landside.extraction.parser.vocabulary import PREFILTER, compile_pattern, load_tag_index
 from landside.geo.gazetteer import AirportMention
 from landside.geo.name_index import NameMatch
 
@@ -41,12 +42,17 @@ class Message:
         # Names such as 松山, which stand for an airport only in some contexts.
         self.possible_airports: list[AirportMention] = []
         self._labels = [NO_TAGS] * (len(self.text) + 1)
+        self._possible_sources = PREFILTER.list_possible_sources(self.text)
 
-    def find_matches(self, pattern: re.Pattern[str]) -> Iterator[Match]:
-        return pattern.finditer(self.unclaimed)
+    def may_match(self, pattern: re.Pattern[str]) -> bool:
+        """Return False if the text lacks a literal that `pattern`, a result of `compile_pattern`, needs."""
+        return pattern.pattern in self._possible_sources
 
-    def find_terms(self, *file_names: str) -> Iterator[NameMatch[str]]:
-        """Yield the unclaimed terms of the vocabulary files. A space separates Chinese terms."""
+    def find_matches(self, pattern: re.Pattern[str]) -> list[Match]:
+        return list(pattern.finditer(self.unclaimed)) if self.may_match(pattern) else []
+
+    def find_terms(self, *file_names: str) -> list[NameMatch[str]]:
+        """Return the unclaimed terms of the vocabulary files. A space separates Chinese terms."""
         searchable_text = HAN_SPACE_PATTERN.sub(MASK, self.unclaimed).replace("&", " ")
         return load_tag_index(*file_names).find_matches(searchable_text)
 
@@ -62,6 +68,8 @@ class Message:
 
     def search_before(self, offset: int, pattern: re.Pattern[str]) -> Match | None:
         """Match `pattern`, which must end with `\\Z`, against the text before `offset`, claimed or not."""
+        if not self.may_match(pattern):
+            return None
         return pattern.search(self.text, max(0, offset - MAX_CUE_DISTANCE), offset)
 
     def is_unclaimed(self, start: int, end: int) -> bool:
@@ -86,7 +94,7 @@ class Message:
     ) -> None:
         """Claim the tokens that `read_match` makes of each pattern's matches, one pattern after the other."""
         for pattern in patterns:
-            if matches := list(pattern.finditer(self.unclaimed)):
+            if pattern.pattern in self._possible_sources and (matches := self.find_matches(pattern)):
                 self.claim_tokens([read_match(self, match) for match in matches])
 
     def set_label(self, value_range: Range, tags: Tags) -> None:
@@ -120,7 +128,8 @@ class Message:
             previous = token
 
 
+@lru_cache(maxsize=1024)
 def _classify_gap(separator: str) -> Gap:
-    if separator in ("", " "):
-        return Gap.SPACE if separator else Gap.NONE
+    if not separator:
+        return Gap.NONE
     return next((gap for gap, pattern in GAP_PATTERNS if pattern.search(separator)), Gap.SPACE)

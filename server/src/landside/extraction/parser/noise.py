@@ -46,9 +46,9 @@ SCHEDULE_PATTERN = compile_pattern(r"\d[/:点月]\d|\d{4}|{day_offset}")
 def mask_noise(message: Message) -> None:
     message.mask_ranges(_find_chat_log_prefixes(message))
     message.mask_ranges(_find_superseded_mail(message))
-    for pattern in MAIL_DATE_PATTERNS:
+    for pattern in filter(message.may_match, MAIL_DATE_PATTERNS):
         message.mask_ranges(match.span("date") for match in message.find_matches(pattern))
-    for pattern in NOISE_PATTERNS:
+    for pattern in filter(message.may_match, NOISE_PATTERNS):
         message.mask_ranges(match.span() for match in message.find_matches(pattern))
     message.mask_ranges(_find_reposts(message))
 
@@ -71,7 +71,9 @@ def _find_reposts(message: Message) -> Iterator[Range]:
 
 def _find_chat_log_prefixes(message: Message) -> Iterator[Range]:
     """Find the `14:02 sender` prefixes of a LINE log, which resemble the `05:30 place` lines of a list."""
-    lines = list(message.find_matches(LOG_LINE_PATTERN))
+    lines = message.find_matches(LOG_LINE_PATTERN)
+    if not lines:
+        return
     line_counts = Counter(line["sender"] for line in lines)
     senders = {sender for sender in line_counts if not _has_trip_word(message, sender)}
     if not senders:

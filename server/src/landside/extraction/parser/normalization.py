@@ -4,13 +4,12 @@ import re
 import unicodedata
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
-from functools import lru_cache
 from itertools import pairwise
 
 from text_to_num import Token as NumberToken
 from text_to_num import find_numbers
 
-from landside.geo.normalization import HAN_RANGE, fold_text
+from landside.geo.normalization import HAN_RANGE, TranslationTable, fold_text
 
 Replacement = tuple[int, int, str]
 
@@ -43,25 +42,25 @@ NUMBER_STEM_PATTERN = re.compile(r"\b(?:zer|one|tw|th[iro]|fou|fort|fi[vfr]|se[v
 WORD_PATTERN = re.compile(r"[a-z]+|[^a-z ]+")
 WHITESPACE_REWRITES = (
     (re.compile(r"  +"), " "),
-    (re.compile(r"(?m)^ | $"), ""),
+    (re.compile(r"(?m) (?:(?<=^ )|$)"), ""),
 )
+# Each pattern starts with a literal, which `re` finds several times faster than a lookbehind or `\b`.
 SPELLING_REWRITES = (
     (re.compile(r"\(\$\)"), "$"),
     (re.compile(r"\(emoji\)"), " "),
-    (re.compile(r"\bd/o\b"), "drop off"),
+    (re.compile(r"d/o(?<=\bd/o)\b"), "drop off"),
     # The blanks and the dot leaders of a form.
     (re.compile(r"_+(?![a-z\d_.]{0,64}@)"), " "),
     (re.compile(r"\.(?<=[a-z ]\.)\.{3,}(?= ?\S)"), ":"),
     # The period of an abbreviation ends no sentence.
     (re.compile(r"\.(?:(?<=\b(?:arr|dep|flt|tel|mob|est)\.)|(?<=\bapprox\.))"), " "),
+    # OCR drops the space of TPE T1.
+    (re.compile(r"t(?=\d\b)(?<=\b(?:tpe|tsa|khh|lhr|jfk|hkg|nrt|hnd)t)"), " t"),
+    # OCR reads 05:30 as O5:3O.
+    (re.compile(r"o(?:(?<=\bo)(?=\d:[\do]{2})|(?<=\d:\do)\b|(?<=\b\do)(?=:\d\d))"), "0"),
+    (re.compile(r"a(?= (?:hundred|thousand)\b)(?<=\ba)"), "one"),
     (
-        re.compile(r"(?<=\b(?:tpe|tsa|khh|lhr|jfk|hkg|nrt|hnd))t(?=\d\b)"),
-        " t",
-    ),  # OCR drops the space of TPE T1.
-    (re.compile(r"\bo(?=\d:[\do]{2})|(?<=\d:\d)o\b|(?<=\b\d)o(?=:\d\d)"), "0"),  # OCR reads 05:30 as O5:3O.
-    (re.compile(r"\ba(?= (?:hundred|thousand)\b)"), "one"),
-    (
-        re.compile(r"(?<=[a-z])-(?=(?:one|two|three|four|five|six|seven|eight|nine|first|second|thir|fif))"),
+        re.compile(r"-(?<=[a-z]-)(?=one|two|three|four|five|six|seven|eight|nine|first|second|thir|fif)"),
         " ",
     ),
 )
@@ -74,8 +73,8 @@ HOMOPHONE_REWRITES = tuple(
 # In double-spaced text, a blank line means no more than a line break.
 SINGLE_LINE_BREAK_PATTERN = re.compile(r"[^\n]\n[^\n]")
 DOUBLE_LINE_BREAK_PATTERN = re.compile(r"\n\n")
-SPOKEN_ZERO_PATTERN = re.compile(r"(?<=\d )oh?\b(?!'| ?clock)|\boh?(?= (?:oh |double |triple )?\d)")
-REPEATED_DIGIT_PATTERN = re.compile(r"\b(double|triple|treble) (\d|oh?)\b")
+SPOKEN_ZERO_PATTERN = re.compile(r"o(?<=\bo)(?:(?<=\d o)h?\b(?!'| ?clock)|h?(?= (?:oh |double |triple )?\d))")
+REPEATED_DIGIT_PATTERN = re.compile(r"(double|triple|treble)(?<!\w.{6}) (\d|oh?)\b")
 HAN_LINE_BREAK_PATTERN = re.compile(rf"(?<=[{HAN_RANGE}])\s*\n\s*|\s*\n\s*(?=[{HAN_RANGE}])")
 
 
@@ -94,9 +93,8 @@ class NormalizedText:
     def get_display_text(self, start: int, end: int) -> str:
         """Return the original words of a range on one line, in half-width form."""
         original = self.original[slice(*self.get_original_range(start, end))]
-        visible = "".join(char for char in original if char.isspace() or char.isprintable())
-        joined = HAN_LINE_BREAK_PATTERN.sub("", " \n".join(map(_collapse_spaces, visible.splitlines())))
-        return _collapse_spaces(unicodedata.normalize("NFKC", joined))
+        line = original if original.isprintable() else _join_visible_lines(original)
+        return _collapse_spaces(unicodedata.normalize("NFKC", line))
 
     def replace_ranges(self, replacements: Iterable[Replacement]) -> "NormalizedText":
         parts: list[str] = []
@@ -114,6 +112,8 @@ class NormalizedText:
         return NormalizedText(self.original, text, starts + self.starts[offset:], ends + self.ends[offset:])
 
     def rewrite_matches(self, pattern: re.Pattern[str], replacement: str) -> "NormalizedText":
+        if not pattern.search(self.text):
+            return self
         return self.replace_ranges((*match.span(), replacement) for match in pattern.finditer(self.text))
 
 
@@ -138,7 +138,11 @@ def _collapse_spaces(text: str) -> str:
     return " ".join(text.split())
 
 
-@lru_cache(maxsize=65_536)
+def _join_visible_lines(text: str) -> str:
+    visible = "".join(character for character in text if character.isspace() or character.isprintable())
+    return HAN_LINE_BREAK_PATTERN.sub("", " \n".join(map(_collapse_spaces, visible.splitlines())))
+
+
 def _fold_character(character: str) -> str:
     if character in CHARACTER_REPLACEMENTS:
         return CHARACTER_REPLACEMENTS[character]
@@ -150,11 +154,17 @@ def _fold_character(character: str) -> str:
     return folded if len(folded) <= MAX_EXPANSION_LENGTH else " "
 
 
+_folding_table = TranslationTable(_fold_character)
+
+
 def _fold_characters(original: str) -> NormalizedText:
     # The replacement keeps the length, so that offsets still index `original`.
-    pieces = [_fold_character(character) for character in original.replace("\r\n", " \n")]
+    pieces = list(map(_folding_table.__getitem__, map(ord, original.replace("\r\n", " \n"))))
+    text = "".join(pieces)
+    if len(text) == len(pieces) and all(pieces):
+        return NormalizedText(original, text, list(range(len(text))), list(range(1, len(text) + 1)))
     starts = [index for index, piece in enumerate(pieces) for _ in piece]
-    return NormalizedText(original, "".join(pieces), starts, [start + 1 for start in starts])
+    return NormalizedText(original, text, starts, [start + 1 for start in starts])
 
 
 class _Word(NumberToken):  # type: ignore[misc]
@@ -173,7 +183,9 @@ class _Word(NumberToken):  # type: ignore[misc]
 
 def _find_number_words(text: str) -> Iterator[Replacement]:
     # The conversion calls back into Python for each word, so it is skipped where it has nothing to do.
-    words = list(WORD_PATTERN.finditer(text)) if NUMBER_STEM_PATTERN.search(text) else []
+    if not NUMBER_STEM_PATTERN.search(text):
+        return
+    words = list(WORD_PATTERN.finditer(text))
     tokens = [_Word(*pair) for pair in pairwise([*(word[0] for word in words), ""])]
     for number in find_numbers(tokens, "en", 0):
         first_word, last_word = words[number.start], words[number.end - 1]

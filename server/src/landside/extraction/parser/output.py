@@ -1,5 +1,6 @@
 """Stage 10: builds the response models."""
 
+import re
 from bisect import bisect_left
 from datetime import date, datetime
 from decimal import Decimal
@@ -16,7 +17,9 @@ from landside.extraction.schemas import ExtractedFields, ExtractedOrder, Hint, M
 from landside.schemas import format_instant
 
 JSON_KEYS = {name: to_camel(name) for name in ExtractedFields.model_fields}
-MAX_BMP_CHARACTER = "\uffff"
+MATCH_FIELD_NAMES = tuple(MatchFields.model_fields)
+# The characters that UTF-16 encodes as a surrogate pair.
+ASTRAL_PATTERN = re.compile("[\U00010000-\U0010ffff]")
 
 
 class OrderBuilder:
@@ -24,10 +27,8 @@ class OrderBuilder:
         self._context = message.context
         self._normalized = message.normalized
         self._is_only_order = is_only_order
-        characters = enumerate(message.normalized.original)
-        self._surrogate_pair_offsets = [
-            offset for offset, character in characters if character > MAX_BMP_CHARACTER
-        ]
+        astral_characters = ASTRAL_PATTERN.finditer(message.normalized.original)
+        self._surrogate_pair_offsets = [character.start() for character in astral_characters]
 
     def build_order(self, order: ClassifiedOrder) -> ExtractedOrder:
         readings = add_airport_end(order.readings, self._context.locale)
@@ -48,9 +49,11 @@ class OrderBuilder:
         )
 
     def _build_span(self, token: Token) -> TextSpan:
-        offsets = self._normalized.get_original_range(token.start, token.end)
-        start, end = (offset + bisect_left(self._surrogate_pair_offsets, offset) for offset in offsets)
-        return TextSpan(start=start, end=end)
+        start, end = self._normalized.get_original_range(token.start, token.end)
+        pair_offsets = self._surrogate_pair_offsets
+        return TextSpan(
+            start=start + bisect_left(pair_offsets, start), end=end + bisect_left(pair_offsets, end)
+        )
 
     def _get_order_text(self, tokens: list[Token]) -> str:
         original = self._normalized.original
@@ -90,7 +93,7 @@ def _format_value(value: object) -> str | None:
 
 def _build_match_fields(old_readings: Readings) -> MatchFields:
     """Keep only what the message states: a guessed value would rule out the right trip."""
-    values = {name: old_readings[name].value for name in MatchFields.model_fields if name in old_readings}
+    values = {name: old_readings[name].value for name in MATCH_FIELD_NAMES if name in old_readings}
     if "pickup_date" not in values:
         values.pop("pickup_at", None)
     if "direction" in values and old_readings["direction"].reason_code:

@@ -59,7 +59,7 @@ def _is_spaced_heading(columns: list[Tags]) -> bool:
 def _read_column(cell: str) -> Tags:
     if cell in COLUMN_TAGS_BY_UNIT:
         return frozenset({COLUMN_TAGS_BY_UNIT[cell]})
-    words = list(load_tag_index("labels").find_matches(cell))
+    words = load_tag_index("labels").find_matches(cell)
     is_label = bool(words) and words[0].start == 0 and words[-1].end >= len(cell) - 1
     return (
         frozenset(tag for word in words for tag in word.values) - {"neutral", "lodging"}

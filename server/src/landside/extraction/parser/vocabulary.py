@@ -5,9 +5,12 @@ import tomllib
 from collections.abc import Iterable
 from functools import cache
 from importlib.resources import files
+from itertools import product
 from typing import Any
 
 from landside.extraction.parser.normalization import normalize_text
+from landside.extraction.parser.prefilter import Prefilter
+from landside.extraction.parser.required_literals import find_required_clauses
 from landside.geo.name_index import NameIndex
 from landside.geo.normalization import HAN_PATTERN, HAN_RANGE
 
@@ -28,6 +31,7 @@ FRAGMENTS = {
     "decimal": r"(?:\d{1,3}(?:,\d{3}){1,2}|\d{1,7})(?:\.\d\d?)?(?!\d)",
     "bullet": r"(?:[^\w\n\x00\[(]{0,4}(?:\d{1,2}[.、)] ?|q\d{1,2}[.、:]? ?)?)",
 }
+PREFILTER = Prefilter()
 
 
 @cache
@@ -91,8 +95,8 @@ def is_han(character: str) -> bool:
 
 def is_keyword(text: str) -> bool:
     """Tell whether the whole of the normalized `text` is a cue or a stop word."""
-    first_match = next(load_tag_index("cues", "stop_words").find_matches(text), None)
-    return first_match is not None and first_match.end - first_match.start == len(text)
+    matches = load_tag_index("cues", "stop_words").find_matches(text)
+    return bool(matches) and matches[0].end - matches[0].start == len(text)
 
 
 def _build_alternation(terms: Iterable[str]) -> str:
@@ -107,12 +111,26 @@ def _build_alternation(terms: Iterable[str]) -> str:
     return f"(?:(?=[{first_characters}])(?!(?<=[a-z])[a-z])(?:{'|'.join(options)}))"
 
 
-def _expand_placeholder(match: re.Match[str]) -> str:
-    if match[1] in FRAGMENTS:
-        return PLACEHOLDER_PATTERN.sub(_expand_placeholder, FRAGMENTS[match[1]])
-    return _build_alternation(load_terms(match[1]))
+@cache
+def _list_spellings(name: str) -> list[str]:
+    """Return the strings that `_build_alternation` matches for the list `name`."""
+    spellings = []
+    for term in load_terms(name):
+        first_word, *other_words = re.split("[ -]", term)
+        options = ([separator + word for separator in ("", " ", "-")] for word in other_words)
+        spellings += map("".join, product([first_word], *options))
+    return spellings
+
+
+def _expand_fragment(match: re.Match[str]) -> str:
+    fragment = FRAGMENTS.get(match[1])
+    return PLACEHOLDER_PATTERN.sub(_expand_fragment, fragment) if fragment else match[0]
 
 
 def compile_pattern(template: str) -> re.Pattern[str]:
     """Compile a pattern for normalized text. `{name}` stands for a fragment or for any term of a list."""
-    return re.compile(PLACEHOLDER_PATTERN.sub(_expand_placeholder, template), re.MULTILINE)
+    template = PLACEHOLDER_PATTERN.sub(_expand_fragment, template)
+    source = PLACEHOLDER_PATTERN.sub(lambda match: _build_alternation(load_terms(match[1])), template)
+    pattern = re.compile(source, re.MULTILINE)
+    PREFILTER.add_pattern(pattern, find_required_clauses(template, _list_spellings))
+    return pattern

@@ -21,7 +21,6 @@ OTHER_QUANTITY_PATTERN = compile_pattern(
     r"(?=\d)(?<![\d.])\d{1,3}(?:\.\d)? ?-?(?!{size_unit}){other_unit}(?![北中南东市上])|{han_small}[岁辆]"
 )
 NO_CHILD_SEAT_PATTERN = compile_pattern(r"{negation} ?{child_seat_word}|{child_seat_word} ?{not_needed}")
-CHILD_SEAT_WORD_PATTERN = compile_pattern(r"{child_seat_word}|安")
 CHILD_SEAT_PAIR_PATTERN = compile_pattern(
     r"{child_seat_word}[ 、和跟+]?{child_seat_word} ?各(?P<count>{small}){measure_word}?"
 )
@@ -66,7 +65,7 @@ COMPANION_PATTERNS = (
 HAN_ADULT_COUNT = r"(?={han}){adult_word} ?[*x]?(?P<count>{small})"
 HAN_CHILD = r"(?={han}){child_word} ?[*x]?"
 NOT_A_PARTY = r"(?![房份座]|(?<!s) (?:is|name)\b|(?<=\d\d passenger)(?!s| van))"
-PASSENGER_PATTERNS = (
+PASSENGER_TEMPLATES = (
     # 大人2小孩1 has its nouns first, and 2大人1小孩 its counts.
     ("adult", rf"{HAN_ADULT_COUNT}(?: ?[位个名人](?![小儿])|(?=[ ,、+]?{HAN_CHILD}{{small}}))"),
     ("child", rf"{HAN_CHILD}(?P<count>{{small}}) ?[位个名人](?!行李|大)"),
@@ -82,21 +81,19 @@ PASSENGER_PATTERNS = (
     ("party", r"(?:[我他]们|我[跟和]|客人){han}{0,4}?(?P<count>{small})个(?=[去到回从]|(?!{han}))"),
     ("adult", r"{digit_ahead}(?P<count>{small})大(?!{han})"),
 )
-COMPILED_PASSENGER_PATTERNS = [(tag, compile_pattern(template)) for tag, template in PASSENGER_PATTERNS]
 
 
 def recognize_counts(message: Message) -> None:
     message.claim_matches(_read_filler, OTHER_QUANTITY_PATTERN)
-    if CHILD_SEAT_WORD_PATTERN.search(message.unclaimed):
-        message.claim_matches(_read_filler, NO_CHILD_SEAT_PATTERN)
-        message.claim_matches(partial(_read_child_seats, seat_type_count=2), CHILD_SEAT_PAIR_PATTERN)
-        message.claim_matches(_read_child_seats, *CHILD_SEAT_PATTERNS)
+    message.claim_matches(_read_filler, NO_CHILD_SEAT_PATTERN)
+    message.claim_matches(partial(_read_child_seats, seat_type_count=2), CHILD_SEAT_PAIR_PATTERN)
+    message.claim_matches(_read_child_seats, *CHILD_SEAT_PATTERNS)
     message.claim_matches(_read_large_and_small, LARGE_AND_SMALL_PATTERN)
     message.claim_matches(_read_luggage, *LUGGAGE_PATTERNS)
     message.claim_matches(_read_luggage_without_noun, LUGGAGE_WITHOUT_NOUN_PATTERN)
     message.claim_matches(_read_companions, *COMPANION_PATTERNS)
-    for tag, pattern in COMPILED_PASSENGER_PATTERNS:
-        message.claim_matches(partial(_read_count, Kind.PASSENGERS, f"{tag}_count"), pattern)
+    for read_passengers, pattern in PASSENGER_READERS:
+        message.claim_matches(read_passengers, pattern)
     message.claim_matches(_read_luggage, DESCRIBED_LUGGAGE_PATTERN, LUGGAGE_WITHOUT_UNIT_PATTERN)
     message.claim_matches(_read_filler, SIZE_PATTERN)
 
@@ -111,6 +108,12 @@ def _read_filler(_: Message, match: Match) -> Token:
 
 def _read_count(kind: Kind, tag: str, _: Message, match: Match) -> Token:
     return build_token(kind, match.span(), tag, value=_parse_count(match["count"]))
+
+
+PASSENGER_READERS = [
+    (partial(_read_count, Kind.PASSENGERS, f"{tag}_count"), compile_pattern(template))
+    for tag, template in PASSENGER_TEMPLATES
+]
 
 
 def _read_luggage(message: Message, match: Match) -> Token:

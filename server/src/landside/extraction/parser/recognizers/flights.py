@@ -31,7 +31,7 @@ VALUE_END_PATTERN = compile_pattern(r"[ 的]?\x00|[ ,]*$")
 
 def recognize_flights(message: Message) -> None:
     message.claim_matches(_read_code, *CODE_PATTERNS)
-    if not AIRLINE_PATTERN.search(message.unclaimed):
+    if not message.find_matches(AIRLINE_PATTERN):
         return
     message.claim_matches(_read_name, NAME_PATTERN)
     message.claim_matches(_read_bare_number, BARE_NUMBER_PATTERN)

@@ -39,9 +39,8 @@ WORD_PATTERN = compile_pattern(r"{han}+|[^\W_{han_range}]+(?:['-][a-z]+)*")
 
 def recognize_keywords(message: Message) -> None:
     for tags, pattern in SYMBOL_PATTERNS:
-        message.claim_tokens(
-            [build_token(Kind.KEYWORD, match.span(), *tags) for match in message.find_matches(pattern)]
-        )
+        if matches := message.find_matches(pattern):
+            message.claim_tokens([build_token(Kind.KEYWORD, match.span(), *tags) for match in matches])
     message.claim_tokens(_find_route_hyphens(message))
     message.claim_matches(_read_code, CODE_PATTERN)
     terms = message.find_terms("cues", "stop_words", "places")
@@ -51,11 +50,14 @@ def recognize_keywords(message: Message) -> None:
 
 def _find_route_hyphens(message: Message) -> list[Token]:
     """A hyphen is an arrow, unless it lies inside a name such as Royal-Nikko."""
+    hyphens = message.find_matches(HYPHEN_PATTERN)
+    if not hyphens:
+        return []
     values = [token for token in message.tokens if token.kind is not Kind.KEYWORD]
     value_edges = {offset for token in values for offset in (token.start, token.end)}
     return [
         build_token(Kind.KEYWORD, match.span(), "arrow", "dash")
-        for match in message.find_matches(HYPHEN_PATTERN)
+        for match in hyphens
         if value_edges.intersection(match.span())
         or not COMPOUND_WORD_PATTERN.match(message.text, match.start())
     ]

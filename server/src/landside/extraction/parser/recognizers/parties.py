@@ -20,7 +20,7 @@ IMPLIED_PARTY_PATTERN = compile_pattern(
 
 
 def recognize_parties(message: Message) -> None:
-    if MEMBER_WORD_PATTERN.search(message.unclaimed):
+    if message.find_matches(MEMBER_WORD_PATTERN):
         message.claim_matches(_read_member_list, MEMBER_LIST_PATTERN)
     message.claim_matches(_read_implied_party, IMPLIED_PARTY_PATTERN)
 

@@ -1,7 +1,6 @@
 """Phone numbers, validated by libphonenumber."""
 
 from collections.abc import Iterator
-from itertools import islice
 
 import phonenumbers
 
@@ -27,7 +26,7 @@ MAINLAND_MOBILE_PATTERN = compile_pattern(r"1[3-9]\d{9}")
 
 
 def recognize_phones(message: Message) -> None:
-    runs = islice(message.find_matches(RUN_PATTERN), MAX_RUN_COUNT)
+    runs = message.find_matches(RUN_PATTERN)[:MAX_RUN_COUNT]
     message.claim_tokens(_read_run(message, run) for run in runs)
 
 

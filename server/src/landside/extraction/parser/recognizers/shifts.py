@@ -7,7 +7,6 @@ from landside.extraction.parser.numerals import parse_integer
 from landside.extraction.parser.tokens import Kind, Token, build_token
 from landside.extraction.parser.vocabulary import compile_pattern, get_term_value
 
-SHIFT_WORD_PATTERN = compile_pattern(r"{shift_word}")
 HOURS = r"(?:(?P<hours>{small}|\ban)(?P<and_half>个半| and a half)?|(?P<half>半|half an)) ?{hour_unit}"
 INTERVAL = rf"(?:{HOURS}|(?P<minutes>{{small}}) ?{{minute_unit}})"
 SHIFT_PATTERNS = (
@@ -19,8 +18,7 @@ HYPOTHESIS_PATTERN = compile_pattern(r"(?:[如若请]|可能|\bif |\bmay |\bmigh
 
 
 def recognize_shifts(message: Message) -> None:
-    if SHIFT_WORD_PATTERN.search(message.unclaimed):
-        message.claim_matches(_read_shift, *SHIFT_PATTERNS)
+    message.claim_matches(_read_shift, *SHIFT_PATTERNS)
 
 
 def _read_shift(message: Message, match: Match) -> Token | None:

@@ -26,7 +26,7 @@ def recognize_sources(message: Message) -> None:
     message.sources += [
         Token(Kind.SOURCE, *value.span()) for label, value in values if label.tags <= {"source", "name"}
     ]
-    platforms = PLATFORM_PATTERN.finditer(message.text)
+    platforms = PLATFORM_PATTERN.finditer(message.text) if message.may_match(PLATFORM_PATTERN) else ()
     message.sources += [
         build_token(Kind.SOURCE, match.span(), "platform", value="agency") for match in platforms
     ]

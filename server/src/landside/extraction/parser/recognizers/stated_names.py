@@ -78,7 +78,7 @@ def _read_labeled_value(value: Match) -> Token | None:
 
 def _is_common_phrase(text: str) -> bool:
     """Match answers such as "to be confirmed", but not "Will Turner"."""
-    keywords = list(load_tag_index("cues", "stop_words").find_matches(text))
+    keywords = load_tag_index("cues", "stop_words").find_matches(text)
     starts_with_keyword = bool(keywords) and keywords[0].start == 0 and keywords[0].end > 1
     return starts_with_keyword and (len(keywords) > 1 or keywords[0].end == len(text))
 
@@ -90,7 +90,7 @@ def recognize_place_like_names(message: Message) -> None:
 
 def _read_place_like_name(message: Message, match: Match) -> Token | None:
     name = message.text[match.start() : match.start("title")]
-    keywords = list(load_tag_index("cues", "stop_words", "places").find_matches(name))
+    keywords = load_tag_index("cues", "stop_words", "places").find_matches(name)
     is_place_like = bool(keywords) and all(
         word.end - word.start == 1 and PLACE_SUFFIX_TAGS.intersection(word.values) for word in keywords
     )

@@ -11,13 +11,14 @@ Direction = Literal["to_airport", "from_airport", "charter", "other"]
 PaymentMethod = Literal["cash", "transfer", "card", "platform", "other"]
 SourceType = Literal["regular", "fleet", "agency", "referral", "dispatch_group", "other"]
 Intent = Literal["create", "update", "cancel"]
+ShiftedField = Literal["pickupAt", "flightAt"]
 ReasonCode = Literal[
     "inferred",  # Implied by convention or context, not written.
     "conflicting_values",  # The text gives another value for the same field.
     "half_day_guessed",  # A 12-hour time without a period of the day.
     "date_order_guessed",  # A numeric date that is valid as both day/month and month/day.
     "date_rolled_over",  # A date in the last 30 days, moved to the next year.
-    "date_in_past",  # A date whose written year puts it more than 30 days in the past.
+    "date_in_past",  # A day of an earlier week, or one whose year puts it over 30 days in the past.
     "clock_change",  # A local time that daylight saving skips or repeats.
     "foreign_currency",  # An amount in a currency other than that of the driver's country.
     "weekday_mismatch",  # The written weekday is not the written date's weekday.
@@ -101,6 +102,13 @@ class Hint(ApiModel):
     )
 
 
+class TimeShift(ApiModel):
+    """An update that moves a time without stating it: "one hour later"."""
+
+    field: ShiftedField
+    minutes: int = Field(description="Negative if the new time is earlier.")
+
+
 class ExtractedOrder(ApiModel):
     """One order. The keys of `confidence`, `spans` and `hints` are JSON keys of `extracted`."""
 
@@ -108,6 +116,7 @@ class ExtractedOrder(ApiModel):
     confidence: dict[str, Annotated[float, Field(ge=0, le=1)]]
     intent: Intent
     match_fields: MatchFields
+    time_shift: TimeShift | None = _define_optional_field()
     spans: dict[str, TextSpan] = Field(
         description="`pickupDate` marks the written date and `pickupAt` the written time."
     )

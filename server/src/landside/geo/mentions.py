@@ -23,6 +23,10 @@ STREET_SUFFIX_PATTERN = re.compile(
     r"|(?: (?:[nsew]\.?|north|south|east|west))? (?:road|rd|street|st|avenue|ave|boulevard|blvd|lane|ln)\b"
 )
 NON_AIRPORT_SUFFIX_PATTERN = re.compile(r"[区市县乡镇站]|火?车站|高铁| (?:district|dist|city|station|hsr)\b")
+# A metro line is named after its airport. Its stations are elsewhere, except those at the terminals.
+METRO_LINE_PATTERN = re.compile(
+    r"(?: ?捷运| (?:mrt|metro)\b)(?!站| station$|.{0,12}(?:a1[23](?!\d)|航厦|terminal))"
+)
 CODES_THAT_ARE_WORDS = frozenset(
     {"CAN", "DAD", "DEL", "HAN", "MAD", "MAN", "MEL", "MIA", "PER", "SEA", "SIN"}
 )
@@ -53,8 +57,10 @@ def find_airport_mentions(text: str, country_code: str | None = None) -> list[Ai
     mentions = []
     for match in load_airport_index().find_matches(folded_text):
         airport_word = AIRPORT_WORD_PATTERN.match(folded_text, match.end)
-        if airport_word or TERMINAL_PATTERN.match(folded_text, match.end):
-            end = airport_word.end() if airport_word else match.end
+        end = airport_word.end() if airport_word else match.end
+        if METRO_LINE_PATTERN.match(folded_text, end):
+            mention = None
+        elif airport_word or TERMINAL_PATTERN.match(folded_text, match.end):
             mention = _read_qualified_name(match, end, country_code)
         elif _has_non_airport_suffix(folded_text, match.end):
             mention = None

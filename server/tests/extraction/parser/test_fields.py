@@ -134,3 +134,37 @@ def test_booking_timestamp_is_not_the_pickup():
 @pytest.mark.parametrize("address", ["和平東路二段100號", "安和路一段5號", "至善路二段221號"])
 def test_keeps_a_cue_character_of_a_street_name(address):
     assert parse_fields(f"1/20 08:00 {address} 送機 桃機")["originText"] == address
+
+
+@pytest.mark.parametrize(
+    ("price", "expected"),
+    [
+        ("1.200,50 €", "1200.50"),
+        ("€1.200", "1200.00"),
+        ("85,50 EUR", "85.50"),
+        ("\nPrice: 1.200,50", "1200.50"),
+        ("€1,200.50", "1200.50"),
+    ],
+)
+def test_reads_an_amount_with_either_decimal_separator(price, expected):
+    text = f"20 Jan 05:30 Hotel Adlon to BER airport {price}"
+
+    assert parse_fields(text, time_zone="Europe/Berlin", locale="en-GB")["fare"] == expected
+
+
+@pytest.mark.parametrize(
+    ("route", "station"),
+    [
+        ("板橋到桃園機場捷運A8站", "桃園機場捷運A8站"),
+        ("板橋到桃機捷運A18站", "桃機捷運A18站"),
+        ("from Taipei 101 to Taoyuan Airport MRT A8 Station", "Taoyuan Airport MRT A8 Station"),
+    ],
+)
+def test_station_of_an_airport_metro_line_is_not_the_airport(route, station):
+    fields = parse_fields(f"1/20 05:30 {route}")
+
+    assert (fields["direction"], fields["destText"]) == ("other", station)
+
+
+def test_metro_station_at_a_terminal_is_the_airport():
+    assert parse_fields("1/20 05:30 板橋到桃園機場捷運第一航廈站")["direction"] == "to_airport"

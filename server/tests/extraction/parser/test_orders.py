@@ -135,3 +135,17 @@ def test_two_cars_at_one_time_on_one_route_are_two_orders():
     orders = parse_all("1/20 05:30 送機 板橋 桃機 4人 1100\n1/20 05:30 送機 板橋 桃機 7人 1500")
 
     assert [order.extracted.pax_count for order in orders] == [4, 7]
+
+
+def test_identical_lines_without_a_passenger_are_two_orders():
+    assert list_values("1/20\n0500 板橋送機 800\n0500 板橋送機 800", "pickupAt") == ["2027-01-20 05:00"] * 2
+
+
+def test_second_of_two_identical_lines_is_flagged():
+    orders = parse_all("1/20\n0500 板橋送機 800\n0500 板橋送機 800")
+
+    assert ["pickupAt" in order.hints for order in orders] == [False, True]
+
+
+def test_identical_lines_with_a_passenger_are_one_order():
+    assert len(parse_all("1/20 0500 板橋送機 王先生\n1/20 0500 板橋送機 王先生")) == 1

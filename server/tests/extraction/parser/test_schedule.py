@@ -50,7 +50,11 @@ def test_reads_a_date(text):
     ],
 )
 def test_reads_a_time(text, expected):
-    assert parse_time(text, build_context()).value == expected
+    assert parse_time(text, build_context()).value == timedelta(hours=expected.hour, minutes=expected.minute)
+
+
+def test_midnight_at_the_end_of_a_day_is_24_hours_after_its_start():
+    assert parse_time("晚上12點", build_context()).value == timedelta(hours=24)
 
 
 @pytest.mark.parametrize(("locale", "expected"), [("en-US", date(2027, 2, 3)), ("en-GB", date(2027, 3, 2))])
@@ -130,3 +134,21 @@ def test_ignores_the_send_time_of_a_chat_line():
 @pytest.mark.parametrize("text", ["明年3月5日", "明年 3/5"])
 def test_next_year_sets_the_year(text):
     assert parse_date(text, build_context()).value == date(2028, 3, 5)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("上週五", date(2027, 1, 8)), ("上上禮拜一", date(2026, 12, 28)), ("last Friday", date(2027, 1, 8))],
+)
+def test_weekday_of_an_earlier_week_is_a_past_date(text, expected):
+    reading = parse_date(text, build_context())
+
+    assert (reading.value, reading.reason_code) == (expected, "date_in_past")
+
+
+def test_weekday_of_an_earlier_week_gives_way_to_another_date():
+    assert parse_fields("跟上週五一樣 1/20 05:30 板橋送機")["pickupAt"] == "2027-01-20 05:30"
+
+
+def test_last_character_of_a_period_is_no_week_offset():
+    assert parse_fields("晚上週五 8點 板橋送機")["pickupAt"] == "2027-01-15 20:00"

@@ -13,8 +13,10 @@ from landside.extraction.parser.tokens import (
     contains_token,
     select_tokens,
 )
+from landside.extraction.schemas import ShiftedField, TimeShift
 
 CHANGEABLE_KINDS = (*SCHEDULE_KINDS, Kind.PASSENGERS, Kind.LUGGAGE, Kind.AMOUNT, Kind.TERMINAL, Kind.AIRPORT)
+FLIGHT_TRAITS = (Kind.FLIGHT, "flight", "arrival", "departure")
 MAX_CLAUSE_LENGTH = 10
 MAX_CUE_COUNT = 20
 MIN_NOTICE_PERIOD = timedelta(hours=3)
@@ -59,6 +61,24 @@ def find_change_cue(order: Order) -> Token | None:
     if is_stated_here and not contains_token(earlier, "existing_trip", "old_value"):
         return None
     return next(filter(states_new_value, cues), cues[0])
+
+
+def find_time_shift(order: Order) -> TimeShift | None:
+    """Read 延後一小時 in an order that states no time to apply it to."""
+    if order.has(Kind.TIME) or not order.has(Kind.SHIFT):
+        return None
+    shifts = select_tokens(_list_requests(order, "change"), Kind.SHIFT)
+    minutes = shifts[-1].value // timedelta(minutes=1) if shifts else 0
+    return TimeShift(field=_find_shifted_field(shifts[-1]), minutes=minutes) if minutes else None
+
+
+def _find_shifted_field(shift: Token) -> ShiftedField:
+    """The nearest subject decides. Without one, only a word such as 誤點 is about the flight."""
+    clause = shift.list_before(MAX_CLAUSE_LENGTH, Gap.CLAUSE)
+    subject = select_tokens(clause, *FLIGHT_TRAITS, "pickup", "fetch", Kind.NAME)[:1]
+    if contains_token(subject, "pickup", "fetch") or shift.precedes("pickup", "fetch"):
+        return "pickupAt"
+    return "flightAt" if contains_token(subject, *FLIGHT_TRAITS) or shift.is_a("flight_delay") else "pickupAt"
 
 
 def _find_cancelled_item(cue: Token) -> Token | None:

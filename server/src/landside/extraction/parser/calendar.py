@@ -112,6 +112,8 @@ def _resolve_weekday(written: WrittenDate, anchor: date) -> Reading[date]:
     if not written.week_offset:
         return Reading(upcoming)
     day = anchor + timedelta(days=days_ahead, weeks=written.week_offset)
+    if written.week_offset < 0:
+        return Reading(day, reason_code="date_in_past", alternative=upcoming)
     # On a Sunday, "next week" may start tomorrow or in eight days.
     if anchor.weekday() == 6:
         return Reading(day, reason_code="inferred", alternative=day + timedelta(weeks=1))

@@ -4,19 +4,21 @@ from dataclasses import dataclass, field
 
 from landside.extraction.parser.amendments import (
     find_change_cue,
+    find_time_shift,
     is_cancelled,
     list_cancelled_positions,
     restore_old_order,
     states_new_value,
 )
+from landside.extraction.parser.calendar import convert_to_clock, resolve_time
 from landside.extraction.parser.chatter import count_chatter, measure_evidence_margin
 from landside.extraction.parser.confidence import doubt_trip
 from landside.extraction.parser.message import Message
-from landside.extraction.parser.reading import Readings, get_value
+from landside.extraction.parser.reading import Reading, Readings, get_value
 from landside.extraction.parser.resolvers import resolve_order
 from landside.extraction.parser.splitting import Order
 from landside.extraction.parser.tokens import Kind, Token
-from landside.extraction.schemas import Intent
+from landside.extraction.schemas import Intent, TimeShift
 
 MIN_CONFIDENT_MARGIN = 2.5
 ENDPOINT_FIELDS = ("origin_text", "dest_text")
@@ -33,6 +35,7 @@ class ClassifiedOrder:
     readings: Readings
     # What the message says about the trip before the change or the cancellation.
     old_readings: Readings = field(default_factory=dict)
+    time_shift: TimeShift | None = None
 
 
 def classify_orders(message: Message, orders: list[Order], readings: list[Readings]) -> list[ClassifiedOrder]:
@@ -43,11 +46,32 @@ def classify_orders(message: Message, orders: list[Order], readings: list[Readin
     ]
     _doubt_neighbors_of_fragments(orders, results)
     classified = [order for order in results if order]
-    return [
-        order
-        for index, order in enumerate(classified)
-        if not any(_replaces_order(later, order) for later in classified[index + 1 :])
-    ]
+    return _drop_replaced_orders(classified)
+
+
+def _drop_replaced_orders(orders: list[ClassifiedOrder]) -> list[ClassifiedOrder]:
+    kept_orders = []
+    for index, order in enumerate(orders):
+        replacements = [later for later in orders[index + 1 :] if _replaces_order(later, order)]
+        if all(_may_be_second_car(later, order) for later in replacements):
+            kept_orders.append(order)
+            for later in replacements:
+                later.readings = doubt_trip(later.readings)
+    return kept_orders
+
+
+def _may_be_second_car(later: ClassifiedOrder, order: ClassifiedOrder) -> bool:
+    """A line that is written twice and names no passenger is as likely two cars as a repost."""
+    if (later.intent, order.intent) != ("create", "create") or order.readings.keys() & PASSENGER_FIELDS:
+        return False
+    words = _list_pickup_line_words(order)
+    return len(words) > 1 and words == _list_pickup_line_words(later)
+
+
+def _list_pickup_line_words(order: ClassifiedOrder) -> list[str]:
+    time = order.readings["pickup_at"].token if "pickup_at" in order.readings else None
+    line = [token for token in order.tokens if time and token.line_index == time.line_index]
+    return [] if time and time.label else [token.text for token in line if not token.is_a("list_marker")]
 
 
 def _doubt_neighbors_of_fragments(orders: list[Order], results: list[ClassifiedOrder | None]) -> None:
@@ -70,10 +94,12 @@ def _classify_order(
     chatter_count = count_chatter(order, readings)
     if chatter_count > 1 or (chatter_count and evidence_margin < MIN_CONFIDENT_MARGIN):
         readings = doubt_trip(readings)
-    change = find_change_cue(order) if readings.keys() & CHANGEABLE_FIELDS else None
+    time_shift = find_time_shift(order)
+    change = find_change_cue(order) if time_shift or readings.keys() & CHANGEABLE_FIELDS else None
     if change and (is_order or (states_new_value(change) and not chatter_count)):
         old_readings = resolve_order(message, restore_old_order(order), {})
-        return ClassifiedOrder("update", order.tokens, _drop_guessed_route(readings), old_readings)
+        readings = _drop_guessed_route(readings) | _offer_other_half_days(order, readings)
+        return ClassifiedOrder("update", order.tokens, readings, old_readings, time_shift)
     return ClassifiedOrder("create", order.tokens, readings) if is_order else None
 
 
@@ -86,6 +112,20 @@ def _drop_guessed_route(readings: Readings) -> Readings:
         for name, reading in readings.items()
         if name not in ("direction", "airport") or reading.token or not reading.reason_code
     }
+
+
+def _offer_other_half_days(order: Order, readings: Readings) -> Readings:
+    """The day of 改5點半 is that of the trip, so its doubt is the half of the day rather than the date."""
+    if "pickup_date" in readings or order.has(Kind.PERIOD):
+        return {}
+    doubted: Readings = {}
+    for name in readings.keys() & ("pickup_at", "flight_at"):
+        instant, token = readings[name].value, readings[name].token
+        offset = resolve_time(token.value) if token else None
+        if offset and offset.alternative is not None and convert_to_clock(offset.value) == instant.time():
+            other_half = instant + offset.alternative - offset.value
+            doubted[name] = Reading(instant, token, "half_day_guessed", other_half)
+    return doubted
 
 
 def _have_equal_fields(first: Readings, second: Readings, *field_names: str) -> bool:

@@ -42,7 +42,7 @@ class Message:
         # Names such as 松山, which stand for an airport only in some contexts.
         self.possible_airports: list[AirportMention] = []
         self._labels = [NO_TAGS] * (len(self.text) + 1)
-        self._possible_sources = PREFILTER.list_possible_sources(self.text)
+        self._possible_sources = PREFILTER.find_possible_sources(self.text)
 
     def may_match(self, pattern: re.Pattern[str]) -> bool:
         """Return False if the text lacks a literal that `pattern`, a result of `compile_pattern`, needs."""

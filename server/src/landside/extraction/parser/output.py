@@ -44,6 +44,7 @@ class OrderBuilder:
             confidence={JSON_KEYS[name]: get_confidence(reading) for name, reading in readings.items()},
             intent=order.intent,
             match_fields=_build_match_fields(order.old_readings),
+            time_shift=order.time_shift,
             spans=spans,
             hints=_build_hints(readings),
         )

@@ -32,7 +32,7 @@ class Prefilter:
         )
         self._automaton = None
 
-    def list_possible_sources(self, text: str) -> set[str]:
+    def find_possible_sources(self, text: str) -> set[str]:
         """Return the sources of the patterns that may match in `text`, or in `text` with ranges masked."""
         automaton = self._automaton or self._build_automaton()
         occurrences = automaton.find_matches_as_indexes(fold_digits(text), overlapping=True)

@@ -3,7 +3,11 @@
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.recognizers.addresses import recognize_address_numbers, recognize_known_places
 from landside.extraction.parser.recognizers.airports import recognize_airports
-from landside.extraction.parser.recognizers.amounts import recognize_amounts, recognize_labeled_amounts
+from landside.extraction.parser.recognizers.amounts import (
+    recognize_amounts,
+    recognize_european_amounts,
+    recognize_labeled_amounts,
+)
 from landside.extraction.parser.recognizers.bare_numbers import classify_bare_numbers
 from landside.extraction.parser.recognizers.counts import recognize_counts
 from landside.extraction.parser.recognizers.dates import recognize_dates
@@ -14,6 +18,7 @@ from landside.extraction.parser.recognizers.parties import recognize_parties
 from landside.extraction.parser.recognizers.phones import recognize_phones
 from landside.extraction.parser.recognizers.places import assemble_places
 from landside.extraction.parser.recognizers.policies import recognize_policies
+from landside.extraction.parser.recognizers.questions import recognize_questions
 from landside.extraction.parser.recognizers.references import recognize_references
 from landside.extraction.parser.recognizers.relative_dates import recognize_relative_dates
 from landside.extraction.parser.recognizers.shifts import recognize_shifts
@@ -33,6 +38,7 @@ TEXT_RECOGNIZERS = (
     recognize_signs,
     recognize_sources,
     recognize_references,
+    recognize_european_amounts,
     recognize_labeled_amounts,
     recognize_airports,
     recognize_address_numbers,
@@ -58,6 +64,7 @@ TOKEN_RECOGNIZERS = (
     recognize_unquoted_signs,
     classify_bare_numbers,
     discard_timestamps,
+    recognize_questions,
     assemble_places,
 )
 

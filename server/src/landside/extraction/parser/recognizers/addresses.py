@@ -22,6 +22,8 @@ LABELED_NUMBER_PATTERNS = (
     compile_pattern(rf"{{digit_ahead}}(?<![月\d]){NUMBER}号"),
     compile_pattern(r"\d(?<![\d/-]\d)\d{0,2}(?:[/-]\d{1,3}){1,2}(?= [a-z]{3})"),
 )
+# The code of a metro station: A8站.
+STATION_CODE_PATTERN = compile_pattern(r"(?<![a-z])[a-z]{1,2}\d\d?a?站")
 UK_POSTCODE = r"\b[a-z]{1,2}\d[a-z\d]? ?\d(?![ap]m)[abd-hjlnp-uw-z]{2}\b"
 POSTCODE_PATTERNS = {
     "GB": compile_pattern(rf"{UK_POSTCODE}|{{postcode_area}}\d[a-z\d]?\b(?<!w[469](?= \d{{4}}))"),
@@ -42,6 +44,7 @@ TAGS_BY_PLACE_KIND = {
 def recognize_address_numbers(message: Message) -> None:
     """Claim house numbers and postcodes, which would otherwise be read as dates, flights or amounts."""
     message.claim_matches(_read_house_number, *HOUSE_NUMBER_PATTERNS)
+    message.claim_matches(_read_station_code, STATION_CODE_PATTERN)
     if postcode_pattern := POSTCODE_PATTERNS.get(message.context.country_code or ""):
         message.claim_matches(_read_postcode, postcode_pattern)
     message.claim_matches(_read_labeled_number, *LABELED_NUMBER_PATTERNS)
@@ -49,6 +52,10 @@ def recognize_address_numbers(message: Message) -> None:
 
 def _read_house_number(_: Message, match: Match) -> Token:
     return build_token(Kind.KEYWORD, match.span(), "house_number")
+
+
+def _read_station_code(_: Message, match: Match) -> Token:
+    return build_token(Kind.KEYWORD, match.span(), "landmark", "venue")
 
 
 def _read_postcode(message: Message, match: Match) -> Token | None:

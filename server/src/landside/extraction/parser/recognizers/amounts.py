@@ -7,6 +7,7 @@ from landside.extraction.parser.numerals import parse_decimal, parse_integer
 from landside.extraction.parser.tokens import Kind, Token, build_token
 from landside.extraction.parser.vocabulary import compile_pattern, get_term_value
 
+FARE_LABELS = ("fare", "total", "payout")
 SCALES = {"k": 1_000, "万": 10_000}
 
 LABELED_PATTERN = compile_pattern(r"(?<![^\x00\n])(?P<number>{decimal})(?=[\"(]|$)")
@@ -17,8 +18,18 @@ CURRENCY_PATTERNS = (
     compile_pattern(r"{currency_prefix} ?\$?(?P<number>{decimal}){currency_suffix}?"),
     # "one twenty dollars" is 120.
     compile_pattern(r"(?=\d)(?<!\d )(?<![\w:.,])(?P<number>[1-9] [1-9]\d) {currency_suffix}"),
-    compile_pattern(r"(?=\d){number_start}(?P<number>{decimal})(?: ?{currency_suffix}|[$€])"),
+    compile_pattern(r"(?=\d){number_start}(?P<number>{decimal})(?: ?{currency_suffix}|[$€]| €(?! ?\d))"),
 )
+# 1.200,50 and 1.200, but 85,50 only in euros: elsewhere the comma may separate two values.
+DOT_GROUPED = r"[1-9]\d{0,2}(?:\.\d{3}){1,2}(?:,\d\d?)?(?![.,]?\d)"
+COMMA_DECIMAL = r"\d{1,6},\d\d(?![.,:/]?\d)"
+EUROPEAN_PATTERNS = (
+    compile_pattern(rf"{{currency_prefix}} ?(?P<number>{DOT_GROUPED})"),
+    compile_pattern(rf"(?=\d){{number_start}}(?P<number>{DOT_GROUPED}) ?(?:{{currency_suffix}}|€)"),
+    compile_pattern(rf"{{euro_word}} ?(?P<number>{COMMA_DECIMAL})"),
+    compile_pattern(rf"(?=\d){{number_start}}(?P<number>{COMMA_DECIMAL}) ?{{euro_word}}"),
+)
+LABELED_EUROPEAN_PATTERN = compile_pattern(rf"(?<![^\x00\n])(?P<number>{DOT_GROUPED}|{COMMA_DECIMAL})$")
 CURRENCY_NAME_PATTERN = compile_pattern(r"{currency}")
 HAN_NUMBER = r"(?:{han_small}|(?<!\d)\d)[百千万](?:{han_number}|\d(?!\d))?"
 HAN_AMOUNT_PATTERN = compile_pattern(
@@ -26,9 +37,16 @@ HAN_AMOUNT_PATTERN = compile_pattern(
 )
 
 
+def recognize_european_amounts(message: Message) -> None:
+    """Claim amounts such as 1.200,50 €, before their parts can be read as dates or times."""
+    message.claim_matches(_read_european_amount, *EUROPEAN_PATTERNS)
+    values = message.find_labeled_values(LABELED_EUROPEAN_PATTERN, *FARE_LABELS)
+    message.claim_tokens([_read_european_amount(message, value) for _, value in values])
+
+
 def recognize_labeled_amounts(message: Message) -> None:
     """Claim a number that is the whole value of a money label, before it can be read as a date or a time."""
-    values = message.find_labeled_values(LABELED_PATTERN, "fare", "total", "payout")
+    values = message.find_labeled_values(LABELED_PATTERN, *FARE_LABELS)
     message.claim_tokens(_read_amount(message, value) for _, value in values)
 
 
@@ -46,6 +64,10 @@ def _build_amount(message: Message, match: Match, value: Decimal) -> Token:
 
 def _read_amount(message: Message, match: Match) -> Token:
     return _build_amount(message, match, parse_decimal(match["number"]))
+
+
+def _read_european_amount(message: Message, match: Match) -> Token:
+    return _build_amount(message, match, Decimal(match["number"].replace(".", "").replace(",", ".")))
 
 
 def _read_scaled_amount(message: Message, match: Match) -> Token:

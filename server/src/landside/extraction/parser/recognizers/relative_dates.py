@@ -18,11 +18,11 @@ DAY_OF_MONTH_PATTERNS = (
     ),
     compile_pattern(rf"(?=\d){AFTER_DATE_WORD}(?P<day>\d\d?){{ordinal_suffix}}(?! {{ordinal_noun}})"),
 )
-# The first 下 of 記一下下禮拜二 belongs to the verb.
-WEEK = r"(?<!一(?=下下))(?P<week>{week_offset}) ?"
+# The first 下 of 記一下下禮拜二 belongs to the verb, and the 上 of 晚上週五 to the period.
+WEEK = r"(?<!一(?=下下))(?<![早晚马以线加](?=上))(?P<week>{week_offset}) ?"
 HAN_WEEKDAY = r"{week_word}(?P<numeral>{weekday_numeral})(?<!\d(?=[\d:]))"
 WEEKDAY = rf"(?:{WEEK})?(?:{HAN_WEEKDAY}|(?P<name>{{weekday}})\.?(?! (?:moon|yat|hotel)))"
-WEEKDAY_PATTERN = compile_pattern(rf"{WEEKDAY}(?: (?P<later_week>(?:next|this) week))?")
+WEEKDAY_PATTERN = compile_pattern(rf"{WEEKDAY}(?: (?P<later_week>(?:next|this|last) week))?")
 WEEKDAY_AFTER_PATTERN = compile_pattern(rf"[ ,-]{{0,3}}\(?{WEEKDAY}\)?| ?\((?P<bare>{{weekday_numeral}})\)")
 WEEKDAY_BEFORE_PATTERN = compile_pattern(rf"(?:{WEEKDAY}|{{day_offset}})[ ,(]{{0,2}}(?:the )?\Z")
 DAY_OFFSET_PATTERN = compile_pattern(r"{day_offset}")

@@ -5,7 +5,7 @@ from datetime import timedelta
 from landside.extraction.parser.message import Match, Message
 from landside.extraction.parser.numerals import parse_integer
 from landside.extraction.parser.tokens import Kind, Token, build_token
-from landside.extraction.parser.vocabulary import compile_pattern, get_term_value
+from landside.extraction.parser.vocabulary import compile_pattern, get_term_value, load_terms
 
 HOURS = r"(?:(?P<hours>{small}|\ban)(?P<and_half>个半| and a half)?|(?P<half>半|half an)) ?{hour_unit}"
 INTERVAL = rf"(?:{HOURS}|(?P<minutes>{{small}}) ?{{minute_unit}})"
@@ -27,4 +27,5 @@ def _read_shift(message: Message, match: Match) -> Token | None:
     hours = (parse_integer(match["hours"] or "0") or 0) + 0.5 * bool(match["half"] or match["and_half"])
     interval = timedelta(hours=hours, minutes=parse_integer(match["minutes"] or "0") or 0)
     sign = int(get_term_value("shift_word", match["word"]))
-    return build_token(Kind.SHIFT, match.span(), "change", value=sign * interval)
+    tags = ["flight_delay"] if match["word"] in load_terms("flight_delay_word") else []
+    return build_token(Kind.SHIFT, match.span(), "change", *tags, value=sign * interval)

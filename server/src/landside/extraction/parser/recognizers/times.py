@@ -32,6 +32,12 @@ RELATIVE_MINUTE = r"(?:(?P<word>{minute_word})|\b(?P<minute>5|10|20|25)(?: minut
 CANTONESE_PATTERN = compile_pattern(
     rf"{HAN_HOUR}(?P<fives>\d(?!\d)|[一二三四五六七八九])(?:个字|(?![十分人位个件]))"
 )
+# 差十分六點 and 六點差十分 are 05:50.
+MINUTES_TO_HOUR = r"(?P<relation>差) ?(?:(?P<word>一刻)钟?|(?P<minute>{small}) ?分钟?)"
+MINUTES_TO_HOUR_PATTERNS = (
+    compile_pattern(rf"{MINUTES_TO_HOUR}[ 到]?{HAN_HOUR}"),
+    compile_pattern(rf"{HAN_HOUR}{MINUTES_TO_HOUR}"),
+)
 CANTONESE_REGIONS = ("HK", "MO")
 SPOKEN_PATTERNS = (
     # Radio digits: 洞六么洞 is 06:10.
@@ -82,6 +88,7 @@ DURATION_PATTERN = compile_pattern(
 
 def recognize_times(message: Message) -> None:
     message.claim_matches(_read_digital_time, *DIGITAL_PATTERNS)
+    message.claim_matches(_read_spoken_time, *MINUTES_TO_HOUR_PATTERNS)
     message.claim_matches(_read_duration, DURATION_PATTERN)
     message.claim_matches(_read_charter_hours, CHARTER_HOURS_PATTERN)
     if message.context.country_code in CANTONESE_REGIONS:
@@ -107,7 +114,8 @@ def _parse_clock(match: Match) -> tuple[int, int] | None:
         minute = 5 * int(read_digits(fives))
     if hour is None or minute is None or hour > 24 or minute >= 60:
         return None
-    return ((hour - 1) or 12, 60 - minute) if groups.get("relation") == "to" and hour else (hour, minute)
+    is_before_hour = groups.get("relation") in ("to", "差") and hour and minute
+    return ((hour - 1) or 12, 60 - minute) if is_before_hour else (hour, minute)
 
 
 def _build_time(message: Message, match: Match, is_digital: bool) -> Token | None:

@@ -29,6 +29,8 @@ def _is_chat_divider(token: Token) -> bool:
 
 
 def _has_passed(message: Message, token: Token) -> bool:
+    if (token.value.week_offset or 0) < 0:
+        return True
     now = message.context.local_now
     day = resolve_date(token.value, now.date()) if token.value.year else None
     if day is None or day.value != now.date():

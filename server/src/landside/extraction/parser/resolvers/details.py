@@ -53,7 +53,9 @@ def _find_notes(order: Order) -> Iterator[Range]:
     for remark in order.select_tokens(Kind.REMARK, "reference"):
         if remark.is_a("unusable_date") or any(map(str.isdecimal, remark.text)):
             yield remark.start, remark.end
-    yield from ((shift.start, shift.end) for shift in order.select_tokens(Kind.SHIFT))
+    # Without a time, the shift is the order's `time_shift`.
+    if order.has(Kind.TIME):
+        yield from ((shift.start, shift.end) for shift in order.select_tokens(Kind.SHIFT))
     for amount in order.select_tokens(Kind.AMOUNT):
         if amount.role in NOTED_AMOUNT_ROLES:
             first = amount.left if amount.follows(Kind.KEYWORD, Kind.LABEL) else amount

@@ -5,7 +5,7 @@ from functools import cache
 
 from landside.geo.airports import find_nearest_airport_record, get_airport, is_major_airport, load_terminals
 from landside.geo.areas import REGION_RADIUS_KM, resolve_area
-from landside.geo.mentions import TERMINAL_PATTERN, AirportMention, find_airport_mentions, find_place_mentions
+from landside.geo.mentions import TERMINAL_PATTERN, AirportMention, find_certain_airport, find_place_mentions
 from landside.geo.normalization import fold_text
 from landside.geo.place import Coordinates, Place, PlaceKind
 from landside.geo.search import search_misspelled_places
@@ -82,9 +82,8 @@ def _correct_typo(text: str, near: Coordinates | None) -> Place | None:
 
 
 def _find_airport_mention(text: str, near: Coordinates | None) -> AirportMention | None:
-    mentions = find_airport_mentions(text, find_nearest_airport_record(near)["country"]) if near else []
-    mentions += find_airport_mentions(text)
-    return next((mention for mention in mentions if not mention.is_ambiguous), None)
+    nearest_country_codes = [find_nearest_airport_record(near)["country"]] if near else []
+    return find_certain_airport(text, *nearest_country_codes, None)
 
 
 def _select_terminal(folded_text: str, mention: AirportMention) -> Place:

@@ -46,6 +46,8 @@ def is_near(place: Place, near: Coordinates | None) -> bool:
 
 
 def resolve_area(folded_text: str, mentions: list[PlaceMention], near: Coordinates | None) -> Place | None:
+    if not mentions:
+        return None
     mentions = mentions[:MAX_MENTION_COUNT]
     for mention in mentions:
         if cities := _list_cities_in_named_region(folded_text, mention):
@@ -134,9 +136,9 @@ def _is_plausible(place: Place, near: Coordinates | None) -> bool:
 
 def _choose_place(candidates: list[Place], near: Coordinates | None) -> Place | None:
     """Return the most relevant candidate, unless a namesake in another region is nearly as relevant."""
+    if len(candidates) < 2:
+        return next(iter(candidates), None)
     ranked = sorted(candidates, key=lambda place: place.compute_relevance(near), reverse=True)
-    if not ranked:
-        return None
     best = ranked[0]
     rival = next((place for place in ranked if not is_near(place, best.coordinates)), None)
     if rival and best.compute_relevance(near) < MIN_RELEVANCE_RATIO * rival.compute_relevance(near):

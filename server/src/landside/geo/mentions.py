@@ -54,8 +54,27 @@ class PlaceMention:
 def find_airport_mentions(text: str, country_code: str | None = None) -> list[AirportMention]:
     """Return the airports in `text`, in order. A shared name goes to the airport in `country_code`."""
     folded_text = fold_text(text)
+    return _read_airport_names(
+        text, folded_text, load_airport_index().find_matches(folded_text), country_code
+    )
+
+
+def find_certain_airport(text: str, *country_codes: str | None) -> AirportMention | None:
+    """Return the first unambiguous airport in `text`, preferring each of `country_codes` in turn."""
+    folded_text = fold_text(text)
+    matches = load_airport_index().find_matches(folded_text)
+    for country_code in country_codes if matches else ():
+        for mention in _read_airport_names(text, folded_text, matches, country_code):
+            if not mention.is_ambiguous:
+                return mention
+    return None
+
+
+def _read_airport_names(
+    text: str, folded_text: str, matches: list[NameMatch[AirportAlias]], country_code: str | None
+) -> list[AirportMention]:
     mentions = []
-    for match in load_airport_index().find_matches(folded_text):
+    for match in matches:
         airport_word = AIRPORT_WORD_PATTERN.match(folded_text, match.end)
         end = airport_word.end() if airport_word else match.end
         if METRO_LINE_PATTERN.match(folded_text, end):
@@ -72,8 +91,10 @@ def find_airport_mentions(text: str, country_code: str | None = None) -> list[Ai
 
 
 def _has_non_airport_suffix(folded_text: str, offset: int) -> bool:
-    patterns = (STREET_SUFFIX_PATTERN, NON_AIRPORT_SUFFIX_PATTERN)
-    return any(pattern.match(folded_text, offset) for pattern in patterns)
+    return bool(
+        STREET_SUFFIX_PATTERN.match(folded_text, offset)
+        or NON_AIRPORT_SUFFIX_PATTERN.match(folded_text, offset)
+    )
 
 
 def _rank_airport(airport: Place, country_code: str | None) -> tuple[bool, int]:

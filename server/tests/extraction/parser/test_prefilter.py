@@ -25,9 +25,9 @@ TEMPLATES = st.recursive(st.builds("{}{}".format, ATOMS, QUANTIFIERS), combine_t
 
 
 def is_possible(template, text):
-    prefilter = Prefilter()
-    prefilter.add_pattern(re.compile(template), find_required_clauses(template, lambda _: []))
-    return template in prefilter.find_possible_sources(text)
+    prefilter, pattern = Prefilter(), re.compile(template)
+    prefilter.add_pattern(pattern, find_required_clauses(template, lambda _: []))
+    return prefilter.scan_text(text)(pattern)
 
 
 @given(TEMPLATES, st.text("点分:.37٣j", max_size=8))

@@ -3,7 +3,7 @@
 from landside.extraction.parser.confidence import is_stray_place
 from landside.extraction.parser.reading import Readings, get_value
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Kind, select_tokens
+from landside.extraction.parser.tokens import Kind
 
 EVIDENCE_BY_FIELD = {
     "pickup_date": 1.0,
@@ -26,7 +26,7 @@ MAX_CHATTER_COUNT = 3
 
 def count_chatter(order: Order, readings: Readings) -> int:
     """Count the signs of a notice, an advertisement or a report of past trips."""
-    shared_words = [word for layer in order.shared_layers for word in select_tokens(layer, "chatter")]
+    shared_words = [word for layer in order.shared_layers for word in layer.select_tokens("chatter")]
     words = {word.text for word in order.select_tokens("chatter") + shared_words if not word.label}
     is_past = "pickup_date" in readings and readings["pickup_date"].reason_code == "date_rolled_over"
     return min(len(words) + order.has("strong_chatter") + (is_past and bool(words)), MAX_CHATTER_COUNT)

@@ -1,6 +1,7 @@
 """Stage 6a: cuts the tokens wherever a value contradicts an earlier one, such as a second pick-up time."""
 
 from collections.abc import Hashable, Iterator
+from functools import cached_property
 
 from landside.extraction.parser.facts import Fact, Facts
 from landside.extraction.parser.tokens import Gap, Kind, Token, contains_token, group_tokens
@@ -31,12 +32,11 @@ class _Cutter:
         self._slot_indexes: dict[str, int] = {}
         # The offset of the latest paragraph or list item.
         self._block_start = 0
-        self._leading_topics = self._list_leading_topics()
 
     def find_boundaries(self) -> Iterator[int]:
         for index, token in enumerate(self._tokens):
-            if token.gap_before is Gap.PARAGRAPH or (
-                token.gap_before is Gap.LINE and token.is_a("list_marker")
+            if token.gap_before >= Gap.LINE and (
+                token.gap_before is Gap.PARAGRAPH or token.is_a("list_marker")
             ):
                 self._block_start = token.start
             fact = self._facts.get(token)
@@ -45,7 +45,11 @@ class _Cutter:
             conflict_index = self._find_conflict(index, fact)
             if conflict_index is not None:
                 yield (boundary := self._choose_boundary(conflict_index, index))
-                self._slot_indexes = {slot: at for slot, at in self._slot_indexes.items() if at >= boundary}
+                self._slot_indexes = {
+                    slot: slot_index
+                    for slot, slot_index in self._slot_indexes.items()
+                    if slot_index >= boundary
+                }
             self._slot_indexes[fact.topic] = index
 
     def _find_conflict(self, index: int, fact: Fact) -> int | None:
@@ -66,7 +70,12 @@ class _Cutter:
     def _find_time_on_earlier_line(self, token: Token) -> int | None:
         indexes = (self._slot_indexes.get(slot) for slot in TIME_SLOTS)
         return next(
-            (at for at in indexes if at is not None and self._tokens[at].line_index < token.line_index), None
+            (
+                index
+                for index in indexes
+                if index is not None and self._tokens[index].line_index < token.line_index
+            ),
+            None,
         )
 
     def _are_list_items(self, earlier: Token, token: Token) -> bool:
@@ -76,7 +85,10 @@ class _Cutter:
 
     def _choose_boundary(self, conflict_index: int, index: int) -> int:
         """Return the index at which the order of the token at `index` starts."""
-        strengths = {at: _measure_break(self._tokens[at]) for at in range(index, conflict_index, -1)}
+        strengths = {
+            candidate: _measure_break(self._tokens[candidate])
+            for candidate in range(index, conflict_index, -1)
+        }
         strengths[index] = max(strengths[index], Gap.SPACE)
         boundary = max(strengths, key=strengths.__getitem__)
         if self._tokens[boundary].gap_before < Gap.LINE:
@@ -108,8 +120,9 @@ class _Cutter:
             return {line[0].tags}
         return {self._facts[token].topic for token in line if token in self._facts}
 
-    def _list_leading_topics(self) -> set[Hashable]:
-        """Return what the lines before the first time hold. Later orders tend to begin in the same way."""
+    @cached_property
+    def _leading_topics(self) -> set[Hashable]:
+        """What the lines before the first time hold. Later orders tend to begin in the same way."""
         topics: set[Hashable] = set(HEADING_TOPICS)
         for line in group_tokens(self._tokens, Gap.LINE):
             if contains_token(line, Kind.TIME, Kind.FLIGHT):

@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 from landside.extraction.parser.calendar import resolve_date
 from landside.extraction.parser.tokens import (
+    SCHEDULE_KINDS,
     Gap,
     Kind,
     Token,
@@ -45,6 +46,8 @@ TOPICS_BY_TAG = {
     "deliver": "airport",
     "point_to_point": "airport",
 }
+FACT_TRAITS = (*SCHEDULE_KINDS, Kind.ITEM, Kind.PLACE, *SLOTS_BY_TAG, *TOPICS_BY_KIND, *TOPICS_BY_TAG)
+AMENDMENT_TAGS = ("change", "cancel")
 
 
 class Fact(NamedTuple):
@@ -58,20 +61,20 @@ Facts = dict[Token, Fact]
 
 
 def collect_facts(tokens: list[Token], today: date) -> Facts:
-    facts = (
-        (token, _find_slot(token, today) or _find_topic(token)) for token in tokens if not token.is_superseded
-    )
-    cues = filter(None, map(_find_amendment_cue, group_tokens(tokens, Gap.LINE)))
-    amendment_facts = {cue: Fact("amendment", cue.line_index) for cue in cues}
-    return {token: fact for token, fact in facts if fact} | amendment_facts
+    facts: Facts = {}
+    for token in select_tokens(tokens, *FACT_TRAITS):
+        if fact := _find_slot(token, today) or _find_topic(token):
+            facts[token] = fact
+    if select_tokens(tokens, *AMENDMENT_TAGS):
+        cues = filter(None, map(_find_amendment_cue, group_tokens(tokens, Gap.LINE)))
+        facts |= {cue: Fact("amendment", cue.line_index) for cue in cues}
+    return facts
 
 
 def _find_amendment_cue(line: list[Token]) -> Token | None:
     """Return the cue of a line that changes or cancels a trip that it names: 1/20 王小姐 改成 05:30."""
     cues = [
-        cue
-        for cue in select_tokens(line, "change", "cancel")
-        if not cue.is_a("weak_change") and not cue.label
+        cue for cue in select_tokens(line, *AMENDMENT_TAGS) if not cue.is_a("weak_change") and not cue.label
     ]
     has_subject = contains_token(line, Kind.DATE, Kind.NAME, Kind.TIME, Kind.FLIGHT)
     is_own_item = (
@@ -97,18 +100,20 @@ def _find_slot(token: Token, today: date) -> Fact | None:
 
 
 def _find_topic(token: Token) -> Fact | None:
-    if token.kind is Kind.PLACE and len(token.text) == 1:
-        return None
-    if token.kind is Kind.PLACE and (token.role == "via" or token.is_a("sequenced")):
-        return Fact("stop")
     if token.kind is Kind.PLACE:
-        has_evidence = token.tags - {"abroad", "linked"} or token.role in ("origin", "dest", "fetched")
-        return (
-            Fact("place")
-            if (has_evidence or token.has_label("address")) and not token.is_a("abroad")
-            else None
-        )
+        return _find_place_topic(token)
     if token.is_a("same_place") and token.follows("arrow"):
         return Fact("place")
     topic = TOPICS_BY_KIND.get(token.kind) or look_up_tag(token.tags, TOPICS_BY_TAG)
     return Fact(topic) if topic else None
+
+
+def _find_place_topic(place: Token) -> Fact | None:
+    if len(place.text) == 1:
+        return None
+    if place.role == "via" or place.is_a("sequenced"):
+        return Fact("stop")
+    has_evidence = place.tags - {"abroad", "linked"} or place.role in ("origin", "dest", "fetched")
+    return (
+        Fact("place") if (has_evidence or place.has_label("address")) and not place.is_a("abroad") else None
+    )

@@ -1,7 +1,9 @@
 """The range of text that each label describes."""
 
+from functools import lru_cache
+
 from landside.extraction.parser.message import Message
-from landside.extraction.parser.tokens import Token
+from landside.extraction.parser.tokens import Tags, Token
 from landside.extraction.parser.vocabulary import compile_pattern, load_tags
 
 PLACE_LABELS = load_tags("place_labels")
@@ -17,10 +19,15 @@ FIRST_WORD_PATTERN = compile_pattern(r"\s*\S*")
 
 
 def has_place_label(token: Token) -> bool:
-    if not token.label or token.has_label("time", "date", "sign", "fare"):
+    return _is_place_label(token.label)
+
+
+@lru_cache(maxsize=1024)
+def _is_place_label(tags: Tags) -> bool:
+    if tags & {"time", "date", "sign", "fare"}:
         return False
-    is_flight_end = token.has_label("arrival", "departure") and not token.has_label("flight", "airport")
-    return is_flight_end or token.has_label(*PLACE_LABELS)
+    is_flight_end = tags & {"arrival", "departure"} and not tags & {"flight", "airport"}
+    return bool(is_flight_end or tags & PLACE_LABELS)
 
 
 def assign_label_values(message: Message, labels: list[Token]) -> None:

@@ -41,6 +41,7 @@ def recognize_labels(message: Message) -> None:
     for label in cell_labels:
         message.set_label(label.value, label.tags)
     message.claim_tokens(cell_labels)
+    message.labels = message.tokens.copy()
 
 
 def _read_short_label(_: Message, match: Match) -> Token:

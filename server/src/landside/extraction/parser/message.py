@@ -1,13 +1,15 @@
 """The working state that the recognizers share."""
 
 import re
+from bisect import bisect_left
 from collections.abc import Callable, Iterable, Iterator
 from functools import lru_cache
+from itertools import repeat
 from operator import attrgetter
 
 from landside.extraction.parser.context import ParseContext
 from landside.extraction.parser.normalization import NormalizedText
-from landside.extraction.parser.tokens import EDGE, NO_TAGS, Gap, Kind, Tags, Token
+from landside.extraction.parser.tokens import EDGE, NO_TAGS, Gap, Tags, Token, get_range
 from landside.extraction.parser.vocabulary import PREFILTER, compile_pattern, load_tag_index
 from landside.geo.gazetteer import AirportMention
 from landside.geo.name_index import NameMatch
@@ -37,19 +39,21 @@ class Message:
         # `text` with MASK in place of each claimed character.
         self.unclaimed = normalized.text
         self.tokens: list[Token] = []
+        self.labels: list[Token] = []
         # Kept apart from `tokens` because a source may lie inside another token.
         self.sources: list[Token] = []
         # Names such as 松山, which stand for an airport only in some contexts.
         self.possible_airports: list[AirportMention] = []
-        self._labels = [NO_TAGS] * (len(self.text) + 1)
-        self._possible_sources = PREFILTER.find_possible_sources(self.text)
-
-    def may_match(self, pattern: re.Pattern[str]) -> bool:
-        """Return False if the text lacks a literal that `pattern`, a result of `compile_pattern`, needs."""
-        return pattern.pattern in self._possible_sources
+        self._label_tags = [NO_TAGS] * (len(self.text) + 1)
+        # `may_match(pattern)` is false if the text lacks a literal that `pattern` needs.
+        self.may_match = PREFILTER.scan_text(self.text)
 
     def find_matches(self, pattern: re.Pattern[str]) -> list[Match]:
         return list(pattern.finditer(self.unclaimed)) if self.may_match(pattern) else []
+
+    def find_matches_in_text(self, pattern: re.Pattern[str]) -> list[Match]:
+        """Like `find_matches`, but in claimed ranges too."""
+        return list(pattern.finditer(self.text)) if self.may_match(pattern) else []
 
     def find_terms(self, *file_names: str) -> list[NameMatch[str]]:
         """Return the unclaimed terms of the vocabulary files. A space separates Chinese terms."""
@@ -58,13 +62,9 @@ class Message:
 
     def find_labeled_values(self, pattern: re.Pattern[str], *tags: str) -> Iterator[tuple[Token, Match]]:
         """Yield each label that has one of `tags`, with the first match of `pattern` in its value."""
-        for token in self.tokens:
-            if (
-                token.kind is Kind.LABEL
-                and token.is_a(*tags)
-                and (match := pattern.search(self.unclaimed, *token.value))
-            ):
-                yield token, match
+        for label in self.labels:
+            if not label.tags.isdisjoint(tags) and (match := pattern.search(self.unclaimed, *label.value)):
+                yield label, match
 
     def search_before(self, offset: int, pattern: re.Pattern[str]) -> Match | None:
         """Match `pattern`, which must end with `\\Z`, against the text before `offset`, claimed or not."""
@@ -80,52 +80,64 @@ class Message:
         offset = 0
         for start, end in sorted(ranges):
             if end > offset:
-                parts += [self.unclaimed[offset:start], MASK * (end - max(start, offset))]
+                parts += self.unclaimed[offset:start], MASK * (end - max(start, offset))
                 offset = end
         self.unclaimed = "".join(parts) + self.unclaimed[offset:]
 
     def claim_tokens(self, tokens: Iterable[Token | None]) -> None:
-        if claimed_tokens := [token for token in tokens if token]:
+        if claimed_tokens := list(filter(None, tokens)):
             self.tokens += claimed_tokens
-            self.mask_ranges((token.start, token.end) for token in claimed_tokens)
+            self.mask_ranges(map(get_range, claimed_tokens))
 
     def claim_matches(
         self, read_match: Callable[["Message", Match], Token | None], *patterns: re.Pattern[str]
     ) -> None:
         """Claim the tokens that `read_match` makes of each pattern's matches, one pattern after the other."""
         for pattern in patterns:
-            if pattern.pattern in self._possible_sources and (matches := self.find_matches(pattern)):
-                self.claim_tokens([read_match(self, match) for match in matches])
+            if self.may_match(pattern) and (matches := list(pattern.finditer(self.unclaimed))):
+                self.claim_tokens(map(read_match, repeat(self), matches))
 
     def set_label(self, value_range: Range, tags: Tags) -> None:
         start, end = value_range
-        self._labels[start:end] = [tags] * (end - start)
+        self._label_tags[start:end] = [tags] * (end - start)
 
     def get_label(self, offset: int) -> Tags:
-        return self._labels[offset]
+        return self._label_tags[offset]
 
     def has_label(self, offset: int, *tags: str) -> bool:
-        return not self._labels[offset].isdisjoint(tags)
+        return not self._label_tags[offset].isdisjoint(tags)
 
     def get_display_text(self, token: Token) -> str:
         return self.normalized.get_display_text(token.start, token.end)
 
     def link_tokens(self, tokens: Iterable[Token]) -> None:
         """Make `tokens` the message's tokens, and give each its text, label, position and neighbors."""
-        self.tokens = sorted(tokens, key=attrgetter("start", "end"))
-        previous = EDGE
+        self.tokens = sorted(tokens, key=get_range)
+        previous, min_sentence_gap = EDGE, Gap.SENTENCE
         for token in self.tokens:
             token.text = self.text[token.start : token.end]
-            token.label = self._labels[token.start]
+            token.label = self._label_tags[token.start]
             token.previous, token.next = previous, EDGE
             if previous is not EDGE:
                 previous.next = token
-                previous.gap_after = token.gap_before = _classify_gap(
+                gap = previous.gap_after = token.gap_before = _classify_gap(
                     self.unclaimed[previous.end : token.start]
                 )
                 token.line_index = previous.line_index + self.text.count("\n", previous.start, token.start)
-                token.sentence_index = previous.sentence_index + (token.gap_before >= Gap.SENTENCE)
+                token.sentence_index = previous.sentence_index + (gap >= min_sentence_gap)
             previous = token
+
+    def replace_tokens(self, replacements: list[Token]) -> None:
+        """Put each of `replacements`, which are in order, in place of the tokens that start in its range."""
+        if not replacements:
+            return
+        tokens: list[Token] = []
+        index = 0
+        for replacement in replacements:
+            first_index = bisect_left(self.tokens, replacement.start, index, key=attrgetter("start"))
+            tokens += *self.tokens[index:first_index], replacement
+            index = bisect_left(self.tokens, replacement.end, first_index, key=attrgetter("start"))
+        self.link_tokens(tokens + self.tokens[index:])
 
 
 @lru_cache(maxsize=1024)

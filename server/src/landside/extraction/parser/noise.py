@@ -55,9 +55,9 @@ def mask_noise(message: Message) -> None:
 
 def _find_superseded_mail(message: Message) -> Iterator[Range]:
     """A reply that states a time replaces the mail that it quotes."""
-    quote = QUOTE_HEADING_PATTERN.search(message.text)
-    if quote and BODY_TIME_PATTERN.search(message.text, 0, quote.start()):
-        yield quote.start(), len(message.text)
+    quotes = message.find_matches_in_text(QUOTE_HEADING_PATTERN)
+    if quotes and BODY_TIME_PATTERN.search(message.text, 0, quotes[0].start()):
+        yield quotes[0].start(), len(message.text)
 
 
 def _find_reposts(message: Message) -> Iterator[Range]:

@@ -13,7 +13,7 @@ from landside.extraction.parser.intent import ClassifiedOrder
 from landside.extraction.parser.message import Message, Range
 from landside.extraction.parser.reading import Readings
 from landside.extraction.parser.tokens import Token
-from landside.extraction.schemas import ExtractedFields, ExtractedOrder, Hint, MatchFields, TextSpan
+from landside.extraction.schemas import ExtractedFields, ExtractedOrder, Hint, MatchFields
 from landside.schemas import format_instant
 
 JSON_KEYS = {name: to_camel(name) for name in ExtractedFields.model_fields}
@@ -39,22 +39,26 @@ class OrderBuilder:
         if "pickup_at" in readings:
             readings = {name: reading for name, reading in readings.items() if name != "pickup_date"}
         values = add_coordinates({name: reading.value for name, reading in readings.items()})
-        return ExtractedOrder(
-            extracted=ExtractedFields(**values, order_text=self._get_order_text(order.tokens)),
-            confidence={JSON_KEYS[name]: get_confidence(reading) for name, reading in readings.items()},
-            intent=order.intent,
-            match_fields=_build_match_fields(order.old_readings),
-            time_shift=order.time_shift,
-            spans=spans,
-            hints=_build_hints(readings),
+        # One call validates the nested models in less time than their constructors take.
+        return ExtractedOrder.model_validate(
+            {
+                "extracted": values | {"order_text": self._get_order_text(order.tokens)},
+                "confidence": {
+                    JSON_KEYS[name]: get_confidence(reading) for name, reading in readings.items()
+                },
+                "intent": order.intent,
+                "match_fields": _build_match_fields(order.old_readings),
+                "time_shift": order.time_shift,
+                "spans": spans,
+                "hints": _build_hints(readings),
+            }
         )
 
-    def _build_span(self, token: Token) -> TextSpan:
+    def _build_span(self, token: Token) -> dict[str, int]:
         start, end = self._normalized.get_original_range(token.start, token.end)
-        pair_offsets = self._surrogate_pair_offsets
-        return TextSpan(
-            start=start + bisect_left(pair_offsets, start), end=end + bisect_left(pair_offsets, end)
-        )
+        if pair_offsets := self._surrogate_pair_offsets:
+            start, end = start + bisect_left(pair_offsets, start), end + bisect_left(pair_offsets, end)
+        return {"start": start, "end": end}
 
     def _get_order_text(self, tokens: list[Token]) -> str:
         original = self._normalized.original

@@ -2,9 +2,8 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Iterable
-from functools import reduce
-from operator import or_
+from collections.abc import Callable, Iterable
+from operator import itemgetter
 
 from ahocorasick_rs import AhoCorasick
 
@@ -32,12 +31,15 @@ class Prefilter:
         )
         self._automaton = None
 
-    def find_possible_sources(self, text: str) -> set[str]:
-        """Return the sources of the patterns that may match in `text`, or in `text` with ranges masked."""
+    def scan_text(self, text: str) -> Callable[[re.Pattern[str]], bool]:
+        """Return a test for whether an added pattern may match in `text`, or in `text` with ranges masked."""
         automaton = self._automaton or self._build_automaton()
         occurrences = automaton.find_matches_as_indexes(fold_digits(text), overlapping=True)
-        missing_bits = ~reduce(or_, [self._bits_by_literal_index[index] for index, _, _ in occurrences], 0)
-        return {source for source, bits in self._required_bits.items() if not bits & missing_bits}
+        found_bits = 0
+        for literal_index in set(map(itemgetter(0), occurrences)):
+            found_bits |= self._bits_by_literal_index[literal_index]
+        missing_bits, required_bits = ~found_bits, self._required_bits
+        return lambda pattern: not required_bits[pattern.pattern] & missing_bits
 
     def _build_automaton(self) -> AhoCorasick:
         bits_by_literal: dict[str, int] = defaultdict(int)

@@ -1,6 +1,5 @@
 from collections.abc import Iterable
-from dataclasses import dataclass, replace
-from typing import Any, Generic, Self, TypeVar
+from typing import Any, Generic, NamedTuple, TypeVar
 
 from landside.extraction.parser.tokens import Token
 from landside.extraction.schemas import ReasonCode
@@ -8,8 +7,7 @@ from landside.extraction.schemas import ReasonCode
 Value = TypeVar("Value")
 
 
-@dataclass(frozen=True, slots=True)
-class Reading(Generic[Value]):
+class Reading(NamedTuple, Generic[Value]):
     """A value, the token that it was read from, and the first reason to doubt it, if any."""
 
     value: Value
@@ -17,16 +15,18 @@ class Reading(Generic[Value]):
     reason_code: ReasonCode | None = None
     alternative: Value | None = None
 
-    def doubt(self, reason_code: ReasonCode, alternative: Value | None = None) -> Self:
-        return self if self.reason_code else replace(self, reason_code=reason_code, alternative=alternative)
+    def doubt(self, reason_code: ReasonCode, alternative: Value | None = None) -> "Reading[Value]":
+        return self if self.reason_code else Reading(self.value, self.token, reason_code, alternative)
 
-    def doubt_unless(self, is_certain: bool) -> Self:
+    def doubt_unless(self, is_certain: bool) -> "Reading[Value]":
         return self if is_certain else self.doubt("inferred")
 
-    def contest(self, candidates: Iterable[Value]) -> Self:
+    def contest(self, candidates: Iterable[Value]) -> "Reading[Value]":
         """Doubt the value if one of `candidates` differs from it."""
-        rival = next((candidate for candidate in candidates if candidate != self.value), None)
-        return self if rival is None else self.doubt("conflicting_values", rival)
+        for candidate in candidates:
+            if candidate != self.value:
+                return self.doubt("conflicting_values", candidate)
+        return self
 
 
 # Keys are attribute names of `ExtractedFields`.

@@ -7,7 +7,7 @@ from itertools import takewhile
 from landside.extraction.parser.cutting import cut_tokens
 from landside.extraction.parser.facts import collect_facts
 from landside.extraction.parser.merging import build_segment, merge_segments
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains_token, group_tokens, select_tokens
+from landside.extraction.parser.tokens import Gap, Kind, Token, TokenIndex, contains_token, group_tokens
 
 MAX_ORDER_COUNT = 100
 MAX_SHARED_HEADING_COUNT = 6
@@ -19,30 +19,26 @@ class TooManyOrdersError(ValueError):
     """The text holds more than `MAX_ORDER_COUNT` orders."""
 
 
-class Order:
-    def __init__(self, tokens: list[Token], shared_layers: Sequence[list[Token]] = ()) -> None:
+class Order(TokenIndex):
+    """`has` and `select_tokens` look at the order's own tokens, and `find_tokens` at the shared ones too."""
+
+    def __init__(self, tokens: list[Token], shared_layers: Sequence[TokenIndex] = ()) -> None:
         """`shared_layers` are the headings and closing lines of a message with several orders."""
-        self.tokens = tokens
+        super().__init__(tokens)
         self.shared_layers = shared_layers
         self.is_only_order = not shared_layers
-        heading, body = ([], tokens) if self.is_only_order else _split_heading(tokens)
         # Where to look for a value, in order of precedence.
-        self.layers = [body] if self.is_only_order else [body, heading, *shared_layers]
-        self._live_tokens = [token for token in tokens if not token.is_superseded]
-        self._traits = {trait for token in self._live_tokens for trait in (token.kind, *token.tags)}
-
-    def has(self, *traits: str) -> bool:
-        return not self._traits.isdisjoint(traits)
-
-    def select_tokens(self, *traits: str) -> list[Token]:
-        """Return the order's own tokens that have one of `traits`."""
-        return select_tokens(self._live_tokens, *traits) if self.has(*traits) else []
+        self.layers: list[TokenIndex] = [self]
+        if shared_layers:
+            heading, body = _split_heading(tokens)
+            self.layers = [TokenIndex(body) if heading else self, TokenIndex(heading), *shared_layers]
 
     def find_tokens(self, *traits: str) -> list[Token]:
         """Return the tokens that have one of `traits`, from the first layer that has any."""
-        if self.is_only_order:
-            return self.select_tokens(*traits)
-        return next((tokens for layer in self.layers if (tokens := select_tokens(layer, *traits))), [])
+        for layer in self.layers:
+            if tokens := layer.select_tokens(*traits):
+                return tokens
+        return []
 
     def find_token(self, *traits: str) -> Token | None:
         return next(iter(self.find_tokens(*traits)), None)
@@ -50,7 +46,10 @@ class Order:
 
 def split_orders(tokens: list[Token], today: date) -> list[Order]:
     facts = collect_facts(tokens, today)
-    segments = merge_segments([build_segment(part, facts) for part in cut_tokens(tokens, facts)])
+    parts = list(cut_tokens(tokens, facts))
+    if len(parts) == 1:
+        return [Order(tokens)]
+    segments = merge_segments([build_segment(part, facts) for part in parts])
     if len(segments) > MAX_ORDER_COUNT:
         raise TooManyOrdersError(f"The text holds {len(segments)} orders; the limit is {MAX_ORDER_COUNT}.")
     if len(segments) == 1:
@@ -89,12 +88,18 @@ def _find_closing_lines(first_body: list[Token], last_body: list[Token]) -> list
 
 def _share_context(segments: list[list[Token]]) -> list[Order]:
     headings, bodies = zip(*map(_split_heading, segments), strict=True)
-    message_layers = [headings[0], _find_closing_lines(bodies[0], bodies[-1])]
+    message_layers = [
+        _index_shared_tokens(headings[0]),
+        _index_shared_tokens(_find_closing_lines(bodies[0], bodies[-1])),
+    ]
     orders = []
-    section_headings: list[list[Token]] = []
+    section_headings: list[TokenIndex] = []
     for tokens, heading in zip(segments, headings, strict=True):
-        shared_layers = [layer[-MAX_SHARED_TOKEN_COUNT:] for layer in section_headings + message_layers]
-        orders.append(Order(tokens, shared_layers))
+        orders.append(Order(tokens, section_headings + message_layers))
         if heading and not contains_token(heading, Kind.NAME, Kind.PHONE):
-            section_headings = [heading, *section_headings][:MAX_SHARED_HEADING_COUNT]
+            section_headings = [_index_shared_tokens(heading), *section_headings][:MAX_SHARED_HEADING_COUNT]
     return orders
+
+
+def _index_shared_tokens(tokens: list[Token]) -> TokenIndex:
+    return TokenIndex(tokens[-MAX_SHARED_TOKEN_COUNT:])

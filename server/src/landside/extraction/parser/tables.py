@@ -14,6 +14,7 @@ COLUMN_TAGS_BY_UNIT = {"人": "count", "件": "luggage"}
 MAX_HEADING_LENGTH = 160
 
 LINE_PATTERN = compile_pattern(r"^.+$")
+DIGIT_PATTERN = re.compile(r"\d")
 WORD_PATTERN = re.compile(r"\S+")
 CELL_PATTERNS = {
     separator: re.compile(rf"(?:^|(?<=[{separator}])) ?([^{separator}\n]*)", re.MULTILINE)
@@ -37,11 +38,13 @@ def find_table_labels(message: Message) -> Iterator[Token]:
 
 
 def _read_heading(line: str) -> tuple[str, list[Tags]] | None:
-    if len(line) > MAX_HEADING_LENGTH or ":" in line or any(map(str.isdecimal, line)):
+    if len(line) > MAX_HEADING_LENGTH or ":" in line or DIGIT_PATTERN.search(line):
         return None
     for separator in (*CELL_PATTERNS, " "):
         cells = line.split(separator)
-        columns = [_read_column(cell.strip()) for cell in cells] if len(cells) >= MIN_COLUMN_COUNT else []
+        if len(cells) < (MIN_SPACED_COLUMN_COUNT if separator == " " else MIN_COLUMN_COUNT):
+            continue
+        columns = [_read_column(cell.strip()) for cell in cells]
         if separator == " " and not _is_spaced_heading(columns):
             continue
         if sum(map(bool, columns)) >= max(MIN_COLUMN_COUNT, len(cells) - 2):
@@ -53,7 +56,7 @@ def _is_spaced_heading(columns: list[Tags]) -> bool:
     """Normalization turns tabs into spaces, which also separate the words of a single label."""
     tags = frozenset().union(*columns)
     has_schedule = not tags.isdisjoint(("date", "time"))
-    return len(columns) >= MIN_SPACED_COLUMN_COUNT and has_schedule and not tags.isdisjoint(COUNT_TAGS)
+    return has_schedule and not tags.isdisjoint(COUNT_TAGS)
 
 
 def _read_column(cell: str) -> Tags:

@@ -1,8 +1,10 @@
 """Typed ranges of the normalized text."""
 
+from collections import defaultdict
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, field
 from enum import IntEnum, StrEnum
+from operator import attrgetter
 from typing import Any
 
 Tags = frozenset[str]
@@ -100,23 +102,25 @@ class Token:
         self.tags = self.tags.union(tags)
 
     def follows(self, *traits: str, max_gap: Gap = Gap.SPACE) -> bool:
-        return self.gap_before <= max_gap and self.previous.is_a(*traits)
+        token = self.previous
+        return self.gap_before <= max_gap and (token.kind in traits or not token.tags.isdisjoint(traits))
 
     def precedes(self, *traits: str, max_gap: Gap = Gap.SPACE) -> bool:
-        return self.gap_after <= max_gap and self.next.is_a(*traits)
+        token = self.next
+        return self.gap_after <= max_gap and (token.kind in traits or not token.tags.isdisjoint(traits))
 
     def list_before(self, max_count: int, max_gap: Gap = Gap.SPACE) -> list["Token"]:
         """Return the preceding tokens, nearest first, up to the first gap above `max_gap`."""
         tokens: list[Token] = []
         token = self
-        while len(tokens) < max_count and token.gap_before <= max_gap and token.previous is not EDGE:
+        while token.gap_before <= max_gap and len(tokens) < max_count and token.previous is not EDGE:
             tokens.append(token := token.previous)
         return tokens
 
     def list_after(self, max_count: int, max_gap: Gap = Gap.SPACE) -> list["Token"]:
         tokens: list[Token] = []
         token = self
-        while len(tokens) < max_count and token.gap_after <= max_gap and token.next is not EDGE:
+        while token.gap_after <= max_gap and len(tokens) < max_count and token.next is not EDGE:
             tokens.append(token := token.next)
         return tokens
 
@@ -129,33 +133,67 @@ EDGE = Token(Kind.EDGE, 0, 0)
 EDGE.previous = EDGE.next = EDGE
 
 
+get_range = attrgetter("start", "end")
+
+
 def build_token(kind: Kind, span: tuple[int, int], *tags: str, value: Any = None) -> Token:
-    return Token(kind, *span, value, frozenset(tags))
+    return Token(kind, span[0], span[1], value, frozenset(tags))
 
 
 def select_tokens(tokens: Iterable[Token], *traits: str) -> list[Token]:
     """Return the tokens that have one of `traits` and that no correction replaces."""
-    return [
-        token
-        for token in tokens
-        if (token.kind in traits or not token.tags.isdisjoint(traits)) and not token.is_superseded
-    ]
+    trait_set = frozenset(traits)
+    selected = []
+    for token in tokens:
+        if (token.kind in trait_set or not trait_set.isdisjoint(token.tags)) and not token.is_superseded:
+            selected.append(token)
+    return selected
 
 
 def contains_token(tokens: Iterable[Token], *traits: str) -> bool:
-    return bool(select_tokens(tokens, *traits))
+    for token in tokens:
+        if (token.kind in traits or not token.tags.isdisjoint(traits)) and not token.is_superseded:
+            return True
+    return False
+
+
+class TokenIndex:
+    """Answers `select_tokens` without a scan, for tokens whose traits no longer change."""
+
+    def __init__(self, tokens: list[Token]) -> None:
+        self.tokens = tokens
+        self._tokens_by_trait: dict[str, list[Token]] = defaultdict(list)
+        for token in tokens:
+            if not token.is_superseded:
+                self._tokens_by_trait[token.kind].append(token)
+                for tag in token.tags:
+                    self._tokens_by_trait[tag].append(token)
+
+    def has(self, *traits: str) -> bool:
+        return not self._tokens_by_trait.keys().isdisjoint(traits)
+
+    def select_tokens(self, *traits: str) -> list[Token]:
+        selected: list[Token] = []
+        for trait in traits:
+            if tokens := self._tokens_by_trait.get(trait):
+                selected = sorted({*selected, *tokens}, key=get_range) if selected else tokens.copy()
+        return selected
 
 
 def look_up_tag(tags: Tags, values_by_tag: Mapping[str, str]) -> str | None:
     """Return the value of the first key of `values_by_tag` that is in `tags`."""
-    return next((value for tag, value in values_by_tag.items() if tag in tags), None) if tags else None
+    for tag in values_by_tag:
+        if tag in tags:
+            return values_by_tag[tag]
+    return None
 
 
 def group_tokens(tokens: Iterable[Token], min_gap: Gap) -> list[list[Token]]:
     """Split `tokens` at each gap of at least `min_gap`."""
     groups: list[list[Token]] = []
     for token in tokens:
-        if not groups or token.gap_before >= min_gap:
-            groups.append([])
-        groups[-1].append(token)
+        if token.gap_before >= min_gap or not groups:
+            groups.append([token])
+        else:
+            groups[-1].append(token)
     return groups

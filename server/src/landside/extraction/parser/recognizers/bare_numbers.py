@@ -36,6 +36,8 @@ COUNT_KINDS_BY_LABEL = {
 
 
 def classify_bare_numbers(message: Message) -> None:
+    if not select_tokens(message.tokens, Kind.NUMBER):
+        return
     has_time = contains_token(message.tokens, Kind.TIME)
     for line in group_tokens(message.tokens, Gap.LINE):
         numbers = select_tokens(line, Kind.NUMBER)

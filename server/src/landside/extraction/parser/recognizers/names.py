@@ -4,7 +4,7 @@ from itertools import takewhile
 
 from landside.extraction.parser.label_values import has_place_label
 from landside.extraction.parser.message import Message
-from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, build_token
+from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, build_token, select_tokens
 from landside.extraction.parser.vocabulary import compile_pattern, load_tags, load_terms
 
 MAX_WORD_COUNT = 3
@@ -17,16 +17,11 @@ LATIN_WORD_PATTERN = compile_pattern(r"[a-z][a-z'-]*")
 
 
 def recognize_names(message: Message) -> None:
-    tokens: list[Token] = []
-    for token in message.tokens:
-        if tokens and token.start < tokens[-1].end:
-            continue
-        name = _read_name(token)
-        if name and name.start > token.start:
-            tokens.append(Token(Kind.TEXT, token.start, name.start))
-        tokens.append(name or token)
-    if tokens != message.tokens:
-        message.link_tokens(tokens)
+    names: list[Token] = []
+    for token in select_tokens(message.tokens, Kind.TEXT, "title_before", "known_area"):
+        if (not names or token.start >= names[-1].end) and (name := _read_name(token)):
+            names += [Token(Kind.TEXT, token.start, name.start), name] if name.start > token.start else [name]
+    message.replace_tokens(names)
 
 
 def _read_name(token: Token) -> Token | None:

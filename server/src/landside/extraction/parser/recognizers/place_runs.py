@@ -8,6 +8,7 @@ SUFFIX_TAGS = load_tags("place_suffixes")
 NAME_TAGS = load_tags("place_names")
 PART_TAGS = SUFFIX_TAGS | NAME_TAGS | {"house_number", "city"}
 SPECIFIC_TAGS = load_tags("specific_places")
+FILLER_TAGS = frozenset({"filler"})
 DIVIDER_TAGS = load_tags("place_dividers")
 
 
@@ -22,16 +23,15 @@ def is_keyword_in_name(keyword: Token) -> bool:
         is_before_city = keyword.left.follows("to", "from", "located") and keyword.precedes("city")
         is_function_word = keyword.is_a(*DIVIDER_TAGS, *PART_TAGS, "located", "connector", "beneficiary")
         return (is_name_end or is_before_city) and not is_function_word
-    is_attached = keyword.gap_before is Gap.NONE and keyword.gap_after is Gap.NONE
-    if not (
-        is_attached and keyword.tags == {"filler"} and is_part(keyword.previous) and is_part(keyword.next)
-    ):
+    if keyword.tags != FILLER_TAGS or max(keyword.gap_before, keyword.gap_after) > Gap.NONE:
+        return False
+    if not (is_part(keyword.previous) and is_part(keyword.next)):
         return False
     return keyword.previous.follows("arrow") or keyword.next.precedes("arrow")
 
 
 def may_start_run(token: Token) -> bool:
-    if is_part(token) or token.is_a("article"):
+    if is_part(token) or "article" in token.tags:
         return True
     if not has_place_label(token) or token.is_a(*DIVIDER_TAGS):
         return False

@@ -29,29 +29,30 @@ MAX_CODE_LENGTH = 3
 def assemble_places(message: Message) -> None:
     for keyword in filter(is_keyword_in_name, select_tokens(message.tokens, Kind.KEYWORD)):
         keyword.kind, keyword.tags = Kind.TEXT, NO_TAGS
-    tokens: list[Token] = []
+    runs: list[list[Token]] = []
     run: list[Token] = []
     for token in message.tokens:
-        separator = message.text[token.previous.end : token.start]
-        if run and (len(run) == MAX_RUN_LENGTH or not continues_run(run, token, separator)):
-            tokens += _replace_run(message, run)
-            run = []
-        (run if run or may_start_run(token) else tokens).append(token)
-    message.link_tokens(tokens + _replace_run(message, run))
+        if 0 < len(run) < MAX_RUN_LENGTH and continues_run(
+            run, token, message.text[run[-1].end : token.start]
+        ):
+            run.append(token)
+        elif run := [token] if may_start_run(token) else []:
+            runs.append(run)
+    message.replace_tokens([place for run in runs if (place := _read_run(message, run))])
     _merge_airport_hotels(message)
 
 
-def _replace_run(message: Message, run: list[Token]) -> list[Token]:
-    """Return the run's place and the words that trail it, or the run itself if it names no place."""
+def _read_run(message: Message, run: list[Token]) -> Token | None:
+    """Return the place that the run names, without the words that trail it."""
     parts = list(run)
     while parts and not may_end_run(parts[-1]):
         parts.pop()
     if _has_name(parts):
-        return [_build_place(message, parts), *run[len(parts) :]]
+        return _build_place(message, parts)
     # "The hotel" is one that the message names elsewhere.
     for part in select_tokens(parts, "hotel", "venue"):
         part.add_tags("same_place")
-    return run
+    return None
 
 
 def _has_name(parts: list[Token]) -> bool:
@@ -75,14 +76,12 @@ def _build_place(message: Message, parts: list[Token]) -> Token:
 
 def _merge_airport_hotels(message: Message) -> None:
     """Make one place of "Sofitel Heathrow" and of 桃園機場諾富特飯店."""
-    tokens: list[Token] = []
-    for token in message.tokens:
-        if tokens and tokens[-1] is token.previous and _is_airport_hotel(token.previous, token):
-            tokens[-1] = build_token(Kind.PLACE, (token.previous.start, token.end), "hotel")
-        else:
-            tokens.append(token)
-    if len(tokens) < len(message.tokens):
-        message.link_tokens(tokens)
+    hotels: list[Token] = []
+    for airport in select_tokens(message.tokens, Kind.AIRPORT):
+        for left, right in ((airport.previous, airport), (airport, airport.next)):
+            if _is_airport_hotel(left, right) and (not hotels or left.start >= hotels[-1].end):
+                hotels.append(build_token(Kind.PLACE, (left.start, right.end), "hotel"))
+    message.replace_tokens(hotels)
 
 
 def _is_airport_hotel(left: Token, right: Token) -> bool:

@@ -23,14 +23,12 @@ def recognize_signs(message: Message) -> None:
 
 def recognize_unquoted_signs(message: Message) -> None:
     """Read the names and unknown words after a cue such as 舉牌."""
-    signs, absorbed_tokens = [], set()
+    signs = []
     for cue in select_tokens(message.tokens, "sign", "sign_reads"):
         words = list(takewhile(_may_be_on_sign, cue.list_after(MAX_WORD_COUNT)))
         if cue.kind is Kind.KEYWORD and words and _is_sign_text(cue, words[0]):
             signs.append(Token(Kind.SIGN, words[0].start, words[-1].end))
-            absorbed_tokens.update(words)
-    if signs:
-        message.link_tokens([*signs, *(token for token in message.tokens if token not in absorbed_tokens)])
+    message.replace_tokens(signs)
 
 
 def _may_be_on_sign(token: Token) -> bool:

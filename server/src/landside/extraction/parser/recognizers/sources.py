@@ -26,11 +26,11 @@ def recognize_sources(message: Message) -> None:
     message.sources += [
         Token(Kind.SOURCE, *value.span()) for label, value in values if label.tags <= {"source", "name"}
     ]
-    platforms = PLATFORM_PATTERN.finditer(message.text) if message.may_match(PLATFORM_PATTERN) else ()
+    platforms = message.find_matches_in_text(PLATFORM_PATTERN)
     message.sources += [
         build_token(Kind.SOURCE, match.span(), "platform", value="agency") for match in platforms
     ]
-    suffixes = COMPANY_SUFFIX_PATTERN.finditer(message.text)
+    suffixes = message.find_matches_in_text(COMPANY_SUFFIX_PATTERN)
     message.sources += filter(None, (_read_company(message, suffix) for suffix in suffixes))
     message.mask_ranges((source.start, source.end) for source in message.sources)
 

@@ -2,7 +2,7 @@
 
 from landside.extraction.parser.resolvers.place_scores import MAX_CANDIDATE_COUNT, list_places
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Gap, Kind, Token, contains_token, select_tokens
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains_token
 from landside.extraction.parser.vocabulary import load_terms
 
 FLIGHT_CUES = ("arrival", "departure", "flown_from")
@@ -11,9 +11,9 @@ FLIGHT_CUES = ("arrival", "departure", "flown_from")
 def find_airport(order: Order, places: list[Token]) -> Token | None:
     """Return an airport token, or a place whose name stands for an airport here, such as 松山."""
     for layer in order.layers:
-        if named := [airport for airport in select_tokens(layer, Kind.AIRPORT) if _is_local(airport)]:
+        if named := [airport for airport in layer.select_tokens(Kind.AIRPORT) if _is_local(airport)]:
             return max(named, key=_rank_airport)
-        namesakes = [place for place in select_tokens(layer, Kind.PLACE) if place.value][:MAX_CANDIDATE_COUNT]
+        namesakes = [place for place in layer.select_tokens(Kind.PLACE) if place.value][:MAX_CANDIDATE_COUNT]
         if implied := [place for place in namesakes if _stands_for_airport(place, order, places)]:
             return max(implied, key=lambda place: (is_beside_flight_cue(place), _is_shorthand(place)))
     unnamed = (airport for airport in order.find_tokens(Kind.AIRPORT) if not airport.value)

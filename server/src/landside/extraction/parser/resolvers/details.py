@@ -63,6 +63,8 @@ def _find_notes(order: Order) -> Iterator[Range]:
 
 
 def _join_ranges(message: Message, ranges: list[Range]) -> Reading[str] | None:
+    if not ranges:
+        return None
     merged: list[Range] = []
     for start, end in ranges:
         if merged and start <= merged[-1][1]:

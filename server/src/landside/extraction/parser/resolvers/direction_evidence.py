@@ -133,7 +133,9 @@ def _weigh_circumstances(order: Order, airport: Token | None) -> Iterator[float]
     yield WORD_ORDER_WEIGHT * order.has("sign", Kind.SIGN)
     yield FLIGHT_CUE_WEIGHT * order.has("after_landing")
     if not order.has("arrival", "departure", "return_leg"):
-        shared_tokens = [token for layer in order.shared_layers for token in layer]
+        shared_tokens = [
+            token for layer in order.shared_layers for token in layer.select_tokens("arrival", "departure")
+        ]
         yield WORD_ORDER_WEIGHT * _compare_tags(shared_tokens, "arrival", "departure")
     far_ends = [
         place

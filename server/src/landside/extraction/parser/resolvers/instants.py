@@ -1,6 +1,5 @@
 """Pairs an order's times with its dates."""
 
-from dataclasses import replace
 from datetime import date, datetime, timedelta
 from math import inf
 
@@ -46,8 +45,10 @@ class InstantReader:
             trip_day = next(filter(None, self._days.values()), trip_day)
         elif not token.value.month_days:
             token = self._find_calendar_date(token.value.weekday) or token
-        day = resolve_date(token.value, self._context.today, trip_day.value if trip_day else None)
-        return day and replace(day, token=token)
+        day = (
+            resolve_date(token.value, self._context.today, trip_day.value) if trip_day else self._days[token]
+        )
+        return day and Reading(day.value, token, day.reason_code, day.alternative)
 
     def read_instant(self, time: Token | None) -> Reading[datetime] | None:
         if time is None:
@@ -82,11 +83,15 @@ class InstantReader:
 
     def has_unused_date(self, *times: Token | None) -> bool:
         """Tell whether a date that belongs to none of `times` names a day of its own."""
+        if len(self._days) == 1 and any(times):
+            return False
         used_dates = {self._find_date(time) for time in times if time}
         days = {token: day.value for token, day in self._days.items() if day and not token.role}
         return bool(set(days.values()) - {days.get(token) for token in used_dates if token})
 
     def _find_date(self, time: Token | None) -> Token | None:
+        if len(self._days) == 1:
+            return next(iter(self._days))
         return min(self._days, key=lambda token: _measure_distance(token, time), default=None)
 
     def _find_calendar_date(self, weekday: int | None) -> Token | None:

@@ -89,7 +89,7 @@ def _has_unused_place(message: Message, order: Order, readings: Readings) -> boo
     end_texts = [get_value(readings, "origin_text"), get_value(readings, "dest_text")]
     used_text = " ".join(filter(None, end_texts + (get_value(readings, "stops") or [])))
     # A city or an unknown word is usually the far end of the flight.
-    places = select_tokens(list_places(order.tokens), "street", "hotel", "hotel_brand", "landmark")
+    places = select_tokens(list_places(order), "street", "hotel", "hotel_brand", "landmark")
     return any(
         score_place(place) >= CONFIDENT_SCORE and message.get_display_text(place) not in used_text
         for place in places

@@ -4,7 +4,7 @@ from decimal import Decimal
 
 from landside.extraction.parser.reading import Reading, Readings, get_value
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Kind, Token, select_tokens
+from landside.extraction.parser.tokens import Kind, Token, TokenIndex
 from landside.extraction.schemas import ReasonCode
 
 AmountsByRole = dict[str | None, Reading[Decimal]]
@@ -28,9 +28,9 @@ def resolve_money(order: Order, is_from_platform: bool) -> Readings:
     return _read_amount_paid(readings, amounts.get("deposit"), paid) | readings
 
 
-def _read_amounts(tokens: list[Token]) -> AmountsByRole:
+def _read_amounts(layer: TokenIndex) -> AmountsByRole:
     tokens_by_role: dict[str | None, list[Token]] = {}
-    for amount in select_tokens(tokens, Kind.AMOUNT):
+    for amount in layer.select_tokens(Kind.AMOUNT):
         tokens_by_role.setdefault(amount.role, []).append(amount)
     return {role: _choose_amount(candidates) for role, candidates in tokens_by_role.items()}
 

@@ -5,7 +5,15 @@ from rapidfuzz.distance import Levenshtein
 from landside.extraction.parser.message import Message
 from landside.extraction.parser.reading import Reading, Readings
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import EDGE, Gap, Kind, Token, contains_token, select_tokens
+from landside.extraction.parser.tokens import (
+    EDGE,
+    Gap,
+    Kind,
+    Token,
+    TokenIndex,
+    contains_token,
+    select_tokens,
+)
 from landside.extraction.parser.vocabulary import compile_pattern
 
 NAME_SCORES = {
@@ -51,13 +59,12 @@ def _choose_name(order: Order) -> Token:
 
 def _names_other_passenger(message: Message) -> bool:
     """The writer who signs a message for several trips is not the passenger of the last one."""
-    return any(
-        _score_name(name) >= CONFIDENT_NAME_SCORE for name in _list_names(message.tokens[:MAX_OPENING_LENGTH])
-    )
+    names = _list_names(TokenIndex(message.tokens[:MAX_OPENING_LENGTH]))
+    return any(_score_name(name) >= CONFIDENT_NAME_SCORE for name in names)
 
 
-def _list_names(tokens: list[Token]) -> list[Token]:
-    return [name for name in select_tokens(tokens, Kind.NAME) if name.is_a("labeled") or not _is_driver(name)]
+def _list_names(layer: TokenIndex) -> list[Token]:
+    return [name for name in layer.select_tokens(Kind.NAME) if name.is_a("labeled") or not _is_driver(name)]
 
 
 def _is_driver(name: Token) -> bool:
@@ -78,7 +85,7 @@ def _score_name(name: Token) -> float:
 
 
 def _read_phone(order: Order, name: Token) -> Reading[str] | None:
-    phones = [phone for phone in order.find_tokens(Kind.PHONE) if not _is_someone_elses(phone, name)]
+    phones = [phone for phone in order.find_tokens(Kind.PHONE) if not _belongs_to_other_person(phone, name)]
     if not phones:
         return None
     scores = {phone: _score_phone(phone, name) for phone in phones}
@@ -107,11 +114,11 @@ def _find_owner(phone: Token) -> Token | None:
     return next(iter(select_tokens(nearest, Kind.NAME)), None)
 
 
-def _is_bookers(phone: Token) -> bool:
+def _belongs_to_booker(phone: Token) -> bool:
     return phone.has_label("booker") or contains_token(phone.list_before(4, Gap.CLAUSE), "booker")
 
 
-def _is_someone_elses(phone: Token, name: Token) -> bool:
+def _belongs_to_other_person(phone: Token, name: Token) -> bool:
     owner = _find_owner(phone)
     if owner is name or name.has_label("booker"):
         return False
@@ -119,11 +126,11 @@ def _is_someone_elses(phone: Token, name: Token) -> bool:
         is_signature = owner.is_a("signature") or owner.follows("sign_off", "booker", max_gap=Gap.LINE)
         if is_signature or owner.has_label("booker"):
             return True
-    return _is_bookers(phone) and not contains_token(phone.list_before(4), "writer_phone")
+    return _belongs_to_booker(phone) and not contains_token(phone.list_before(4), "writer_phone")
 
 
 def _score_phone(phone: Token, name: Token) -> int:
     label_score = phone.has_label("phone", "contact", "passenger", "name") + phone.has_label("passenger")
     if _find_owner(phone) is name:
         return label_score + 2
-    return label_score - 3 if _is_bookers(phone) else label_score
+    return label_score - 3 if _belongs_to_booker(phone) else label_score

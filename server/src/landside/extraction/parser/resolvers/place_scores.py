@@ -4,7 +4,7 @@ from functools import lru_cache
 
 from landside.extraction.parser.label_values import has_place_label
 from landside.extraction.parser.recognizers.place_runs import SPECIFIC_TAGS
-from landside.extraction.parser.tokens import Gap, Kind, Tags, Token, select_tokens
+from landside.extraction.parser.tokens import Gap, Kind, Tags, Token, TokenIndex
 from landside.extraction.parser.vocabulary import load_tags
 
 MIN_SCORE = 2.0
@@ -73,7 +73,8 @@ def is_bare_city(place: Token) -> bool:
 
 def has_evidence(place: Token) -> bool:
     """Tell whether the words themselves, or their label, mark a place."""
-    return place.is_a(Kind.AIRPORT, *SCORES_BY_TAG) or (has_place_label(place) and _starts_value(place))
+    has_place_word = place.kind is Kind.AIRPORT or _score_shape(place.tags) > 0
+    return has_place_word or (has_place_label(place) and _starts_value(place))
 
 
 def _starts_value(place: Token) -> bool:
@@ -88,16 +89,14 @@ def _is_beside_route_word(place: Token) -> bool:
     return place.follows(*ROUTE_WORDS) or (is_introduced and not place.precedes("filler"))
 
 
-def list_places(tokens: list[Token]) -> list[Token]:
-    places = [place for place in select_tokens(tokens, Kind.PLACE) if score_place(place) >= MIN_SCORE]
+def list_places(layer: TokenIndex) -> list[Token]:
+    places = [place for place in layer.select_tokens(Kind.PLACE) if score_place(place) >= MIN_SCORE]
     return places[:MAX_CANDIDATE_COUNT]
 
 
-def list_unmarked_places(tokens: list[Token]) -> list[Token]:
+def list_unmarked_places(layer: TokenIndex) -> list[Token]:
     """Return unknown words that stand alone, as the district of a shorthand line does."""
-    return [place for place in select_tokens(tokens, Kind.PLACE) if _may_be_place(place)][
-        :MAX_CANDIDATE_COUNT
-    ]
+    return list(filter(_may_be_place, layer.select_tokens(Kind.PLACE)))[:MAX_CANDIDATE_COUNT]
 
 
 def _may_be_place(place: Token) -> bool:

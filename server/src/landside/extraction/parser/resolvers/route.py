@@ -21,7 +21,7 @@ PLACE_ROLES_BY_DIRECTION = {"to_airport": "origin", "from_airport": "dest"}
 
 
 def resolve_route(message: Message, order: Order, previous: Readings) -> Readings:
-    places = list_places(order.tokens)
+    places = list_places(order)
     airport = find_airport(order, places)
     places = _exclude_airport(places, airport)
     direction = resolve_direction(order, airport, places, get_value(previous, "direction"))
@@ -63,7 +63,7 @@ def _find_fallback_places(order: Order, airport: Token | None) -> list[Token]:
     ]:
         return other_airports[:1]
     is_return_leg = not order.is_only_order and order.has("return_leg", "same_place")
-    return [] if is_return_leg else _exclude_airport(list_unmarked_places(order.tokens), airport)
+    return [] if is_return_leg else _exclude_airport(list_unmarked_places(order), airport)
 
 
 def _find_shared_origin(order: Order) -> Token | None:

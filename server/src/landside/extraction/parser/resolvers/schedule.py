@@ -1,6 +1,5 @@
 """The pick-up, flight and drop-off instants."""
 
-from dataclasses import replace
 from datetime import datetime, timedelta
 
 from landside.extraction.parser.calendar import DAY, HALF_DAY, MAX_LEAP_YEAR_DISTANCE
@@ -46,7 +45,7 @@ def resolve_schedule(
     if pickup and flight and direction in LEAD_SIGNS_BY_DIRECTION:
         pickup, flight = _align_with_flight(reader, pickup, flight, LEAD_SIGNS_BY_DIRECTION[direction])
     elif flight and direction == "from_airport":
-        pickup = replace(flight, value=flight.value + _find_delay_after_landing(order))
+        pickup = flight._replace(value=flight.value + _find_delay_after_landing(order))
     day = reader.read_day(times.pickup or times.flight)
     readings: Readings = {
         name: reading for name, reading in (("pickup_date", day), ("flight_at", flight)) if reading
@@ -55,7 +54,7 @@ def resolve_schedule(
         return readings
     readings["pickup_at"] = _apply_doubts(pickup, times, reader)
     if day:
-        readings["pickup_date"] = replace(day, value=pickup.value.date())
+        readings["pickup_date"] = day._replace(value=pickup.value.date())
     end = _read_end(reader.read_instant(times.end), pickup) or _add_duration(order, pickup, direction)
     return readings | ({"dropoff_at": end} if end else {})
 
@@ -74,10 +73,9 @@ def _is_landing_time(order: Order, times: TripTimes) -> bool:
 
 def _apply_shift(order: Order, instant: InstantReading | None) -> InstantReading | None:
     """Move the time before 延後一小時, unless the new time is written too."""
-    schedule = order.select_tokens(Kind.TIME, Kind.SHIFT)[-2:]
-    if instant is None or len(schedule) < 2:
+    if instant is None or not order.has(Kind.SHIFT):
         return instant
-    time, shift = schedule
+    time, shift = order.select_tokens(Kind.TIME, Kind.SHIFT)[-2:]
     if time is not instant.token or time.is_a("corrected") or shift.kind is not Kind.SHIFT:
         return instant
     return Reading(instant.value + shift.value, time, "inferred", instant.value)
@@ -109,7 +107,7 @@ def _align_with_flight(
 
 def _list_half_days(instant: InstantReading) -> list[InstantReading]:
     if instant.reason_code == "half_day_guessed" and instant.alternative:
-        return [instant, replace(instant, value=instant.alternative, alternative=instant.value)]
+        return [instant, instant._replace(value=instant.alternative, alternative=instant.value)]
     return [instant]
 
 
@@ -141,9 +139,11 @@ def _read_end(end: InstantReading | None, pickup: InstantReading) -> InstantRead
 
 
 def _add_duration(order: Order, pickup: InstantReading, direction: str | None) -> InstantReading | None:
+    if direction != "charter":
+        return None
     durations = [token for token in order.select_tokens(Kind.DURATION) if token.value >= MIN_CHARTER_DURATION]
     # The hours of a charter over several days are those of each day.
     day_count = len({token.value.month_days for token in order.select_tokens(Kind.DATE)} - {()})
-    if direction != "charter" or not durations or day_count > 1:
+    if not durations or day_count > 1:
         return None
     return Reading(pickup.value + durations[0].value, durations[0]).doubt_unless(not pickup.reason_code)

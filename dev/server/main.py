@@ -16,7 +16,7 @@ from werkzeug.serving import make_server
 from demo.seed import DEMO_LANGUAGES_BY_EMAIL, seed_demo_accounts
 from landside.app import create_app
 from landside.config import Config
-from landside.geo.gazetteer import preload_gazetteer
+from landside.extraction.parser import preload_parser
 from landside.services import build_services
 from prerequisites import ensure_database, require_tesseract
 from stand_ins import TEST_CODE, ConsoleMailer, generate_dev_code
@@ -61,7 +61,7 @@ def main() -> None:
         upgrade()
         seed_demo_accounts(get_demo_time())
 
-    preload_gazetteer()
+    preload_parser()
     server = make_server(HOST, int(os.environ.get("PORT") or 8000), app, threaded=True)
     print(f"API listening on http://localhost:{server.port}")
     if config.redis_url:

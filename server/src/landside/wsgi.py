@@ -6,7 +6,7 @@ from celery.signals import setup_logging
 
 from landside.app import create_app
 from landside.config import load_config
-from landside.geo.gazetteer import preload_gazetteer
+from landside.extraction.parser import preload_parser
 from landside.logs import configure_logging
 from landside.services import build_services
 
@@ -17,6 +17,6 @@ setup_logging.connect(configure_logging)
 config = load_config()
 app = create_app(config, build_services(config))
 celery = app.extensions["celery"]
-preload_gazetteer()
+preload_parser()
 # Full garbage collections would otherwise scan the gazetteer and pause requests.
 gc.freeze()

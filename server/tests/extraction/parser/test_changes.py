@@ -1,7 +1,7 @@
 import pytest
 
 from landside.extraction.schemas import TimeShift
-from tests.support.parsing import dump_fields, parse_all, parse_one
+from tests.support.parsing import dump_fields, parse_all, parse_fields, parse_one
 
 
 @pytest.mark.parametrize(
@@ -65,3 +65,21 @@ def test_request_in_the_form_of_a_question_cancels(text):
 )
 def test_question_after_a_cancellation_leaves_it_in_force(text):
     assert dump_fields(parse_one(text).match_fields)["pickupDate"] == "2027-01-20"
+
+
+@pytest.mark.parametrize("change", ["車資改1400", "車資要改成1400", "fare changed to 1400"])
+def test_changed_fare_is_not_a_time(change):
+    fields = parse_fields(f"1/26 John Smith {change}")
+
+    assert (fields["fare"], fields.get("pickupAt")) == ("1400.00", None)
+
+
+@pytest.mark.parametrize("text", ["更正 明天張家豪那趟改14:30", "1/25 張家豪 改14:30"])
+def test_change_matches_a_bare_full_name(text):
+    assert parse_one(text).match_fields.passenger_name == "張家豪"
+
+
+def test_extra_stop_replaces_neither_the_origin_nor_the_party():
+    extracted = parse_one("1/26 John Smith 多加一個點 先到圓山大飯店接一位 車資改1400").extracted
+
+    assert (extracted.stops[0].text, extracted.origin_text, extracted.pax_count) == ("圓山大飯店", None, None)

@@ -168,3 +168,27 @@ def test_station_of_an_airport_metro_line_is_not_the_airport(route, station):
 
 def test_metro_station_at_a_terminal_is_the_airport():
     assert parse_fields("1/20 05:30 板橋到桃園機場捷運第一航廈站")["direction"] == "to_airport"
+
+
+@pytest.mark.parametrize(
+    ("route", "name"),
+    [
+        ("SQ878 桃機T2→台北W飯店 Tan Wei Ling 2位", "Tan Wei Ling"),
+        ("桃機T2接 TG634 Somchai 2位 到台北W飯店", "Somchai"),
+    ],
+)
+def test_latin_name_before_a_chinese_count_is_the_passenger(route, name):
+    fields = parse_fields(f"1/20 19:30 {route}")
+
+    assert (fields["passengerName"], fields["destText"]) == (name, "台北W飯店")
+
+
+def test_source_owes_the_whole_payout_of_a_prepaid_trip():
+    fields = parse_fields("1/20 05:30 板橋送機 已刷卡 司機實拿1150")
+
+    amounts = [fields.get(key) for key in ("passengerPayableAmount", "commissionAmount", "amountPaid")]
+    assert amounts == ["0.00", "0.00", None]
+
+
+def test_surcharge_note_ends_before_the_commission():
+    assert parse_fields("1/20 05:30 板橋送機 收1400 夜間加成200 回150")["notes"] == "夜間加成200"

@@ -149,3 +149,9 @@ def test_second_of_two_identical_lines_is_flagged():
 
 def test_identical_lines_with_a_passenger_are_one_order():
     assert len(parse_all("1/20 0500 板橋送機 王先生\n1/20 0500 板橋送機 王先生")) == 1
+
+
+def test_round_trip_total_is_divided_between_the_legs():
+    text = "去程 1/20 05:00 土城送機\n回程 1/25 BR183 20:40抵達\n來回共2400"
+
+    assert list_values(text, "fare") == ["1200.00", "1200.00"]

@@ -2,6 +2,7 @@
 
 from landside.extraction.parser.context import InputKind, ParseContext
 from landside.extraction.parser.pipeline import parse_date, parse_orders, parse_time
+from landside.extraction.parser.preloading import preload_parser
 from landside.extraction.parser.reading import Reading
 from landside.extraction.parser.splitting import TooManyOrdersError
 
@@ -13,4 +14,5 @@ __all__ = [
     "parse_date",
     "parse_orders",
     "parse_time",
+    "preload_parser",
 ]

@@ -1,6 +1,7 @@
 """Stage 9: tells new orders from changes, cancellations and chatter."""
 
 from dataclasses import dataclass, field
+from datetime import timedelta
 
 from landside.extraction.parser.amendments import (
     find_change_cue,
@@ -10,7 +11,7 @@ from landside.extraction.parser.amendments import (
     restore_old_order,
     states_new_value,
 )
-from landside.extraction.parser.calendar import convert_to_clock, resolve_time
+from landside.extraction.parser.calendar import resolve_time
 from landside.extraction.parser.chatter import count_chatter, measure_evidence_margin
 from landside.extraction.parser.confidence import doubt_trip
 from landside.extraction.parser.message import Message
@@ -99,6 +100,7 @@ def _classify_order(
     if change and (is_order or (states_new_value(change) and not chatter_count)):
         old_readings = resolve_order(message, restore_old_order(order), {})
         readings = _drop_guessed_route(readings) | _offer_other_half_days(order, readings)
+        readings = _read_extra_stop(readings) if order.has("extra_stop") else readings
         return ClassifiedOrder("update", order.tokens, readings, old_readings, time_shift)
     return ClassifiedOrder("create", order.tokens, readings) if is_order else None
 
@@ -114,6 +116,15 @@ def _drop_guessed_route(readings: Readings) -> Readings:
     }
 
 
+def _read_extra_stop(readings: Readings) -> Readings:
+    """In 多加一個點 先到圓山接一位, neither the place nor the count replaces the trip's."""
+    ends = [readings[name] for name in ENDPOINT_FIELDS if name in readings]
+    if len(ends) != 1 or "stops" in readings or "airport" in readings:
+        return readings
+    kept = {name: readings[name] for name in readings if name not in (*ENDPOINT_FIELDS, "pax_count")}
+    return kept | {"stops": Reading([ends[0].value], ends[0].token, "inferred")}
+
+
 def _offer_other_half_days(order: Order, readings: Readings) -> Readings:
     """The day of 改5點半 is that of the trip, so its doubt is the half of the day rather than the date."""
     if "pickup_date" in readings or order.has(Kind.PERIOD):
@@ -122,7 +133,11 @@ def _offer_other_half_days(order: Order, readings: Readings) -> Readings:
     for name in readings.keys() & ("pickup_at", "flight_at"):
         instant, token = readings[name].value, readings[name].token
         offset = resolve_time(token.value) if token else None
-        if offset and offset.alternative is not None and convert_to_clock(offset.value) == instant.time():
+        if (
+            offset
+            and offset.alternative is not None
+            and offset.value == timedelta(hours=instant.hour, minutes=instant.minute)
+        ):
             other_half = instant + offset.alternative - offset.value
             doubted[name] = Reading(instant, token, "half_day_guessed", other_half)
     return doubted

@@ -6,7 +6,7 @@ from landside.extraction.parser.reading import Reading, Readings, get_value
 from landside.extraction.parser.recognizers.place_runs import SPECIFIC_TAGS
 from landside.extraction.parser.resolvers.place_scores import has_evidence
 from landside.extraction.parser.splitting import Order
-from landside.extraction.parser.tokens import Kind, contains_token
+from landside.extraction.parser.tokens import Kind, Token, contains_token
 
 PARTY_FIELDS = (
     "passenger_name",
@@ -74,9 +74,21 @@ def _assign_leg_fares(orders: list[Order], legs: list[Readings]) -> None:
 def _doubt_single_price(legs: list[Readings]) -> None:
     """A single price may be that of all legs together."""
     priced_legs = [leg for leg in legs if "fare" in leg]
-    if len({leg["fare"].token for leg in priced_legs}) == 1 and not _is_priced_per_leg(priced_legs[0]):
+    if len({leg["fare"].token for leg in priced_legs}) != 1 or _is_priced_per_leg(priced_legs[0]):
+        return
+    price = priced_legs[0]["fare"]
+    share = round(price.value / len(legs), 2)
+    if price.token and _is_round_trip_total(price.token):
+        for leg in legs:
+            leg["fare"] = Reading(share, price.token, price.reason_code or "inferred", price.value)
+    else:
         for leg in priced_legs:
-            leg["fare"] = leg["fare"].doubt("inferred", round(leg["fare"].value / len(legs), 2))
+            leg["fare"] = leg["fare"].doubt("inferred", share)
+
+
+def _is_round_trip_total(amount: Token) -> bool:
+    """Match 來回共2400 and "round trip total $240"."""
+    return any(cue.is_a("round_trip") and cue.is_a("bundle") for cue in amount.list_before(3))
 
 
 def _is_priced_per_leg(leg: Readings) -> bool:

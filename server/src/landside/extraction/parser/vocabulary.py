@@ -89,6 +89,14 @@ def load_tag_index(*file_names: str) -> NameIndex[str]:
     return NameIndex((term, tag) for tag, terms in term_lists for term in _split_terms(terms))
 
 
+def preload_vocabulary() -> None:
+    for file_name in PATTERN_FILES:
+        for name, entry in _load_file(file_name).items():
+            load_terms(name)
+            if isinstance(entry, dict):
+                _load_table(name)
+
+
 def is_han(character: str) -> bool:
     return HAN_PATTERN.match(character) is not None
 

@@ -95,9 +95,16 @@ def _find_count_kind(token: Token) -> tuple[Kind, str] | None:
     return options[-1 if is_second else 0] if options else None
 
 
+def _is_changed_price(token: Token) -> bool:
+    """Match 車資改1400 and "fare changed to 1400"."""
+    cue = token.left.left if token.follows("to", "filler") else token.left
+    subject = cue.left.left if cue.follows("filler") else cue.left
+    return cue.is_a("change") and subject.is_a(*PRICE_TAGS)
+
+
 def _has_money_cue(token: Token) -> bool:
     is_cued = token.follows(*MONEY_TAGS, *PAYMENT_TAGS) or token.precedes(*PRICE_TAGS, *PAYMENT_TAGS)
-    return is_cued or token.has_label(*MONEY_TAGS)
+    return is_cued or token.has_label(*MONEY_TAGS) or _is_changed_price(token)
 
 
 def _read_clock(token: Token, leads_route: bool, has_time: bool) -> WrittenTime | None:
@@ -126,6 +133,8 @@ def _is_time(token: Token, leads_route: bool, has_time: bool) -> bool:
     if token.has_label("time", "date", "arrival", "departure"):
         return True
     if has_place_label(token) or token.has_label(*MONEY_TAGS) or token.follows(*PRICE_TAGS):
+        return False
+    if _is_changed_price(token):
         return False
     if leads_route and not token.follows(Kind.VEHICLE):
         return has_four_digits or token.gap_before >= Gap.LINE

@@ -9,6 +9,7 @@ from landside.extraction.parser.vocabulary import compile_pattern, load_tags, lo
 
 MAX_WORD_COUNT = 3
 PLACE_SUFFIX_TAGS = load_tags("place_suffixes")
+PLACE_END_TAGS = ("landmark", "known_area", "hotel", "hotel_brand", "venue")
 ROUTE_CUES = ("to", "from", "located", "arrow")
 
 HAN_NAME_PATTERN = compile_pattern(r"{surname}{han}{1,2}")
@@ -122,6 +123,15 @@ def _is_isolated_pair(words: list[Token]) -> bool:
     return first.gap_before >= Gap.SENTENCE and (is_counted or ends_sentence)
 
 
+def _is_counted_guest(first: Token, last: Token) -> bool:
+    """Match the Latin name in a Chinese line: 台北W飯店 Tan Wei Ling 2位, TG634 Somchai 2位."""
+    if first.gap_before is not Gap.SPACE or not last.precedes(Kind.PASSENGERS, "group_noun"):
+        return False
+    if first.follows(Kind.FLIGHT):
+        return not last.next.is_latin
+    return not first.previous.is_latin and first.follows(*PLACE_END_TAGS)
+
+
 def _find_shape_tag(words: list[Token], is_given_name: bool) -> str | None:
     first, last = words[0], words[-1]
     if is_given_name and len(words) > 1:
@@ -132,12 +142,7 @@ def _find_shape_tag(words: list[Token], is_given_name: bool) -> str | None:
         return "bare"
     is_last_word = first.next is EDGE and first.gap_before >= Gap.SENTENCE
     is_inside_han_text = not first.previous.is_latin
-    is_counted = (
-        first.gap_before is Gap.SPACE
-        and last.precedes(Kind.PASSENGERS)
-        and first.left.is_a("landmark", "known_area")
-    )
-    if (is_given_name and is_last_word) or (is_inside_han_text and (is_given_name or is_counted)):
+    if (is_given_name and (is_last_word or is_inside_han_text)) or _is_counted_guest(first, last):
         return "bare"
     # "collect Priyanka Rao from", "a car for Priyanka Rao"
     is_object = first.follows("beneficiary") or (first.follows("pickup") and last.precedes("from", "located"))

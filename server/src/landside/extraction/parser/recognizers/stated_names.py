@@ -26,6 +26,10 @@ JAPANESE_NAME_PATTERN = compile_pattern(
     r"(?P<name>(?<!{han}){japanese_surname}{han}(?![路街区镇站里馆店]){han})(?!{han})"
 )
 NAME_BEFORE_PHONE_PATTERN = compile_pattern(rf"(?<!{{han}}){FULL_NAME}[ (]{{0,2}}\Z")
+# The passenger by whom a change names its trip: 張家豪那趟改14:30.
+TRIP_OWNER_PATTERN = compile_pattern(
+    rf"(?<!{{han}}){FULL_NAME}(?<![路街区站店镇])(?= ?(?:的?那[趟单笔]|的单|改|取消))"
+)
 NICKNAME_PATTERN = compile_pattern(
     r"{nickname_introduction}{han}{0,2}?(?P<name>[小老]{surname}|阿(?![姨公嬷伯]){han}[姨伯姐哥嫂]?)(?!{han})"
 )
@@ -37,22 +41,26 @@ TITLED_NAME_PATTERN = compile_pattern(
 def recognize_stated_names(message: Message) -> None:
     values = message.find_labeled_values(LABELED_VALUE_PATTERN, *NAME_LABELS)
     message.claim_tokens(_read_labeled_value(value) for label, value in values if _is_name_label(label))
-    message.claim_matches(
-        lambda _, match: build_token(Kind.NAME, match.span("name"), "cued"), INTRODUCED_NAME_PATTERN
-    )
-    message.claim_matches(
-        lambda _, match: build_token(Kind.NAME, match.span("name"), "cued"), NICKNAME_PATTERN
-    )
+    message.claim_matches(_read_cued_name, INTRODUCED_NAME_PATTERN, NICKNAME_PATTERN)
+    message.claim_matches(_read_trip_owner, TRIP_OWNER_PATTERN)
     message.claim_matches(_read_related_name, RELATED_NAME_PATTERN, JAPANESE_NAME_PATTERN)
     message.claim_tokens(
         [_read_name_before_phone(message, phone) for phone in select_tokens(message.tokens, Kind.PHONE)]
     )
 
 
-def _read_related_name(_: Message, match: Match) -> Token | None:
+def _read_cued_name(_: Message, match: Match) -> Token:
+    return build_token(Kind.NAME, match.span("name"), "cued")
+
+
+def _read_trip_owner(message: Message, match: Match) -> Token | None:
+    return None if find_place_mentions(match["name"], "TW") else _read_related_name(message, match)
+
+
+def _read_related_name(message: Message, match: Match) -> Token | None:
     keywords = load_tag_index("cues", "stop_words").find_matches(match["name"])
     has_keyword = any(word.end - word.start > 1 or "connector" not in word.values for word in keywords)
-    return None if has_keyword else build_token(Kind.NAME, match.span("name"), "cued")
+    return None if has_keyword else _read_cued_name(message, match)
 
 
 def _read_name_before_phone(message: Message, phone: Token) -> Token | None:

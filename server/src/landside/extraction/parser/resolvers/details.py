@@ -35,6 +35,8 @@ def resolve_details(message: Message, order: Order) -> Readings:
 
 
 def _is_plain_word(token: Token) -> bool:
+    if token.is_a("commission") and token.precedes(Kind.AMOUNT):
+        return False
     return token.is_a(Kind.KEYWORD, Kind.NUMBER) or (token.kind is Kind.PLACE and not token.tags)
 
 

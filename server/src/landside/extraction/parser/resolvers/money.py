@@ -25,6 +25,13 @@ def resolve_money(order: Order, is_from_platform: bool) -> Readings:
         readings["payment_method"] = method
     if (account := order.find_token("on_account")) and "collect" not in amounts and not order.has("cash"):
         readings["passenger_payable_amount"] = Reading(Decimal(0), account)
+    # A passenger who has paid, of a trip with a payout, paid the source, which still owes the driver.
+    if paid and "payout" in amounts and "collect" not in amounts:
+        settled: Readings = {
+            "passenger_payable_amount": Reading(Decimal(0), paid),
+            "commission_amount": Reading(Decimal(0), amounts["payout"].token),
+        }
+        return settled | readings
     return _read_amount_paid(readings, amounts.get("deposit"), paid) | readings
 
 

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from operator import attrgetter
 
 from landside.geo.airports import AirportAlias, AliasType, is_major_airport, load_airport_index
 from landside.geo.name_index import NameMatch
@@ -142,6 +143,8 @@ def find_place_mentions(text: str, country_code: str | None = None) -> list[Plac
     indexes += [load_world_index()] if country_code != "TW" else []
     matches = [match for index in indexes for match in index.find_matches(folded_text)]
 
+    if not matches:
+        return []
     places_by_span: dict[tuple[int, int], list[Place]] = {}
     previous_end = 0
     for match in sorted(matches, key=lambda item: (item.start, -item.end)):
@@ -151,7 +154,7 @@ def find_place_mentions(text: str, country_code: str | None = None) -> list[Plac
             places_by_span.setdefault(span, []).extend(places)
             previous_end = match.end
     return [
-        PlaceMention(start, end, tuple(sorted(places, key=lambda place: -place.prominence)))
+        PlaceMention(start, end, tuple(sorted(places, key=attrgetter("prominence"), reverse=True)))
         for (start, end), places in places_by_span.items()
         if not STREET_SUFFIX_PATTERN.match(folded_text, end)
     ]

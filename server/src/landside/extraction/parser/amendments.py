@@ -87,8 +87,10 @@ def _find_cancelled_item(cue: Token) -> Token | None:
 
 def list_cancelled_positions(orders: list[Order]) -> set[int]:
     """Read 第2趟取消 and "job 2 is cancelled". Positions count from 1."""
+    if len(orders) == 1:
+        return set()
     items = (_find_cancelled_item(cue) for order in orders for cue in _list_requests(order, "cancel"))
-    return {item.value for item in items if item} if len(orders) > 1 else set()
+    return {item.value for item in items if item}
 
 
 def is_cancelled(order: Order) -> bool:
@@ -118,6 +120,8 @@ def restore_old_order(order: Order) -> Order:
 
 
 def _restore_token(token: Token) -> Token:
+    if not token.is_superseded:
+        return token
     restored = copy(token)
     restored.is_superseded = False
     return restored

@@ -32,7 +32,7 @@ def count_chatter(order: Order, readings: Readings) -> int:
     return min(len(words) + order.has("strong_chatter") + (is_past and bool(words)), MAX_CHATTER_COUNT)
 
 
-def measure_evidence_margin(order: Order, readings: Readings) -> float:
+def measure_evidence_margin(order: Order, readings: Readings, chatter_count: int) -> float:
     """Return by how much the evidence exceeds the least that an order has."""
     if "direction" not in readings:
         return -MIN_EVIDENCE
@@ -43,7 +43,5 @@ def measure_evidence_margin(order: Order, readings: Readings) -> float:
     field_evidence = sum(
         EVIDENCE_BY_FIELD.get(name, 0.0) for name, value in readings.items() if not is_stray_place(value)
     )
-    evidence = (
-        field_evidence + has_time + has_service + is_form - CHATTER_PENALTY * count_chatter(order, readings)
-    )
+    evidence = field_evidence + has_time + has_service + is_form - CHATTER_PENALTY * chatter_count
     return evidence - (MIN_EVIDENCE if has_time or "pickup_date" in readings else MIN_UNSCHEDULED_EVIDENCE)

@@ -90,9 +90,9 @@ def _classify_order(
     if is_cancelled_item or is_cancelled(order):
         is_about_trip = bool(readings) or not count_chatter(order, readings)
         return ClassifiedOrder("cancel", order.tokens, {}, readings) if is_about_trip else None
-    evidence_margin = measure_evidence_margin(order, readings)
-    is_order = evidence_margin >= 0
     chatter_count = count_chatter(order, readings)
+    evidence_margin = measure_evidence_margin(order, readings, chatter_count)
+    is_order = evidence_margin >= 0
     if chatter_count > 1 or (chatter_count and evidence_margin < MIN_CONFIDENT_MARGIN):
         readings = doubt_trip(readings)
     time_shift = find_time_shift(order)

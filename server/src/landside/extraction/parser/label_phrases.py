@@ -16,7 +16,7 @@ COLON_AHEAD_PATTERN = compile_pattern(r"[ *]?:")
 BULLET_PATTERN = compile_pattern(r"{bullet}[\[(]?")
 
 
-@dataclass
+@dataclass(slots=True)
 class Phrase:
     start: int
     end: int

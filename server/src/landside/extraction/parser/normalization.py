@@ -78,7 +78,7 @@ REPEATED_DIGIT_PATTERN = re.compile(r"(double|triple|treble)(?<!\w.{6}) (\d|oh?)
 HAN_LINE_BREAK_PATTERN = re.compile(rf"(?<=[{HAN_RANGE}])\s*\n\s*|\s*\n\s*(?=[{HAN_RANGE}])")
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class NormalizedText:
     """`text[i]` stands for `original[starts[i]:ends[i]]`."""
 

@@ -27,4 +27,6 @@ def parse_decimal(text: str) -> Decimal:
 
 def read_digits(text: str) -> str:
     """Return the digits of a number that is said digit by digit: "零九 一二" gives "0912"."""
+    if text.isdecimal():
+        return text
     return "".join(filter(str.isdecimal, text.translate(HAN_DIGITS)))

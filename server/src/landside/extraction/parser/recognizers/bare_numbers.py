@@ -23,6 +23,8 @@ MAX_STREET_WORD_COUNT = 4
 MONEY_TAGS = load_tags("money_roles")
 PRICE_TAGS = load_tags("price_roles")
 PAYMENT_TAGS = load_tags("payment_methods")
+PRECEDING_MONEY_CUES = tuple(MONEY_TAGS | PAYMENT_TAGS)
+FOLLOWING_MONEY_CUES = tuple(PRICE_TAGS | PAYMENT_TAGS)
 PLACE_WORD_TAGS = load_tags("place_names") | load_tags("place_suffixes")
 ROUTE_TRAITS = (Kind.AIRPORT, Kind.FLIGHT, Kind.TERMINAL, *PLACE_WORD_TAGS, *load_tags("route_verbs"))
 COUNT_KINDS_BY_LABEL = {
@@ -103,7 +105,7 @@ def _is_changed_price(token: Token) -> bool:
 
 
 def _has_money_cue(token: Token) -> bool:
-    is_cued = token.follows(*MONEY_TAGS, *PAYMENT_TAGS) or token.precedes(*PRICE_TAGS, *PAYMENT_TAGS)
+    is_cued = token.follows(*PRECEDING_MONEY_CUES) or token.precedes(*FOLLOWING_MONEY_CUES)
     return is_cued or token.has_label(*MONEY_TAGS) or _is_changed_price(token)
 
 
@@ -167,8 +169,10 @@ def _is_unlikely_amount(token: Token, has_time: bool) -> bool:
 def _is_amount(token: Token) -> bool:
     if token.text.startswith("0") or token.value >= MAX_AMOUNT:
         return False
+    if token.value < MIN_CUED_AMOUNT:
+        return token.has_label(*MONEY_TAGS)
     if _has_money_cue(token):
-        return bool(token.value >= MIN_CUED_AMOUNT) or token.has_label(*MONEY_TAGS)
+        return True
     is_inside_value = token.has_label(*PLACE_LABELS, "name") and token.gap_after < Gap.LINE
     if is_inside_value or token.has_label("phone", "flight", "address"):
         return False

@@ -50,8 +50,8 @@ def _read_run(message: Message, run: Match) -> Token | None:
 
 def _list_group_ranges(groups: list[Match]) -> Iterator[tuple[Match, Match]]:
     # A number that is said digit by digit may follow several other digits, and starts with its zero.
-    zero_indexes = [index for index, group in enumerate(groups) if read_digits(group[0]).startswith("0")]
-    for start_index in sorted({0, 1, 2, *zero_indexes[:1]} & set(range(len(groups)))):
+    zero_indexes = (index for index, group in enumerate(groups) if read_digits(group[0][0]) == "0")
+    for start_index in sorted({0, 1, 2, next(zero_indexes, 0)} & set(range(len(groups)))):
         first = groups[start_index]
         digit_count = sum(len(group[0]) for group in groups[start_index:])
         for last in reversed(groups[start_index:]):

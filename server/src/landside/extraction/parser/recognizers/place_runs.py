@@ -13,7 +13,7 @@ DIVIDER_TAGS = load_tags("place_dividers")
 
 
 def is_part(token: Token) -> bool:
-    return token.kind is Kind.TEXT or (token.kind is Kind.KEYWORD and not token.tags.isdisjoint(PART_TAGS))
+    return token.kind is Kind.TEXT or (not PART_TAGS.isdisjoint(token.tags) and token.kind is Kind.KEYWORD)
 
 
 def is_keyword_in_name(keyword: Token) -> bool:

@@ -47,6 +47,8 @@ def _read_run(message: Message, run: list[Token]) -> Token | None:
     parts = list(run)
     while parts and not may_end_run(parts[-1]):
         parts.pop()
+    if not parts:
+        return None
     if _has_name(parts):
         return _build_place(message, parts)
     # "The hotel" is one that the message names elsewhere.
@@ -57,16 +59,18 @@ def _read_run(message: Message, run: list[Token]) -> Token | None:
 
 def _has_name(parts: list[Token]) -> bool:
     """A name may consist of keywords only, as "Park Lane" does."""
-    words = [part for part in parts if not part.is_a("article")]
+    words = [part for part in parts if "article" not in part.tags]
     return len(words) > 1 or contains_token(words, Kind.TEXT, *NAME_TAGS)
 
 
 def _build_place(message: Message, parts: list[Token]) -> Token:
-    tags = PART_TAGS.intersection(tag for part in parts if is_part(part) for tag in part.tags)
-    if not parts[0].is_a("abroad") or tags != {"abroad"} or (parts[0].is_latin and len(parts) > 1):
+    tags = PART_TAGS & NO_TAGS.union(*[part.tags for part in parts if is_part(part)])
+    if tags != {"abroad"} or not parts[0].is_a("abroad") or (parts[0].is_latin and len(parts) > 1):
         tags -= {"abroad"}
-    edges = {"open_start": parts[0], "open_end": parts[-1]}
-    tags |= {tag for tag, part in edges.items() if part.kind is Kind.TEXT and tags}
+    if tags and parts[0].kind is Kind.TEXT:
+        tags |= {"open_start"}
+    if tags and parts[-1].kind is Kind.TEXT:
+        tags |= {"open_end"}
     start, end = parts[0].start, parts[-1].end
     has_open_parenthesis = message.text.count("(", start, end) > message.text.count(")", start, end)
     if has_open_parenthesis:
@@ -86,7 +90,6 @@ def _merge_airport_hotels(message: Message) -> None:
 
 def _is_airport_hotel(left: Token, right: Token) -> bool:
     airport, hotel = (left, right) if left.kind is Kind.AIRPORT else (right, left)
-    if airport.kind is not Kind.AIRPORT or len(airport.text) <= MAX_CODE_LENGTH:
+    if len(airport.text) <= MAX_CODE_LENGTH or not hotel.is_a("hotel", "hotel_brand"):
         return False
-    max_gap = Gap.SPACE if hotel.is_latin and airport.is_latin else Gap.NONE
-    return hotel.is_a("hotel", "hotel_brand") and right.gap_before <= max_gap
+    return right.gap_before <= (Gap.SPACE if hotel.is_latin and airport.is_latin else Gap.NONE)

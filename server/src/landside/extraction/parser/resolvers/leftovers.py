@@ -80,9 +80,11 @@ def _list_fields_beside_corrections(order: Order) -> Iterator[str]:
 
 def _has_unused_time(order: Order, readings: Readings) -> bool:
     used_tokens = {reading.token for reading in readings.values()}
-    used_values = {time.value for time in order.select_tokens(Kind.TIME) if time in used_tokens}
-    times = (time for time in order.select_tokens(Kind.TIME) if time.role not in EXPLAINED_TIME_ROLES)
-    return any(time.value not in used_values for time in times)
+    times = order.select_tokens(Kind.TIME)
+    if used_tokens.issuperset(times):
+        return False
+    used_values = {time.value for time in times if time in used_tokens}
+    return any(time.value not in used_values for time in times if time.role not in EXPLAINED_TIME_ROLES)
 
 
 def _has_unused_place(message: Message, order: Order, readings: Readings) -> bool:

@@ -1,6 +1,7 @@
 """Separates real places from other unknown words."""
 
 from functools import lru_cache
+from itertools import islice
 
 from landside.extraction.parser.label_values import has_place_label
 from landside.extraction.parser.recognizers.place_runs import SPECIFIC_TAGS
@@ -90,8 +91,8 @@ def _is_beside_route_word(place: Token) -> bool:
 
 
 def list_places(layer: TokenIndex) -> list[Token]:
-    places = [place for place in layer.select_tokens(Kind.PLACE) if score_place(place) >= MIN_SCORE]
-    return places[:MAX_CANDIDATE_COUNT]
+    places = (place for place in layer.select_tokens(Kind.PLACE) if score_place(place) >= MIN_SCORE)
+    return list(islice(places, MAX_CANDIDATE_COUNT))
 
 
 def list_unmarked_places(layer: TokenIndex) -> list[Token]:

@@ -27,14 +27,15 @@ MAX_CUE_COUNT = 200
 
 
 def mark_superseded_values(tokens: list[Token]) -> None:
-    cues = select_tokens(tokens, "change", "self_correction")[:MAX_CUE_COUNT]
+    all_cues = select_tokens(tokens, "change", "self_correction", "old_value")
+    cues = select_tokens(all_cues, "change", "self_correction")[:MAX_CUE_COUNT]
     for cue in cues:
         _apply_change(cue)
     if strong_cues := [cue for cue in cues if not cue.is_a("weak_change")]:
         for arrow in select_tokens(tokens, "arrow", "to", "becomes"):
             if arrow.start > strong_cues[0].start:
                 _apply_arrow(arrow)
-    for cue in select_tokens(tokens, "old_value")[:MAX_CUE_COUNT]:
+    for cue in select_tokens(all_cues, "old_value")[:MAX_CUE_COUNT]:
         _apply_old_value(cue)
 
 

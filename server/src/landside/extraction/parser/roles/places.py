@@ -31,7 +31,7 @@ ROLES_BY_PRECEDING_CUE = {
     "located": "located",
 }
 LINK_CUES = ("and", "then", "list_marker", "arrow")
-ROUTE_CUES = (*ROLES_BY_PRECEDING_CUE, *LINK_CUES)
+ROUTE_CUES = frozenset({*ROLES_BY_PRECEDING_CUE, *LINK_CUES})
 DIRECTION_CUES = ("from_airport", "to_airport")
 # These may stand between a place and its cue: "pick up 05:45, 91 Sandy Lane".
 SCHEDULE_DETAIL_KINDS = (Kind.TIME, Kind.DATE, Kind.PERIOD, Kind.TERMINAL, Kind.FLIGHT)
@@ -57,11 +57,11 @@ def assign_place_roles(tokens: list[Token]) -> None:
             "beside_direction": place.follows(*DIRECTION_CUES) or place.precedes(*DIRECTION_CUES),
             "final": _is_final(place, before, after),
         }
-        place.add_tags(*(tag for tag, is_present in traits.items() if is_present))
+        place.add_tags(*filter(traits.get, traits))
 
 
 def _is_route_cue(token: Token) -> bool:
-    return token.kind is Kind.KEYWORD and token.is_a(*ROUTE_CUES)
+    return not ROUTE_CUES.isdisjoint(token.tags) and token.kind is Kind.KEYWORD
 
 
 def _find_cue_before(place: Token) -> Token:

@@ -80,7 +80,7 @@ def assign_time_roles(tokens: list[Token]) -> None:
 
 def _note_neighbor_hour(time: Token) -> None:
     """In 晚上11點的飛機，8點出門, the second time is in the evening too."""
-    if time.role in ("end", "range_end") or not resolve_time(time.value).reason_code:
+    if time.value.is_24_hour or time.role in ("end", "range_end") or not resolve_time(time.value).reason_code:
         return
     for neighbors in (time.list_before, time.list_after):
         nearest = select_tokens(
@@ -116,12 +116,10 @@ def _find_adjacent_role(time: Token) -> str | None:
 def _is_departure_for_airport(time: Token) -> bool:
     """Match "leaves at 6am for Heathrow", which is said of the passenger rather than the flight."""
     airport = time.right.right
-    is_bound_for_airport = time.precedes("beneficiary", "to") and airport.kind is Kind.AIRPORT
+    if not time.precedes("beneficiary", "to") or airport.kind is not Kind.AIRPORT or airport.is_a("abroad"):
+        return False
     clause = time.list_before(4)
-    is_about_passenger = contains_token(clause, "weak_departure") and not contains_token(
-        clause, Kind.FLIGHT, "flight"
-    )
-    return is_bound_for_airport and is_about_passenger and not airport.is_a("abroad")
+    return contains_token(clause, "weak_departure") and not contains_token(clause, Kind.FLIGHT, "flight")
 
 
 def _is_deadline(time: Token) -> bool:

@@ -83,3 +83,9 @@ def test_extra_stop_replaces_neither_the_origin_nor_the_party():
     extracted = parse_one("1/26 John Smith 多加一個點 先到圓山大飯店接一位 車資改1400").extracted
 
     assert (extracted.stops[0].text, extracted.origin_text, extracted.pax_count) == ("圓山大飯店", None, None)
+
+
+def test_english_delay_in_a_chinese_message_changes_the_landing():
+    order = parse_one("CI835 delay 00:40 才會到")
+
+    assert (order.intent, dump_fields(order.extracted)["flightAt"]) == ("update", "2027-01-13 00:40")

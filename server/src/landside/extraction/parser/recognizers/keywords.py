@@ -20,6 +20,8 @@ SYMBOL_PATTERNS = (
     (("arrow",), compile_pattern(r"(?=[-=>→~])(?<!^)(?:[-=]{0,2}[>→]{1,3}|~)")),
     (("total",), compile_pattern(r"=(?<=\x00=|\d=)(?= ?[\d\x00])")),
     (("cash",), compile_pattern(r"现(?<!{han}现)(?!{han})")),
+    # After a value or a Chinese word, this is not the noun of "sorry for the delay".
+    (("change",), compile_pattern(r"delay\b(?:(?<=[\x00{han_range}]delay)|(?<=[\x00{han_range}] delay))")),
     (("and", "after"), compile_pattern(r"\+")),
     (("and",), compile_pattern(r"、|/(?<=[\x00{han_range}]/)(?=[\x00{han_range}])")),
     (

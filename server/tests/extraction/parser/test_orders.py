@@ -52,7 +52,9 @@ def test_charter_itinerary_is_one_order():
 
 
 def test_repeated_post_is_one_order():
-    assert len(parse_all("1/20 05:30 板橋送機 800\n1/20 05:30 板橋送機 800")) == 1
+    post = "1/20 05:30 板橋區文化路一段188號 送機 2位 800"
+
+    assert len(parse_all(f"{post}\n\n{post}")) == 1
 
 
 def test_correction_within_a_new_order_creates_it_with_the_final_value():

@@ -76,7 +76,7 @@ class Message:
         return MASK not in self.unclaimed[start:end]
 
     def mask_ranges(self, ranges: Iterable[Range]) -> None:
-        parts = []
+        parts: list[str] = []
         offset = 0
         for start, end in sorted(ranges):
             if end > offset:

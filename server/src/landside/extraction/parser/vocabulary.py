@@ -122,7 +122,7 @@ def _build_alternation(terms: Iterable[str]) -> str:
 @cache
 def _list_spellings(name: str) -> list[str]:
     """Return the strings that `_build_alternation` matches for the list `name`."""
-    spellings = []
+    spellings: list[str] = []
     for term in load_terms(name):
         first_word, *other_words = re.split("[ -]", term)
         options = ([separator + word for separator in ("", " ", "-")] for word in other_words)

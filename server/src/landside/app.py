@@ -10,6 +10,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from landside.account.routes import blueprint as account_blueprint
 from landside.auth.routes import blueprint as auth_blueprint
 from landside.config import Config
+from landside.database_pool import FairQueuePool
 from landside.errors import ERROR_SCHEMA, register_error_handlers
 from landside.extensions import db
 from landside.extraction.routes import blueprint as extraction_blueprint
@@ -75,6 +76,7 @@ def _init_database(app: APIFlask, config: Config) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = config.database_url
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "hide_parameters": True,
+        "poolclass": FairQueuePool,
         # Replaces idle connections before a firewall drops them, without the round trip of a ping.
         "pool_recycle": DATABASE_CONNECTION_LIFETIME_SECONDS,
         "pool_size": config.database_pool_size,

@@ -1,0 +1,46 @@
+import time
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
+
+import psycopg
+import pytest
+from sqlalchemy import exc
+
+from landside.database_pool import FairQueuePool
+
+THREAD_START_SECONDS = 0.3
+
+
+@pytest.fixture
+def pool(database_url):
+    connect = partial(psycopg.connect, database_url.replace("+psycopg", ""))
+    pool = FairQueuePool(connect, pool_size=1, max_overflow=0, timeout=1)
+    yield pool
+    pool.dispose()
+
+
+def test_waiting_request_is_served_before_a_new_one(pool):
+    checkout_order = []
+
+    def use_connection(name):
+        connection = pool.connect()
+        checkout_order.append(name)
+        connection.close()
+
+    first_connection = pool.connect()
+    with ThreadPoolExecutor(1) as executor:
+        executor.submit(use_connection, "waiting")
+        time.sleep(THREAD_START_SECONDS)
+        first_connection.close()
+        use_connection("new")
+
+    assert checkout_order == ["waiting", "new"]
+
+
+def test_every_waiting_request_times_out(pool):
+    connection = pool.connect()
+    with ThreadPoolExecutor(3) as executor:
+        futures = [executor.submit(pool.connect) for _ in range(3)]
+    connection.close()
+
+    assert {type(future.exception()) for future in futures} == {exc.TimeoutError}

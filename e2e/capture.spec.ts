@@ -8,6 +8,7 @@ import {
   buildOrderList,
   chooseFile,
   denyPermissions,
+  extractText,
   getOrderCards,
   SCREENSHOT_PATH,
   SPOKEN_ORDER_PATH,
@@ -16,15 +17,9 @@ import { expect, getVisibleText, test, toInstant } from './support/fixtures';
 
 const ORDER = '19/1 06:30 Taoyuan Airport T2 to Xinyi district, flight BR198, 3 pax 4 bags';
 
-async function openCapture(page: Page, tab?: 'Photo' | 'Voice'): Promise<void> {
+async function openCapture(page: Page, tab: 'Photo' | 'Voice'): Promise<void> {
   await getButton(page, 'Add a trip').click();
-  if (tab) await page.getByRole('tab', { name: tab }).click();
-}
-
-async function extractText(page: Page, text: string): Promise<void> {
-  await openCapture(page);
-  await page.getByRole('textbox', { name: 'Order message' }).fill(text);
-  await getButton(page, 'Extract').click();
+  await page.getByRole('tab', { name: tab }).click();
 }
 
 async function expectServerTrips(account: TestAccount, trips: Record<string, unknown>[]): Promise<void> {
@@ -77,9 +72,9 @@ test('a spoken order becomes a trip', async ({ page, account, openApp }) => {
   await expectTripAfterRestart(page, 'BR198');
 });
 
-test('a list of ten is reviewed on one screen and saved together', async ({ page, account, openApp }) => {
+test('a list of ten is reviewed on one screen and saved together', async ({ page, account, t, openApp }) => {
   await openApp();
-  await extractText(page, buildOrderList(10));
+  await extractText(page, t, buildOrderList(10));
   await expect(page.getByRole('heading', { name: '10 orders' })).toBeVisible();
   await expect(getOrderCards(page).first()).toContainText('Fits');
   await getButton(page, 'Save and confirm 10 trips').click();
@@ -92,19 +87,25 @@ test('a list of ten is reviewed on one screen and saved together', async ({ page
 test('a list of a hundred renders only the cards in view and saves them all', async ({
   page,
   account,
+  t,
   openApp,
 }) => {
   await openApp();
-  await extractText(page, buildOrderList(100, 4));
+  await extractText(page, t, buildOrderList(100, 4));
   await expect(getOrderCards(page).first()).toContainText('Fits');
   expect(await getOrderCards(page).count()).toBeLessThan(30);
   await getButton(page, 'Save and confirm 100 trips').click();
   await expect.poll(async () => (await account.pullTrips()).length).toBe(100);
 });
 
-test('an order that is edited during review is saved with the edit', async ({ page, account, openApp }) => {
+test('an order that is edited during review is saved with the edit', async ({
+  page,
+  account,
+  t,
+  openApp,
+}) => {
   await openApp();
-  await extractText(page, buildOrderList(2));
+  await extractText(page, t, buildOrderList(2));
   await getOrderCards(page).first().getByRole('button').click();
   await page.getByRole('textbox', { name: 'Fare', exact: true }).fill('1500');
   await getButton(page, 'Done').click();
@@ -115,27 +116,53 @@ test('an order that is edited during review is saved with the edit', async ({ pa
   await expectServerTrips(account, [{ fare: '1500.00' }]);
 });
 
-test('a change moves the trip that it names', async ({ page, account, openApp }) => {
+test('a change moves the trip that it names', async ({ page, account, t, openApp }) => {
   await addWangTrip(account);
   await openApp();
-  await extractText(page, 'Ms Wang on 20 Jan: pick-up changed to 05:30');
+  await extractText(page, t, 'Ms Wang on 20 Jan: pick-up changed to 05:30');
   await expect(getOrderCards(page)).toContainText('06:00 → 05:30');
   await getButton(page, 'Apply change').click();
   await expectServerTrips(account, [{ pickupAt: toInstant('05:30', 5), dropoffAt: toInstant('06:30', 5) }]);
 });
 
-test('a cancellation cancels the trip that it names', async ({ page, account, openApp }) => {
+for (const message of ['Ms Wang on 20 Jan: one hour later', '0912-345-678 延後一小時']) {
+  test(`“${message}” moves the trip by an hour`, async ({ page, account, t, openApp }) => {
+    await addWangTrip(account);
+    await openApp();
+    await extractText(page, t, message);
+    await expect(getOrderCards(page)).toContainText('06:00 → 07:00');
+    await getButton(page, 'Apply change').click();
+    await expectServerTrips(account, [{ pickupAt: toInstant('07:00', 5), dropoffAt: toInstant('08:00', 5) }]);
+  });
+}
+
+test('a shift that names no trip moves the one that the driver chooses', async ({
+  page,
+  account,
+  t,
+  openApp,
+}) => {
   await addWangTrip(account);
   await openApp();
-  await extractText(page, '1/20 0912-345-678 這趟取消');
+  await extractText(page, t, '延後一小時');
+  await getButton(page, 'Choose the trip').click();
+  await page.getByRole('radio', { name: /Ms Wang/ }).click();
+  await getButton(page, 'Apply change').click();
+  await expectServerTrips(account, [{ pickupAt: toInstant('07:00', 5) }]);
+});
+
+test('a cancellation cancels the trip that it names', async ({ page, account, t, openApp }) => {
+  await addWangTrip(account);
+  await openApp();
+  await extractText(page, t, '1/20 0912-345-678 這趟取消');
   await getButton(page, 'Cancel this trip').click();
   await expectServerTrips(account, [{ status: 'cancelled' }]);
 });
 
-test('an order that is already saved is marked as a duplicate', async ({ page, account, openApp }) => {
+test('an order that is already saved is marked as a duplicate', async ({ page, account, t, openApp }) => {
   await account.addTrip({ pickupAt: toInstant('06:30', 4), flightNo: 'BR198' });
   await openApp();
-  await extractText(page, ORDER);
+  await extractText(page, t, ORDER);
   await expect(getOrderCards(page)).toContainText('Duplicate of your 06:30 trip');
   await expect(getOrderCards(page).getByRole('checkbox')).not.toBeChecked();
 });
@@ -188,10 +215,10 @@ test('a photo draft survives a restart and is then read by itself', async ({ pag
   await expectServerTrips(account, [{ status: 'pending', flightNo: 'BR198' }]);
 });
 
-test('a late result does not overwrite what the driver is typing', async ({ page, account, openApp }) => {
+test('a late result does not overwrite what the driver is typing', async ({ page, account, t, openApp }) => {
   await openApp();
   await page.context().setOffline(true);
-  await extractText(page, ORDER);
+  await extractText(page, t, ORDER);
   await page.getByRole('dialog').getByRole('button', { name: 'Enter manually' }).click();
   await page.getByRole('textbox', { name: 'Flight number' }).fill('CI5');
   await page.context().setOffline(false);

@@ -1,5 +1,5 @@
-import { openCalendar } from '../support/calendar';
-import { toInstant } from '../support/fixtures';
+import { LONG_ADDRESS, openCalendar } from '../support/calendar';
+import { TODAY, toInstant } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';
 
 test('Calendar and Day', async ({ page, t, account, addDemoData, openApp, captureScreen }) => {
@@ -34,6 +34,25 @@ test('Calendar and Day', async ({ page, t, account, addDemoData, openApp, captur
 
   await page.getByRole('radio', { name: t('trip:status.pending') }).click();
   await captureScreen('calendar-filtered');
+});
+
+test('Calendar and Day with long text, offline', async ({ page, t, account, openApp, captureScreen }) => {
+  const places = { originText: LONG_ADDRESS, destText: '桃園機場第二航廈', fare: '12800' };
+  await account.addTrip({ ...places, pickupAt: toInstant('08:10'), estDurationMin: 45, flightNo: 'JX821' });
+  await account.addTrip({
+    ...places,
+    pickupAt: toInstant('09:10'),
+    estDurationMin: 70,
+    destText: LONG_ADDRESS,
+  });
+  await account.addTrip({ ...places, status: 'pending', pickupDate: TODAY });
+  await page.route('**/route', (route) => route.abort());
+  await openApp();
+  await page.context().setOffline(true);
+  await openCalendar(page, t);
+  await captureScreen('calendar-long-offline');
+  await page.getByRole('button', { name: t('calendar:dayView') }).click();
+  await captureScreen('day-long-offline');
 });
 
 test('Calendar without trips', async ({ page, t, openApp, captureScreen }) => {

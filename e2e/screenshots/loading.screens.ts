@@ -32,6 +32,9 @@ test('Screens while the history loads', async ({ page, t, openApp, captureScreen
   await openCalendar(page, t);
   for (let step = 0; step < 3; step++) await getButton(page, t('calendar:previousMonth')).click();
   await captureSkeleton('calendar-loading');
+  await getButton(page, t('calendar:dayView')).click();
+  await captureSkeleton('day-loading');
+  await getButton(page, t('back')).click();
 
   await page.getByRole('tab', { name: t('tabs:Earnings') }).click();
   await captureSkeleton('earnings-loading');

@@ -1,7 +1,6 @@
+import { LONG_ADDRESS } from '../support/calendar';
 import { expect, getTripCards, getVisibleText, toInstant } from '../support/fixtures';
 import { test } from '../support/screenshot-fixtures';
-
-const LONG_ADDRESS = '新北市板橋區縣民大道二段 7 號 板橋車站南二門臨時停車區（靠近新府路口）';
 
 test('Today with trips', async ({ page, addDemoData, openApp, captureScreen }) => {
   await addDemoData();
@@ -46,4 +45,22 @@ test('Today with long text, a trip in progress and an overdue one', async ({
   await openApp();
   await expect(getTripCards(page).first()).toBeVisible();
   await captureScreen('today-in-progress');
+});
+
+test('Today with a short night ahead', async ({ page, t, account, openApp, captureScreen }) => {
+  await account.addTrip({
+    pickupAt: toInstant('22:30'),
+    estDurationMin: 60,
+    flightNo: 'BR195',
+    fare: '1100',
+  });
+  await account.addTrip({
+    pickupAt: toInstant('04:50', 1),
+    estDurationMin: 55,
+    flightNo: 'IT200',
+    fare: '900',
+  });
+  await openApp();
+  await getVisibleText(page, t('common:tomorrow')).evaluate((title) => title.scrollIntoView());
+  await captureScreen('today-short-night');
 });

@@ -2,6 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { Translate } from './fixtures';
 
+export const LONG_ADDRESS = '新北市板橋區縣民大道二段 7 號 板橋車站南二門臨時停車區（靠近新府路口）';
+
 export async function openCalendar(page: Page, t: Translate): Promise<void> {
   await page.getByRole('tab', { name: t('tabs:Calendar') }).click();
 }

@@ -1,12 +1,21 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getButton } from './button';
 import { getDay } from './environment';
+import type { Translate } from './fixtures';
 
 export const SCREENSHOT_PATH = 'e2e/fixtures/order-screenshot.png';
 export const SPOKEN_ORDER_PATH = 'e2e/fixtures/spoken-order.m4a';
 
 export function getOrderCards(page: Page): Locator {
   return page.getByTestId('order-card').filter({ visible: true });
+}
+
+/** Opens Capture from Today and extracts `text`. */
+export async function extractText(page: Page, t: Translate, text: string): Promise<void> {
+  await getButton(page, t('today:addTrip')).click();
+  await page.getByRole('textbox', { name: t('capture:text.label') }).fill(text);
+  await getButton(page, t('capture:extract')).click();
 }
 
 export async function chooseFile(

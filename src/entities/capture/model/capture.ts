@@ -50,6 +50,8 @@ export interface Order extends ParsedOrder {
   /** The `TripInput` values that the driver changed during review; null clears a value. */
   edits: Record<string, unknown>;
   outcome: OrderOutcome;
+  /** The former `fields` of a change that the driver turned into a new order. */
+  changeFields?: OrderFields;
 }
 
 export type CaptureSource = Pick<OrderFields, 'sourceName' | 'sourceType'> & { sourceId?: string };

@@ -49,6 +49,7 @@ function fromWireOrder(order: ExtractedOrder): ParsedOrder {
     intent: order.intent,
     fields: fromWireFields(order.extracted),
     matchFields: fromWireFields(order.matchFields),
+    ...(order.timeShift && { timeShift: order.timeShift }),
     confidence: order.confidence,
     hints: fromWireHints(order.hints),
     spans: order.spans,

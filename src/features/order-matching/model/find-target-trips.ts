@@ -1,7 +1,7 @@
 import type { ParsedOrder } from '@/entities/capture';
 import type { Passengers } from '@/entities/passenger';
 import { isTimed, isTripOver, type Trip, type TripIndex, type TripStatus } from '@/entities/trip';
-import { DAY_MS } from '@/shared/lib/time';
+import { DAY_MS, type DayKey } from '@/shared/lib/time';
 
 import { compareIdentity, compareValues, getOrderDay, listTripsOnDay, type MatchContext } from './identity';
 
@@ -17,7 +17,8 @@ interface TargetTrips {
   match: Trip | undefined;
 }
 
-function listSearchedTrips(index: TripIndex, capturedAt: number): Trip[] {
+function listSearchedTrips(index: TripIndex, day: DayKey | null, capturedAt: number): Trip[] {
+  if (day) return listTripsOnDay(index, day);
   return [...index.listBetween(capturedAt - DAY_MS, capturedAt + SEARCH_PERIOD_MS), ...index.listUntimed()];
 }
 
@@ -38,8 +39,7 @@ export function findTargetTrips(
   statuses = OPEN_STATUSES,
 ): TargetTrips {
   const day = getOrderDay(matchFields);
-  const trips = day ? listTripsOnDay(index, day) : listSearchedTrips(index, capturedAt);
-  const ranking = trips
+  const ranking = listSearchedTrips(index, day, capturedAt)
     .filter(({ status }) => statuses.includes(status))
     .flatMap((trip) => {
       const agreementCount = countAgreements(matchFields, trip, passengers);
@@ -54,17 +54,13 @@ export function findTargetTrips(
   return { candidates: ranking.map(({ trip }) => trip), match: isCertain ? best.trip : undefined };
 }
 
-/** The coming trips that an undated message such as "make it 6:15" does not rule out, the nearest first. */
-export function listPossibleTrips(
-  matchFields: MatchFields,
-  capturedAt: number,
-  { index, passengers }: MatchContext,
-): Trip[] {
-  if (getOrderDay(matchFields) !== null) return [];
-  return listSearchedTrips(index, capturedAt).filter(
-    (trip) =>
-      OPEN_STATUSES.includes(trip.status) &&
-      !(isTimed(trip) && isTripOver(trip, capturedAt)) &&
-      countAgreements(matchFields, trip, passengers) !== null,
-  );
+/**
+ * The open trips to choose from when none matches: those of the message's day, or else the coming ones.
+ * The message may name no trip ("make it 6:15"), or its name or flight may have been misread.
+ */
+export function listPossibleTrips(matchFields: MatchFields, capturedAt: number, index: TripIndex): Trip[] {
+  const day = getOrderDay(matchFields);
+  return listSearchedTrips(index, day, capturedAt)
+    .filter(({ status }) => OPEN_STATUSES.includes(status))
+    .filter((trip) => day !== null || !isTimed(trip) || !isTripOver(trip, capturedAt));
 }

@@ -21,7 +21,7 @@ export function RecorderCard({ recording }: { recording: Recording }) {
       <Pressable
         aria-label={t(isRecording ? 'voice.stop' : 'voice.start')}
         onPress={isRecording ? recording.stop : recording.start}
-        className="-mt-2 h-20 w-20 items-center justify-center rounded-full border-4 border-border"
+        className="-mt-1 h-20 w-20 items-center justify-center rounded-full border-4 border-border"
       >
         <View className={clsx('bg-danger', isRecording ? 'h-8 w-8 rounded-lg' : 'h-16 w-16 rounded-full')} />
       </Pressable>

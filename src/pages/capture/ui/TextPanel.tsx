@@ -6,7 +6,7 @@ import { Banner, Button, Card, showErrorToast, showToast, TextInput } from '@/sh
 
 import { usePanelHeight } from '../model/usePanelHeight';
 
-const INPUT_STYLE = { flex: 0, flexBasis: 'auto', paddingHorizontal: 16, paddingTop: 16 } as const;
+const INPUT_STYLE = { flex: 0, flexBasis: 'auto', paddingHorizontal: 16, paddingTop: 0 } as const;
 
 interface TextPanelProps {
   text: string;
@@ -46,7 +46,7 @@ export function TextPanel({ text, isDictating, onChange, onImagePasted }: TextPa
       {isDictating && (
         <Banner tone="accent" icon="mic" title={t('text.dictateTitle')} message={t('text.dictateMessage')} />
       )}
-      <Card isFlush>
+      <Card isFlush className="pt-4">
         <TextInput
           multiline
           autoFocus={isDictating}

@@ -92,7 +92,7 @@ export function TimelineTrip(props: TimelineTripProps) {
           </Text>
           {/* On one line the origin is shortened first, so that it cannot hide the destination. */}
           {(hasTwoTitleLines || block.columnCount === 1) && (
-            <Text {...titleProps} className={hasTwoTitleLines ? 'max-w-full' : 'max-w-[45%]'}>
+            <Text {...titleProps} className={hasTwoTitleLines ? 'max-w-full' : 'max-w-[50%]'}>
               {arrival}
             </Text>
           )}

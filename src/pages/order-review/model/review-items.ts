@@ -30,7 +30,7 @@ export type MatchedItem = IndexedOrder & {
   choices: Trip[];
 };
 
-/** `matchCount` is 0 when `choices` are only the trips that the message does not rule out. */
+/** `matchCount` is 0 when no trip in `choices` matches the message. */
 export type UnmatchedItem = IndexedOrder & { kind: 'unmatched'; choices: Trip[]; matchCount: number };
 
 export type ReviewItem = NewItem | MatchedItem | UnmatchedItem;
@@ -63,7 +63,9 @@ export function createReviewItem(
     ? findTargetTrips(order.matchFields, capture.capturedAt, context, ['cancelled']).match
     : match;
   const choices =
-    candidates.length > 0 ? candidates : listPossibleTrips(order.matchFields, capture.capturedAt, context);
+    candidates.length > 0
+      ? candidates
+      : listPossibleTrips(order.matchFields, capture.capturedAt, context.index);
   const trip = chosenTripId ? choices.find(({ id }) => id === chosenTripId) : defaultTrip;
   if (!trip) return { ...indexedOrder, kind: 'unmatched', choices, matchCount: candidates.length };
 
@@ -102,5 +104,14 @@ export function convertToNewOrder({ matchFields, fields }: Order): Partial<Order
   const { pickupAt, pickupDate, ...identity } = matchFields;
   const hasNewTime = fields.pickupAt !== undefined || fields.pickupDate !== undefined;
   const oldTime = pickupAt === undefined ? { pickupDate } : { pickupAt };
-  return { intent: 'create', fields: { ...identity, ...(!hasNewTime && oldTime), ...fields } };
+  return {
+    intent: 'create',
+    fields: { ...identity, ...(!hasNewTime && oldTime), ...fields },
+    changeFields: fields,
+  };
+}
+
+/** Undoes `convertToNewOrder`. */
+export function convertToChange({ changeFields }: Order): Partial<Order> {
+  return { intent: 'update', fields: changeFields, changeFields: undefined, edits: {} };
 }

@@ -5,7 +5,7 @@ import { listMissingRequiredFields, MissingInfoBadge, useRouteFormatter, type Tr
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
 import { joinParts } from '@/shared/lib/text';
-import { Badge, Text } from '@/shared/ui';
+import { Badge, Button, Text } from '@/shared/ui';
 
 import type { NewItem } from '../model/review-items';
 import { usePickupFormatter } from '../model/usePickupFormatter';
@@ -19,9 +19,17 @@ interface NewOrderCardProps {
   selectedTrips: readonly Trip[];
   selection: Selection;
   onPress: () => void;
+  onConvertToChange: () => unknown;
 }
 
-export function NewOrderCard({ item, trip, selectedTrips, selection, onPress }: NewOrderCardProps) {
+export function NewOrderCard({
+  item,
+  trip,
+  selectedTrips,
+  selection,
+  onPress,
+  onConvertToChange,
+}: NewOrderCardProps) {
   const { t } = useTranslation(['orderReview', 'trip']);
   const { formatTime } = useFormatters();
   const formatPickup = usePickupFormatter();
@@ -38,7 +46,21 @@ export function NewOrderCard({ item, trip, selectedTrips, selection, onPress }: 
   ]);
 
   return (
-    <ReviewCardFrame label={`${pickupText}, ${formatRoute(trip)}`} selection={selection} onPress={onPress}>
+    <ReviewCardFrame
+      label={`${pickupText}, ${formatRoute(trip)}`}
+      selection={selection}
+      onPress={onPress}
+      actions={
+        order.changeFields && (
+          <Button
+            variant="text"
+            label={t('convertToChange')}
+            onPress={onConvertToChange}
+            className="-mt-3 self-start"
+          />
+        )
+      }
+    >
       <View className="flex-row gap-3">
         <Text weight="bold" className="flex-1">
           {pickupText}

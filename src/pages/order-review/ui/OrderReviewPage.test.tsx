@@ -48,6 +48,11 @@ describe('verdicts', () => {
     expect(await screen.findByText('Overlaps your 08:00 trip by 25 min')).toBeOnTheScreen();
   });
 
+  it('gives the order’s own length as its overlap with a longer trip', async () => {
+    await renderReview([buildNewOrder('10:00')], [{ ...WANG_TRIP, dropoffAt: toInstant('20:00') }]);
+    expect(await screen.findByText('Overlaps your 08:00 trip by 30 min')).toBeOnTheScreen();
+  });
+
   it('checks an order against the other orders only while they are ticked', async () => {
     await renderReview([buildNewOrder('10:00'), buildNewOrder('10:20')]);
     await screen.findByText('Overlaps the 10:20 order by 10 min');
@@ -227,6 +232,15 @@ describe('changes and cancellations', () => {
   it('marks the cancellation of a trip that is already cancelled', async () => {
     await renderReview([cancellation], [{ ...WANG_TRIP, status: 'cancelled' }]);
     expect(screen.getByText('Already cancelled')).toBeOnTheScreen();
+  });
+
+  it('turns an order that was added as new back into a change', async () => {
+    await renderReview([change]);
+    await press('Add as a new trip');
+    await screen.findByDisplayValue('Ms Wang');
+    await press('Done');
+    await press('Change a saved trip instead');
+    expect(await screen.findByText('Change to Ms Wang’s trip')).toBeOnTheScreen();
   });
 
   it('does not offer to add a cancellation as a new trip', async () => {

@@ -7,7 +7,7 @@ import { useAppNavigation } from '@/shared/navigation';
 import { useLocalStore } from '@/shared/storage';
 import { showErrorToast } from '@/shared/ui';
 
-import { convertToNewOrder, type MatchedItem } from '../model/review-items';
+import { convertToChange, convertToNewOrder, type MatchedItem } from '../model/review-items';
 import type { ReviewRow } from '../model/useOrderReview';
 import { MatchedOrderCard } from './MatchedOrderCard';
 import { NewOrderCard } from './NewOrderCard';
@@ -40,11 +40,11 @@ export function ReviewCard({
 
   const openEditor = () =>
     navigation.navigate('TripEditor', { mode: 'order', captureId, orderIndex, isReview: true });
+  const reportSaveError = () => showErrorToast(t('saveFailed'));
   const addAsNew = () =>
-    updateOrder(store, captureId, orderIndex, convertToNewOrder).then(openEditor, () =>
-      showErrorToast(t('saveFailed')),
-    );
-
+    updateOrder(store, captureId, orderIndex, convertToNewOrder).then(openEditor, reportSaveError);
+  const restoreChange = () =>
+    updateOrder(store, captureId, orderIndex, convertToChange).catch(reportSaveError);
   const onAddAsNew = item.order.intent === 'cancel' ? undefined : addAsNew;
 
   if (item.kind === 'new') {
@@ -56,6 +56,7 @@ export function ReviewCard({
           selectedTrips={selectedTrips}
           selection={selection}
           onPress={openEditor}
+          onConvertToChange={restoreChange}
         />
       )
     );

@@ -22,10 +22,11 @@ export function UnmatchedOrderCard({ item, onChooseTrip, onAddAsNew }: Unmatched
   const { matchFields, fields } = order;
   const title = formatCardTitle(item, matchFields.passengerName);
   const summary = joinParts([formatPickup(matchFields), matchFields.flightNo]);
-  const hasChoices = choices.length > 0;
-  const action = hasChoices
-    ? { label: t('chooseTrip'), onPress: onChooseTrip }
-    : onAddAsNew && { label: t('addAsNew'), onPress: onAddAsNew };
+  const isTripNamed = Object.keys(matchFields).length > 0;
+  const action =
+    choices.length > 0
+      ? { label: t('chooseTrip'), onPress: onChooseTrip }
+      : onAddAsNew && { label: t('addAsNew'), onPress: onAddAsNew };
 
   return (
     <ReviewCardFrame
@@ -47,7 +48,7 @@ export function UnmatchedOrderCard({ item, onChooseTrip, onAddAsNew }: Unmatched
           label={
             matchCount > 0
               ? t('candidateCount', { count: matchCount })
-              : t(hasChoices ? 'unknownTrip' : 'noMatch')
+              : t(isTripNamed ? 'noMatch' : 'unknownTrip')
           }
         />
       </BadgeRow>

@@ -1,4 +1,4 @@
-import { CONFLICT_STYLES, getSpareMin, useTrip, type Trip } from '@/entities/trip';
+import { CONFLICT_STYLES, getOverlapMin, getSpareMin, useTrip, type Trip } from '@/entities/trip';
 import { listConnectionLegs, listTripLegs, useRoutePrefetch, useTripConnections } from '@/features/schedule';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { useNow } from '@/shared/lib/time';
@@ -42,7 +42,7 @@ export function VerdictBadge({ trip, selectedTrips, isChange }: VerdictBadgeProp
       const other = t(isOtherTripSaved ? 'verdict.savedTrip' : 'verdict.otherOrder', {
         time: formatTime(otherTrip.pickupAt),
       });
-      const duration = formatDuration(kind === 'overlap' ? connection.gapMin : getSpareMin(connection));
+      const duration = formatDuration(kind === 'overlap' ? getOverlapMin(connection) : getSpareMin(connection));
       const label =
         kind !== 'overlap' && connection.basis === 'buffer'
           ? `${t(`trip:conflict.${kind}`)} · ${t('trip:connection.buffer')}`

@@ -48,7 +48,7 @@ function TripSummary({ trip, dayTrips }: Omit<FeaturedTripProps, 'onComplete'>) 
         <Text variant="label" color="hero-muted">
           {joinParts([
             isInProgress ? t('trip:status.in_progress') : t('nextPickup'),
-            position > 0 && t('position', { position, total: dayTrips.length }),
+            position > 0 && dayTrips.length > 1 && t('position', { position, total: dayTrips.length }),
             trip.status === 'pending' && t('trip:status.pending'),
           ])}
         </Text>

@@ -2,8 +2,11 @@ import { View } from 'react-native';
 
 import { RouteText, type StatusAction, type TimedTrip } from '@/entities/trip';
 import { useFormatters, useTranslation } from '@/shared/i18n';
+import { useDebouncedValue } from '@/shared/lib/time';
 import { useAppNavigation } from '@/shared/navigation';
 import { Badge, Button, Card, IconText, Pressable, Text } from '@/shared/ui';
+
+const DOUBLE_TAP_MS = 500;
 
 interface OverdueCardProps {
   trips: readonly TimedTrip[];
@@ -16,6 +19,9 @@ export function OverdueCard({ trips, onAction }: OverdueCardProps) {
   const { formatDayTime } = useFormatters();
   const navigation = useAppNavigation();
   const [trip, ...otherTrips] = trips;
+  // The second tap of a double tap would otherwise answer the question that has replaced the first one.
+  const questionKey = `${trip?.id}:${trip?.status}`;
+  const isQuestionNew = useDebouncedValue(questionKey, DOUBLE_TAP_MS) !== questionKey;
   if (!trip) return null;
   const isPending = trip.status === 'pending';
 
@@ -32,7 +38,7 @@ export function OverdueCard({ trips, onAction }: OverdueCardProps) {
         <Text weight="semibold">{formatDayTime(trip.pickupAt)}</Text>
         <RouteText trip={trip} />
       </Pressable>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-2" style={{ pointerEvents: isQuestionNew ? 'none' : 'auto' }}>
         <Button
           variant="secondary"
           size="small"

@@ -57,6 +57,15 @@ it('offers to complete a pending trip that should have ended once it is confirme
   expect(await screen.findByRole('button', { name: 'Yes, complete it' })).toBeOnTheScreen();
 });
 
+it('ignores the second tap of a double tap on an overdue trip', async () => {
+  const trip = buildTrip({ status: 'pending', pickupAt: toInstant('20:00', '2027-01-14') });
+  await renderScreen('Today', { trips: [trip] });
+  jest.useFakeTimers({ now: toInstant('07:18') });
+  await pressButton('Yes, confirm it');
+  await pressButton('Yes, complete it');
+  expect(screen.queryByLabelText(/Distance/)).toBeNull();
+});
+
 it('badges both trips of an overlapping pair', async () => {
   await renderScreen('Today', { trips: [buildTrip(), buildTrip({ pickupAt: toInstant('08:30') })] });
   expect(screen.getAllByText('Overlap')).toHaveLength(2);

@@ -87,6 +87,7 @@ export const orderReview = defineNamespace({
     chooseTrip: 'Choose the trip',
     otherTrip: 'Not this trip?',
     whichTrip: 'Which trip is this about?',
+    convertToChange: 'Change a saved trip instead',
     addAsNew: 'Add as a new trip',
     conflicts: {
       title_one: '{{count}} trip has a conflict',
@@ -188,6 +189,7 @@ export const orderReview = defineNamespace({
     chooseTrip: '選擇行程',
     otherTrip: '不是這一趟？',
     whichTrip: '這則訊息是指哪一趟？',
+    convertToChange: '改為異動現有行程',
     addAsNew: '存成新行程',
     conflicts: {
       title: '{{count}} 趟行程有衝突',

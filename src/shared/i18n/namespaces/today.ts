@@ -42,7 +42,7 @@ export const today = defineNamespace({
     leaveByTitle: '{{time}} 前出發',
     dropoff: '預計抵達',
     toDestination: '往 {{place}}',
-    fromOrigin: '從 {{place}}',
+    fromOrigin: '從 {{place}} 出發',
     lands: '{{flight}} {{time}} 抵達',
     departs: '{{flight}} {{time}} 起飛',
     navigate: '開始導航',

@@ -70,6 +70,7 @@ export function TimelineTrip(props: TimelineTripProps) {
   const tone = conflict ? CONFLICT_STYLES[conflict].tone : restingTone;
   const durationMs = block.end - block.start;
   const hasTwoTitleLines = durationMs >= HOUR_MS;
+  const isTitleLineShared = !hasTwoTitleLines && block.columnCount === 1;
   const titleProps = {
     variant: 'label',
     color: tone === 'neutral' ? 'secondary' : TONE_COLORS[tone],
@@ -87,12 +88,12 @@ export function TimelineTrip(props: TimelineTripProps) {
     >
       <View className="flex-row gap-1">
         <View className={clsx('flex-1 flex-row gap-x-1', hasTwoTitleLines && 'flex-wrap')}>
-          <Text {...titleProps} className="shrink">
+          {/* A shared line leaves a third to the destination, so that a long origin cannot hide it. */}
+          <Text {...titleProps} className={isTitleLineShared ? 'max-w-[68%] shrink-0' : 'max-w-full'}>
             {departure}
           </Text>
-          {/* On one line the origin is shortened first, so that it cannot hide the destination. */}
-          {(hasTwoTitleLines || block.columnCount === 1) && (
-            <Text {...titleProps} className={hasTwoTitleLines ? 'max-w-full' : 'max-w-[50%]'}>
+          {(hasTwoTitleLines || isTitleLineShared) && (
+            <Text {...titleProps} className="max-w-full shrink">
               {arrival}
             </Text>
           )}

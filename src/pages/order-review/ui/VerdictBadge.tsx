@@ -42,7 +42,9 @@ export function VerdictBadge({ trip, selectedTrips, isChange }: VerdictBadgeProp
       const other = t(isOtherTripSaved ? 'verdict.savedTrip' : 'verdict.otherOrder', {
         time: formatTime(otherTrip.pickupAt),
       });
-      const duration = formatDuration(kind === 'overlap' ? getOverlapMin(connection) : getSpareMin(connection));
+      const duration = formatDuration(
+        kind === 'overlap' ? getOverlapMin(connection) : getSpareMin(connection),
+      );
       const label =
         kind !== 'overlap' && connection.basis === 'buffer'
           ? `${t(`trip:conflict.${kind}`)} · ${t('trip:connection.buffer')}`

@@ -160,6 +160,7 @@ test('Order review and Drafts', async ({ page, t, locale, account, openApp, capt
   await page.getByRole('tab', { name: t('capture:tabs.image') }).click();
   await chooseFile(getButton(page, t('capture:photo.gallery')), SCREENSHOT_PATH);
   await getButton(page, t('capture:extract')).click();
+  await expect(getButton(page, t('capture:saveAsDraft'))).toBeInViewport();
   await captureScreen('capture-offline');
   await getButton(page, t('capture:saveAsDraft')).click();
   await getButton(page, new RegExp(t('today:draftCount', { count: 7 }))).click();

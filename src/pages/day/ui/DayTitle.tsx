@@ -10,6 +10,7 @@ export function DayTitle({ day, onChange }: { day: DayKey; onChange: (day: DayKe
   const { t } = useTranslation('calendar');
   const { formatDay, formatShortDay } = useFormatters();
   const { dateTimePicker } = useDeviceServices();
+  const hasYear = !isThisYear(getDayStart(day));
 
   async function pickDay(): Promise<void> {
     const result = await dateTimePicker.pick({
@@ -26,8 +27,8 @@ export function DayTitle({ day, onChange }: { day: DayKey; onChange: (day: DayKe
       onPress={pickDay}
       className="min-h-11 flex-row items-center gap-1"
     >
-      <Text variant="subheading" className="shrink">
-        {isThisYear(getDayStart(day)) ? formatDay(day) : formatShortDay(day)}
+      <Text variant={hasYear ? 'callout' : 'subheading'} weight="bold" className="shrink">
+        {hasYear ? formatShortDay(day) : formatDay(day)}
       </Text>
       <Icon name="chevron-down" size={14} color="muted" />
     </Pressable>

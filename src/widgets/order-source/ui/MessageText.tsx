@@ -5,14 +5,16 @@ import { Button, HighlightedText } from '@/shared/ui';
 
 import type { MarkedMessage } from '../model/marked-message';
 
-const PREVIEW_LINE_COUNT = 6;
-const PREVIEW_LENGTH = 200;
+/** Text past either limit is longer than the preview on any phone, so the button always reveals more. */
+const MAX_SHORT_LENGTH = 230;
+const MAX_SHORT_LINE_COUNT = 6;
+const PREVIEW_LINE_COUNT = 4;
 
 /** A long message starts as a preview, so that it does not push the form off the screen. */
 export function MessageText({ text, ranges }: MarkedMessage) {
   const { t } = useTranslation('orderSource');
   const [isExpanded, setIsExpanded] = useState(false);
-  const isLong = text.length > PREVIEW_LENGTH || text.split('\n').length > PREVIEW_LINE_COUNT;
+  const isLong = text.length > MAX_SHORT_LENGTH || text.split('\n').length > MAX_SHORT_LINE_COUNT;
   return (
     <>
       <HighlightedText

@@ -157,3 +157,7 @@ def test_round_trip_total_is_divided_between_the_legs():
     text = "去程 1/20 05:00 土城送機\n回程 1/25 BR183 20:40抵達\n來回共2400"
 
     assert list_values(text, "fare") == ["1200.00", "1200.00"]
+
+
+def test_line_that_a_chat_log_sends_twice_is_one_order():
+    assert len(parse_all("08:55 大頭 1/20 0900 桃機接士林 950\n08:58 大頭 1/20 0900 桃機接士林 950")) == 1

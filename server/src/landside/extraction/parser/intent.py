@@ -47,32 +47,36 @@ def classify_orders(message: Message, orders: list[Order], readings: list[Readin
     ]
     _doubt_neighbors_of_fragments(orders, results)
     classified = [order for order in results if order]
-    return _drop_replaced_orders(classified)
+    return _drop_replaced_orders(message, classified)
 
 
-def _drop_replaced_orders(orders: list[ClassifiedOrder]) -> list[ClassifiedOrder]:
+def _drop_replaced_orders(message: Message, orders: list[ClassifiedOrder]) -> list[ClassifiedOrder]:
     kept_orders = []
     for index, order in enumerate(orders):
         replacements = [later for later in orders[index + 1 :] if _replaces_order(later, order)]
-        if all(_may_be_second_car(later, order) for later in replacements):
+        if all(_may_be_second_car(message, later, order) for later in replacements):
             kept_orders.append(order)
             for later in replacements:
                 later.readings = doubt_trip(later.readings)
     return kept_orders
 
 
-def _may_be_second_car(later: ClassifiedOrder, order: ClassifiedOrder) -> bool:
+def _may_be_second_car(message: Message, later: ClassifiedOrder, order: ClassifiedOrder) -> bool:
     """A line that is written twice and names no passenger is as likely two cars as a repost."""
     if (later.intent, order.intent) != ("create", "create") or order.readings.keys() & PASSENGER_FIELDS:
         return False
-    words = _list_pickup_line_words(order)
-    return len(words) > 1 and words == _list_pickup_line_words(later)
+    line = _get_pickup_line(message, order)
+    return line is not None and line == _get_pickup_line(message, later)
 
 
-def _list_pickup_line_words(order: ClassifiedOrder) -> list[str]:
+def _get_pickup_line(message: Message, order: ClassifiedOrder) -> str | None:
+    """Return the line without its list number. It keeps a chat log's send time, which marks a repost."""
     time = order.readings["pickup_at"].token if "pickup_at" in order.readings else None
     line = [token for token in order.tokens if time and token.line_index == time.line_index]
-    return [] if time and time.label else [token.text for token in line if not token.is_a("list_marker")]
+    if len(line) < 2 or any(token.label for token in line if token is time):
+        return None
+    start = line[0].end if line[0].is_a("list_marker") else message.text.rfind("\n", 0, line[0].start) + 1
+    return message.text[start : line[-1].end]
 
 
 def _doubt_neighbors_of_fragments(orders: list[Order], results: list[ClassifiedOrder | None]) -> None:

@@ -2,6 +2,7 @@
 
 import re
 import tomllib
+from collections import defaultdict
 from collections.abc import Iterable
 from functools import cache
 from importlib.resources import files
@@ -109,14 +110,13 @@ def is_keyword(text: str) -> bool:
 
 def _build_alternation(terms: Iterable[str]) -> str:
     """Match the longest of `terms`; a Latin term matches whole words, with a space, a hyphen or neither."""
-    ordered_terms = sorted(terms, key=lambda term: (-len(term), term))
-    options = [
-        "[ -]?".join(map(re.escape, re.split("[ -]", term))) + ("(?![a-z])" if "a" <= term[-1] <= "z" else "")
-        for term in ordered_terms
-    ]
-    # Testing the first character rejects most offsets without trying each option.
-    first_characters = re.escape("".join(sorted({term[0] for term in ordered_terms})))
-    return f"(?:(?=[{first_characters}])(?!(?<=[a-z])[a-z])(?:{'|'.join(options)}))"
+    rests_by_initial = defaultdict(list)
+    for term in sorted(terms, key=lambda term: (-len(term), term)):
+        rest = "[ -]?".join(map(re.escape, re.split("[ -]", term[1:])))
+        rests_by_initial[re.escape(term[0])].append(rest + "(?![a-z])" * ("a" <= term[-1] <= "z"))
+    # Testing the initial first rejects most offsets, and then most terms, without trying each.
+    branches = "|".join(f"{initial}(?:{'|'.join(rests)})" for initial, rests in rests_by_initial.items())
+    return f"(?:(?=[{''.join(rests_by_initial)}])(?!(?<=[a-z])[a-z])(?:{branches}))"
 
 
 @cache

@@ -52,7 +52,7 @@ def test_charter_itinerary_is_one_order():
 
 
 def test_repeated_post_is_one_order():
-    post = "1/20 05:30 板橋區文化路一段188號 送機 2位 800"
+    post = "1/20 05:30 送機\n板橋區文化路一段188號\n2位 800"
 
     assert len(parse_all(f"{post}\n\n{post}")) == 1
 

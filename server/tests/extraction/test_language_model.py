@@ -214,6 +214,12 @@ def test_a_cancellation_is_matched_only_by_stated_values(extract):
     assert (body["intent"], body["matchFields"]) == ("cancel", {"flightNo": "BR198"})
 
 
+def test_an_update_keeps_the_time_shift_that_the_parser_read(extract):
+    body = extract({"intent": "update", "flight_no": "BR198"}, text="BR198 delayed 40 minutes")
+
+    assert body["timeShift"] == {"field": "flightAt", "minutes": 40}
+
+
 def test_flags_a_supported_value_from_speech(extract):
     body = extract({"fare": 1200}, audio=encode_audio(generate_tone(1)))
 

@@ -12,7 +12,7 @@ from landside.extraction.language_model.schema import ModelOrder
 from landside.extraction.language_model.values import ValueChecker
 from landside.extraction.parser import ParseContext
 from landside.extraction.parser.geocoding import add_coordinates
-from landside.extraction.schemas import ExtractedFields, ExtractedOrder, Hint, MatchFields
+from landside.extraction.schemas import ExtractedFields, ExtractedOrder, Hint, MatchFields, TimeShift
 from landside.schemas import format_instant
 
 _SUPPORTED_CONFIDENCE = 0.9
@@ -34,13 +34,14 @@ def convert_orders(
     is_comparable = len(model_orders) == len(parsed_orders)
     orders = []
     for index, model_order in enumerate(model_orders):
-        values = checker.check_values(model_order)
+        values, time_shift = checker.check_values(model_order), None
         if is_comparable:
-            values = {
-                name: _compare_value(name, value, parsed_orders[index]) for name, value in values.items()
-            }
+            parsed = parsed_orders[index]
+            values = {name: _compare_value(name, value, parsed) for name, value in values.items()}
+            # The model only quotes, so "one hour later" is read by the parser alone.
+            time_shift = parsed.time_shift if model_order.intent == "update" else None
         if values:
-            orders.append(_build_order(model_order, values, checker))
+            orders.append(_build_order(model_order, values, time_shift, checker))
     return orders
 
 
@@ -59,7 +60,9 @@ def _compare_value(name: str, checked: CheckedValue, parsed: ExtractedOrder) -> 
     return checked
 
 
-def _build_order(order: ModelOrder, values: dict[str, CheckedValue], checker: ValueChecker) -> ExtractedOrder:
+def _build_order(
+    order: ModelOrder, values: dict[str, CheckedValue], time_shift: TimeShift | None, checker: ValueChecker
+) -> ExtractedOrder:
     spans = {to_camel(name): checked.span for name, checked in values.items() if checked.span}
     match_fields = _build_match_fields(order, values, checker)
     if order.intent == "cancel":
@@ -77,6 +80,7 @@ def _build_order(order: ModelOrder, values: dict[str, CheckedValue], checker: Va
         },
         intent=order.intent,
         match_fields=match_fields,
+        time_shift=time_shift,
         spans=spans,
         hints={key: hint for key, hint in hints.items() if hint},
     )

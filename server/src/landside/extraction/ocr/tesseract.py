@@ -30,7 +30,7 @@ StripReader = Callable[[list[Pixels]], list[list[Character]]]
 
 @contextmanager
 def start_tesseract(model: str) -> Iterator[StripReader]:
-    """Yield a reader for one call. Tesseract takes 0.25 s to load `model`, while the caller draws strips."""
+    """Yield a reader for one call. Tesseract takes 0.3 s to load `model`, while the caller draws strips."""
     with subprocess.Popen(
         ["tesseract", "stdin", "stdout", "-l", _find_model(model), *_OPTIONS],
         stdin=subprocess.PIPE,

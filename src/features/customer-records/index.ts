@@ -1,5 +1,5 @@
 export { createNameSchema, createNotesSchema, createPhoneSchema } from './model/contact-form';
-export { createCustomerFilter, getFoldedName } from './model/customer-search';
+export { createCustomerFilter, getFoldedName, sortByName } from './model/customer-search';
 export {
   type BalanceTotals,
   listTripsUpToMonth,
@@ -15,4 +15,5 @@ export { CustomerEditor } from './ui/CustomerEditor';
 export { CustomerHeading } from './ui/CustomerHeading';
 export { FormTextField } from './ui/FormTextField';
 export { MonthStepper } from './ui/MonthStepper';
+export { TripStatsCard } from './ui/TripStatsCard';
 export { UnavailableCustomerScreen } from './ui/UnavailableCustomerScreen';

@@ -17,6 +17,14 @@ export function getFoldedName(customer: Searchable): string {
   return foldedName;
 }
 
+/** Customers without a name come last. */
+export function sortByName<T>(items: readonly T[], getCustomer: (item: T) => Searchable): T[] {
+  return items
+    .map((item) => ({ item, name: getFoldedName(getCustomer(item)) || '\uFFFF' }))
+    .sort((first, second) => (first.name < second.name ? -1 : Number(first.name > second.name)))
+    .map(({ item }) => item);
+}
+
 /** Matches part of a name, or part of a phone number in national or international form. */
 export function createCustomerFilter(query: string): (customer: Searchable) => boolean {
   const foldedQuery = foldText(query);

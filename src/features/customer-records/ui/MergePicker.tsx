@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/shared/i18n';
@@ -16,7 +16,7 @@ import {
 
 import { useCustomerLabel } from '../model/useCustomerLabel';
 import type { Customer } from '../model/customer';
-import { createCustomerFilter, getFoldedName } from '../model/customer-search';
+import { createCustomerFilter, getFoldedName, sortByName } from '../model/customer-search';
 
 interface MergePickerProps<T> {
   duplicate: T;
@@ -28,7 +28,7 @@ interface MergePickerProps<T> {
   onClose: () => void;
 }
 
-/** Chooses the record that `duplicate` becomes part of. Likely duplicates are listed first. */
+/** Chooses the record that `duplicate` becomes part of. Likely duplicates are listed first, then the rest by name. */
 export function MergePicker<T extends Customer>({
   duplicate,
   candidates,
@@ -44,7 +44,10 @@ export function MergePicker<T extends Customer>({
   const target = candidates.find(({ id }) => id === targetId);
   const title = t('merge.title', { name: getLabel(duplicate) });
 
-  const matches = candidates.filter(createCustomerFilter(query)).filter(({ id }) => id !== duplicate.id);
+  const sortedCandidates = useMemo(() => sortByName(candidates, (candidate) => candidate), [candidates]);
+  const matches = sortedCandidates
+    .filter(createCustomerFilter(query))
+    .filter(({ id }) => id !== duplicate.id);
   const isLikely = (candidate: T) =>
     candidate.id === initialTarget?.id || getFoldedName(candidate) === getFoldedName(duplicate);
   const rows = [...matches.filter(isLikely), ...matches.filter((candidate) => !isLikely(candidate))];

@@ -11,7 +11,8 @@ const PASSENGERS = new Map(
 );
 const TRIPS = [
   buildTrip({ passengerId: 'park', pickupAt: toInstant('07:00'), fare: 9000_00 }),
-  buildTrip({ passengerId: 'park', pickupAt: toInstant('08:00') }),
+  buildTrip({ passengerId: 'park', pickupAt: toInstant('08:00'), status: 'completed' }),
+  buildTrip({ passengerId: 'park', pickupAt: toInstant('08:30'), status: 'completed' }),
   buildTrip({ passengerId: 'chen', pickupAt: toInstant('09:00'), status: 'completed', fare: 1000_00 }),
 ];
 

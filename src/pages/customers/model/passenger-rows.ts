@@ -1,17 +1,17 @@
 import type { Passenger, Passengers } from '@/entities/passenger';
 import { getAmountToCollect, getLedgerTime, isEarned, type Trip } from '@/entities/trip';
-import { getFoldedName } from '@/features/customer-records';
+import { sortByName } from '@/features/customer-records';
 import { resolveMergedRecord } from '@/shared/lib/merge';
+
+import { addToTripCounts, type TripCounts } from './trip-counts';
 
 export const PASSENGER_SORTS = ['recent', 'tripCount', 'debt', 'name'] as const;
 
 export type PassengerSort = (typeof PASSENGER_SORTS)[number];
 
-export interface PassengerRow {
+export interface PassengerRow extends TripCounts {
   passenger: Passenger;
-  /** Excludes cancelled trips, as `latestTripAt` does. */
-  tripCount: number;
-  /** 0 without trips. */
+  /** Ignores cancelled trips; 0 without any other. */
   latestTripAt: number;
   debt: number;
 }
@@ -24,7 +24,7 @@ export function buildPassengerRows(passengers: Passengers, trips: Iterable<Trip>
     const passenger = record.mergedIntoId === null ? record : resolveMergedRecord(passengers, record.id)!;
     let row = rowsById.get(passenger.id);
     if (!row) {
-      row = { passenger, tripCount: 0, latestTripAt: 0, debt: 0 };
+      row = { passenger, tripCount: 0, openTripCount: 0, latestTripAt: 0, debt: 0 };
       rows.push(row);
       rowsById.set(passenger.id, row);
     }
@@ -34,23 +34,14 @@ export function buildPassengerRows(passengers: Passengers, trips: Iterable<Trip>
     const row = rowsById.get(trip.passengerId);
     if (!row) continue;
     if (isEarned(trip)) row.debt += getAmountToCollect(trip);
-    if (trip.status === 'cancelled') continue;
-    row.tripCount += 1;
-    row.latestTripAt = Math.max(row.latestTripAt, getLedgerTime(trip));
+    addToTripCounts(row, trip);
+    if (trip.status !== 'cancelled') row.latestTripAt = Math.max(row.latestTripAt, getLedgerTime(trip));
   }
   return rows;
 }
 
-function sortByName(rows: readonly PassengerRow[]): PassengerRow[] {
-  // Passengers without a name come last.
-  return rows
-    .map((row) => ({ row, name: getFoldedName(row.passenger) || '\uFFFF' }))
-    .sort((first, second) => (first.name < second.name ? -1 : +(first.name > second.name)))
-    .map(({ row }) => row);
-}
-
 export function sortPassengerRows(rows: readonly PassengerRow[], sort: PassengerSort): PassengerRow[] {
-  if (sort === 'name') return sortByName(rows);
+  if (sort === 'name') return sortByName(rows, (row) => row.passenger);
   const field = sort === 'recent' ? 'latestTripAt' : sort;
   return [...rows].sort((first, second) => second[field] - first[field]);
 }

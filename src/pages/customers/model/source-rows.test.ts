@@ -20,7 +20,7 @@ it('adds up to the totals of all trips, linked or not', () => {
       const sumColumn = (name: 'tripCount' | 'net' | 'balance') =>
         rows.reduce((sum, row) => sum + row[name], 0);
       expect([sumColumn('tripCount'), sumColumn('net'), sumColumn('balance')]).toEqual([
-        trips.length - sumTrips(trips).cancelledCount,
+        sumTrips(trips).completedCount,
         sumTrips(trips).net,
         sumBalance(trips).balance,
       ]);

@@ -12,6 +12,8 @@ import {
   type TimeRange,
 } from '@/shared/lib/time';
 
+import { addToTripCounts, type TripCounts } from './trip-counts';
+
 export const SOURCE_SORTS = ['net', 'balance', 'tripCount', 'name'] as const;
 export const PERIODS = ['allTime', 'thisMonth', 'lastMonth', 'thisYear'] as const;
 
@@ -26,9 +28,7 @@ interface SourceGroup {
   trips: Trip[];
 }
 
-export interface SourceRow extends SourceGroup {
-  /** Excludes cancelled trips. */
-  tripCount: number;
+export interface SourceRow extends SourceGroup, TripCounts {
   net: number;
   /** Covers all time, whatever the period. */
   balance: number;
@@ -63,11 +63,11 @@ export function getPeriodRange(period: Period, today: DayKey): TimeRange | null 
 }
 
 function buildSourceRow(group: SourceGroup, range: TimeRange | null): SourceRow {
-  const totals = { tripCount: 0, net: 0, balance: 0 };
+  const totals = { tripCount: 0, openTripCount: 0, net: 0, balance: 0 };
   for (const trip of group.trips) {
     const isInPeriod =
       range === null || (getLedgerTime(trip) >= range.start && getLedgerTime(trip) < range.end);
-    if (isInPeriod && trip.status !== 'cancelled') totals.tripCount += 1;
+    if (isInPeriod) addToTripCounts(totals, trip);
     if (!isEarned(trip)) continue;
     if (isInPeriod) totals.net += getNetAmount(trip);
     totals.balance += getSourceBalance(trip);

@@ -1,7 +1,7 @@
 import { AGENCY, buildAgencyTrip } from '@test/builders/source-trips';
 import { buildTrip, toInstant } from '@test/builders/trip';
 import { renderScreen, setCurrentTime } from '@test/render-screen';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const FLEET = { id: 'fleet', name: 'Everglow Fleet', type: 'fleet' } as const;
 const ARCHIVED_FLEET = { ...FLEET, isArchived: true };
@@ -19,9 +19,13 @@ const typeQuery = (text: string) =>
   fireEvent.changeText(screen.getByLabelText('Search by name or phone'), text);
 
 async function renderPassengers(): Promise<void> {
-  const trips = ['park', 'merged', 'chen'].map((passengerId) => buildTrip({ passengerId }));
+  const trips = ['park', 'merged', 'chen'].map((passengerId) =>
+    buildTrip({ passengerId, status: 'completed' }),
+  );
   await renderScreen('Customers', { passengers: PASSENGERS, trips });
   fireEvent.press(screen.getByRole('tab', { name: 'Passengers' }));
+  // FlashList finishes loading on the next frame.
+  await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
 }
 
 it('compares the net of one month', async () => {
@@ -30,6 +34,11 @@ it('compares the net of one month', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'All time' }));
   fireEvent.press(await screen.findByRole('radio', { name: 'This month' }));
   expect(screen.getByText('Travel agency · 0 trips')).toBeOnTheScreen();
+});
+
+it('counts the upcoming trips of a source that has no completed one', async () => {
+  await renderScreen('Customers', { sources: [AGENCY], trips: [buildTrip({ sourceId: AGENCY.id })] });
+  expect(screen.getByText('Travel agency · 1 upcoming')).toBeOnTheScreen();
 });
 
 it('shows an archived source on request', async () => {

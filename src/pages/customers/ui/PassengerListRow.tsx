@@ -9,14 +9,15 @@ import { useAppNavigation } from '@/shared/navigation';
 import { HighlightedText, IconTile, ListRow, Text } from '@/shared/ui';
 
 import type { PassengerRow } from '../model/passenger-rows';
+import { formatTripCounts } from '../model/trip-counts';
 
 export function PassengerListRow({ row, query }: { row: PassengerRow; query: string }) {
-  const { t } = useTranslation(['customers', 'common']);
+  const { t } = useTranslation('customers');
   const { formatShortDay } = useFormatters();
   const navigation = useAppNavigation();
   const formatPhone = usePhoneFormatter();
   const getLabel = useCustomerLabel();
-  const { passenger, tripCount, latestTripAt, debt } = row;
+  const { passenger, latestTripAt, debt } = row;
   const label = getLabel(passenger);
   return (
     <ListRow
@@ -24,12 +25,12 @@ export function PassengerListRow({ row, query }: { row: PassengerRow; query: str
       title={<HighlightedText text={label} ranges={findFoldedRanges(label, query)} />}
       subtitle={joinParts([
         passenger.name && passenger.phone && formatPhone(passenger.phone),
-        tripCount > 0 && formatShortDay(latestTripAt),
+        latestTripAt > 0 && formatShortDay(latestTripAt),
       ])}
       accessory={
         <View className="items-end gap-0.5">
           <Text variant="callout" color="secondary">
-            {t('common:tripCount', { count: tripCount })}
+            {formatTripCounts(row)}
           </Text>
           {debt > 0 && (
             <Text variant="caption" weight="semibold" color="warning">

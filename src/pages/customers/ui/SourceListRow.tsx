@@ -8,6 +8,7 @@ import { useAppNavigation } from '@/shared/navigation';
 import { HighlightedText, IconTile, ListRow, Text } from '@/shared/ui';
 
 import type { SourceRow } from '../model/source-rows';
+import { formatTripCounts } from '../model/trip-counts';
 
 function BalanceCaption({ balance }: { balance: number }) {
   const { t } = useTranslation('customers');
@@ -25,9 +26,9 @@ function BalanceCaption({ balance }: { balance: number }) {
 }
 
 export function SourceListRow({ row, query }: { row: SourceRow; query: string }) {
-  const { t } = useTranslation(['customers', 'common', 'trip', 'source']);
+  const { t } = useTranslation(['customers', 'trip', 'source']);
   const navigation = useAppNavigation();
-  const { source, type, tripCount, net, balance } = row;
+  const { source, type, net, balance } = row;
   const typeLabel = type && t(`trip:sourceType.${type}`);
   const title = source?.name ?? typeLabel ?? t('unlinked.noSource');
   const kindLabel = source?.isArchived ? t('source:archived.title') : typeLabel;
@@ -43,10 +44,7 @@ export function SourceListRow({ row, query }: { row: SourceRow; query: string })
         />
       }
       title={<HighlightedText text={title} ranges={findFoldedRanges(title, query)} />}
-      subtitle={joinParts([
-        source ? kindLabel : type && t('unlinked.noName'),
-        t('common:tripCount', { count: tripCount }),
-      ])}
+      subtitle={joinParts([source ? kindLabel : type && t('unlinked.noName'), formatTripCounts(row)])}
       accessory={
         <View className="max-w-[40%] items-end gap-0.5">
           <Text weight="semibold" aria-label={t('netAmount', { amount: formatAmount(net) })}>

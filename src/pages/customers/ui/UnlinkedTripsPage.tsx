@@ -12,7 +12,7 @@ import { TripLedgerScreen, usePassengerLine } from '@/widgets/trip-ledger';
 import { groupTripsBySource } from '../model/source-rows';
 
 export function UnlinkedTripsPage() {
-  const { t } = useTranslation(['customers', 'common', 'trip']);
+  const { t } = useTranslation(['customers', 'trip']);
   const { sourceType } = useRouteParams<'UnlinkedTrips'>();
   const navigation = useAppNavigation();
   const formatPassengerLine = usePassengerLine();
@@ -36,10 +36,7 @@ export function UnlinkedTripsPage() {
           <CustomerHeading
             icon={sourceType ? SOURCE_ICONS[sourceType] : 'help'}
             title={sourceType ? t(`trip:sourceType.${sourceType}`) : t('unlinked.noSource')}
-            subtitle={joinParts([
-              sourceType && t('unlinked.noName'),
-              t('common:tripCount', { count: trips.filter(({ status }) => status !== 'cancelled').length }),
-            ])}
+            subtitle={sourceType ? t('unlinked.noName') : undefined}
           />
           {trips.length > 0 && (
             <Banner icon="information-circle" tone="accent" message={t('unlinked.message')} />

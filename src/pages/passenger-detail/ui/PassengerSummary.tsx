@@ -3,11 +3,16 @@ import { View } from 'react-native';
 import { type Passenger, usePhoneFormatter } from '@/entities/passenger';
 import { useMoneyFormatter } from '@/entities/settings';
 import { sumTrips, type Trip } from '@/entities/trip';
-import { CustomerHeading, sumPassengerDebt, useCustomerLabel } from '@/features/customer-records';
+import {
+  CustomerHeading,
+  sumPassengerDebt,
+  TripStatsCard,
+  useCustomerLabel,
+} from '@/features/customer-records';
 import { useLinkActions } from '@/features/trip-contact';
 import { useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
-import { ActionTile, Banner, Card, HeroCard, StatRow, Text } from '@/shared/ui';
+import { ActionTile, Banner, HeroCard, Text } from '@/shared/ui';
 
 function ContactTiles({ phone }: { phone: string }) {
   const { t } = useTranslation('tripContact');
@@ -26,7 +31,7 @@ export function PassengerSummary({ passenger, trips }: { passenger: Passenger; t
   const formatPhone = usePhoneFormatter();
   const getLabel = useCustomerLabel();
   const { name, phone, notes } = passenger;
-  const { completedCount, cancelledCount, fare, net } = sumTrips(trips);
+  const totals = sumTrips(trips);
   const debt = sumPassengerDebt(trips);
   const phoneText = phone === null ? t('trip:missing.passengerPhone') : formatPhone(phone);
 
@@ -53,16 +58,14 @@ export function PassengerSummary({ passenger, trips }: { passenger: Passenger; t
       )}
       {notes ? <Banner icon="document-text-outline" message={notes} /> : null}
       {trips.length > 0 && (
-        <Card testID="passenger-totals" variant="outlined" isFlush className="px-1.5 py-3.5">
-          <StatRow
-            stats={[
-              { label: t('source:stats.completed'), value: String(completedCount) },
-              { label: t('fares'), value: formatAmount(fare) },
-              { label: t('source:stats.net'), value: formatAmount(net) },
-              { label: t('source:stats.cancelled'), value: String(cancelledCount) },
-            ]}
-          />
-        </Card>
+        <TripStatsCard
+          testID="passenger-totals"
+          totals={totals}
+          stats={[
+            { label: t('fares'), value: formatAmount(totals.fare) },
+            { label: t('source:stats.net'), value: formatAmount(totals.net) },
+          ]}
+        />
       )}
     </>
   );

@@ -88,6 +88,11 @@ it('includes a shared fare once the passenger has paid', async () => {
   await waitFor(() => expect(screen.getByLabelText('Amount they paid you')).toHaveDisplayValue('2200'));
 });
 
+it('names the passengers’ debt when the source owes nothing', async () => {
+  await renderSettlement([{ ...JANUARY_TRIP, passengerPayableAmount: null }]);
+  expect(screen.getByText(/Passengers still owe you NT\$2,000/)).toBeOnTheScreen();
+});
+
 it('keeps the amount when the save fails', async () => {
   const { store } = await renderSettlement([JANUARY_TRIP]);
   jest.spyOn(store, 'commit').mockRejectedValue(new Error('disk full'));

@@ -7,16 +7,17 @@ import { formatAmount } from '@/shared/lib/money';
 import { joinParts } from '@/shared/lib/text';
 import type { DayKey } from '@/shared/lib/time';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
-import { Button, EmptyState, ListGroupItem, ListScreen, StackHeader } from '@/shared/ui';
+import { Button, ListGroupItem, ListScreen, StackHeader } from '@/shared/ui';
 import { LedgerRow, usePassengerLine } from '@/widgets/trip-ledger';
 
 import { useSettlementForm } from '../model/useSettlementForm';
 import { useTripSelection } from '../model/useTripSelection';
+import { NothingToSettle } from './NothingToSettle';
 import { SettlementSummary } from './SettlementSummary';
 import { WaitingTripRow } from './WaitingTripRow';
 
 function SettlementScreen({ source, trips, month }: { source: Source; trips: Trip[]; month?: DayKey }) {
-  const { t } = useTranslation(['settlement', 'source', 'common']);
+  const { t } = useTranslation(['settlement', 'source']);
   const navigation = useAppNavigation();
   const formatPassengerLine = usePassengerLine();
   const { openPaymentSheet, paymentSheet } = usePaymentSheet();
@@ -56,15 +57,7 @@ function SettlementScreen({ source, trips, month }: { source: Source; trips: Tri
         getItemType={(_, index) => (index < unsettledTrips.length ? 'unsettled' : 'waiting')}
         ItemSeparatorComponent={null}
         ListHeaderComponent={<SettlementSummary selection={selection} form={form} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon="checkmark-done"
-            tone="success"
-            title={t('empty.title')}
-            message={t('empty.message')}
-            secondaryAction={{ label: t('common:done'), onPress: navigation.goBack }}
-          />
-        }
+        ListEmptyComponent={<NothingToSettle trips={trips} />}
         renderItem={({ item: trip, index }) =>
           index < unsettledTrips.length ? (
             <ListGroupItem isFirst={index === 0} isLast={index === unsettledTrips.length - 1}>

@@ -29,7 +29,7 @@ it('shows the totals of the previous month', async () => {
   const cancelledTrip = buildAgencyTrip('2026-12-21', { status: 'cancelled' });
   await renderScreen(ROUTE, { sources: [AGENCY], trips: [DECEMBER_TRIP, cancelledTrip, JANUARY_TRIP] });
   fireEvent.press(screen.getByRole('button', { name: 'Previous' }));
-  expect(screen.getByTestId('month-stats')).toHaveTextContent('1Completed1,800NetNT$30Net per km1Cancelled');
+  expect(screen.getByTestId('month-stats')).toHaveTextContent('1Completed1,800NetNT$30Net per km1 cancelled');
 });
 
 it('includes the trips of a merged source', async () => {

@@ -8,7 +8,7 @@ import { ContactFields, FormTextField } from '@/features/customer-records';
 import { PaymentMethod } from '@/shared/api';
 import { useTranslation } from '@/shared/i18n';
 import { getCurrencySymbol } from '@/shared/lib/money';
-import { Card, Chip, ChipRow, SegmentedControl, Text, type FieldStatus } from '@/shared/ui';
+import { Chip, ChipRow, SectionTitle, SegmentedControl, Text, type FieldStatus } from '@/shared/ui';
 
 import { COMMISSION_KINDS, type SourceFormValues } from '../model/source-form';
 
@@ -72,42 +72,44 @@ function CommissionField() {
 }
 
 /** The values that choosing this source fills in on a trip. */
-function DefaultsCard() {
+function TripDefaultFields() {
   const { t } = useTranslation(['source', 'trip']);
   const { field: payerField } = useController<SourceFormValues, 'payer'>({ name: 'payer' });
   const { field: methodField } = useController<SourceFormValues, 'paymentMethod'>({ name: 'paymentMethod' });
   return (
-    <Card variant="outlined" title={t('editor.defaults')}>
-      <View className="gap-3">
-        <FieldGroup label={t('editor.payer')}>
-          <SegmentedControl
-            label={t('editor.payer')}
-            options={(['passenger', 'source'] as const).map((value) => ({
-              value,
-              label: t(`editor.payerKind.${value}`),
-            }))}
-            value={payerField.value}
-            onChange={payerField.onChange}
-          />
-        </FieldGroup>
-        <CommissionField />
-        <FieldGroup label={t('editor.paymentMethod')}>
-          <ChipRow isWrapping>
-            {Object.values(PaymentMethod).map((method) => (
-              <Chip
-                key={method}
-                label={t(`trip:paymentMethod.${method}`)}
-                isSelected={method === methodField.value}
-                onPress={() => methodField.onChange(method === methodField.value ? null : method)}
-              />
-            ))}
-          </ChipRow>
-        </FieldGroup>
+    <>
+      <View className="mt-2 gap-0.5">
+        <SectionTitle title={t('editor.defaults')} />
         <Text variant="footnote" color="muted">
           {t('editor.defaultsHint')}
         </Text>
       </View>
-    </Card>
+
+      <FieldGroup label={t('editor.payer')}>
+        <SegmentedControl
+          label={t('editor.payer')}
+          options={(['passenger', 'source'] as const).map((value) => ({
+            value,
+            label: t(`editor.payerKind.${value}`),
+          }))}
+          value={payerField.value}
+          onChange={payerField.onChange}
+        />
+      </FieldGroup>
+      <CommissionField />
+      <FieldGroup label={t('editor.paymentMethod')}>
+        <ChipRow isWrapping>
+          {Object.values(PaymentMethod).map((method) => (
+            <Chip
+              key={method}
+              label={t(`trip:paymentMethod.${method}`)}
+              isSelected={method === methodField.value}
+              onPress={() => methodField.onChange(method === methodField.value ? null : method)}
+            />
+          ))}
+        </ChipRow>
+      </FieldGroup>
+    </>
   );
 }
 
@@ -117,7 +119,8 @@ export function SourceFields({ nameStatus }: { nameStatus: FieldStatus }) {
     <>
       <FormTextField name="name" label={t('name')} placeholder={t('namePlaceholder')} {...nameStatus} />
       <TypeField />
-      <DefaultsCard />
+      <TripDefaultFields />
+      <SectionTitle title={t('contact')} className="mt-2" />
       <ContactFields notesPlaceholder={t('notesPlaceholder')} />
     </>
   );

@@ -46,7 +46,7 @@ function StatementPreview({ source, trips, initialMonth }: StatementPreviewProps
         <>
           <Button
             variant="secondary"
-            icon="grid-outline"
+            icon="document-text-outline"
             label={t('shareCsv')}
             isDisabled={isEmpty}
             onPress={shareCsv}

@@ -20,6 +20,7 @@ export const customers = defineNamespace({
     periodHint: 'Balances always cover all months.',
     period: { allTime: 'All time', thisMonth: 'This month', lastMonth: 'Last month', thisYear: 'This year' },
     overview: { theyOwe: 'Sources owe you', youOwe: 'You owe sources' },
+    openTripCount: '{{count}} upcoming',
     owes: 'Owes {{amount}}',
     youOwe: 'You owe {{amount}}',
     showArchived: 'Show {{count}} archived',
@@ -27,7 +28,7 @@ export const customers = defineNamespace({
     empty: {
       sources: {
         title: 'Who sends you work?',
-        message: 'Add a fleet, agency or dispatch group to see what it earns you and who owes what.',
+        message: 'Add a fleet, agency or group to see what it earns you and who owes what.',
       },
       passengers: {
         title: 'No passengers yet',
@@ -76,7 +77,7 @@ export const customers = defineNamespace({
       failed: 'Couldn’t delete. Please try again.',
       undoFailed: 'It’s too late to undo.',
     },
-    gone: { title: 'This customer was deleted', message: 'It may have been deleted on another phone.' },
+    gone: { title: 'This customer was deleted', message: 'Perhaps on another of your phones.' },
   },
   'zh-TW': {
     tab: { sources: '訂單來源', passengers: '乘客' },
@@ -90,6 +91,7 @@ export const customers = defineNamespace({
     periodHint: '未結金額一律包含所有月份。',
     period: { allTime: '全部期間', thisMonth: '本月', lastMonth: '上個月', thisYear: '今年' },
     overview: { theyOwe: '來源要付你', youOwe: '你要付來源' },
+    openTripCount: '{{count}} 趟未完成',
     owes: '應收 {{amount}}',
     youOwe: '應付 {{amount}}',
     showArchived: '顯示 {{count}} 個已封存來源',
@@ -99,7 +101,7 @@ export const customers = defineNamespace({
         title: '你的單從哪裡來？',
         message: '新增車隊、旅行社或派車群組，就能看出哪家好賺、誰還沒結。',
       },
-      passengers: { title: '還沒有乘客', message: '行程裡的乘客會自動存到這裡，也可以現在新增。' },
+      passengers: { title: '還沒有乘客', message: '乘客會從行程自動存入，也可以現在新增。' },
     },
     noMatch: { title: '找不到「{{query}}」', message: '試試部分名稱，或電話的其中幾碼。' },
     unlinked: {

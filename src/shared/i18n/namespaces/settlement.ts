@@ -37,6 +37,10 @@ export const settlement = defineNamespace({
       paid: '{{amount}} paid',
       offset: 'Commission offset against fares',
     },
+    passengerDebt: {
+      title: 'Nothing to settle with this source',
+      message: 'Passengers still owe you {{amount}}. Record their payments on each trip.',
+    },
     empty: {
       title: 'All settled',
       message: 'No completed trip has a fare or commission outstanding with this source.',
@@ -70,6 +74,10 @@ export const settlement = defineNamespace({
     },
     save: '記錄結帳',
     done: { received: '已收 {{amount}}', paid: '已付 {{amount}}', offset: '車資與回金已互抵' },
+    passengerDebt: {
+      title: '和這個來源沒有帳要結',
+      message: '乘客還有 {{amount}} 沒付，請到各趟行程記錄收款。',
+    },
     empty: { title: '都結清了', message: '已完成的行程沒有未結的車資或回金。' },
   },
 });

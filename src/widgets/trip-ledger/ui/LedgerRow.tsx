@@ -6,14 +6,16 @@ import { useFormatters } from '@/shared/i18n';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 import { formatAmount } from '@/shared/lib/money';
 import { joinParts } from '@/shared/lib/text';
-import { Icon, Pressable, Text, type TextColor } from '@/shared/ui';
+import { Icon, Pressable, Text } from '@/shared/ui';
+
+import type { LedgerCaption } from '../model/ledger-caption';
 
 interface LedgerRowProps {
   trip: Trip;
   /** Grey lines below the route; empty ones are skipped. */
   details: readonly string[];
   amount: number | null;
-  caption?: { text: string; color: TextColor };
+  caption?: LedgerCaption;
   /** When given, the row is a checkbox. */
   isChecked?: boolean;
   onPress: () => void;

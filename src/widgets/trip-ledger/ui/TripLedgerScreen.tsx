@@ -1,19 +1,12 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import {
-  getBilledAmount,
-  getPaymentStatus,
-  getUnpaidCommission,
-  isEarned,
-  PAYMENT_TONES,
-  type Trip,
-} from '@/entities/trip';
+import { getBilledAmount, type Trip } from '@/entities/trip';
 import { useTranslation } from '@/shared/i18n';
-import { formatAmount } from '@/shared/lib/money';
 import { useAppNavigation } from '@/shared/navigation';
 import { ListGroupItem, ListScreen, SectionTitle } from '@/shared/ui';
 
+import { getLedgerCaption } from '../model/ledger-caption';
 import { buildLedgerRows, type LedgerOwner } from '../model/ledger-rows';
 import { LedgerRow } from './LedgerRow';
 
@@ -39,23 +32,9 @@ export function TripLedgerScreen({
   emptyState,
   ...slots
 }: TripLedgerScreenProps) {
-  const { t } = useTranslation(['customers', 'trip']);
+  const { t } = useTranslation('customers');
   const navigation = useAppNavigation();
   const rows = useMemo(() => buildLedgerRows(trips, owner), [trips, owner]);
-
-  function getCaption(trip: Trip) {
-    if (!isEarned(trip)) return { text: t(`trip:status.${trip.status}`), color: 'muted' } as const;
-    const status = getPaymentStatus(trip);
-    if (status === null) return { text: t('trip:missing.fare'), color: 'warning' } as const;
-    const commission = getUnpaidCommission(trip);
-    if (owner === 'source' && status === 'paid' && commission > 0) {
-      return {
-        text: t('ledger.commissionDue', { amount: formatAmount(commission) }),
-        color: 'warning',
-      } as const;
-    }
-    return { text: t(`trip:paymentStatus.${status}`), color: PAYMENT_TONES[status] };
-  }
 
   return (
     <ListScreen
@@ -79,7 +58,7 @@ export function TripLedgerScreen({
               trip={item.trip}
               details={[formatDetail(item.trip)]}
               amount={getBilledAmount(item.trip)}
-              caption={getCaption(item.trip)}
+              caption={getLedgerCaption(item.trip, owner)}
               onPress={() => navigation.navigate('TripDetail', { tripId: item.id })}
             />
           </ListGroupItem>

@@ -21,9 +21,16 @@ export interface Share<Key> {
   tripCount: number;
 }
 
+export interface DayNet {
+  day: DayKey;
+  net: number;
+}
+
 export interface Earnings {
+  /** Whether the period has neither a completed trip nor a cancellation fee. */
+  isEmpty: boolean;
   totals: TripTotals;
-  days: { day: DayKey; net: number }[];
+  days: DayNet[];
   sharesBySourceId: Share<string>[];
   sharesBySourceType: Share<SourceType>[];
   tripsWithoutFare: Trip[];
@@ -64,6 +71,7 @@ export function summarizeEarnings(index: TripIndex, sources: Sources, period: Da
   const tripsByDay = groupTrips(trips, (trip) => toDayKey(getLedgerTime(trip)));
   const getSource = (trip: Trip) => resolveMergedRecord(sources, trip.sourceId);
   return {
+    isEmpty: trips.length === 0,
     totals: sumTrips(trips),
     days: listDayKeys(period.firstDay, period.lastDay).map((day) => ({
       day,

@@ -34,7 +34,6 @@ function EarningsContent({ kind }: { kind: PeriodKind }) {
     return { period, earnings: summarizeEarnings(index, sources, period), comparison };
   }, [kind, chosenDay, today, weekStartsOn, index, sources]);
   const [firstTripWithoutFare] = earnings.tripsWithoutFare;
-  const hasEarnings = earnings.sharesBySourceId.length > 0;
 
   return (
     <>
@@ -45,15 +44,6 @@ function EarningsContent({ kind }: { kind: PeriodKind }) {
           setChosenDay(addDaysToKey(direction < 0 ? period.firstDay : period.lastDay, direction))
         }
       />
-      {!hasEarnings && (
-        <Banner
-          tone="accent"
-          icon="flag"
-          title={t(`emptyTitle.${kind}`)}
-          message={t('emptyMessage')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
-        />
-      )}
       {firstTripWithoutFare && (
         <Banner
           tone="warning"
@@ -63,7 +53,7 @@ function EarningsContent({ kind }: { kind: PeriodKind }) {
         />
       )}
       <UnpaidSection />
-      {hasEarnings && <SourceBreakdown earnings={earnings} month={period.firstDay} />}
+      {!earnings.isEmpty && <SourceBreakdown earnings={earnings} month={period.firstDay} />}
     </>
   );
 }

@@ -7,47 +7,17 @@ import { useFormatters, useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
 import { joinParts } from '@/shared/lib/text';
 import { type DayKey, DAYS_PER_WEEK } from '@/shared/lib/time';
-import { Pressable, Text, useThemeColors } from '@/shared/ui';
+import { Pressable, Text, useThemeColors, useThemeScheme } from '@/shared/ui';
 
-import type { Earnings } from '../model/earnings';
+import { CHART_HEIGHT, findBestDay, layOutBars, VALUE_HEIGHT, type Bar } from '../model/chart-layout';
+import type { DayNet } from '../model/earnings';
 
-const PLOT_HEIGHT = 92;
-const VALUE_HEIGHT = 22;
-const VALUE_WIDTH = 120;
+const VALUE_WIDTH = 150;
 const AXIS_LABEL_WIDTH = 44;
-const EMPTY_BAR_HEIGHT = 3;
-const MAX_BAR_WIDTH = 26;
-const UNSELECTED_OPACITY = 0.22;
-
-type Days = Earnings['days'];
-
-function layOutBars(days: Days, width: number) {
-  const highestNet = Math.max(0, ...days.map(({ net }) => net));
-  const lowestNet = Math.min(0, ...days.map(({ net }) => net));
-  const scale = PLOT_HEIGHT / (highestNet - lowestNet || 1);
-  const baselineY = VALUE_HEIGHT + PLOT_HEIGHT + lowestNet * scale;
-  const slotWidth = width / days.length;
-  const barWidth = Math.min(slotWidth * 0.68, MAX_BAR_WIDTH);
-  const bars = days.map(({ day, net }, index) => {
-    const height = Math.max(Math.abs(net) * scale, EMPTY_BAR_HEIGHT);
-    return {
-      day,
-      net,
-      centerX: (index + 0.5) * slotWidth,
-      y: net < 0 ? baselineY : baselineY - height,
-      height,
-    };
-  });
-  return { bars, barWidth, baselineY: lowestNet < 0 ? baselineY : null };
-}
-
-function findBestDay(days: Days): DayKey | undefined {
-  const best = days.reduce((highest, candidate) => (candidate.net > highest.net ? candidate : highest));
-  return best.net > 0 ? best.day : undefined;
-}
+const UNSELECTED_OPACITIES = { light: 0.22, dark: 0.38 };
 
 interface BarLabelProps {
-  bar: ReturnType<typeof layOutBars>['bars'][number];
+  bar: Bar;
   chartWidth: number;
   isWeek: boolean;
 }
@@ -72,11 +42,12 @@ function BarLabel({ bar, chartWidth, isWeek }: BarLabelProps) {
 }
 
 /** Net income by day. The best day is selected until a bar is tapped. */
-export function NetChart({ days }: { days: Days }) {
+export function NetChart({ days }: { days: DayNet[] }) {
   const { t } = useTranslation('earnings');
   const { formatDay, formatWeekday } = useFormatters();
   const formatMoney = useMoneyFormatter();
   const colors = useThemeColors();
+  const scheme = useThemeScheme();
   const [width, setWidth] = useState(0);
   const [tappedDay, setTappedDay] = useState<DayKey>();
   const { bars, barWidth, baselineY } = layOutBars(days, width);
@@ -90,7 +61,7 @@ export function NetChart({ days }: { days: Days }) {
       aria-label={t('chart')}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <Svg aria-hidden width={width} height={VALUE_HEIGHT + PLOT_HEIGHT + EMPTY_BAR_HEIGHT}>
+      <Svg aria-hidden width={width} height={CHART_HEIGHT}>
         {baselineY !== null && <Line x2={width} y1={baselineY} y2={baselineY} stroke={colors.border} />}
         {bars.map((bar) => (
           <Rect
@@ -101,7 +72,7 @@ export function NetChart({ days }: { days: Days }) {
             height={bar.height}
             rx={Math.min(barWidth / 4, bar.height / 2)}
             fill={bar.net < 0 ? colors.danger : colors.accent}
-            opacity={bar === selected ? 1 : UNSELECTED_OPACITY}
+            opacity={bar === selected ? 1 : UNSELECTED_OPACITIES[scheme]}
           />
         ))}
       </Svg>

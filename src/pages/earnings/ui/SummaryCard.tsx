@@ -2,12 +2,15 @@ import { View } from 'react-native';
 
 import { useMoneyFormatter } from '@/entities/settings';
 import { useFormatters, useTranslation } from '@/shared/i18n';
-import { formatAmount } from '@/shared/lib/money';
-import { Card, Divider, IconText, PeriodStepper, StatRow, Text } from '@/shared/ui';
+import { Card, Divider, IconText, IconTile, PeriodStepper, Text } from '@/shared/ui';
 
 import type { Earnings } from '../model/earnings';
 import type { DayRange, PeriodKind } from '../model/period';
 import { NetChart } from './NetChart';
+import { PeriodStats } from './PeriodStats';
+
+/** A longer amount does not fit beside the arrows at full size on a 360-point screen. */
+const MAX_LARGE_AMOUNT_LENGTH = 10;
 
 interface SummaryCardProps {
   kind: PeriodKind;
@@ -35,6 +38,21 @@ function NetChange({ net, comparison }: { net: number; comparison: SummaryCardPr
   );
 }
 
+function EmptyPeriod({ kind }: { kind: PeriodKind }) {
+  const { t } = useTranslation('earnings');
+  return (
+    <View className="items-center gap-1 pb-4 pt-3">
+      <IconTile icon="stats-chart" size={56} />
+      <Text weight="semibold" className="mt-1.5 text-center">
+        {t(`emptyTitle.${kind}`)}
+      </Text>
+      <Text variant="footnote" color="muted" className="text-center">
+        {t('emptyMessage')}
+      </Text>
+    </View>
+  );
+}
+
 export function SummaryCard({
   kind,
   period,
@@ -44,9 +62,10 @@ export function SummaryCard({
   onStep,
 }: SummaryCardProps) {
   const { t } = useTranslation('earnings');
-  const { formatDayRange, formatMonth, formatNumber } = useFormatters();
+  const { formatDayRange, formatMonth } = useFormatters();
   const formatMoney = useMoneyFormatter();
   const { totals, days } = earnings;
+  const netText = formatMoney(totals.net);
   const periodName =
     kind === 'month' ? formatMonth(period.firstDay) : formatDayRange(period.firstDay, period.lastDay);
 
@@ -55,8 +74,13 @@ export function SummaryCard({
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Text variant="footnote" color="muted">{`${t('net')} · ${periodName}`}</Text>
-          <Text testID="net-amount" variant="amount" numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(totals.net)}
+          <Text
+            testID="net-amount"
+            variant={netText.length > MAX_LARGE_AMOUNT_LENGTH ? 'heading' : 'amount'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {netText}
           </Text>
         </View>
         <PeriodStepper
@@ -68,16 +92,9 @@ export function SummaryCard({
         />
       </View>
       <NetChange net={totals.net} comparison={comparison} />
-      <NetChart days={days} />
+      {earnings.isEmpty ? <EmptyPeriod kind={kind} /> : <NetChart days={days} />}
       <Divider />
-      <StatRow
-        stats={[
-          { label: t('fares'), value: formatAmount(totals.fare) },
-          { label: t('costs'), value: formatAmount(totals.costs) },
-          { label: t('trips'), value: formatNumber(totals.completedCount) },
-          { label: t('km'), value: formatNumber(Math.round(totals.km)) },
-        ]}
-      />
+      <PeriodStats totals={totals} />
     </Card>
   );
 }

@@ -6,7 +6,15 @@ import { useTrips } from '@/entities/trip';
 import { usePaymentSheet } from '@/features/payment';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation, useRouteParams } from '@/shared/navigation';
-import { EmptyState, ListGroupItem, ListScreen, SegmentedControl, StackHeader, Text } from '@/shared/ui';
+import {
+  EmptyState,
+  HeroCard,
+  ListGroupItem,
+  ListScreen,
+  SegmentedControl,
+  StackHeader,
+  Text,
+} from '@/shared/ui';
 
 import { listReceivables } from '../model/receivables';
 import { UnpaidTripRow } from './UnpaidTripRow';
@@ -27,7 +35,7 @@ export function UnpaidPage() {
       <ListScreen
         header={<StackHeader title={t('unpaid')} onBack={navigation.goBack} />}
         ListHeaderComponent={
-          <View className="gap-4 pb-3">
+          <View className="gap-3 pb-3">
             <SegmentedControl
               role="tab"
               label={t('unpaid')}
@@ -35,12 +43,16 @@ export function UnpaidPage() {
               value={kind}
               onChange={(value) => navigation.setParams({ kind: value })}
             />
-            <View>
-              <Text variant="footnote" color="muted">
-                {t('common:tripCount', { count: trips.length })}
-              </Text>
-              <Text variant="amount">{formatMoney(total)}</Text>
-            </View>
+            {trips.length > 0 && (
+              <HeroCard accessible>
+                <Text variant="label" color="hero-muted">
+                  {t('common:tripCount', { count: trips.length })}
+                </Text>
+                <Text variant="amount" color="on-hero">
+                  {formatMoney(total)}
+                </Text>
+              </HeroCard>
+            )}
           </View>
         }
         ListEmptyComponent={

@@ -5,7 +5,7 @@ import { useTrips } from '@/entities/trip';
 import { usePaymentSheet } from '@/features/payment';
 import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
-import { IconText, ListGroup, ListRow, SectionTitle, Text } from '@/shared/ui';
+import { ListGroup, ListRow, SectionTitle, Text } from '@/shared/ui';
 
 import { listReceivables, type ReceivableKind } from '../model/receivables';
 import { UnpaidTripRow } from './UnpaidTripRow';
@@ -43,17 +43,14 @@ export function UnpaidSection() {
           </Text>
         }
       />
-      {total === 0 ? (
-        <IconText icon="checkmark-circle-outline" text={t('nothingUnpaid')} />
-      ) : (
-        <ListGroup>
-          {receivables.due.trips.slice(0, PREVIEW_COUNT).map((trip) => (
-            <UnpaidTripRow key={trip.id} trip={trip} onMarkPaid={openPaymentSheet} />
-          ))}
-          {renderGroupRow('due')}
-          {renderGroupRow('upcoming')}
-        </ListGroup>
-      )}
+      <ListGroup>
+        {total === 0 && <ListRow icon="checkmark-circle-outline" title={t('nothingUnpaid')} />}
+        {receivables.due.trips.slice(0, PREVIEW_COUNT).map((trip) => (
+          <UnpaidTripRow key={trip.id} trip={trip} onMarkPaid={openPaymentSheet} />
+        ))}
+        {renderGroupRow('due')}
+        {renderGroupRow('upcoming')}
+      </ListGroup>
       {paymentSheet}
     </>
   );

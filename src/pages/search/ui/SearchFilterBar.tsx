@@ -5,42 +5,16 @@ import { SOURCE_TYPES, useSources } from '@/entities/source';
 import { TRIP_STATUSES } from '@/entities/trip';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { listDistinctRecords } from '@/shared/lib/merge';
-import type { DayKey } from '@/shared/lib/time';
-import { ActionSheet, Button, Chip, ChipRow, DateField, Sheet, type SheetAction } from '@/shared/ui';
+import { ActionSheet, Button, Chip, ChipRow, Sheet, type SheetAction } from '@/shared/ui';
 
 import type { SearchFilters } from '../model/search-trips';
+import { DateRangeFields } from './DateRangeFields';
 
 type FilterName = 'status' | 'source' | 'dates';
 
 interface SearchFilterBarProps {
   filters: SearchFilters;
   onChange: (update: Partial<SearchFilters>) => void;
-}
-
-function DateRangeFields({ filters: { firstDay, lastDay }, onChange }: SearchFilterBarProps) {
-  const { t } = useTranslation('search');
-  // The other end follows, so that the range is never reversed.
-  const setFirstDay = (day: DayKey) =>
-    onChange({ firstDay: day, lastDay: lastDay && lastDay < day ? day : lastDay });
-  const setLastDay = (day: DayKey) =>
-    onChange({ lastDay: day, firstDay: firstDay && firstDay > day ? day : firstDay });
-  return (
-    <>
-      <DateField
-        label={t('firstDay')}
-        value={firstDay}
-        onChange={setFirstDay}
-        onClear={() => onChange({ firstDay: null })}
-      />
-      <DateField
-        label={t('lastDay')}
-        value={lastDay}
-        initialValue={firstDay}
-        onChange={setLastDay}
-        onClear={() => onChange({ lastDay: null })}
-      />
-    </>
-  );
 }
 
 /** All trips, then each named source, then each source type. */
@@ -100,7 +74,7 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
     <View className="px-4 pb-2">
       <ChipRow>
         {renderChip('status', status && t(`trip:status.${status}`))}
-        {renderChip('source', (sourceId ?? sourceType) && sourceLabel)}
+        <View className="max-w-44">{renderChip('source', (sourceId ?? sourceType) && sourceLabel)}</View>
         {renderChip('dates', formatDates())}
       </ChipRow>
       <ActionSheet
@@ -116,7 +90,7 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
         {...getSheetProps('dates')}
         footer={<Button label={t('common:done')} onPress={() => setOpenFilter(null)} className="grow" />}
       >
-        <DateRangeFields filters={filters} onChange={onChange} />
+        <DateRangeFields range={filters} onChange={onChange} />
       </Sheet>
     </View>
   );

@@ -1,5 +1,5 @@
-import { buildTrip } from '@test/builders/trip';
-import { renderScreen } from '@test/render-screen';
+import { buildTrip, toInstant } from '@test/builders/trip';
+import { renderScreen, setCurrentTime } from '@test/render-screen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const trips = [
@@ -49,4 +49,12 @@ it('filters trips without a named source by their source type', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Source' }));
   fireEvent.press(await screen.findByRole('radio', { name: /Peer referral/ }));
   expect(await screen.findByText('1 trip found')).toBeOnTheScreen();
+});
+
+it('filters by a recent month', async () => {
+  setCurrentTime(toInstant('07:48'));
+  await searchFor('');
+  fireEvent.press(screen.getByRole('button', { name: 'Dates' }));
+  fireEvent.press(await screen.findByText('December 2026'));
+  expect(await screen.findByText('No trips found', { includeHiddenElements: true })).toBeOnTheScreen();
 });

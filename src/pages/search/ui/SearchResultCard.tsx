@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { usePassenger, usePhoneFormatter } from '@/entities/passenger';
 import { useSource } from '@/entities/source';
-import { getBilledAmount, StatusBadge, type Trip, useRouteFormatter } from '@/entities/trip';
+import { getBilledAmount, StatusBadge, type Trip, RouteMarkers } from '@/entities/trip';
 import { useFormatters, useTranslation } from '@/shared/i18n';
 import { formatAmount } from '@/shared/lib/money';
 import { joinParts } from '@/shared/lib/text';
@@ -12,10 +12,35 @@ import { Card, HighlightedText, Text } from '@/shared/ui';
 import { findExcerpt, findMatches } from '../model/search-matches';
 import type { SearchTerm } from '../model/search-trips';
 
-export function SearchResultCard({ trip, terms }: { trip: Trip; terms: readonly SearchTerm[] }) {
+interface SearchResultProps {
+  trip: Trip;
+  terms: readonly SearchTerm[];
+}
+
+function HighlightedRoute({ trip, terms }: SearchResultProps) {
+  const { t } = useTranslation('trip');
+  const places = [trip.originText ?? t('unknownOrigin'), trip.destText ?? t('unknownDestination')];
+  return (
+    <View className="flex-row gap-2.5">
+      <RouteMarkers className="gap-0.5 py-1.5" />
+      <View className="flex-1 gap-1">
+        {places.map((place, index) => (
+          <HighlightedText
+            key={index}
+            text={place}
+            ranges={findMatches(place, terms)}
+            color="secondary"
+            numberOfLines={2}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function SearchResultCard({ trip, terms }: SearchResultProps) {
   const { t } = useTranslation('search');
   const { formatDay, formatDayTime } = useFormatters();
-  const formatRoute = useRouteFormatter();
   const navigation = useAppNavigation();
   const formatPhone = usePhoneFormatter();
   const passenger = usePassenger(trip.passengerId);
@@ -24,7 +49,6 @@ export function SearchResultCard({ trip, terms }: { trip: Trip; terms: readonly 
   const phone = passenger?.phone ?? '';
   const isPhoneMatch = terms.some(({ phoneDigits }) => phoneDigits !== null && phone.includes(phoneDigits));
 
-  const route = formatRoute(trip);
   const details = joinParts([
     passenger?.name,
     isPhoneMatch && formatPhone(phone),
@@ -49,7 +73,7 @@ export function SearchResultCard({ trip, terms }: { trip: Trip; terms: readonly 
         </Text>
         {amount !== null && <Text weight="semibold">{formatAmount(amount)}</Text>}
       </View>
-      <HighlightedText text={route} ranges={findMatches(route, terms)} color="secondary" numberOfLines={2} />
+      <HighlightedRoute trip={trip} terms={terms} />
       {excerpt && (
         <HighlightedText
           text={excerpt}

@@ -50,6 +50,7 @@ export function CurrencyRow() {
         </ChipRow>
         <TextField
           label={t('currencyCode')}
+          placeholder={t('currencyPlaceholder')}
           value={typedCode}
           onChangeText={setTypedCode}
           autoCapitalize="characters"

@@ -18,7 +18,8 @@ export function DrivingSection() {
         <ListRow
           title={t('homeBase')}
           icon="home-outline"
-          value={homeText ?? t('common:notSet')}
+          subtitle={homeText}
+          value={homeText ? undefined : t('common:notSet')}
           onPress={openForm}
         />
         <ListRow

@@ -51,14 +51,15 @@ export function CodeStep({ flow, sentCode }: { flow: SignInFlow; sentCode: SentC
         <Text role="heading" variant="heading">
           {t('codeTitle')}
         </Text>
-        <Text color="secondary">{t('codeSentTo', { email })}</Text>
+        <Text color="secondary">{t('codeSentTo')}</Text>
+        <Text weight="semibold">{email}</Text>
       </View>
       <TextField
         label={t('code')}
         value={code}
         onChangeText={handleChangeText}
         error={flow.error ? t(`error.${flow.error}`) : undefined}
-        hint={isResent ? t('resent') : undefined}
+        hint={t(isResent ? 'resent' : 'codeExpiry')}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

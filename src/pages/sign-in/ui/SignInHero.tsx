@@ -1,5 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 
+import { RouteMarkers } from '@/entities/trip';
 import { useTranslation } from '@/shared/i18n';
 import { Badge, Card, Icon, Text } from '@/shared/ui';
 
@@ -24,11 +25,7 @@ function ExampleTrip() {
               07:20
             </Text>
           </View>
-          <View className="items-center gap-0.5 px-1 py-1.5">
-            <View className="h-2 w-2 rounded-full border-2 border-muted" />
-            <View className="w-0.5 flex-1 bg-border" />
-            <View className="h-2 w-2 rounded-sm bg-primary" />
-          </View>
+          <RouteMarkers className="gap-0.5 px-1 py-1.5" />
           <View className="flex-1 gap-1.5">
             <Text weight="semibold">{t('origin')}</Text>
             <Text color="secondary">{t('destination')}</Text>

@@ -36,7 +36,7 @@ function SyncDetails() {
         <ListRow
           icon="time-outline"
           title={t('lastSynced')}
-          value={lastSyncedAt === null ? t('never') : formatDayTime(lastSyncedAt)}
+          subtitle={lastSyncedAt === null ? t('never') : formatDayTime(lastSyncedAt)}
         />
         <ListRow
           icon="phone-portrait-outline"

@@ -92,7 +92,7 @@ export const orderReview = defineNamespace({
     conflicts: {
       title_one: '{{count}} trip has a conflict',
       title_other: '{{count}} trips have conflicts',
-      message: 'Each card says why. Untick or edit those orders, or save them as they are.',
+      message: 'The list says why. Untick or edit what does not fit, or save anyway.',
       saveAnyway: 'Save anyway',
     },
     unsaved: {

@@ -90,7 +90,12 @@ test('Trip detail and its sheets', async ({ page, locale, account, t, openApp, c
     await captureScreen(`trip-${name}`);
     await dismissSheet(page);
   }
+});
 
+test('Trip detail dialogs', async ({ page, locale, account, t, openApp, captureScreen }) => {
+  await addArrival(account, locale);
+  await openApp();
+  await openTrip(page, '08:30');
   await getButton(page, t('payment:markPaid')).click();
   await page.getByRole('textbox', { name: t('payment:amount') }).fill('9000');
   await getButton(page, t('payment:save')).click();
@@ -103,8 +108,12 @@ test('Trip detail and its sheets', async ({ page, locale, account, t, openApp, c
   await getButton(page, t('more')).click();
   await page.getByRole('button', { name: t('tripDetail:menu.delete') }).click();
   await captureScreen('trip-delete');
-  await getButton(page, t('cancel')).click();
+});
 
+test('Trip cancellation', async ({ page, locale, account, t, openApp, captureScreen }) => {
+  await addArrival(account, locale);
+  await openApp();
+  await openTrip(page, '08:30');
   await getButton(page, t('more')).click();
   await page.getByRole('button', { name: t('tripStatus:action.cancel') }).click();
   await captureScreen('trip-cancel');

@@ -1,13 +1,11 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useFormatters } from '@/shared/i18n';
 import { Sheet } from '@/shared/ui';
 
-import { isTimed } from '../model/interval';
 import type { Trip } from '../model/trip';
 import { useTrip } from '../model/trip-store';
-import { useRouteFormatter } from './trip-formatters';
+import { useTripSummaryFormatter } from './trip-formatters';
 
 interface TripSheetOptions extends Pick<ComponentProps<typeof Sheet>, 'title' | 'icon' | 'tone'> {
   /** The sheet closes once this is false, as after a change on another phone. */
@@ -20,8 +18,7 @@ export function useTripSheet({ isAvailable, renderForm, ...heading }: TripSheetO
   openSheet: (trip: Trip) => void;
   sheet: ReactNode;
 } {
-  const { formatDayTime } = useFormatters();
-  const formatRoute = useRouteFormatter();
+  const formatSummary = useTripSummaryFormatter();
   const [{ openedTrip, isOpen }, setState] = useState<{ openedTrip?: Trip; isOpen: boolean }>({
     isOpen: false,
   });
@@ -32,12 +29,7 @@ export function useTripSheet({ isAvailable, renderForm, ...heading }: TripSheetO
   // A closing sheet stays on screen: it keeps its figures, and ignores a second tap that would save again.
   const trip = isOpen ? storedTrip : openedTrip;
   const sheet = trip && (
-    <Sheet
-      {...heading}
-      subtitle={isTimed(trip) ? `${formatDayTime(trip.pickupAt)}\n${formatRoute(trip)}` : formatRoute(trip)}
-      isOpen={isOpen}
-      onClose={closeSheet}
-    >
+    <Sheet {...heading} subtitle={formatSummary(trip)} isOpen={isOpen} onClose={closeSheet}>
       <View className="gap-3" style={{ pointerEvents: isOpen ? 'auto' : 'none' }}>
         {renderForm(trip, closeSheet)}
       </View>

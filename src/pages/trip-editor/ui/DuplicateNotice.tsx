@@ -1,10 +1,9 @@
 import { useWatch } from 'react-hook-form';
 
 import { usePassengers } from '@/entities/passenger';
-import { isTimed, useRouteFormatter, useTripIndex } from '@/entities/trip';
+import { useTripIndex, useTripSummaryFormatter } from '@/entities/trip';
 import { findDuplicateTrip } from '@/features/order-matching';
-import { useFormatters, useTranslation } from '@/shared/i18n';
-import { joinParts } from '@/shared/lib/text';
+import { useTranslation } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { Banner } from '@/shared/ui';
 
@@ -14,8 +13,7 @@ import { applyFormValues, type FormValues } from '../model/form-values';
 /** Points to a saved trip that the new one seems to repeat. It never blocks saving. */
 export function DuplicateNotice() {
   const { t } = useTranslation('editor');
-  const { formatDayTime } = useFormatters();
-  const formatRoute = useRouteFormatter();
+  const formatSummary = useTripSummaryFormatter();
   const navigation = useAppNavigation();
   const { form, subject, region } = useEditor();
   const input = applyFormValues(subject.input, useWatch({ control: form.control }) as FormValues, region);
@@ -26,7 +24,7 @@ export function DuplicateNotice() {
       icon="copy-outline"
       tone="warning"
       title={t('duplicate')}
-      message={joinParts([isTimed(trip) && formatDayTime(trip.pickupAt), formatRoute(trip)])}
+      message={formatSummary(trip)}
       onPress={() => navigation.push('TripDetail', { tripId: trip.id })}
     />
   );

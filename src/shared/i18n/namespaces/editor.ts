@@ -210,7 +210,7 @@ export const editor = defineNamespace({
     },
     suggestion: {
       title: '建議上車時間：{{time}}',
-      reason: '{{flightTime}} 起飛，提前 {{lead}}報到，車程 {{drive}}。',
+      reason: '{{flightTime}} 起飛，提前 {{lead}}報到，\n車程 {{drive}}。',
       checkIn: '{{flightTime}} 起飛，請在 {{time}} 前抵達機場。',
       apply: '套用',
     },

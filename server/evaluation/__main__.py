@@ -14,7 +14,7 @@ from evaluation.inputs import Sample, build_screenshot_samples, build_text_sampl
 from evaluation.score import Fields
 from landside.extraction.errors import ExtractionError
 from landside.extraction.ocr.recognizer import TesseractRecognizer
-from landside.extraction.parser import InputKind, ParseContext
+from landside.extraction.parser import InputKind, ParseContext, preload_parser
 from landside.extraction.pipeline import Extractor
 from landside.extraction.recognition import SAMPLE_RATE
 from landside.extraction.speech.audio import decode_audio
@@ -95,6 +95,7 @@ def main() -> None:
     arguments = parse_arguments()
     paths = arguments.corpora or sorted(CORPORA_DIRECTORY.rglob("*.jsonl"))
     cases = [{**case, "id": f"{path.stem}/{case['id']}"} for path in paths for case in score.read_jsonl(path)]
+    preload_parser()
     for name in arguments.input or INPUTS:
         input_kind, build_samples = INPUTS[name]
         print(f"== {name}")

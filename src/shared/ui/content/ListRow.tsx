@@ -61,7 +61,13 @@ export function ListRow({
         </Text>
       ) : null}
       {accessory}
-      {isSelected && <Icon name="checkmark" color="accent" />}
+      {isSelected !== undefined && (
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isSelected ? 'accent' : 'muted'}
+        />
+      )}
       {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
     </>
   );

@@ -32,7 +32,7 @@ export const search = defineNamespace({
     resultCount: '找到 {{count}} 趟',
     noDate: '未填日期',
     emptyTitle: '還沒有行程',
-    emptyMessage: '新增的每一趟都會留在這裡，成為你的工作紀錄。',
+    emptyMessage: '每一趟都會留在這裡，成為工作紀錄。',
     noResultTitle: '找不到行程',
     noResultMessage: '試試姓名、電話、航班，或地址的一部分。',
     clearFilters: '清除篩選',

@@ -6,9 +6,10 @@ This calls `limits` directly, because Flask-Limiter's hooks took an eighth of a 
 import logging
 import math
 import time
-from functools import cache
+from collections.abc import Callable
+from functools import cache, wraps
 from http import HTTPStatus
-from typing import cast
+from typing import ParamSpec, TypeVar, cast
 
 from flask import current_app, request
 from limits import RateLimitItem, parse_many
@@ -20,6 +21,9 @@ from landside.errors import ApiError
 from landside.jobs import REDIS_TIMEOUT_SECONDS
 
 REDIS_RETRY_DELAY_SECONDS = 10
+
+Parameters = ParamSpec("Parameters")
+Result = TypeVar("Result")
 
 logger = logging.getLogger(__name__)
 _parse_limits = cache(parse_many)
@@ -62,3 +66,19 @@ def enforce_rate_limit(limits_text: str, key: object) -> None:
     limiter = cast(RateLimiter, current_app.extensions["landside.rate_limiter"])
     for limit in _parse_limits(limits_text):
         limiter.count_request(limit, f"{request.endpoint}/{key}")
+
+
+def limit_rate(
+    get_limits_text: Callable[[], str], get_key: Callable[[], object]
+) -> Callable[[Callable[Parameters, Result]], Callable[Parameters, Result]]:
+    """Decorate a view below `auth_required` and above `input`, so that a refused body is never parsed."""
+
+    def decorate_view(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:
+        @wraps(view)
+        def call_view(*arguments: Parameters.args, **options: Parameters.kwargs) -> Result:
+            enforce_rate_limit(get_limits_text(), get_key())
+            return view(*arguments, **options)
+
+        return call_view
+
+    return decorate_view

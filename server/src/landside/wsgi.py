@@ -2,11 +2,12 @@
 
 import gc
 
-from celery.signals import setup_logging
+from celery.signals import setup_logging, worker_init
 
 from landside.app import create_app
 from landside.config import load_config
 from landside.extraction.parser import preload_parser
+from landside.geo.gazetteer import preload_gazetteer
 from landside.logs import configure_logging
 from landside.services import build_services
 
@@ -17,6 +18,13 @@ setup_logging.connect(configure_logging)
 config = load_config()
 app = create_app(config, build_services(config))
 celery = app.extensions["celery"]
-preload_parser()
+preload_gazetteer()
 # Full garbage collections would otherwise scan the gazetteer and pause requests.
 gc.freeze()
+
+
+@worker_init.connect
+def prepare_worker(**_signal_arguments: object) -> None:
+    """Load the parser before Celery forks its processes. The API processes never parse."""
+    preload_parser()
+    gc.freeze()

@@ -68,6 +68,12 @@ def test_sync_is_limited_per_account(sign_in):
     assert statuses == [200, 429, 200]
 
 
+def test_invalid_request_counts_against_the_limit(signed_in_client):
+    statuses = [signed_in_client.post("/sync/push", json={"trips": 1}).status_code for _ in range(2)]
+
+    assert statuses == [422, 429]
+
+
 def test_limits_hold_while_redis_is_down():
     limiter, limit = RateLimiter(f"redis://127.0.0.1:{find_free_port()}"), parse("1/hour")
     limiter.count_request(limit, "key")

@@ -19,13 +19,14 @@ from landside.auth.schemas import (
 from landside.auth.sessions import end_session, renew_session, start_session
 from landside.config import get_config
 from landside.errors import ApiError
-from landside.rate_limits import enforce_rate_limit
+from landside.rate_limits import enforce_rate_limit, limit_rate
 from landside.services import get_services
 
 MAX_AUTH_REQUEST_BYTES = 16 * 1024
 
 logger = logging.getLogger(__name__)
 blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
+limit_per_ip = limit_rate(lambda: get_config().sign_in_limit_per_ip, lambda: request.remote_addr)
 
 
 @blueprint.before_request
@@ -34,13 +35,13 @@ def limit_request_size() -> None:
 
 
 @blueprint.post("/code/request")
+@limit_per_ip
 @blueprint.input(CodeRequest)
 @blueprint.output(EmptySchema, status_code=204)
 @blueprint.doc(operation_id="requestCode", responses={429: "`rate_limited`", 503: "`mail_unavailable`"})
 def request_code(json_data: CodeRequest) -> str:
     """Email a sign-in code"""
     services, email = get_services(), json_data.email
-    _enforce_ip_limit()
     enforce_rate_limit(get_config().code_request_limit_per_email, email)
     code = services.generate_code(email)
     store_code(email, code)
@@ -53,6 +54,7 @@ def request_code(json_data: CodeRequest) -> str:
 
 
 @blueprint.post("/code/verify")
+@limit_per_ip
 @blueprint.input(CodeSignInRequest)
 @blueprint.output(SignInResponse)
 @blueprint.doc(
@@ -60,12 +62,12 @@ def request_code(json_data: CodeRequest) -> str:
 )
 def verify_code(json_data: CodeSignInRequest) -> SignInResponse:
     """Exchange an emailed code for a session"""
-    _enforce_ip_limit()
     consume_code(json_data.email, json_data.code)
     return _sign_in(ensure_email_account(json_data.email))
 
 
 @blueprint.post("/social")
+@limit_per_ip
 @blueprint.input(ProviderSignInRequest)
 @blueprint.output(SignInResponse)
 @blueprint.doc(
@@ -74,7 +76,6 @@ def verify_code(json_data: CodeSignInRequest) -> SignInResponse:
 )
 def sign_in_with_provider(json_data: ProviderSignInRequest) -> SignInResponse:
     """Exchange a Google or Apple ID token for a session"""
-    _enforce_ip_limit()
     verifier = get_services().identity_verifier
     try:
         identity = verifier.verify_id_token(json_data.provider, json_data.id_token, json_data.nonce)
@@ -103,10 +104,6 @@ def sign_out() -> str:
     """End the session"""
     end_session(get_principal().session_id)
     return ""
-
-
-def _enforce_ip_limit() -> None:
-    enforce_rate_limit(get_config().sign_in_limit_per_ip, request.remote_addr)
 
 
 def _sign_in(account: Account) -> SignInResponse:

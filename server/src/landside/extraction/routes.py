@@ -18,7 +18,7 @@ from landside.extraction.parser import InputKind, ParseContext
 from landside.extraction.pipeline import check_text_length
 from landside.extraction.schemas import ExtractResponse
 from landside.extraction.tasks import run_extraction
-from landside.rate_limits import enforce_rate_limit
+from landside.rate_limits import limit_rate
 from landside.schemas import ApiModel, Instant
 
 blueprint = APIBlueprint("extraction", __name__)
@@ -61,12 +61,12 @@ def allow_long_text_field() -> None:
 
 @blueprint.post("/extract")
 @blueprint.auth_required(auth)
+@limit_rate(lambda: limits.RATE_LIMIT, get_account_id)
 @blueprint.input(ExtractRequest, location="files")
 @blueprint.output(ExtractResponse)
 @blueprint.doc(operation_id="extractOrders", responses=_describe_errors())
 def extract_orders(files_data: ExtractRequest) -> ExtractResponse:
     """Read the orders in a text, an image or a recording"""
-    enforce_rate_limit(limits.RATE_LIMIT, get_account_id())
     try:
         input_kind, content = _read_input(files_data)
         time_zone, locale = ZoneInfo(files_data.time_zone), files_data.locale.replace("_", "-")

@@ -5,7 +5,7 @@ Under gevent a round trip to PostgreSQL costs more than most queries, so a reque
 
 from collections import defaultdict
 from collections.abc import Iterable
-from typing import TypedDict
+from typing import Any, TypedDict
 
 from sqlalchemy import (
     CompoundSelect,
@@ -34,14 +34,20 @@ class Entry(TypedDict):
     record: Row
 
 
-def select_entries(table: Table) -> Select[str, int, Row]:
-    """Select the entries in `table` of the parameter `account_id`, without the records that await a purge."""
-    query = select(
-        literal_column(f"'{table.name}'", Text).label("table_name"),
-        table.c.version,
-        func.to_json(table.table_valued()).label("record"),
-    ).where(table.c.owner_id == bindparam("account_id"))
+def select_live_rows(table: Table) -> Select[*tuple[Any, ...]]:
+    """Select the rows of the parameter `account_id`, without the records that await a purge."""
+    query = select(table).where(table.c.owner_id == bindparam("account_id"))
     return query if table is TOMBSTONE_TABLE else query.where(table.c.deleted_at.is_(None))
+
+
+def select_entries(table: Table, row_query: Select[*tuple[Any, ...]]) -> Select[str, int, Row]:
+    """Convert the result of `row_query` to entries. As a subquery, its LIMIT applies before `to_json`."""
+    rows = row_query.subquery()
+    return select(
+        literal_column(f"'{table.name}'", Text).label("table_name"),
+        rows.c.version,
+        func.to_json(rows.table_valued()).label("record"),
+    )
 
 
 def aggregate_entries(query: CompoundSelect[str, int, Row]) -> ScalarSelect[list[Entry]]:

@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, literal_column, select, union_all
+from sqlalchemy import Integer, Select, Table, bindparam, literal_column, select, union_all
 
 from landside.account.models import Account
 from landside.auth.sessions import build_account_deleted_error
@@ -16,28 +16,29 @@ from landside.sync.entries import (
     aggregate_entries,
     group_records,
     select_entries,
+    select_live_rows,
 )
+from landside.sync.merge import Row
 from landside.sync.schemas import PullResponse
 
 PAGE_SIZE = 500
 
-# The next changed rows of all tables in version order, reading at most one page of each index.
-_PAGE = (
-    union_all(
-        *(
-            select_entries(table)
-            .where(table.c.version > bindparam("since"))
-            .order_by(table.c.version)
-            .limit(literal_column(str(PAGE_SIZE)))
-            for table in ENTRY_TABLES
-        )
-    )
-    .order_by("version")
-    .limit(literal_column(str(PAGE_SIZE)))
-)
-_SELECT_PAGE = select(Account.sync_epoch, Account.sync_version, aggregate_entries(_PAGE)).where(
-    Account.id == bindparam("account_id")
-)
+# A literal, so that a prepared statement's plan knows it.
+_PAGE_LIMIT = literal_column(str(PAGE_SIZE), Integer)
+
+
+def _select_next_entries(table: Table) -> Select[str, int, Row]:
+    changed_rows = select_live_rows(table).where(table.c.version > bindparam("since"))
+    return select_entries(table, changed_rows.order_by(table.c.version).limit(_PAGE_LIMIT))
+
+
+_SELECT_PAGE = select(
+    Account.sync_epoch,
+    Account.sync_version,
+    aggregate_entries(
+        union_all(*map(_select_next_entries, ENTRY_TABLES)).order_by("version").limit(_PAGE_LIMIT)
+    ),
+).where(Account.id == bindparam("account_id"))
 
 
 def read_page(account_id: UUID, cursor_text: str) -> PullResponse:

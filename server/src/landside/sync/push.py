@@ -16,6 +16,7 @@ from landside.sync.entries import (
     aggregate_entries,
     group_records,
     select_entries,
+    select_live_rows,
 )
 from landside.sync.merge import Row, merge_change
 from landside.sync.schemas import Change
@@ -29,10 +30,12 @@ _RESERVE_VERSIONS = (
     .values(sync_version=Account.sync_version + bindparam("version_count"))
     .returning(Account.sync_version, func.array(SELECT_SESSION_IDS.scalar_subquery()))
 )
-_IDS = any_(bindparam("ids", type_=ARRAY(Uuid)))
-_SELECT_STORED_ENTRIES = select(
-    aggregate_entries(union_all(*(select_entries(table).where(table.c.id == _IDS) for table in ENTRY_TABLES)))
-)
+_ANY_RECORD_ID = any_(bindparam("record_ids", type_=ARRAY(Uuid)))
+_STORED_ENTRY_QUERIES = [
+    select_entries(table, select_live_rows(table).where(table.c.id == _ANY_RECORD_ID))
+    for table in ENTRY_TABLES
+]
+_SELECT_STORED_ENTRIES = select(aggregate_entries(union_all(*_STORED_ENTRY_QUERIES)))
 
 
 def apply_push(account_id: UUID, push: ValidatedPush) -> list[UUID]:
@@ -45,7 +48,9 @@ def apply_push(account_id: UUID, push: ValidatedPush) -> list[UUID]:
             raise build_account_deleted_error()
         last_version, session_ids = reservation
         versions = count(last_version - len(record_ids) + 1)
-        entries = connection.execute(_SELECT_STORED_ENTRIES, {"account_id": account_id, "ids": record_ids})
+        entries = connection.execute(
+            _SELECT_STORED_ENTRIES, {"account_id": account_id, "record_ids": record_ids}
+        )
         if not _write_push(connection, account_id, push, group_records(entries.scalar_one()), versions):
             connection.rollback()
             return []

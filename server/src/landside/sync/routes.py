@@ -9,7 +9,7 @@ from landside.account.models import Account
 from landside.auth.guard import auth, get_account_id, get_principal
 from landside.config import get_config
 from landside.extensions import db
-from landside.rate_limits import enforce_rate_limit
+from landside.rate_limits import limit_rate
 from landside.sync.live_updates import notify_sessions
 from landside.sync.pull import read_page
 from landside.sync.push import apply_push
@@ -18,17 +18,18 @@ from landside.sync.tasks import start_purge
 from landside.sync.validation import validate_push
 
 blueprint = APIBlueprint("sync", __name__, url_prefix="/sync", cli_group="sync")
+limit_per_account = limit_rate(lambda: get_config().sync_limit_per_account, get_account_id)
 
 
 @blueprint.post("/push")
 @blueprint.auth_required(auth)
+@limit_per_account
 @blueprint.input(PushRequest)
 @blueprint.output(PushResponse)
 @blueprint.doc(operation_id="pushChanges", responses={429: "`rate_limited`", 503: "`service_unavailable`"})
 def push_changes(json_data: PushRequest) -> PushResponse:
     """Apply queued changes"""
     principal = get_principal()
-    enforce_rate_limit(get_config().sync_limit_per_account, principal.account_id)
     push = validate_push(json_data, principal.account_id)
     session_ids = apply_push(principal.account_id, push)
     # The phone that pushed pulls next in any case.
@@ -40,6 +41,7 @@ def push_changes(json_data: PushRequest) -> PushResponse:
 
 @blueprint.get("/pull")
 @blueprint.auth_required(auth)
+@limit_per_account
 @blueprint.input(PullQuery, location="query")
 @blueprint.output(PullResponse)
 @blueprint.doc(
@@ -48,9 +50,7 @@ def push_changes(json_data: PushRequest) -> PushResponse:
 )
 def pull_changes(query_data: PullQuery) -> PullResponse:
     """Read up to 500 records and deleted ids that changed after a cursor"""
-    account_id = get_account_id()
-    enforce_rate_limit(get_config().sync_limit_per_account, account_id)
-    return read_page(account_id, query_data.since)
+    return read_page(get_account_id(), query_data.since)
 
 
 @blueprint.cli.command("reset-epoch")

@@ -45,3 +45,11 @@ def test_rules_out_a_pattern_whose_literals_are_absent(template, text):
 
 def test_placeholder_requires_one_of_its_spellings():
     assert find_required_clauses(r"\w{unit}", lambda _: ["件", "bags"]) == {frozenset({"件", "bags"})}
+
+
+@pytest.mark.parametrize(
+    "template", ["(?i:接机)", "(?s)接.机", "(?>接机)", "(?P<x>接)(?P=x)", r"\U0001F697", r"\N{BUS}", "[]点]"]
+)
+def test_unsupported_syntax_is_refused(template):
+    with pytest.raises(ValueError, match="Unsupported syntax"):
+        find_required_clauses(template, lambda _: [])

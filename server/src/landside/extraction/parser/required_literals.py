@@ -1,7 +1,7 @@
 """Derives from a pattern's source the literals that a text must contain for the pattern to match.
 
-The method is that of RE2's FilteredRE2, which cannot be used because it rejects lookarounds. The analysis is
-conservative: syntax that it does not model requires nothing.
+The method is that of RE2's FilteredRE2, which cannot be used because it rejects lookarounds. An atom that the
+analysis does not model requires nothing, and syntax that it would misread raises ValueError.
 """
 
 import re
@@ -24,6 +24,8 @@ CHARACTER_PATTERN = re.compile(r"\d-\d|\\[d\W]|[^\\]")
 # A class without negation, without a range other than one of digits and without an escape such as \w.
 SIMPLE_CLASS_PATTERN = re.compile(r"\[(?!\^)(?:\d-\d|\\[d\W]|[^\\-])+-?\]")
 SIMPLE_ATOM_PATTERN = re.compile(r"\\[d\W]|[^\\.]")
+# Flags, atomic and conditional groups, named backreferences, long escapes, and a class that starts with "]".
+UNSUPPORTED_SYNTAX_PATTERN = re.compile(r"(?<!\\)(?:\(\?(?!P<|<?[=!]|:)|\\(?:[UN]|\d\d)|\[\^?\])")
 DIGIT_PATTERN = re.compile(r"\d")
 
 
@@ -47,6 +49,8 @@ def find_required_clauses(template: str, list_spellings: Callable[[str], Iterabl
 
     `list_spellings(name)` returns the strings that the placeholder `{name}` matches.
     """
+    if unsupported := UNSUPPORTED_SYNTAX_PATTERN.search(template):
+        raise ValueError(f"Unsupported syntax {unsupported[0]!r} in template {template!r}")
     return set(_analyze_alternation(ELEMENT_PATTERN.finditer(template), list_spellings).list_clauses())
 
 

@@ -43,5 +43,8 @@ def measure_evidence_margin(order: Order, readings: Readings, chatter_count: int
     field_evidence = sum(
         EVIDENCE_BY_FIELD.get(name, 0.0) for name, value in readings.items() if not is_stray_place(value)
     )
-    evidence = field_evidence + has_time + has_service + is_form - CHATTER_PENALTY * chatter_count
+    has_address = has_time and order.has("house_number")
+    evidence = (
+        field_evidence + has_time + has_service + is_form + has_address - CHATTER_PENALTY * chatter_count
+    )
     return evidence - (MIN_EVIDENCE if has_time or "pickup_date" in readings else MIN_UNSCHEDULED_EVIDENCE)

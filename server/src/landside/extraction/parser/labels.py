@@ -25,16 +25,21 @@ UNKNOWN_WORDS_PATTERN = compile_pattern(r"(?:{han}{1,5}|(?:[ /][a-z]{1,12}){1,2}
 PADDING = r"(?:\(s\))?[ .#?*\]]{0,3}"
 COLON_PATTERN = compile_pattern(rf"(?: ?\([^()\n]{{1,30}}\)| ?#?[1-9](?= ?:\D))?{PADDING}:>? ?")
 LINE_SEPARATOR_PATTERN = compile_pattern(
-    rf"{PADDING}(?:[|=]>?|(?<=\?)|-?[>→▶►]{{1,2}}|(?<= )- |(?<={{han}})/|$) ?"
+    rf"(?: ?\([^()\n]{{1,30}}\)(?=\?))?{PADDING}(?:[|=]>?|(?<=\?)|-?[>→▶►]{{1,2}}|(?<= )- |(?<={{han}})/|$) ?"
 )
 BARE_SEPARATOR_PATTERN = compile_pattern(r" ?- ?| |(?<={han})(?=[\d+$])")
 SHORT_LABEL_PATTERN = compile_pattern(r"^{bullet}(?P<label>{short_label})(?:(?<![接送])-|:(?!\d)) ?")
+OUTBOUND_LABEL_PATTERN = compile_pattern(
+    r"^{bullet}{outbound_label} ?: ?(?=\d.{0,80}\n(?:.{0,80}\n){0,4}{bullet}{return_label} ?:)"
+)
 EMOJI_PATTERN = compile_pattern(r"{label_emoji}")
+GESTURE_PATTERN = compile_pattern(r"(?<=[a-z{han_range}]).(?!\w)")
 
 
 def recognize_labels(message: Message) -> None:
     cell_labels = list(find_table_labels(message))
     message.claim_matches(_read_short_label, SHORT_LABEL_PATTERN)
+    message.claim_matches(_read_outbound_label, OUTBOUND_LABEL_PATTERN)
     message.claim_tokens(_find_word_labels(message))
     message.claim_matches(_read_emoji, EMOJI_PATTERN)
     assign_label_values(message, sorted(message.tokens, key=lambda label: label.start))
@@ -48,8 +53,16 @@ def _read_short_label(_: Message, match: Match) -> Token:
     return build_token(Kind.LABEL, match.span(), get_term_value("short_label", match["label"]))
 
 
-def _read_emoji(_: Message, match: Match) -> Token:
-    return build_token(Kind.LABEL, match.span(), get_term_value("label_emoji", match[0]), "emoji")
+def _read_outbound_label(_: Message, match: Match) -> Token:
+    """Above 回來：, the label 出發： names a leg, so an airport in its value is not the origin."""
+    return build_token(Kind.LABEL, match.span(), "outbound_leg")
+
+
+def _read_emoji(message: Message, match: Match) -> Token | None:
+    """A pictograph of a person that is attached to the end of a word is a gesture."""
+    tag = get_term_value("label_emoji", match[0])
+    is_gesture = tag == "passenger" and GESTURE_PATTERN.match(message.text, match.start())
+    return None if is_gesture else build_token(Kind.LABEL, match.span(), tag, "emoji")
 
 
 def _find_word_labels(message: Message) -> Iterator[Token]:

@@ -62,10 +62,11 @@ def _assign_leg_fares(orders: list[Order], legs: list[Readings]) -> None:
     first, second = amounts
     is_in_one_leg = any(first in order.tokens and second in order.tokens for order in orders)
     is_return_price = contains_token(second.list_before(3), "return_leg") or (
-        second.follows("goes_back", "and") and second.value >= first.value * MIN_LEG_FARE_RATIO
+        (second.follows("goes_back", "and") or second.precedes("goes_back", "return_leg"))
+        and second.value >= first.value * MIN_LEG_FARE_RATIO
     )
     if is_in_one_leg and is_return_price and first.role in (None, "fare"):
-        is_return_first = orders[1].has("outbound_leg")
+        is_return_first = orders[1].has("outbound_leg") and not orders[1].has("return_leg")
         for leg, amount in zip(legs[::-1] if is_return_first else legs, amounts, strict=True):
             leg["fare"] = Reading(amount.value, amount, "inferred")
             leg.pop("commission_amount", None)

@@ -122,7 +122,8 @@ def _are_distinct(first: Segment, second: Segment) -> bool:
     if second.has("stop") and not second.has("place", "date"):
         return False
     has_own_line_or_date = second.tokens[0].gap_before >= Gap.LINE or second.has("date")
-    if not has_own_line_or_date and not (_is_whole_trip(first) and _is_whole_trip(second)):
+    are_whole_trips = all(_is_whole_trip(part) or _is_priced_item(part) for part in (first, second))
+    if not has_own_line_or_date and not are_whole_trips:
         return False
     return _have_separate_schedules(first, second) and _has_route(first) and _has_route(second)
 
@@ -159,6 +160,11 @@ def _is_whole_trip(segment: Segment) -> bool:
         segment.has("goes_back") or (has_start and segment.has("same_place"))
     ) and not segment.has("airport")
     return segment.has("time") and (_has_both_ends(segment) or returns_to_start)
+
+
+def _is_priced_item(segment: Segment) -> bool:
+    """Match an item of a list on one line: 0350 永和 1000 / 0620 中和 900."""
+    return {"time", "place", "amount"} <= segment.topics
 
 
 def _have_separate_schedules(first: Segment, second: Segment) -> bool:

@@ -22,6 +22,7 @@ NOISE_PATTERNS = (
     compile_pattern(rf"^\[(?:{STAMP_DATE},? )?{STAMP_TIME}(?:,? {STAMP_DATE})?\] ?{SENDER}"),
     compile_pattern(rf"^{STAMP_DATE}, {STAMP_TIME} - {SENDER}"),
     compile_pattern(rf"^{{read_receipt}} ?\d{{0,3}}(?: {STAMP_TIME})?$"),
+    compile_pattern(rf"^{STAMP_TIME} .{{0,24}}{{unsent_notice}}"),
     QUOTE_HEADING_PATTERN,
     compile_pattern(r"^{mail_party} ?:.{0,80}@[\w-]+\.\w.{0,80}$"),
     compile_pattern(r"(?:https?://|www\.)[!-~]+"),
@@ -38,13 +39,18 @@ LOG_WEEKDAY = r"(?:{week_word}?{weekday_numeral}|{weekday})"
 LOG_DATE_PATTERN = compile_pattern(rf"^(?:{{weekday}},? )?{LOG_DATE} ?\(?{LOG_WEEKDAY}?\)?$")
 LOG_TIME = r"(?P<period>[上下]午)? ?(?P<hour>\d\d?):(?P<minute>\d\d)(?: ?(?P<meridiem>[ap])m)?"
 LOG_LINE_PATTERN = compile_pattern(rf"^{LOG_TIME} (?P<sender>[^\s\d~>→-]\S{{0,19}})(?= (?P<body>.+))")
+OPENING_LINE_PATTERN = compile_pattern(
+    rf"\A\n*{LOG_TIME} (?P<sender>[^\s\d~>→-]\S{{0,19}})(?=(?P<body>.*)\n)"
+)
 TITLE_OR_FLIGHT_PATTERN = compile_pattern(r"{title_before}|[a-z]{2}\d")
 PARAGRAPH_PATTERN = compile_pattern(r"^.+(?:\n.+)*")
+CLOCK_PATTERN = compile_pattern(r"\d:\d\d|[\d{han_digits}]点|\d ?[ap]m|(?:0\d|{day_offset} ?\d\d)[0-5]\d")
 SCHEDULE_PATTERN = compile_pattern(r"\d[/:点月]\d|\d{4}|{day_offset}")
 
 
 def mask_noise(message: Message) -> None:
     message.mask_ranges(_find_chat_log_prefixes(message))
+    message.mask_ranges(_find_opening_prefix(message))
     message.mask_ranges(_find_superseded_mail(message))
     for pattern in filter(message.may_match, MAIL_DATE_PATTERNS):
         message.mask_ranges(match.span("date") for match in message.find_matches(pattern))
@@ -89,6 +95,18 @@ def _find_chat_log_prefixes(message: Message) -> Iterator[Range]:
     if is_conversation or (has_schedule and (log_dates or _is_recent(message, lines[-1]))):
         yield from (span for span in log_dates if span[0] < lines[-1].start())
         yield from (line.span() for line in lines)
+
+
+def _find_opening_prefix(message: Message) -> Iterator[Range]:
+    """Find the `14:02 sender` of one recent message whose trip is on the lines below."""
+    for line in message.find_matches(OPENING_LINE_PATTERN):
+        has_later_time = CLOCK_PATTERN.search(message.text, line.end("body"))
+        if (
+            has_later_time
+            and _is_recent(message, line)
+            and not _has_trip_word(message, line["sender"] + line["body"])
+        ):
+            yield line.span()
 
 
 def _has_trip_word(message: Message, text: str) -> bool:

@@ -10,12 +10,14 @@ from landside.extraction.parser.vocabulary import compile_pattern, load_tag_inde
 MIN_COLUMN_COUNT = 3
 MIN_SPACED_COLUMN_COUNT = 5
 COUNT_TAGS = frozenset({"count", "passenger", "luggage"})
+NUMERIC_TAGS = frozenset({"date", "time", "count"})
 COLUMN_TAGS_BY_UNIT = {"人": "count", "件": "luggage"}
 MAX_HEADING_LENGTH = 160
 
 LINE_PATTERN = compile_pattern(r"^.+$")
 DIGIT_PATTERN = re.compile(r"\d")
-WORD_PATTERN = re.compile(r"\S+")
+# A title and a terminal share the cell of the word beside them.
+SPACED_CELL_PATTERN = compile_pattern(r"(?:{title_before}\.? )?\S+(?: t\d(?!\S))?")
 CELL_PATTERNS = {
     separator: re.compile(rf"(?:^|(?<=[{separator}])) ?([^{separator}\n]*)", re.MULTILINE)
     for separator in "|,"
@@ -33,7 +35,7 @@ def find_table_labels(message: Message) -> Iterator[Token]:
         elif columns and separator != " " and line[0].count(separator) == len(columns) - 1:
             yield from _label_cells(line, separator, columns)
         elif columns and separator == " ":
-            yield from _label_numbers(line, columns)
+            yield from _label_spaced_cells(line, columns)
     message.mask_ranges(heading_ranges)
 
 
@@ -78,14 +80,19 @@ def _label_cells(line: Match, separator: str, columns: list[Tags]) -> Iterator[T
             yield Token(Kind.LABEL, cell.start(1), cell.start(1), cell.span(1), tags)
 
 
-def _label_numbers(line: Match, columns: list[Tags]) -> Iterator[Token]:
-    """Label a row's numbers. If a cell contains spaces, only the trailing numbers have a known column."""
-    cells = list(WORD_PATTERN.finditer(line.string, *line.span()))
+def _label_spaced_cells(line: Match, columns: list[Tags]) -> Iterator[Token]:
+    """If a cell contains spaces, only the row's trailing numbers have a known column."""
+    cells = list(SPACED_CELL_PATTERN.finditer(line.string, *line.span()))
     if len(cells) < len(columns):
         return
+    is_aligned = len(cells) == len(columns) and all(
+        DIGIT_PATTERN.search(cell[0])
+        for cell, tags in zip(cells, columns, strict=True)
+        if tags & NUMERIC_TAGS
+    )
     for cell, tags in zip(reversed(cells), reversed(columns), strict=False):
         is_number = cell[0].replace(",", "").isdecimal()
         if not is_number and len(cells) != len(columns):
             return
-        if is_number and tags:
+        if tags and (is_number or is_aligned):
             yield Token(Kind.LABEL, cell.start(), cell.start(), cell.span(), tags)

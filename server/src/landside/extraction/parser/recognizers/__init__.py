@@ -21,6 +21,7 @@ from landside.extraction.parser.recognizers.policies import recognize_policies
 from landside.extraction.parser.recognizers.questions import recognize_questions
 from landside.extraction.parser.recognizers.references import recognize_references
 from landside.extraction.parser.recognizers.relative_dates import recognize_relative_dates
+from landside.extraction.parser.recognizers.replacements import recognize_replacements
 from landside.extraction.parser.recognizers.shifts import recognize_shifts
 from landside.extraction.parser.recognizers.signs import recognize_signs, recognize_unquoted_signs
 from landside.extraction.parser.recognizers.sources import recognize_sources
@@ -65,6 +66,7 @@ TOKEN_RECOGNIZERS = (
     classify_bare_numbers,
     discard_timestamps,
     recognize_questions,
+    recognize_replacements,
     assemble_places,
 )
 

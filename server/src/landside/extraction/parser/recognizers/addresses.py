@@ -24,6 +24,10 @@ LABELED_NUMBER_PATTERNS = (
 )
 # The code of a metro station: A8站.
 STATION_CODE_PATTERN = compile_pattern(r"(?<![a-z])[a-z]{1,2}\d\d?a?站")
+COMMON_WORD_IN_STREET_PATTERNS = (
+    compile_pattern(r"{street_name_start}(?= (?:(?!{preposition})[a-z]+ )?{street_noun})"),
+    compile_pattern(r"(?:{month}|{weekday})(?= {street_noun})"),
+)
 UK_POSTCODE = r"\b[a-z]{1,2}\d[a-z\d]? ?\d(?![ap]m)[abd-hjlnp-uw-z]{2}\b"
 POSTCODE_PATTERNS = {
     "GB": compile_pattern(rf"{UK_POSTCODE}|{{postcode_area}}\d[a-z\d]?\b(?<!w[469](?= \d{{4}}))"),
@@ -45,6 +49,7 @@ def recognize_address_numbers(message: Message) -> None:
     """Claim house numbers and postcodes, which would otherwise be read as dates, flights or amounts."""
     message.claim_matches(_read_house_number, *HOUSE_NUMBER_PATTERNS)
     message.claim_matches(_read_station_code, STATION_CODE_PATTERN)
+    message.claim_matches(lambda _, match: Token(Kind.TEXT, *match.span()), *COMMON_WORD_IN_STREET_PATTERNS)
     if postcode_pattern := POSTCODE_PATTERNS.get(message.context.country_code or ""):
         message.claim_matches(_read_postcode, postcode_pattern)
     message.claim_matches(_read_labeled_number, *LABELED_NUMBER_PATTERNS)

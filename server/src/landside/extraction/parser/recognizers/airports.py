@@ -9,6 +9,9 @@ from landside.geo.gazetteer import AirportMention, find_airport_mentions, get_ai
 SHORT_TERMINAL = r"[一二12](?![\d位人大件:/点月])"
 TAOYUAN_INITIAL_PATTERN = compile_pattern(rf"桃(?={SHORT_TERMINAL})")
 AIRPORT_WORD_PATTERN = compile_pattern(r"{airport_word}(?! ?{airport_compound})")
+NON_AIRPORT_PATTERN = compile_pattern(r"{non_airport_phrase}")
+# No airport in Taiwan has these terminals, and drivers there call a Volkswagen van by its generation.
+TAIWAN_VAN_PATTERN = compile_pattern(r"t(?<![a-z\d\x00]t)(?<!\x00 t)[56](?![a-z\d:])")
 TERMINAL_PATTERNS = (
     compile_pattern(r"t(?<![a-z\d]t)(?:erm|erminal)?[ .-]?(?P<name>[1-8])(?!:?\d|[a-z]){terminal_word}?"),
     compile_pattern(r"第? ?(?<!\d)(?P<name>[1-5一二三四五]) ?{terminal_word}(?![班空])"),
@@ -29,6 +32,9 @@ def recognize_airports(message: Message) -> None:
     initials = message.find_matches(TAOYUAN_INITIAL_PATTERN)
     airports += [Token(Kind.AIRPORT, *match.span(), get_airport("TPE")) for match in initials]
     message.claim_tokens(airports)
+    message.claim_matches(_read_non_airport_phrase, NON_AIRPORT_PATTERN)
+    if message.context.country_code == "TW":
+        message.claim_matches(_read_van, TAIWAN_VAN_PATTERN)
     message.claim_matches(_read_terminal, *TERMINAL_PATTERNS)
     message.claim_tokens(_read_trailing_terminal(message, airport) for airport in airports)
     values = message.find_labeled_values(LABELED_TERMINAL_PATTERN, "terminal")
@@ -52,6 +58,15 @@ def _find_certain_mentions(message: Message) -> list[AirportMention]:
 def _read_mention(message: Message, mention: AirportMention) -> Token:
     tags = () if mention.airport.country_code == message.context.country_code else ("abroad",)
     return build_token(Kind.AIRPORT, (mention.start, mention.end), *tags, value=mention.airport)
+
+
+def _read_non_airport_phrase(_: Message, match: Match) -> Token:
+    return build_token(Kind.KEYWORD, match.span(), "point_to_point")
+
+
+def _read_van(message: Message, match: Match) -> Token | None:
+    is_read_with_make = message.search_before(match.start(), VEHICLE_MAKE_PATTERN)
+    return None if is_read_with_make else Token(Kind.VEHICLE, *match.span())
 
 
 def _normalize_terminal(name: str) -> str:

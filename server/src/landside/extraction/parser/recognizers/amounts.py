@@ -14,22 +14,30 @@ LABELED_PATTERN = compile_pattern(r"(?<![^\x00\n])(?P<number>{decimal})(?=[\"(]|
 SCALED_PATTERN = compile_pattern(
     r"(?=\d)(?<![\d.])(?P<number>\d\d?\.\d\d?)(?P<scale>[万k])(?![a-z]){currency_suffix}?"
 )
+SUFFIX = r" ?(?!{currency_namesake}){currency_suffix}"
 CURRENCY_PATTERNS = (
-    compile_pattern(r"{currency_prefix} ?\$?(?P<number>{decimal}){currency_suffix}?"),
+    compile_pattern(r"{currency_prefix}(?:(?<=[a-z])[.:])? ?\$?(?P<number>{decimal}){currency_suffix}?"),
     # "one twenty dollars" is 120.
     compile_pattern(r"(?=\d)(?<!\d )(?<![\w:.,])(?P<number>[1-9] [1-9]\d) {currency_suffix}"),
-    compile_pattern(r"(?=\d){number_start}(?P<number>{decimal})(?: ?{currency_suffix}|[$€]| €(?! ?\d))"),
+    compile_pattern(rf"(?=\d)(?!0\d){{number_start}}(?P<number>{{decimal}})(?:{SUFFIX}|[$€]| €(?! ?\d))"),
 )
 # 1.200,50 and 1.200, but 85,50 only in euros: elsewhere the comma may separate two values.
 DOT_GROUPED = r"[1-9]\d{0,2}(?:\.\d{3}){1,2}(?:,\d\d?)?(?![.,]?\d)"
 COMMA_DECIMAL = r"\d{1,6},\d\d(?![.,:/]?\d)"
+# 1 200,50 may also be a count and an amount, so it needs a cue before it.
+SPACE_GROUPED = r"[1-9]\d? \d{3}(?:,\d\d)?(?![.,:/]?\d)"
 EUROPEAN_PATTERNS = (
+    compile_pattern(rf"{{currency_prefix}} ?(?=\d )(?P<number>{SPACE_GROUPED})(?! ?[a-z])"),
+    compile_pattern(rf"(?:^|(?<=, )|{{price_word}} )(?P<number>{SPACE_GROUPED}) ?{{euro_word}}"),
     compile_pattern(rf"{{currency_prefix}} ?(?P<number>{DOT_GROUPED})"),
     compile_pattern(rf"(?=\d){{number_start}}(?P<number>{DOT_GROUPED}) ?(?:{{currency_suffix}}|€)"),
     compile_pattern(rf"{{euro_word}} ?(?P<number>{COMMA_DECIMAL})"),
     compile_pattern(rf"(?=\d){{number_start}}(?P<number>{COMMA_DECIMAL}) ?{{euro_word}}"),
 )
-LABELED_EUROPEAN_PATTERN = compile_pattern(rf"(?<![^\x00\n])(?P<number>{DOT_GROUPED}|{COMMA_DECIMAL})$")
+LABELED_EUROPEAN_PATTERN = compile_pattern(
+    rf"(?<![^\x00\n])(?P<number>{DOT_GROUPED}|{SPACE_GROUPED}|{COMMA_DECIMAL})"
+    rf"(?: ?(?:{{currency_suffix}}|€)|$)"
+)
 CURRENCY_NAME_PATTERN = compile_pattern(r"{currency}")
 HAN_NUMBER = r"(?:{han_small}|(?<!\d)\d)[百千万](?:{han_number}|\d(?!\d))?"
 HAN_AMOUNT_PATTERN = compile_pattern(
@@ -39,9 +47,9 @@ HAN_AMOUNT_PATTERN = compile_pattern(
 
 def recognize_european_amounts(message: Message) -> None:
     """Claim amounts such as 1.200,50 €, before their parts can be read as dates or times."""
-    message.claim_matches(_read_european_amount, *EUROPEAN_PATTERNS)
     values = message.find_labeled_values(LABELED_EUROPEAN_PATTERN, *FARE_LABELS)
     message.claim_tokens([_read_european_amount(message, value) for _, value in values])
+    message.claim_matches(_read_european_amount, *EUROPEAN_PATTERNS)
 
 
 def recognize_labeled_amounts(message: Message) -> None:
@@ -67,7 +75,8 @@ def _read_amount(message: Message, match: Match) -> Token:
 
 
 def _read_european_amount(message: Message, match: Match) -> Token:
-    return _build_amount(message, match, Decimal(match["number"].replace(".", "").replace(",", ".")))
+    number = match["number"].replace(".", "").replace(" ", "").replace(",", ".")
+    return _build_amount(message, match, Decimal(number))
 
 
 def _read_scaled_amount(message: Message, match: Match) -> Token:

@@ -19,7 +19,10 @@ MIN_CUED_AMOUNT = 10
 MAX_AMOUNT = 1_000_000
 MAX_COUNT = 60
 MAX_STREET_WORD_COUNT = 4
+MAX_PHONE_DISTANCE = 8
+ROUND_ENDINGS = ("00", "50")
 
+DIRECTION_TAGS = ("from_airport", "to_airport")
 MONEY_TAGS = load_tags("money_roles")
 PRICE_TAGS = load_tags("price_roles")
 PAYMENT_TAGS = load_tags("payment_methods")
@@ -104,6 +107,17 @@ def _is_changed_price(token: Token) -> bool:
     return cue.is_a("change") and subject.is_a(*PRICE_TAGS)
 
 
+def _is_leg_price(token: Token) -> bool:
+    """Match the first number of a line that ends 送機1000 接機1100."""
+    other = token.next.next
+    is_pair = token.follows(*DIRECTION_TAGS) and token.precedes(*DIRECTION_TAGS, max_gap=Gap.CLAUSE)
+    return (
+        is_pair
+        and other.kind is Kind.NUMBER
+        and all(text.endswith(ROUND_ENDINGS) for text in (token.text, other.text))
+    )
+
+
 def _has_money_cue(token: Token) -> bool:
     is_cued = token.follows(*PRECEDING_MONEY_CUES) or token.precedes(*FOLLOWING_MONEY_CUES)
     return is_cued or token.has_label(*MONEY_TAGS) or _is_changed_price(token)
@@ -125,6 +139,8 @@ def _is_bare_hour(token: Token) -> bool:
     """Match "at 7" and "7 tomorrow", but not "at 7 Oak Gate"."""
     is_cued = token.follows("hour_preposition", Kind.PERIOD) or token.precedes(Kind.PERIOD)
     is_complete = not token.precedes(Kind.TEXT, Kind.NUMBER, *PLACE_WORD_TAGS)
+    if token.follows(Kind.PERIOD) and not token.left.is_latin and token.gap_after > Gap.NONE:
+        return bool(1 <= token.value <= 12)
     return 1 <= token.value <= 12 and is_complete and (is_cued or token.has_label("time"))
 
 
@@ -136,7 +152,7 @@ def _is_time(token: Token, leads_route: bool, has_time: bool) -> bool:
         return True
     if has_place_label(token) or token.has_label(*MONEY_TAGS) or token.follows(*PRICE_TAGS):
         return False
-    if _is_changed_price(token):
+    if _is_changed_price(token) or (has_time and _is_leg_price(token)):
         return False
     if leads_route and not token.follows(Kind.VEHICLE):
         return has_four_digits or token.gap_before >= Gap.LINE
@@ -153,7 +169,13 @@ def _has_time_cue(token: Token) -> bool:
         Kind.TIME, Kind.TEXT, *PLACE_WORD_TAGS
     )
     starts_list_item = token.left.follows(Kind.AMOUNT) and token.precedes(*PLACE_WORD_TAGS, max_gap=Gap.NONE)
-    return ends_range or precedes_cue or follows_cue or starts_list_item
+    # In 1830回飯店, the verb is no commission.
+    is_return_time = (
+        token.precedes("goes_back", max_gap=Gap.NONE)
+        and token.next.precedes("same_place", *PLACE_WORD_TAGS)
+        and not token.text.endswith(ROUND_ENDINGS)
+    )
+    return ends_range or is_return_time or precedes_cue or follows_cue or starts_list_item
 
 
 def _is_unlikely_amount(token: Token, has_time: bool) -> bool:
@@ -163,7 +185,7 @@ def _is_unlikely_amount(token: Token, has_time: bool) -> bool:
     is_own_line = ends_line and token.gap_before >= Gap.LINE and token.next is not EDGE
     is_only_candidate = not has_time and not token.follows(Kind.VEHICLE) and (is_own_line or not ends_line)
     is_beside_flight = token.follows(Kind.FLIGHT, max_gap=Gap.CLAUSE) and not ends_line
-    return is_only_candidate or is_beside_flight or not token.text.endswith(("00", "50"))
+    return is_only_candidate or is_beside_flight or not token.text.endswith(ROUND_ENDINGS)
 
 
 def _is_amount(token: Token) -> bool:
@@ -174,6 +196,13 @@ def _is_amount(token: Token) -> bool:
     if _has_money_cue(token):
         return True
     is_inside_value = token.has_label(*PLACE_LABELS, "name") and token.gap_after < Gap.LINE
-    if is_inside_value or token.has_label("phone", "flight", "address"):
+    is_after_phone = token.text.endswith(ROUND_ENDINGS) and contains_token(
+        token.list_before(MAX_PHONE_DISTANCE, Gap.CLAUSE), Kind.PHONE
+    )
+    if (
+        is_inside_value
+        or token.has_label("flight", "address")
+        or (token.has_label("phone") and not is_after_phone)
+    ):
         return False
     return bool(token.value >= MIN_UNMARKED_AMOUNT and token.value % 5 == 0)

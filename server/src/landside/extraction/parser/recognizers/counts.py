@@ -51,7 +51,7 @@ LUGGAGE_PATTERNS = (
 )
 LUGGAGE_WITHOUT_NOUN_PATTERN = compile_pattern(rf"{COUNT_OF}{{luggage_size}}(?:的|(?!{{han}}))")
 LUGGAGE_WITHOUT_UNIT_PATTERN = compile_pattern(rf"{LUGGAGE}{TRAILING_COUNT}(?! [a-z]{{3}}(?<!pax)|位)")
-PER_PERSON_PATTERN = compile_pattern(r"(?:每个?[人位]|(?<![十\d])一人)各?[带有]?\Z")
+PER_PERSON_PATTERN = compile_pattern(r"(?:(?:每个?[人位]|(?<![十\d])一人)各?|[个人位],?各)[带有]?\Z")
 EACH_PATTERN = compile_pattern(r" (?:each|per person)\b(?! way)")
 SIZE_PATTERN = compile_pattern(SIZE)
 

@@ -12,7 +12,8 @@ YEAR_OFFSETS_BY_LENGTH = {2: 2000, 3: ROC_YEAR_OFFSET, 4: 0}
 MONTH_FIRST_REGIONS = frozenset({"US", "TW", "CN", "JP", "KR", "PH", "CA"})
 MAX_DAYS_BY_MONTH = (31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31)
 
-LEADING_YEAR = r"(?P<year>20\d\d|1[01]\d)"
+# In "CI116 / 9/1", the three digits are a flight number rather than an ROC year.
+LEADING_YEAR = r"(?P<year>20\d\d|(?<![a-z])1[01]\d(?! [/.-] \d\d?[/.-]))"
 TRAILING_YEAR = r"(?:[,/-]? ?(?P<year>20[2-4]\d|20 [23]\d|(?<=[a-z/-])[23]\d)(?!:?\d| ?hrs))?"
 HAN_MONTH_DAY = r"(?P<month>\d\d?|{han_small}|元) ?月 ?(?P<day>\d\d?|{han_small})(?: ?[日号])?"
 LATIN_DAY = r"(?:the )?(?P<day>[0-3]?\d){ordinal_suffix}?"
@@ -36,7 +37,8 @@ NUMERIC_PATTERNS = (
 # 1.15 and 1-15 also spell times, amounts and ranges, so they need one of the contexts below.
 DOTTED_PATTERN = compile_pattern(rf"(?<![a-z$£-]){FIRST}[.-](?P<second>\d\d?)(?![:.-]?\d| ?[ap]m)[日号]?")
 DATE_CONTEXT_PATTERN = compile_pattern(
-    r"(?<=[日号])|[ /,|]{0,2}(?:\(?{week_word}|\({weekday_numeral}\)|(?={han}){period}|\d\d?[:点]|\d{4}\b)"
+    r"(?<=[日号])|[ /,|]{0,2}"
+    r"(?:\(?{week_word}|\({weekday_numeral}\)|(?={han}){period}|{short_period}?\d\d?[:点]|\d{4}\b)"
 )
 COMPACT_PATTERN = compile_pattern(
     r"(?=\d)(?<![\w/:.-])(?P<year>[23]\d|1[01]\d)?(?P<month>[01]\d)(?P<day>[0-3]\d)(?![\w:/-])"

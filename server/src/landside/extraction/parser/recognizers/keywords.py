@@ -16,6 +16,9 @@ SYMBOL_PATTERNS = (
     (("list_marker",), compile_pattern(r"^(?:\({han_small}\)|{han_small}、)")),
     (("outbound_leg",), compile_pattern(rf"^{{bullet}}{{outbound_heading}}{BEFORE_VALUE}")),
     (("return_leg",), compile_pattern(rf"^{{bullet}}{{return_heading}}{BEFORE_VALUE}")),
+    # A line of one verb heads the list below it.
+    (("from_airport",), compile_pattern(r"^{bullet}\[?接\]?(?=\n\x00|\n\d{4})")),
+    (("to_airport",), compile_pattern(r"^{bullet}\[?送\]?(?=\n\x00|\n\d{4})")),
     (("arrow", "round_trip"), compile_pattern(r"[⇄⇆↔⇔]|<-{0,2}>")),
     (("arrow",), compile_pattern(r"(?=[-=>→~])(?<!^)(?:[-=]{0,2}[>→]{1,3}|~)")),
     (("total",), compile_pattern(r"=(?<=\x00=|\d=)(?= ?[\d\x00])")),

@@ -102,6 +102,9 @@ def _read_latin_name(first: Token) -> Token | None:
     if not (is_given_name or starts_phrase or (is_introduced and first.is_a("known_area"))):
         return None
     words = _list_name_words(first)
+    # The rest of "mum's".
+    if first.text == "s":
+        return None
     # A word before "a" or "the" is a verb: "my son left a bag".
     if len(words) == 1 and not is_given_name and first.precedes("determiner", "article"):
         return None

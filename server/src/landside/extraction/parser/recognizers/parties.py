@@ -4,7 +4,7 @@ from landside.extraction.parser.message import Match, Message
 from landside.extraction.parser.tokens import Kind, Token, build_token
 from landside.extraction.parser.vocabulary import compile_pattern, get_term_value
 
-WRITER = r"(?:\b(?:me|myself|i)\b(?!')|我(?!们)|本人)"
+WRITER = r"(?:\b(?:me|myself|i)\b(?!')|\bi(?:'m| am)(?= with)|我(?!们)|本人)"
 OWNER = r"(?:\b(?:my|our|his|her|the|a) |[我你他她]的?)"
 MEMBER = rf"(?:{OWNER}?(?P<member>{{party_member}})(?![家那的']|们)|{WRITER})"
 MEMBER_PATTERN = compile_pattern(MEMBER)
@@ -12,6 +12,10 @@ ANY_MEMBER = MEMBER.replace("?P<member>", "?:")
 LINK = r"(?:,? ?{party_link} ?)"
 MEMBER_LIST_PATTERN = compile_pattern(
     rf"{ANY_MEMBER}(?:(?:、|, ){ANY_MEMBER}){{0,5}}(?:(?:{LINK}|、){ANY_MEMBER}){{1,5}}"
+)
+# In "me, my wife and 2 kids", the last item is a count that is already claimed.
+OPEN_MEMBER_LIST_PATTERN = compile_pattern(
+    rf"{ANY_MEMBER}(?:, {ANY_MEMBER}){{1,5}}(?={LINK}(?:our |my |the )?\x00)"
 )
 MEMBER_WORD_PATTERN = compile_pattern(r"{party_member}")
 IMPLIED_PARTY_PATTERN = compile_pattern(
@@ -21,7 +25,7 @@ IMPLIED_PARTY_PATTERN = compile_pattern(
 
 def recognize_parties(message: Message) -> None:
     if message.find_matches(MEMBER_WORD_PATTERN):
-        message.claim_matches(_read_member_list, MEMBER_LIST_PATTERN)
+        message.claim_matches(_read_member_list, MEMBER_LIST_PATTERN, OPEN_MEMBER_LIST_PATTERN)
     message.claim_matches(_read_implied_party, IMPLIED_PARTY_PATTERN)
 
 

@@ -23,11 +23,36 @@ def is_keyword_in_name(keyword: Token) -> bool:
         is_before_city = keyword.left.follows("to", "from", "located") and keyword.precedes("city")
         is_function_word = keyword.is_a(*DIVIDER_TAGS, *PART_TAGS, "located", "connector", "beneficiary")
         return (is_name_end or is_before_city) and not is_function_word
+    if "initial_character" in keyword.tags:
+        return _starts_name(keyword)
+    if "name_character" in keyword.tags and _starts_venue_name(keyword):
+        return True
+    if "final_word" in keyword.tags:
+        is_possessed = keyword.left.text == "s" or keyword.left.text.endswith("'s")
+        return keyword.follows(Kind.TEXT, *NAME_TAGS) and not is_possessed
     if keyword.tags != FILLER_TAGS or max(keyword.gap_before, keyword.gap_after) > Gap.NONE:
         return False
     if not (is_part(keyword.previous) and is_part(keyword.next)):
         return False
     return keyword.previous.follows("arrow") or keyword.next.precedes("arrow")
+
+
+def _starts_name(character: Token) -> bool:
+    """Match the 至 of 地址：至善天下 and the 和 of 從和苑飯店, where no cue is expected."""
+    if not character.precedes(Kind.TEXT, *SUFFIX_TAGS, max_gap=Gap.NONE) or character.precedes(*NAME_TAGS):
+        return False
+    starts_value = has_place_label(character) and character.follows(Kind.LABEL, max_gap=Gap.LINE)
+    has_nothing_to_join = character.is_a("and") and character.follows(
+        Kind.TIME, "from", "to", "located", "arrow"
+    )
+    return starts_value or has_nothing_to_join
+
+
+def _starts_venue_name(character: Token) -> bool:
+    """Match the 有 of "0900 有馬溫泉→桃機"."""
+    following = character.list_after(3, Gap.NONE)
+    is_venue = character.precedes(Kind.TEXT, max_gap=Gap.NONE) and contains_token(following, "hotel", "venue")
+    return is_venue and (character.follows("arrow") or contains_token(following, "arrow"))
 
 
 def may_start_run(token: Token) -> bool:

@@ -67,7 +67,7 @@ def _build_place(message: Message, parts: list[Token]) -> Token:
     tags = PART_TAGS & NO_TAGS.union(*[part.tags for part in parts if is_part(part)])
     if tags != {"abroad"} or not parts[0].is_a("abroad") or (parts[0].is_latin and len(parts) > 1):
         tags -= {"abroad"}
-    if tags and parts[0].kind is Kind.TEXT:
+    if tags and not parts[0].is_a(*NAME_TAGS, "house_number", "article"):
         tags |= {"open_start"}
     if tags and parts[-1].kind is Kind.TEXT:
         tags |= {"open_end"}
@@ -79,12 +79,14 @@ def _build_place(message: Message, parts: list[Token]) -> Token:
 
 
 def _merge_airport_hotels(message: Message) -> None:
-    """Make one place of "Sofitel Heathrow" and of 桃園機場諾富特飯店."""
+    """Make one place of "Sofitel Heathrow T5" and of 桃園機場諾富特飯店."""
     hotels: list[Token] = []
     for airport in select_tokens(message.tokens, Kind.AIRPORT):
         for left, right in ((airport.previous, airport), (airport, airport.next)):
             if _is_airport_hotel(left, right) and (not hotels or left.start >= hotels[-1].end):
-                hotels.append(build_token(Kind.PLACE, (left.start, right.end), "hotel"))
+                has_terminal = right is airport and right.is_latin and right.precedes(Kind.TERMINAL)
+                last = right.next if has_terminal else right
+                hotels.append(build_token(Kind.PLACE, (left.start, last.end), "hotel"))
     message.replace_tokens(hotels)
 
 

@@ -6,12 +6,17 @@ from landside.extraction.parser.vocabulary import compile_pattern
 
 TIME_RANGE = r"(?=[夜深(\d])(?:夜间|深夜)? ?\(?\d\d:?\d\d ?[-~至到] ?\d\d:?\d\d\)? ?"
 REST_OF_HAN_CLAUSE = r"(?<={han})(?:[^\s\x00,。;!()]|(?<=\d),(?=\d)| (?=[\d$])){0,30}"
-REST_OF_LATIN_CLAUSE = r"(?:[^\n\x00,.;!()]|[.,](?=\d)){0,80}"
+# The commas of "Friday, Oct 8, 2027" end no clause.
+REST_OF_LATIN_CLAUSE = (
+    r"(?:{weekday},|[^\n\x00,.;!()]|[.,](?=\d)|,(?= 20[23]\d\b)|(?<=20[23]\d),(?= \d\d?:)){0,80}"
+)
 POLICY_PATTERNS = (
     compile_pattern(rf"{TIME_RANGE}(?:另?加收?|\+) ?\$?\d+"),
     compile_pattern(rf"{{policy}}(?:{REST_OF_HAN_CLAUSE}|{REST_OF_LATIN_CLAUSE})"),
     # A vehicle's capacity: (max 3 passengers, 2 bags).
     compile_pattern(r"\({capacity_word}\.? ?\d[^()\n]{0,40}\)"),
+    # Insurance cover: 500萬乘客險.
+    compile_pattern(r"保[险额]? ?\d{3,4} ?万|(?<!\d)\d{3,4} ?万{han}{0,3}[险保]"),
     # A price list: 安全座椅每張200.
     compile_pattern(r"{child_seat_word}?每[张个处点件] ?[加+]?\$?\d{2,4}"),
 )

@@ -9,7 +9,7 @@ from landside.extraction.parser.vocabulary import compile_pattern
 MAX_WORD_COUNT = 6
 
 QUOTED_PATTERN = compile_pattern(r"{sign_word}[^\n\"']{0,16}[\"'](?P<text>[^\n\"\x00]{1,60}?)[\"'](?![a-z])")
-LABELED_VALUE_PATTERN = compile_pattern(r"[^\W_](?:[^\n\x00\"(|]{0,58}[^\s\x00\"(|,.;*])?")
+LABELED_VALUE_PATTERN = compile_pattern(r"[^\W_](?:[^\n\x00\"(|£€$]{0,58}[^\s\x00\"(|£€$,.;*])?")
 ANSWER_PATTERN = compile_pattern(r"(?:{yes_or_no}|{sign_word}|\+?\d+元?)(?!\w)")
 
 

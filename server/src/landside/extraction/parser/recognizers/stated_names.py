@@ -10,9 +10,12 @@ NAME_LABEL_QUALIFIERS = load_tags("name_label_qualifiers")
 PLACE_SUFFIX_TAGS = load_tags("place_suffixes")
 
 HAN_VALUE = r"(?:{title_before}\.? ?)?{han}{2,5}?(?: {han}(?!{han}))?(?: ?{title_after})?(?=等\x00|(?!{han}))"
+SPACED_HAN_VALUE = r"(?={han} ){surname} {han}{1,2}(?!{han})"
 LATIN_VALUE = r"(?:[a-z]+, ?)?[a-z][a-z.'/& -]{0,38}[a-z](?![a-z\d])"
 KANA_OR_HANGUL_VALUE = r"[\u3040-\u30ff\uac00-\ud7af][\u3040-\u30ff\uac00-\ud7af ]{1,11}"
-LABELED_VALUE_PATTERN = compile_pattern(rf"{HAN_VALUE}|{LATIN_VALUE}|{KANA_OR_HANGUL_VALUE}")
+LABELED_VALUE_PATTERN = compile_pattern(
+    rf"{SPACED_HAN_VALUE}|{HAN_VALUE}|{LATIN_VALUE}|{KANA_OR_HANGUL_VALUE}"
+)
 # 研發協理 康哲瑋
 NAME_AFTER_TITLE_PATTERN = compile_pattern(r"(?<=[理长任总事书师]) {surname}{han}{1,2}(?!{han})")
 VALUE_END_PATTERN = compile_pattern(r" (?:[-/]|{name_terminator})(?: (?!mrs)|$)")

@@ -46,6 +46,7 @@ SPOKEN_PATTERNS = (
     ),
     compile_pattern(rf"{HAN_HOUR}(?: ?(?P<word>{{minute_word}})|{HAN_MINUTE_GAP}{HAN_MINUTE}|整)?"),
     compile_pattern(rf"{RELATIVE_MINUTE} (?P<relation>past|after|to) (?P<hour>1?\d)\b(?![:.]\d){MERIDIEM}?"),
+    compile_pattern(r"(?=\d)(?<=[早晚])(?<!{han}.)(?P<hour>1?\d)(?= {han})"),
     compile_pattern(rf"(?P<word>half) (?P<hour>1?\d)\b{MERIDIEM}?"),
     compile_pattern(rf"{START}(?P<hour>[01]?\d)(?:[. ]?{SPOKEN_MINUTE})?{MERIDIEM}"),
     compile_pattern(
@@ -74,6 +75,10 @@ MINUTES_BEFORE_PATTERN = compile_pattern(rf"{RELATIVE_MINUTE} (?P<relation>past|
 # Without a cue, 2p counts passengers.
 SHORT_MERIDIEM_PATTERN = compile_pattern(rf"{START}(?P<hour>1?\d)(?P<meridiem>[ap])\b")
 PERIOD_BEFORE_PATTERN = compile_pattern(r"(?P<period>{period}|\b[ap]m)(?:,? ?{approximation})? ?\Z")
+SHORT_PERIOD_PATTERN = compile_pattern(r"(?<![最提太很较稍得]){short_period}\Z")
+# The nearest period on the line, unless a date lies between.
+EARLIER_PERIOD_PATTERN = compile_pattern(r"(?P<period>{period})(?:(?!{period})[^\n。/天日月号周期拜])*\Z")
+LAST_HOURS_BY_PERIOD = {"afternoon": 6, "evening": 11}
 PERIOD_AFTER_PATTERN = compile_pattern(
     r" (?:this |that |tomorrow |(?:on )?{weekday} )?(?P<period>(?=[a-z]){period})"
 )
@@ -125,9 +130,18 @@ def _build_time(message: Message, match: Match, is_digital: bool) -> Token | Non
     start, end, period = _extend_by_period(message, *match.span())
     if meridiem := match.groupdict().get("meridiem"):
         period = f"{meridiem}m"
-    # English writers leave "pm" off 4:35; Chinese writers use the 24-hour clock.
-    is_24_hour = match[0].startswith("0") or (is_digital and (message.context.is_chinese or clock[0] >= 10))
+    is_24_hour = match[0].startswith("0") or (is_digital and _uses_24_hour_clock(message, start, clock[0]))
     return Token(Kind.TIME, start, end, WrittenTime(*clock, period, is_24_hour))
+
+
+def _uses_24_hour_clock(message: Message, offset: int, hour: int) -> bool:
+    """English writers leave "pm" off 4:35. Chinese writers do so only after naming that half of the day."""
+    if hour >= 10:
+        return True
+    if not message.context.is_chinese or message.text.isascii():
+        return False
+    earlier = message.search_before(offset, EARLIER_PERIOD_PATTERN)
+    return not earlier or hour > LAST_HOURS_BY_PERIOD.get(get_term_value("period", earlier["period"]), -1)
 
 
 def _extend_by_period(message: Message, start: int, end: int) -> tuple[int, int, str | None]:
@@ -137,6 +151,9 @@ def _extend_by_period(message: Message, start: int, end: int) -> tuple[int, int,
         return start, end, get_term_value("period", after["period"])
     before = message.search_before(start, PERIOD_BEFORE_PATTERN)
     if before is None:
+        short = message.search_before(start, SHORT_PERIOD_PATTERN)
+        if short and message.is_unclaimed(*short.span()):
+            return short.start(), end, get_term_value("short_period", short[0])
         return start, end, None
     period = find_term_value("period", before["period"])
     if message.is_unclaimed(*before.span()):

@@ -32,6 +32,8 @@ def is_beside_flight_cue(place: Token) -> bool:
     """Match "lands at Taoyuan" and 從桃園飛, but not "flying to Tokyo"."""
     is_preposition = place.follows("located", "to", "from") and not place.follows(*FLIGHT_CUES)
     cue = place.left.left if is_preposition else place.left
+    if is_preposition and cue.is_a(Kind.DATE, Kind.TIME) and cue.follows("arrival"):
+        return True
     is_far_end = cue.is_a("departure") and cue.is_a("to")
     return not is_far_end and (cue.is_a(*FLIGHT_CUES) or place.precedes(*FLIGHT_CUES))
 

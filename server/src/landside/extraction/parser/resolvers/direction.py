@@ -29,10 +29,18 @@ def resolve_direction(
         return _choose_airport_direction(
             order, list(list_weights(order, airport, places, previous_direction))
         )
+    # An item that names one place continues its list: 送機 0350 永和 / 0620 中和.
+    for direction in DIRECTION_TAGS:
+        if direction == previous_direction and _has_bare_place(order, places):
+            return Reading(direction, reason_code="inferred")
     if not places and previous_direction != "other":
         return None
     is_evident = (len(places) == 2 and not _has_end_time(order)) or order.find_token("point_to_point")
     return Reading("other", reason_code=None if is_evident else "inferred")
+
+
+def _has_bare_place(order: Order, places: list[Token]) -> bool:
+    return len(places) == 1 and places[0].role is None and not order.has("point_to_point")
 
 
 def _has_end_time(order: Order) -> bool:

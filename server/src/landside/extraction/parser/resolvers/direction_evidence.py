@@ -19,6 +19,7 @@ ROUTE_CUE_WEIGHT = 3.0
 WEAK_CUE_WEIGHT = 2.0
 WORD_ORDER_WEIGHT = 1.0
 CHECK_IN_LEAD_HOURS = range(2, 7)
+MAX_LABEL_DISTANCE = 6
 
 DIRECTION_TAGS: tuple[Direction, Direction] = ("from_airport", "to_airport")
 SIGNS_BY_DIRECTION: dict[str | None, int] = {"from_airport": 1, "to_airport": -1}
@@ -110,6 +111,8 @@ def _is_about_car(cue: Token) -> bool:
 
 def _weigh_airport(airport: Token, places: list[Token]) -> float:
     sign = AIRPORT_SIGNS_BY_ROLE.get(airport.role, 0.0)
+    if _follows_labeled_time(airport):
+        return WORD_ORDER_WEIGHT * sign
     if airport.has_label("pickup", "dropoff") and airport.role in ("origin", "dest"):
         return LABELED_AIRPORT_WEIGHT * sign
     if (
@@ -118,6 +121,12 @@ def _weigh_airport(airport: Token, places: list[Token]) -> float:
         or (airport.follows("from") and airport.left.follows("departure"))
     ):
         return -ROUTE_CUE_WEIGHT
+    if airport.follows("deadline") and not contains_token(
+        airport.list_after(3), "fetch", "pickup", "arrival"
+    ):
+        return -FLIGHT_CUE_WEIGHT
+    if _is_end_of_flight(airport):
+        return 0.0
     # 桃機T1 送 at the end of a line is short for 送機.
     if any(verb.gap_after >= Gap.LINE for verb in select_tokens(airport.list_after(2), "deliver")):
         return -FLIGHT_CUE_WEIGHT
@@ -127,6 +136,20 @@ def _weigh_airport(airport: Token, places: list[Token]) -> float:
         return 0.0
     word_order = (1 if airport.start < places[0].start else -1) if places else 0
     return ROUTE_CUE_WEIGHT * sign + WORD_ORDER_WEIGHT * word_order
+
+
+def _is_end_of_flight(airport: Token) -> bool:
+    """Match "from Stansted to Malaga", which is the route of the flight rather than the car."""
+    far_ends = select_tokens(airport.list_around(2), "abroad")
+    return any({airport.role, far_end.role} == {"origin", "dest"} for far_end in far_ends)
+
+
+def _follows_labeled_time(airport: Token) -> bool:
+    """In 出發：1/20 19:30 桃機, the label may describe the time alone."""
+    labels = select_tokens(airport.list_before(MAX_LABEL_DISTANCE, Gap.CLAUSE), Kind.LABEL)[:1]
+    return airport.label == {"pickup"} and any(
+        not label.is_latin and label.precedes(Kind.DATE, Kind.TIME) for label in labels
+    )
 
 
 def _weigh_circumstances(order: Order, airport: Token | None) -> Iterator[float]:

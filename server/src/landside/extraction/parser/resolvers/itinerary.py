@@ -113,13 +113,21 @@ def _find_charter_start(places: list[Token]) -> Token | None:
 
 def _is_sight(place: Token, origin: Token | None) -> bool:
     is_listed = (
-        place.is_a("linked") or place.precedes("and") or place.follows(Kind.TIME) or place.has_label("route")
+        place.is_a("linked")
+        or _starts_chain(place)
+        or place.precedes("and")
+        or place.follows(Kind.TIME)
+        or place.has_label("route")
     )
     is_later_landmark = origin is not None and place.start > origin.start and place.is_a("landmark", "venue")
     is_cued = place.role == "via" or (
         place.role in ("dest", "origin") and (has_evidence(place) or place.follows("to", "then"))
     )
     return is_listed or is_later_landmark or is_cued
+
+
+def _starts_chain(place: Token) -> bool:
+    return place.precedes("arrow") and place.right.precedes(Kind.PLACE)
 
 
 def _weigh_role(place: Token, role: str) -> float:

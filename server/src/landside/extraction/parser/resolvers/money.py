@@ -11,6 +11,7 @@ AmountsByRole = dict[str | None, Reading[Decimal]]
 
 FARE_ROLES = ("payout", "total", "fare", None)
 COMMISSION_UNIT = 100
+MAX_OFFER_DIFFERENCE = Decimal("0.4")
 PAYMENT_METHODS = ("platform", "cash", "transfer", "card")
 
 
@@ -67,8 +68,16 @@ def _read_shares(amounts: AmountsByRole) -> Readings:
         return readings
     if role != "payout":
         fare = fare.contest(amounts[other].value for other in ("total", "fare") if other in amounts)
+    if None in amounts and _may_be_other_offer(amounts[None], fare):
+        fare = fare.contest([amounts[None].value])
     is_stated_total = role == "total" or bool(fare.token and fare.token.label)
     return readings | {"fare": fare.doubt_unless(is_stated_total or "surcharge" not in amounts)}
+
+
+def _may_be_other_offer(amount: Reading[Decimal], fare: Reading[Decimal]) -> bool:
+    """An amount without a role that is near a fare in prose may be the outcome of a negotiation."""
+    is_labeled = fare.token is not None and bool(fare.token.label)
+    return not is_labeled and abs(amount.value - fare.value) <= fare.value * MAX_OFFER_DIFFERENCE
 
 
 def _scale_commission(readings: Readings) -> Readings:

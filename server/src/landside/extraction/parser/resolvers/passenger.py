@@ -71,7 +71,8 @@ def _is_driver(name: Token) -> bool:
     """Match "Hi Mr. Lin" and 陳大哥你好, but not the customer whom a confirmation greets."""
     is_greeted = name.follows("greeting") or (name.precedes("greeting_after") and name.previous is EDGE)
     has_driver_title = DRIVER_NAME_PATTERN.fullmatch(name.text) is not None and name.gap_before >= Gap.LINE
-    return has_driver_title or name.follows("booker") or (is_greeted and not name.follows("salutation"))
+    is_staff = name.follows("booker") and not name.follows("writer_phone")
+    return has_driver_title or is_staff or (is_greeted and not name.follows("salutation"))
 
 
 def _score_name(name: Token) -> float:

@@ -60,7 +60,7 @@ def _score_label(place: Token) -> float:
 
 def _score_cue(place: Token) -> float:
     is_next_place = place.follows("then", max_gap=Gap.NONE) and place.left.text.endswith(("去", "到"))
-    if is_next_place or place.is_a("on_arrow", "beside_direction"):
+    if is_next_place or place.is_a("on_arrow", "beside_direction") or place.follows("stays_at"):
         return CUE_SCORE
     if place.role not in (None, "located") and (has_evidence(place) or _is_beside_route_word(place)):
         return CUE_SCORE

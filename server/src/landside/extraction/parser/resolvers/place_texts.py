@@ -9,6 +9,8 @@ from landside.extraction.parser.tokens import Gap, Kind, Token, select_tokens
 PROSE_WINDOW_LENGTH = 12
 MIN_PROSE_FILLER_COUNT = 6
 EDGE_CUES = (*ROUTE_WORDS, "arrow", "located", "list_marker", "from_airport", "to_airport")
+# Values whose last character may instead be a character of the name beside them.
+KINDS_WITH_UNIT = (Kind.AMOUNT, Kind.PASSENGERS, Kind.LUGGAGE, Kind.VEHICLE, Kind.TERMINAL, Kind.DATE)
 MAX_STOP_COUNT = 20
 MAX_TEXT_LENGTH = 200
 
@@ -84,7 +86,9 @@ def _may_be_fragment(place: Token) -> bool:
 
 
 def _may_continue_name(neighbor: Token, gap: Gap) -> bool:
-    """A name that ends in an unknown word has no sure edge, unless a route cue or a value follows."""
+    """A name that ends in an unknown word has no sure edge, unless a route cue or a time is beside it."""
+    if neighbor.is_a(*KINDS_WITH_UNIT):
+        return gap is Gap.NONE and not neighbor.is_latin
     is_attached = gap <= (Gap.SPACE if neighbor.is_latin else Gap.NONE)
     return is_attached and neighbor.is_a(Kind.KEYWORD, Kind.NAME) and not neighbor.is_a(*EDGE_CUES)
 

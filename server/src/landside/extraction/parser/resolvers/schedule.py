@@ -17,6 +17,7 @@ InstantReading = Reading[datetime]
 MIN_FLIGHT_LEAD = timedelta(hours=-1)
 MAX_FLIGHT_LEAD = timedelta(hours=8)
 LEAD_SIGNS_BY_DIRECTION: dict[str | None, int] = {"to_airport": 1, "from_airport": -1}
+MIN_PICKUP_LEAD = timedelta(hours=1)
 MIN_CHARTER_DURATION = timedelta(hours=2)
 MAX_TIME_COUNT = 20
 # Any date that resolves from these years is within the range of `Instant`.
@@ -46,6 +47,8 @@ def resolve_schedule(
         pickup, flight = _align_with_flight(reader, pickup, flight, LEAD_SIGNS_BY_DIRECTION[direction])
     elif flight and direction == "from_airport":
         pickup = flight._replace(value=flight.value + _find_delay_after_landing(order))
+    elif flight and direction == "to_airport" and (lead := _find_lead_before_departure(order)):
+        pickup = Reading(flight.value - lead, flight.token, "inferred")
     day = reader.read_day(times.pickup or times.flight)
     readings: Readings = {
         name: reading for name, reading in (("pickup_date", day), ("flight_at", flight)) if reading
@@ -119,6 +122,24 @@ def _find_delay_after_landing(order: Order) -> timedelta:
         ):
             delay: timedelta = duration.value
             return delay
+    return timedelta()
+
+
+def _find_lead_before_departure(order: Order) -> timedelta:
+    """Read 起飛前三小時來接 and "pick up 3 hours before the flight"."""
+    for duration in order.select_tokens(Kind.DURATION)[:MAX_TIME_COUNT]:
+        neighbors = duration.list_around(3)
+        is_lead = (
+            contains_token(duration.list_around(1), "before")
+            and MIN_PICKUP_LEAD <= duration.value <= MAX_FLIGHT_LEAD
+        )
+        if (
+            is_lead
+            and contains_token(neighbors, "pickup", "fetch")
+            and not contains_token(neighbors, Kind.AIRPORT)
+        ):
+            lead: timedelta = duration.value
+            return lead
     return timedelta()
 
 

@@ -4,11 +4,12 @@ from dataclasses import dataclass, field
 from datetime import timedelta
 
 from landside.extraction.parser.calendar import DAY, HALF_DAY, resolve_time
-from landside.extraction.parser.tokens import Kind, Token, contains_token, select_tokens
+from landside.extraction.parser.tokens import Gap, Kind, Token, contains_token, select_tokens
 
 ARRIVAL_ROLES = ("arrival", "reach", "flight", "beside_flight")
 DEPARTURE_ROLES = ("departure", "flight", "beside_flight")
 PICKUP_ROLES = ("pickup", None)
+MAX_PICKUP_CUE_DISTANCE = 10
 
 
 @dataclass
@@ -139,16 +140,22 @@ def _may_be_pickup(time: Token, has_flight: bool) -> bool:
 
 def _select_local_times(times: list[Token], has_flight: bool) -> TripTimes:
     starts = _select_roles(times, *PICKUP_ROLES, "departure", *ARRIVAL_ROLES, "deadline")
+    starts = starts or list(filter(_is_end_of_event, _select_roles(times, "end")))
     if not starts:
         return TripTimes()
     # An itinerary may begin before the first time that has a pick-up cue.
     pickup = min(starts[:1] + _select_roles(times, None)[:1], key=lambda time: time.start)
     flights = _select_roles(times, "arrival", "flight", "beside_flight") if has_flight else []
-    ends = _select_roles(times, "end", "range_end")
+    ends = [time for time in _select_roles(times, "end", "range_end") if time is not pickup]
     if not ends and times[-1] is not pickup and _may_be_end(times[-1]):
         ends = times[-1:]
     flight, end = next(iter(flights), None), next(reversed(ends), None)
     return TripTimes(pickup, flight, end, is_pickup_guessed=pickup.role not in PICKUP_ROLES)
+
+
+def _is_end_of_event(time: Token) -> bool:
+    """Match 九點結束在門口載, in which the trip starts when something else ends."""
+    return contains_token(time.list_after(MAX_PICKUP_CUE_DISTANCE, Gap.CLAUSE), "pickup", "fetch", "carry")
 
 
 def _may_be_end(time: Token) -> bool:

@@ -57,7 +57,7 @@ def _find_role_before(amount: Token) -> str | None:
             cue.is_latin and cue.text != "=" and cue.follows(Kind.AMOUNT) and not cue.is_a("inclusion")
         )
         if may_apply and not is_postfix and (role := _find_role(cue.tags)):
-            return role
+            return "fare" if role == "bundle" and amount.follows("distributive") else role
     return None
 
 

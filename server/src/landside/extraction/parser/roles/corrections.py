@@ -108,7 +108,9 @@ def _find_old_value(new: Token, candidates: list[Token]) -> Token | None:
         roleless = [old for old in candidates if old.role is None and new.role != "departure"]
         candidates = same_role or (candidates if new.role is None else roleless)
     if new.kind is Kind.PLACE:
-        candidates = [old for old in candidates if old.tags]
+        # 改飛桃園 changes the airport, not the address.
+        is_airport = new.value is not None and new.follows("departure", "arrival")
+        candidates = [old for old in candidates if old.tags and (old.value or not is_airport)]
     return next(iter(candidates), None)
 
 

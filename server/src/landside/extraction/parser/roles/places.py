@@ -137,7 +137,7 @@ def _find_role(place: Token, before: Token, after: Token) -> str | None:
     if (
         before.is_a("reach")
         and before.left.role == "pickup"
-        and contains_token(before.left.list_before(3), "request")
+        and (place.is_a("house_number") or contains_token(before.left.list_before(3), "request"))
     ):
         return "origin"
     if role in ("origin", "dest"):

@@ -105,7 +105,9 @@ def _find_adjacent_role(time: Token) -> str | None:
         return "end" if contains_token(time.list_before(5), "end", "dropoff") else "deadline"
     if time.precedes("attributive") and time.right.precedes(Kind.FLIGHT, "flight"):
         return "flight"
-    if _is_departure_for_airport(time):
+    if time.follows("article") and time.precedes("to") and time.right.precedes("abroad"):
+        return "departure"
+    if _is_departure_for_airport(time) or _precedes_driver_cue(time):
         return "pickup"
     if time.precedes("reach"):
         return "pickup" if _is_meeting_place(time, time.right.right) else "reach"
@@ -122,13 +124,23 @@ def _is_departure_for_airport(time: Token) -> bool:
     return contains_token(clause, "weak_departure") and not contains_token(clause, Kind.FLIGHT, "flight")
 
 
+def _precedes_driver_cue(time: Token) -> bool:
+    """Match 你五點來 and the job code of "0830 DEP Raffles Hotel"."""
+    place = time.right.right
+    is_local_place = place.kind is Kind.PLACE and place.value is None and not place.is_a("abroad")
+    is_requested = time.precedes("comes") and not time.right.precedes("attributive")
+    has_cue = is_requested or (time.precedes("job_code") and is_local_place)
+    return has_cue and not time.follows(Kind.FLIGHT, "flight")
+
+
 def _is_deadline(time: Token) -> bool:
     has_cue = time.follows("deadline") or (
         time.precedes("deadline")
         and not time.right.is_latin
         and not time.right.precedes(Kind.PLACE, max_gap=Gap.NONE)
     )
-    return has_cue and not time.left.follows("pickup") and not time.precedes("departure")
+    is_due = time.follows("at") and contains_token(time.list_before(4), "due_at")
+    return (has_cue or is_due) and not time.left.follows("pickup") and not time.precedes("departure")
 
 
 def _is_meeting_place(time: Token, token: Token) -> bool:
@@ -138,7 +150,9 @@ def _is_meeting_place(time: Token, token: Token) -> bool:
     is_requested = contains_token(time.list_before(3), "request") or contains_token(
         token.list_after(2), "pickup", "fetch", "carry"
     )
-    return (is_place or is_home) and is_requested
+    is_address = token.is_a("house_number") and token.gap_before is Gap.NONE
+    follows_flight = time.follows("flight") or contains_token(time.list_before(2), Kind.FLIGHT)
+    return (is_place or is_home) and (is_requested or (is_address and not follows_flight))
 
 
 def _link_cues(times: list[Token]) -> None:

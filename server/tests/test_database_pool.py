@@ -1,12 +1,13 @@
 import time
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing
 from functools import partial
 
 import psycopg
 import pytest
 from sqlalchemy import exc
 
-from landside.database_pool import FairQueuePool
+from landside.database_pool import MAX_IDLE_SECONDS_WITHOUT_PING, FairQueuePool
 
 THREAD_START_SECONDS = 0.3
 
@@ -44,3 +45,15 @@ def test_every_waiting_request_times_out(pool):
     connection.close()
 
     assert {type(future.exception()) for future in futures} == {exc.TimeoutError}
+
+
+def test_idle_connection_that_the_server_closed_is_replaced(pool, database_url):
+    connection = pool.connect()
+    backend_pid = connection.driver_connection.info.backend_pid
+    connection.close()
+    with psycopg.connect(database_url.replace("+psycopg", "")) as admin_connection:
+        admin_connection.execute("SELECT pg_terminate_backend(%s)", [backend_pid])
+    time.sleep(MAX_IDLE_SECONDS_WITHOUT_PING + 0.1)
+
+    with closing(pool.connect()) as connection:
+        assert connection.execute("SELECT 1").fetchone() == (1,)

@@ -34,7 +34,6 @@ BLUEPRINTS = [
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 MAX_REQUEST_BYTES = 32 * 1024 * 1024
 DATABASE_TIMEOUT_SECONDS = 5
-DATABASE_CONNECTION_LIFETIME_SECONDS = 240
 DATABASE_SETTINGS = (
     # Releases an account's lock if the API's machine disappears during a push.
     "idle_in_transaction_session_timeout=30s",
@@ -85,8 +84,6 @@ def _init_database(app: APIFlask, config: Config) -> None:
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "hide_parameters": True,
         "poolclass": FairQueuePool,
-        # Replaces idle connections before a firewall drops them, without the round trip of a ping.
-        "pool_recycle": DATABASE_CONNECTION_LIFETIME_SECONDS,
         "pool_size": config.database_pool_size,
         "max_overflow": 0,
         "pool_timeout": DATABASE_TIMEOUT_SECONDS,

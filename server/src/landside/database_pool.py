@@ -1,9 +1,14 @@
-"""A connection pool that serves requests in their order of arrival."""
+"""A connection pool that serves requests in their order of arrival and pings only idle connections."""
 
+import time
 from threading import Lock
 from typing import Any
 
-from sqlalchemy import PoolProxiedConnection, QueuePool, exc
+import psycopg
+from sqlalchemy import PoolProxiedConnection, QueuePool, event, exc
+from sqlalchemy.pool import ConnectionPoolEntry
+
+MAX_IDLE_SECONDS_WITHOUT_PING = 1
 
 
 class FairQueuePool(QueuePool):
@@ -23,3 +28,22 @@ class FairQueuePool(QueuePool):
             return super().connect()
         finally:
             self._checkout_lock.release()
+
+
+@event.listens_for(FairQueuePool, "checkin")
+def _record_checkin_time(_connection: object, entry: ConnectionPoolEntry) -> None:
+    entry.info["checkin_time"] = time.monotonic()
+
+
+@event.listens_for(FairQueuePool, "checkout")
+def _ping_idle_connection(connection: psycopg.Connection, entry: ConnectionPoolEntry, _proxy: object) -> None:
+    """Replace a connection that PostgreSQL closed, without the cost of `pool_pre_ping` under load."""
+    now = time.monotonic()
+    if now - entry.info.get("checkin_time", now) <= MAX_IDLE_SECONDS_WITHOUT_PING:
+        return
+    try:
+        connection.autocommit = True
+        connection.execute("SELECT 1")
+        connection.autocommit = False
+    except psycopg.OperationalError as error:
+        raise exc.DisconnectionError from error

@@ -170,3 +170,22 @@ def test_counts_the_writer_in_a_party(party, pax_count):
 )
 def test_reads_a_name_after_a_space(text, name):
     assert parse_fields(f"{DEPARTURE}\n{text}")["passengerName"] == name
+
+
+@pytest.mark.parametrize("title", ["派單", "調度", "客人"])
+def test_reads_the_order_after_a_bracketed_title(title):
+    assert parse_fields(f"【{title}】{DEPARTURE} 900")["pickupAt"] == "2027-01-20 05:30"
+
+
+def test_starts_a_range_before_its_end():
+    assert parse_fields("明天十點到十八點包車 從台南晶英出發")["pickupAt"] == "2027-01-13 10:00"
+
+
+def test_reads_a_lone_return_leg_as_an_arrival():
+    assert parse_fields("1/21 回程 BR159 21:25 三重 王小姐")["direction"] == "from_airport"
+
+
+def test_reads_the_time_at_which_a_flight_is_due():
+    fields = parse_fields("Heathrow pick up 20 Jan, AA100 due 06:20, to The Savoy. Meet at 07:00", **LONDON)
+
+    assert (fields["flightAt"], fields["pickupAt"]) == ("2027-01-20 06:20", "2027-01-20 07:00")

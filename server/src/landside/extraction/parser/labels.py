@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 
-from landside.extraction.parser.label_phrases import Phrase, find_phrases
+from landside.extraction.parser.label_phrases import MAX_BULLET_LENGTH, Phrase, find_phrases
 from landside.extraction.parser.label_values import assign_label_values
 from landside.extraction.parser.message import Match, Message
 from landside.extraction.parser.tables import find_table_labels
@@ -99,7 +99,7 @@ def _find_label_end(text: str, phrase: Phrase, is_form: bool) -> int | None:
     if colon := COLON_PATTERN.match(text, unknown_words.end() if unknown_words else phrase.end):
         return colon.end()
     if text.endswith("[", 0, phrase.start) and text.startswith("]", phrase.end):
-        return phrase.end + 1
+        return None if _is_title(text, phrase) else phrase.end + 1
     if phrase.tags <= ADDRESSEE_TAGS and phrase.word_count == 1 and not is_form:
         return None
     if phrase.starts_line and (separator := LINE_SEPARATOR_PATTERN.match(text, phrase.end)):
@@ -110,6 +110,12 @@ def _find_label_end(text: str, phrase: Phrase, is_form: bool) -> int | None:
     if is_han(text[phrase.start]):
         return separator.end() if _is_bare_han_label(text, phrase, separator[0]) else None
     return separator.end() if _is_bare_latin_label(text, phrase, separator[0], is_form) else None
+
+
+def _is_title(text: str, phrase: Phrase) -> bool:
+    """Match 【派單】 at the start of a message. A form brackets more than one label."""
+    is_first = phrase.start <= MAX_BULLET_LENGTH and not text[: phrase.start - 1].strip()
+    return is_first and text.find("[", phrase.end) < 0
 
 
 def _ends_heading_sentence(text: str, phrase: Phrase) -> bool:

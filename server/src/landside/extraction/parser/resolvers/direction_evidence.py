@@ -155,6 +155,7 @@ def _follows_labeled_time(airport: Token) -> bool:
 def _weigh_circumstances(order: Order, airport: Token | None) -> Iterator[float]:
     yield WORD_ORDER_WEIGHT * order.has("sign", Kind.SIGN)
     yield FLIGHT_CUE_WEIGHT * order.has("after_landing")
+    yield WEAK_CUE_WEIGHT * (order.is_only_order and order.has("return_leg") and not order.has("round_trip"))
     if not order.has("arrival", "departure", "return_leg"):
         shared_tokens = [
             token for layer in order.shared_layers for token in layer.select_tokens("arrival", "departure")

@@ -86,7 +86,12 @@ def _note_neighbor_hour(time: Token) -> None:
         nearest = select_tokens(
             neighbors(MAX_NEIGHBOR_DISTANCE, Gap.LINE), Kind.TIME, Kind.DATE, "return_leg"
         )[:1]
-        offsets = [resolve_time(other.value) for other in select_tokens(nearest, Kind.TIME)]
+        # The end of a range may be many hours later.
+        offsets = [
+            resolve_time(other.value)
+            for other in select_tokens(nearest, Kind.TIME)
+            if other.role != "range_end"
+        ]
         if offsets and not offsets[0].reason_code:
             time.value = replace(time.value, neighbor_hour=offsets[0].value // timedelta(hours=1))
             return
@@ -105,6 +110,8 @@ def _find_adjacent_role(time: Token) -> str | None:
         return "end" if contains_token(time.list_before(5), "end", "dropoff") else "deadline"
     if time.precedes("attributive") and time.right.precedes(Kind.FLIGHT, "flight"):
         return "flight"
+    if time.follows("arrival_after_flight") and time.left.follows(Kind.FLIGHT, "flight"):
+        return "arrival"
     if time.follows("article") and time.precedes("to") and time.right.precedes("abroad"):
         return "departure"
     if _is_departure_for_airport(time) or _precedes_driver_cue(time):

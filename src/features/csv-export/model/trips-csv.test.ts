@@ -38,6 +38,31 @@ it('writes a loss as a number', () => {
   expect(exportRow({ status: 'completed', fare: 100_00, costs: 300_50 })).toMatchObject({ Net: '-200.5' });
 });
 
+describe('the amounts', () => {
+  const amounts = { fare: 1300_00, costs: 200_00, commissionAmount: 130_00 };
+
+  it.each<[string, Partial<TripFields>, string[]]>([
+    ['a completed trip by its fare', { status: 'completed' }, ['1300', '330', '970']],
+    ['a cancelled trip by its fee', { status: 'cancelled', cancellationFee: 300_00 }, ['300', '0', '300']],
+    ['nothing for a trip cancelled without a fee', { status: 'cancelled' }, ['', '', '']],
+    ['nothing for an upcoming trip', { status: 'confirmed' }, ['', '', '']],
+  ])('count %s', (_description, fields, [fare, costs, net]) => {
+    expect(exportRow({ ...amounts, ...fields })).toMatchObject({
+      Fare: fare,
+      'Costs with commission': costs,
+      Net: net,
+    });
+  });
+
+  it('include what was entered for a cancelled trip', () => {
+    expect(exportRow({ ...amounts, status: 'cancelled' })).toMatchObject({
+      'Agreed fare': '1300',
+      'Recorded costs': '200',
+      'Agreed commission': '130',
+    });
+  });
+});
+
 it('keeps notes that look like a formula as text', () => {
   expect(exportRow({ notes: '=SUM(A1:A9),\n"x"' })).toMatchObject({ Notes: '\'=SUM(A1:A9),\n"x"' });
 });

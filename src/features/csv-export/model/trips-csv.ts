@@ -1,11 +1,11 @@
 import type { Passengers } from '@/entities/passenger';
 import type { Sources } from '@/entities/source';
 import {
-  getNetAmount,
   getPaymentStatus,
   getPickupDay,
   getReceivable,
   isEarned,
+  sumTrips,
   type Trip,
 } from '@/entities/trip';
 import { getFormatters, i18n } from '@/shared/i18n';
@@ -62,16 +62,26 @@ function getPartyCells(trip: Trip, { passengers, sources, regionCode }: ExportCo
   };
 }
 
+/** Empty unless the trip counts in Earnings, so that each column sums to the figure shown there. */
+function getEarningsCells(trip: Trip) {
+  const totals = isEarned(trip) ? sumTrips([trip]) : null;
+  return {
+    earnedFare: toCsvAmount(totals?.fare ?? null),
+    totalCosts: toCsvAmount(totals?.costs ?? null),
+    net: toCsvAmount(totals?.net ?? null),
+  };
+}
+
 function getMoneyCells(trip: Trip, currency: string) {
   const paymentStatus = getPaymentStatus(trip);
   return {
     currency,
+    ...getEarningsCells(trip),
     fare: toCsvAmount(trip.fare),
     costs: toCsvAmount(trip.costs),
     commissionAmount: toCsvAmount(trip.commissionAmount),
     commissionPaidAmount: toCsvAmount(trip.commissionPaidAmount),
     cancellationFee: toCsvAmount(trip.cancellationFee),
-    net: toCsvAmount(isEarned(trip) ? getNetAmount(trip) : null),
     passengerPayableAmount: toCsvAmount(trip.passengerPayableAmount),
     amountPaid: toCsvAmount(trip.amountPaid),
     receivable: toCsvAmount(getReceivable(trip)),

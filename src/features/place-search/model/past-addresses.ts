@@ -1,9 +1,7 @@
 import { getDestination, getOrigin, type Stop, type Trip } from '@/entities/trip';
-import { foldText } from '@/shared/lib/text';
+import { createShortNamePattern, foldText } from '@/shared/lib/text';
 
 import type { AddressOption } from './address-option';
-
-const CHINESE_SHORT_NAME = /^[\u3400-\u9FFF]{2,4}$/;
 
 interface PastAddress {
   foldedText: string;
@@ -55,12 +53,6 @@ function toAddressOption({ trip, text }: PastAddress, kind: AddressOption['kind'
   const airportLocation =
     isAirport && trip.airport ? { airport: trip.airport, terminal: trip.terminal } : null;
   return { address, kind, detail: airportLocation?.airport ?? null, airportLocation };
-}
-
-/** A Chinese short name keeps some characters of the full one, in order: 桃機 for 桃園國際機場. */
-function createShortNamePattern(query: string): RegExp | null {
-  const name = foldText(query);
-  return CHINESE_SHORT_NAME.test(name) ? new RegExp([...name].join('.*')) : null;
 }
 
 /** The first `limit` addresses that contain every word of `query`, or else those that it is a short name of. */

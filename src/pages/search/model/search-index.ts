@@ -3,6 +3,7 @@ import type { Sources } from '@/entities/source';
 import { stripFlightZeros, type Trip } from '@/entities/trip';
 import { getFoldedName } from '@/features/customer-records';
 import type { SourceType } from '@/shared/api';
+import { i18n, LANGUAGES } from '@/shared/i18n';
 import { resolveMergedRecord } from '@/shared/lib/merge';
 import { foldText } from '@/shared/lib/text';
 import { getDayStart } from '@/shared/lib/time';
@@ -23,6 +24,10 @@ export interface SearchEntry {
 /** Survives folding and cannot be typed, so no match spans two fields. */
 const FIELD_SEPARATOR = '\u0000';
 const CHUNK_SIZE = 2000;
+/** In every language, so that the index does not depend on the current one. */
+const CHILD_SEAT_LABELS = LANGUAGES.map((lng) => i18n.t('tripDetail:needs.childSeats', { lng })).join(
+  FIELD_SEPARATOR,
+);
 
 const foldedTextByTrip = new WeakMap<Trip, string>();
 
@@ -41,6 +46,7 @@ function foldTripText(trip: Trip): string {
       notes,
       specialNeeds,
       signText,
+      trip.childSeats ? CHILD_SEAT_LABELS : null,
       ...stopTexts,
     ];
     text = foldText(fields.join(FIELD_SEPARATOR));

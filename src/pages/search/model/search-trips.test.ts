@@ -19,7 +19,10 @@ const target = buildTrip({
   flightNo: 'CI4',
   originText: '臺北市信義區松仁路 88 號',
   stops: [{ text: 'Jiufen Old Street', lat: null, lng: null }],
+  destText: '臺灣桃園國際機場第二航廈',
   notes: 'Needs a receipt',
+  specialNeeds: 'Folding wheelchair',
+  childSeats: 1,
   passengerId: passenger.id,
   sourceId: source.id,
   sourceName: 'Former name',
@@ -29,6 +32,7 @@ const other = buildTrip({
   pickupAt: toInstant('09:00', '2027-01-20'),
   flightNo: 'CI912',
   notes: 'Gate 4',
+  childSeats: 0,
 });
 
 function searchIds(
@@ -54,12 +58,26 @@ it.each([
   ['full-width text', 'ＣＩ４'],
   ['台 for 臺', '台北市信義'],
   ['an address without its spaces', '松仁路88號'],
+  ["an airport's short name", '桃機'],
+  ["an airport's short name and a passenger", '桃機 小明'],
+  ['special needs', 'wheelchair'],
+  ['child seats in English', 'child seat'],
+  ['child seats in Chinese', '安全座椅'],
   ['a stop', 'jiufen'],
   ['notes', 'RECEIPT'],
   ["the source's current name", 'sunrise'],
   ['words from different fields', '王 receipt'],
 ])('finds a trip by %s', (_description, query) => {
   expect(searchIds(query)).toEqual(['target']);
+});
+
+it("finds an airport's full name although another trip has its short name", () => {
+  const trips = [target, buildTrip({ id: 'short', originText: '桃機' })];
+  expect(searchIds('桃機', {}, trips).sort()).toEqual(['short', 'target']);
+});
+
+it('does not match a short name against a street address', () => {
+  expect(searchIds('台北', {}, [buildTrip({ originText: '台中市北區' })])).toEqual([]);
 });
 
 it('lists every trip, newest first, without a query', () => {

@@ -4,6 +4,7 @@ import { parsePhoneQuery } from '@/shared/lib/phone';
 import { foldText } from '@/shared/lib/text';
 import { getDayRange, type DayKey } from '@/shared/lib/time';
 
+import { createAirportMatcher } from './airport-matcher';
 import { type SearchEntry } from './search-index';
 
 export interface SearchFilters {
@@ -42,9 +43,11 @@ function createTerm(typedText: string): SearchTerm {
 
 function filterByTerm(entries: readonly SearchEntry[], { text, phoneDigits }: SearchTerm): SearchEntry[] {
   const flightText = stripFlightZeros(text);
+  const matchesAirport = createAirportMatcher(text);
   return entries.filter(
     (entry) =>
       entry.text.includes(text) ||
+      matchesAirport?.(entry.trip) ||
       (phoneDigits !== null && entry.phone.includes(phoneDigits)) ||
       (flightText !== text && entry.trip.flightNo?.toLowerCase() === flightText),
   );

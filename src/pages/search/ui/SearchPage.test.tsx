@@ -8,7 +8,7 @@ const trips = [
     flightNo: 'CI100',
     notes: 'The passenger asked twice for a printed receipt',
   }),
-  buildTrip({ flightNo: 'BR198', sourceType: 'referral' }),
+  buildTrip({ flightNo: 'BR198', sourceType: 'referral', childSeats: 2 }),
 ];
 
 async function searchFor(query: string) {
@@ -30,6 +30,11 @@ it('narrows the list while typing', async () => {
 it('shows the part of the notes that matches', async () => {
   await searchFor('receipt');
   expect(screen.getByText(/^….*a printed receipt$/)).toBeOnTheScreen();
+});
+
+it('shows the child seats of a trip that is found by them', async () => {
+  await searchFor('child seat');
+  expect(screen.getByText('Child seats × 2')).toBeOnTheScreen();
 });
 
 it('says when nothing matches', async () => {

@@ -39,7 +39,7 @@ function HighlightedRoute({ trip, terms }: SearchResultProps) {
 }
 
 export function SearchResultCard({ trip, terms }: SearchResultProps) {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation(['search', 'tripDetail']);
   const { formatDay, formatDayTime } = useFormatters();
   const navigation = useAppNavigation();
   const formatPhone = usePhoneFormatter();
@@ -55,8 +55,9 @@ export function SearchResultCard({ trip, terms }: SearchResultProps) {
     trip.flightNo,
     source?.name ?? trip.sourceName,
   ]);
+  const childSeats = trip.childSeats ? `${t('tripDetail:needs.childSeats')} × ${trip.childSeats}` : null;
   const excerpt = findExcerpt(
-    [...trip.stops.map(({ text }) => text), trip.notes, trip.specialNeeds, trip.signText],
+    [...trip.stops.map(({ text }) => text), trip.notes, trip.specialNeeds, trip.signText, childSeats],
     terms,
   );
   const untimedDate = trip.pickupDate === null ? t('noDate') : formatDay(trip.pickupDate);

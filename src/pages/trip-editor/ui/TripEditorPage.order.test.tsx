@@ -24,6 +24,11 @@ it('says why a field is highlighted and counts it', async () => {
   expect(screen.getByText('1 to check')).toBeOnTheScreen();
 });
 
+it('questions a past date without blaming its year', async () => {
+  await renderOrder({ hints: { pickupAt: { reasonCode: 'date_in_past' } } });
+  expect(screen.getByText('That date is in the past. Is it right?')).toBeOnTheScreen();
+});
+
 it('takes the other reading in one tap', async () => {
   await renderOrder({ hints: HALF_DAY_HINTS });
   await pressButton('Use 21:00');

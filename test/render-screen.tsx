@@ -12,6 +12,8 @@ import { Session } from '@/entities/session';
 import { createSettingsChange, type Settings } from '@/entities/settings';
 import { sourceCollection, type Source } from '@/entities/source';
 import { createTripChange, type Trip } from '@/entities/trip';
+import * as backoff from '@/features/sync/model/backoff';
+import { DAY_MS } from '@/shared/lib/time';
 import { createChange, createLocalStore, useLocalStore, type LocalStore } from '@/shared/storage';
 
 import { createFakeServices, type FakeServices } from './fakes';
@@ -58,12 +60,14 @@ async function seedAccount(services: FakeServices, setup: ScreenSetup): Promise<
 
 /**
  * Renders a tab or a pushed screen in the real navigator of a signed-in account. The API is offline unless
- * the test calls `mockApi`.
+ * the test calls `mockApi`, and a failed sync is not retried on a timer.
  */
 export async function renderScreen(route: keyof TabRoutes | StackRoute, setup: ScreenSetup = {}) {
   const services = setup.services ?? createFakeServices();
   await seedAccount(services, setup);
   services.crashReporting.captureError = console.error;
+  // In a slow test, the retry timer would update the sync status outside act().
+  jest.spyOn(backoff, 'getRetryDelayMs').mockReturnValue(DAY_MS);
   const routes =
     typeof route === 'string' ? [{ name: 'Tabs', params: { screen: route } }] : [{ name: 'Tabs' }, route];
   const onStoreOpened = jest.fn<void, [LocalStore]>();

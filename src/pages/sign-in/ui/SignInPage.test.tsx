@@ -68,6 +68,10 @@ describe('the code step', () => {
     await submitEmail();
   });
 
+  it('offers one-time-code autofill', () => {
+    expect(screen.getByLabelText('Code')).toHaveProp('autoComplete', 'one-time-code');
+  });
+
   it('signs in as soon as six digits are entered', async () => {
     await typeCode('１２３ 456');
     expect(api.getRequests(VERIFY_CODE)[0]?.body.code).toBe('123456');

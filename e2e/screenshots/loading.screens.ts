@@ -41,6 +41,10 @@ test('Screens while the history loads', async ({ page, t, openApp, captureScreen
 
   await page.getByRole('tab', { name: t('tabs:Customers') }).click();
   await captureSkeleton('customers-loading');
+
+  await page.evaluate(() => window.standIns.tapNotification('trip-in-history'));
+  await expect(getButton(page, t('back'))).toBeVisible();
+  await captureSkeleton('trip-loading');
 });
 
 test('Storage that cannot be opened', async ({ page, t, openApp, captureScreen }) => {

@@ -25,6 +25,15 @@ test('Sync while offline, and once it is up to date', async ({
   await captureScreen('sync-up-to-date');
 });
 
+test('Sync with a server error', async ({ page, account, t, openApp, captureScreen }) => {
+  await openApp();
+  await page.route('**/sync/push*', (route) => route.fulfill({ status: 500 }));
+  await relaunchWithQueuedTrip(page, account);
+  await page.getByRole('button', { name: t('sync:status.serverError') }).click();
+  await expect(getVisibleText(page, t('sync:explanation.serverError'))).toBeVisible();
+  await captureScreen('sync-server-error');
+});
+
 test('Sync with a rejected change', async ({ page, account, t, openApp, captureScreen }) => {
   await openApp();
   await relaunchWithQueuedTrip(page, account, { paxCount: 99 });

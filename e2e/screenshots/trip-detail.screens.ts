@@ -97,6 +97,8 @@ test('Trip detail dialogs', async ({ page, locale, account, t, openApp, captureS
   await openApp();
   await openTrip(page, '08:30');
   await getButton(page, t('payment:markPaid')).click();
+  // Focusing a field while the sheet slides in makes the browser scroll the sheet's container.
+  await expect(getButton(page, t('payment:save'))).toBeInViewport({ ratio: 1 });
   await page.getByRole('textbox', { name: t('payment:amount') }).fill('9000');
   await getButton(page, t('payment:save')).click();
   await captureScreen('trip-payment-error');

@@ -25,7 +25,7 @@ it('says why a field is highlighted and counts it', async () => {
 });
 
 it('questions a past date without blaming its year', async () => {
-  await renderOrder({ hints: { pickupAt: { reasonCode: 'date_in_past' } } });
+  await renderOrder({ hints: { pickupAt: { reasonCode: 'date_in_past', alternativeValue: null } } });
   expect(screen.getByText('That date is in the past. Is it right?')).toBeOnTheScreen();
 });
 

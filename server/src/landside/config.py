@@ -30,7 +30,7 @@ class Config(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True, frozen=True)
 
     database_url: str = Field(repr=False)
-    database_pool_size: int = Field(default=10, ge=1)
+    database_pool_size: int = Field(default=3, ge=1)
     # Required in the environment. Only code can pass None, which runs Celery tasks inline.
     redis_url: RedisUrl | None = Field(repr=False)
     secret_key: SecretStr

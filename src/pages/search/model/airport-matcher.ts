@@ -2,6 +2,8 @@ import type { Trip } from '@/entities/trip';
 import { createShortNamePattern, foldText } from '@/shared/lib/text';
 
 const AIRPORT_WORD = '機場';
+/** Every airport's short name keeps this character, so other queries skip the scan of addresses. */
+const AIRPORT_CHARACTER = '機';
 
 /**
  * Returns a predicate for trips that start or end at an airport whose short name is `query`, or null if
@@ -9,7 +11,7 @@ const AIRPORT_WORD = '機場';
  */
 export function createAirportMatcher(query: string): ((trip: Trip) => boolean) | null {
   const pattern = createShortNamePattern(query);
-  if (!pattern) return null;
+  if (!pattern || !query.includes(AIRPORT_CHARACTER)) return null;
 
   // Most trips share a few airport addresses, so each is folded once.
   const isMatchByAddress = new Map<string, boolean>();

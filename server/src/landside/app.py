@@ -5,6 +5,7 @@ from pathlib import Path
 from apiflask import APIFlask
 from flask import Response
 from flask_migrate import Migrate
+from pydantic_core import from_json, to_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from landside.account.routes import blueprint as account_blueprint
@@ -83,6 +84,9 @@ def _init_database(app: APIFlask, config: Config) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = config.database_url
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "hide_parameters": True,
+        # Twice as fast as the json module. Sync reads and writes whole pages as JSON.
+        "json_serializer": to_json,
+        "json_deserializer": from_json,
         "poolclass": FairQueuePool,
         "pool_size": config.database_pool_size,
         "max_overflow": 0,

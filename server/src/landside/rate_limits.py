@@ -6,6 +6,7 @@ This calls `limits` directly, because Flask-Limiter's hooks took an eighth of a 
 import logging
 import math
 import time
+from collections import Counter
 from collections.abc import Callable
 from functools import cache, wraps
 from http import HTTPStatus
@@ -21,6 +22,10 @@ from landside.errors import ApiError
 from landside.jobs import REDIS_TIMEOUT_SECONDS
 
 REDIS_RETRY_DELAY_SECONDS = 10
+# Counting in Redis takes a seventh of a sync request's time, so a high limit is counted in batches.
+MIN_BATCHED_LIMIT = 1000
+BATCH_SIZE = 10
+MAX_OPEN_BATCH_COUNT = 100_000
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -36,15 +41,29 @@ class RateLimiter:
         self._memory_limiter = FixedWindowRateLimiter(MemoryStorage())
         self._redis_limiter = FixedWindowRateLimiter(_create_redis_storage(redis_url)) if redis_url else None
         self._redis_retry_time = 0.0
+        self._open_batch_sizes: Counter[tuple[RateLimitItem, str]] = Counter()
 
     def count_request(self, limit: RateLimitItem, key: str) -> None:
+        """Raise a 429 past `limit`. A batched limit is off by less than `BATCH_SIZE` per process."""
+        if limit.amount < MIN_BATCHED_LIMIT:
+            self._charge_requests(limit, key, 1)
+        elif self._open_batch_sizes[limit, key] + 1 < BATCH_SIZE:
+            if len(self._open_batch_sizes) >= MAX_OPEN_BATCH_COUNT:
+                self._open_batch_sizes.clear()
+            self._open_batch_sizes[limit, key] += 1
+        else:
+            self._charge_requests(limit, key, BATCH_SIZE)
+            # Not reached after a refusal: the batch stays open, and each later request is refused too.
+            del self._open_batch_sizes[limit, key]
+
+    def _charge_requests(self, limit: RateLimitItem, key: str, request_count: int) -> None:
         if self._redis_limiter and time.monotonic() >= self._redis_retry_time:
             try:
-                return _count_request(self._redis_limiter, limit, key)
+                return _charge_limiter(self._redis_limiter, limit, key, request_count)
             except RedisError:
                 logger.warning("Redis is unavailable; rate limits are counted in memory")
                 self._redis_retry_time = time.monotonic() + REDIS_RETRY_DELAY_SECONDS
-        return _count_request(self._memory_limiter, limit, key)
+        return _charge_limiter(self._memory_limiter, limit, key, request_count)
 
 
 def _create_redis_storage(redis_url: str) -> RedisStorage:
@@ -53,8 +72,8 @@ def _create_redis_storage(redis_url: str) -> RedisStorage:
     )
 
 
-def _count_request(limiter: FixedWindowRateLimiter, limit: RateLimitItem, key: str) -> None:
-    if limiter.hit(limit, key):
+def _charge_limiter(limiter: FixedWindowRateLimiter, limit: RateLimitItem, key: str, cost: int) -> None:
+    if limiter.hit(limit, key, cost=cost):
         return
     retry_seconds = math.ceil(limiter.get_window_stats(limit, key).reset_time - time.time())
     headers = {"Retry-After": str(max(retry_seconds, 1))}

@@ -11,6 +11,9 @@ from landside.geo.gazetteer import preload_gazetteer
 from landside.logs import configure_logging
 from landside.services import build_services
 
+# With Python 3.11's default of 700, a request is interrupted by collections that find its objects in use.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 configure_logging()
 # A receiver of this signal stops Celery from installing its own handlers.
 setup_logging.connect(configure_logging)
@@ -21,6 +24,7 @@ celery = app.extensions["celery"]
 preload_gazetteer()
 # Full garbage collections would otherwise scan the gazetteer and pause requests.
 gc.freeze()
+gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 @worker_init.connect

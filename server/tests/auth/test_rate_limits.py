@@ -1,8 +1,11 @@
+import time
+from contextlib import suppress
+
 import pytest
 from limits import parse
 
 from landside.errors import ApiError
-from landside.rate_limits import RateLimiter
+from landside.rate_limits import BATCH_SIZE, RateLimiter
 from tests.support.config import build_config
 from tests.support.processes import find_free_port
 
@@ -82,3 +85,34 @@ def test_limits_hold_while_redis_is_down():
         limiter.count_request(limit, "key")
 
     assert error.value.code == "rate_limited"
+
+
+def count_admitted_requests(limiter, limit, key, request_count):
+    admitted_count = 0
+    for _ in range(request_count):
+        with suppress(ApiError):
+            limiter.count_request(limit, key)
+            admitted_count += 1
+    return admitted_count
+
+
+def test_high_limit_is_exceeded_by_less_than_one_batch():
+    admitted_count = count_admitted_requests(RateLimiter(None), parse("1200/hour"), "key", 2000)
+
+    assert 1200 <= admitted_count < 1200 + BATCH_SIZE
+
+
+def test_high_limit_of_one_key_leaves_another_key_alone():
+    limiter, limit = RateLimiter(None), parse("1200/hour")
+    count_admitted_requests(limiter, limit, "key", 2000)
+
+    assert count_admitted_requests(limiter, limit, "other key", 1200) == 1200
+
+
+def test_high_limit_admits_requests_again_in_the_next_window(monkeypatch):
+    limiter, limit = RateLimiter(None), parse("1200/hour")
+    count_admitted_requests(limiter, limit, "key", 2000)
+    next_window_time = time.time() + 3601
+    monkeypatch.setattr(time, "time", lambda: next_window_time)
+
+    assert count_admitted_requests(limiter, limit, "key", 1000) == 1000

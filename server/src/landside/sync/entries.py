@@ -34,19 +34,21 @@ class Entry(TypedDict):
     record: Row
 
 
-def select_live_rows(table: Table) -> Select[*tuple[Any, ...]]:
+def select_live_rows(table: Table) -> Select[int, Any]:
     """Select the rows of the parameter `account_id`, without the records that await a purge."""
-    query = select(table).where(table.c.owner_id == bindparam("account_id"))
+    # With a column list, a statement would exceed the 4,096 bytes up to which psycopg caches its parsing.
+    columns = table.c.version, table.table_valued().label("record")
+    query = select(*columns).where(table.c.owner_id == bindparam("account_id"))
     return query if table is TOMBSTONE_TABLE else query.where(table.c.deleted_at.is_(None))
 
 
-def select_entries(table: Table, row_query: Select[*tuple[Any, ...]]) -> Select[str, int, Row]:
+def select_entries(table: Table, row_query: Select[int, Any]) -> Select[str, int, Row]:
     """Convert the result of `row_query` to entries. As a subquery, its LIMIT applies before `to_json`."""
     rows = row_query.subquery()
     return select(
         literal_column(f"'{table.name}'", Text).label("table_name"),
         rows.c.version,
-        func.to_json(rows.table_valued()).label("record"),
+        func.to_json(rows.c.record).label("record"),
     )
 
 

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import click
 from apiflask import APIBlueprint
+from flask import Response
 from sqlalchemy import update
 
 from landside.account.models import Account
@@ -48,9 +49,11 @@ def push_changes(json_data: PushRequest) -> PushResponse:
     operation_id="pullChanges",
     responses={409: "`cursor_reset`", 429: "`rate_limited`", 503: "`service_unavailable`"},
 )
-def pull_changes(query_data: PullQuery) -> PullResponse:
+def pull_changes(query_data: PullQuery) -> Response:
     """Read up to 500 records and deleted ids that changed after a cursor"""
-    return read_page(get_account_id(), query_data.since)
+    page = read_page(get_account_id(), query_data.since)
+    # APIFlask would convert the page to dictionaries first, which takes twice as long.
+    return Response(page.model_dump_json(), mimetype="application/json")
 
 
 @blueprint.cli.command("reset-epoch")

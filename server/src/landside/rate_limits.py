@@ -44,7 +44,7 @@ class RateLimiter:
         self._open_batch_sizes: Counter[tuple[RateLimitItem, str]] = Counter()
 
     def count_request(self, limit: RateLimitItem, key: str) -> None:
-        """Raise a 429 past `limit`. A batched limit is off by less than `BATCH_SIZE` per process."""
+        """Raise a 429 past `limit`. A batched limit is exceeded by less than `BATCH_SIZE` per process."""
         if limit.amount < MIN_BATCHED_LIMIT:
             self._charge_requests(limit, key, 1)
         elif self._open_batch_sizes[limit, key] + 1 < BATCH_SIZE:

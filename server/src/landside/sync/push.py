@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from itertools import count
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Connection, Uuid, any_, bindparam, func, insert, select, union_all, update
@@ -23,39 +24,59 @@ from landside.sync.schemas import Change
 from landside.sync.validation import ValidatedPush
 
 # Statements are built once, because building one costs as much as running it.
-# The update locks the account. Versions thus commit in order, and a cursor never passes an uncommitted row.
-_RESERVE_VERSIONS = (
-    update(Account)
-    .where(Account.id == bindparam("account_id"))
-    .values(sync_version=Account.sync_version + bindparam("version_count"))
-    .returning(Account.sync_version, func.array(SELECT_SESSION_IDS.scalar_subquery()))
-)
 _ANY_RECORD_ID = any_(bindparam("record_ids", type_=ARRAY(Uuid)))
 _STORED_ENTRY_QUERIES = [
     select_entries(table, select_live_rows(table).where(table.c.id == _ANY_RECORD_ID))
     for table in ENTRY_TABLES
 ]
-_SELECT_STORED_ENTRIES = select(aggregate_entries(union_all(*_STORED_ENTRY_QUERIES)))
+_STORED_ENTRIES = aggregate_entries(union_all(*_STORED_ENTRY_QUERIES))
+_SELECT_STORED_ENTRIES = select(_STORED_ENTRIES)
+_IS_ACCOUNT = Account.id == bindparam("account_id")
+# The update locks the account. Versions thus commit in order, and a cursor never passes an uncommitted row.
+_RESERVE_VERSIONS = (
+    update(Account)
+    .where(_IS_ACCOUNT)
+    .values(sync_version=Account.sync_version + bindparam("version_count"))
+    .returning(
+        Account.sync_version,
+        # Subqueries read the snapshot that was taken before the statement waited for the lock.
+        select(Account.sync_version).where(_IS_ACCOUNT).correlate(None).scalar_subquery(),
+        _STORED_ENTRIES,
+        func.array(SELECT_SESSION_IDS.scalar_subquery()),
+    )
+)
+
+
+class _Reservation(NamedTuple):
+    versions: Iterator[int]
+    stored_records: dict[str, list[Row]]
+    session_ids: list[UUID]
 
 
 def apply_push(account_id: UUID, push: ValidatedPush) -> list[UUID]:
     """Commit `push`. Return the ids of the account's sessions if it changed anything, and none otherwise."""
     record_ids = [*push.deleted_ids, *(change.id for changes in push.changes.values() for change in changes)]
     with db.engine.connect() as connection:
-        parameters = {"account_id": account_id, "version_count": len(record_ids)}
-        reservation = connection.execute(_RESERVE_VERSIONS, parameters).one_or_none()
-        if reservation is None:
-            raise build_account_deleted_error()
-        last_version, session_ids = reservation
-        versions = count(last_version - len(record_ids) + 1)
-        entries = connection.execute(
-            _SELECT_STORED_ENTRIES, {"account_id": account_id, "record_ids": record_ids}
-        )
-        if not _write_push(connection, account_id, push, group_records(entries.scalar_one()), versions):
+        versions, stored_records, session_ids = _reserve_versions(connection, account_id, record_ids)
+        if not _write_push(connection, account_id, push, stored_records, versions):
             connection.rollback()
             return []
         connection.commit()
-    return list(session_ids)
+    return session_ids
+
+
+def _reserve_versions(connection: Connection, account_id: UUID, record_ids: list[UUID]) -> _Reservation:
+    """Lock the account, take one version for each of `record_ids`, and read their current records."""
+    parameters = {"account_id": account_id, "record_ids": record_ids, "version_count": len(record_ids)}
+    result = connection.execute(_RESERVE_VERSIONS, parameters).one_or_none()
+    if result is None:
+        raise build_account_deleted_error()
+    last_version, snapshot_version, entries, session_ids = result
+    previous_version = last_version - len(record_ids)
+    if previous_version != snapshot_version:
+        # Another push committed after the snapshot, so `entries` is stale.
+        entries = connection.execute(_SELECT_STORED_ENTRIES, parameters).scalar_one()
+    return _Reservation(count(previous_version + 1), group_records(entries), session_ids)
 
 
 def _write_push(

@@ -44,17 +44,23 @@ class RateLimiter:
         self._open_batch_sizes: Counter[tuple[RateLimitItem, str]] = Counter()
 
     def count_request(self, limit: RateLimitItem, key: str) -> None:
-        """Raise a 429 past `limit`. A batched limit is exceeded by less than `BATCH_SIZE` per process."""
+        """Raise a 429 past `limit`. A batched limit is exact to about `BATCH_SIZE` per process."""
         if limit.amount < MIN_BATCHED_LIMIT:
             self._charge_requests(limit, key, 1)
-        elif self._open_batch_sizes[limit, key] + 1 < BATCH_SIZE:
-            if len(self._open_batch_sizes) >= MAX_OPEN_BATCH_COUNT:
-                self._open_batch_sizes.clear()
-            self._open_batch_sizes[limit, key] += 1
         else:
-            self._charge_requests(limit, key, BATCH_SIZE)
-            # Not reached after a refusal: the batch stays open, and each later request is refused too.
-            del self._open_batch_sizes[limit, key]
+            self._add_to_batch(limit, key)
+
+    def _add_to_batch(self, limit: RateLimitItem, key: str) -> None:
+        batch_sizes = self._open_batch_sizes
+        if len(batch_sizes) >= MAX_OPEN_BATCH_COUNT:
+            batch_sizes.clear()
+        batch_size = batch_sizes[limit, key] = batch_sizes[limit, key] + 1
+        if batch_size < BATCH_SIZE:
+            return
+        # A full batch stays open while it is charged and after a refusal; later requests are charged alone.
+        self._charge_requests(limit, key, BATCH_SIZE if batch_size == BATCH_SIZE else 1)
+        if batch_sizes[limit, key] >= BATCH_SIZE:
+            del batch_sizes[limit, key]
 
     def _charge_requests(self, limit: RateLimitItem, key: str, request_count: int) -> None:
         if self._redis_limiter and time.monotonic() >= self._redis_retry_time:

@@ -11,7 +11,7 @@ from landside.geo.gazetteer import preload_gazetteer
 from landside.logs import configure_logging
 from landside.services import build_services
 
-# With Python 3.11's default of 700, a request is interrupted by collections that find its objects in use.
+# Python 3.11's default of 700 triggers collections in the middle of a request, which free little.
 GC_ALLOCATION_THRESHOLD = 20_000
 
 configure_logging()

@@ -3,6 +3,7 @@ from contextlib import suppress
 
 import pytest
 from limits import parse
+from limits.strategies import FixedWindowRateLimiter
 
 from landside.errors import ApiError
 from landside.rate_limits import BATCH_SIZE, RateLimiter
@@ -102,7 +103,7 @@ def test_high_limit_is_exceeded_by_less_than_one_batch():
     assert 1200 <= admitted_count < 1200 + BATCH_SIZE
 
 
-def test_high_limit_of_one_key_leaves_another_key_alone():
+def test_high_limit_counts_each_key_separately():
     limiter, limit = RateLimiter(None), parse("1200/hour")
     count_admitted_requests(limiter, limit, "key", 2000)
 
@@ -116,3 +117,20 @@ def test_high_limit_admits_requests_again_in_the_next_window(monkeypatch):
     monkeypatch.setattr(time, "time", lambda: next_window_time)
 
     assert count_admitted_requests(limiter, limit, "key", 1000) == 1000
+
+
+def test_request_that_arrives_while_a_batch_is_charged_costs_one(monkeypatch):
+    limiter, limit = RateLimiter(None), parse("1200/hour")
+    costs = []
+
+    def record_hit(_limiter, _limit, key, cost):
+        costs.append(cost)
+        if len(costs) == 1:
+            limiter.count_request(limit, key)
+        return True
+
+    monkeypatch.setattr(FixedWindowRateLimiter, "hit", record_hit)
+
+    count_admitted_requests(limiter, limit, "key", BATCH_SIZE)
+
+    assert costs == [BATCH_SIZE, 1]

@@ -33,7 +33,7 @@ _STORED_ENTRIES = aggregate_entries(union_all(*_STORED_ENTRY_QUERIES))
 _SELECT_STORED_ENTRIES = select(_STORED_ENTRIES)
 _IS_ACCOUNT = Account.id == bindparam("account_id")
 # The update locks the account. Versions thus commit in order, and a cursor never passes an uncommitted row.
-_RESERVE_VERSIONS = (
+_LOCK_ACCOUNT_AND_READ_ENTRIES = (
     update(Account)
     .where(_IS_ACCOUNT)
     .values(sync_version=Account.sync_version + bindparam("version_count"))
@@ -47,7 +47,7 @@ _RESERVE_VERSIONS = (
 )
 
 
-class _Reservation(NamedTuple):
+class _LockedAccount(NamedTuple):
     versions: Iterator[int]
     stored_records: dict[str, list[Row]]
     session_ids: list[UUID]
@@ -57,7 +57,9 @@ def apply_push(account_id: UUID, push: ValidatedPush) -> list[UUID]:
     """Commit `push`. Return the ids of the account's sessions if it changed anything, and none otherwise."""
     record_ids = [*push.deleted_ids, *(change.id for changes in push.changes.values() for change in changes)]
     with db.engine.connect() as connection:
-        versions, stored_records, session_ids = _reserve_versions(connection, account_id, record_ids)
+        versions, stored_records, session_ids = _lock_account_and_read_records(
+            connection, account_id, record_ids
+        )
         if not _write_push(connection, account_id, push, stored_records, versions):
             connection.rollback()
             return []
@@ -65,18 +67,21 @@ def apply_push(account_id: UUID, push: ValidatedPush) -> list[UUID]:
     return session_ids
 
 
-def _reserve_versions(connection: Connection, account_id: UUID, record_ids: list[UUID]) -> _Reservation:
+def _lock_account_and_read_records(
+    connection: Connection, account_id: UUID, record_ids: list[UUID]
+) -> _LockedAccount:
     """Lock the account, take one version for each of `record_ids`, and read their current records."""
     parameters = {"account_id": account_id, "record_ids": record_ids, "version_count": len(record_ids)}
-    result = connection.execute(_RESERVE_VERSIONS, parameters).one_or_none()
+    result = connection.execute(_LOCK_ACCOUNT_AND_READ_ENTRIES, parameters).one_or_none()
     if result is None:
         raise build_account_deleted_error()
     last_version, snapshot_version, entries, session_ids = result
     previous_version = last_version - len(record_ids)
+    # Every write to a live record or a tombstone must raise `sync_version` under this lock.
+    # If the versions differ, such a write committed after the snapshot, and `entries` is stale.
     if previous_version != snapshot_version:
-        # Another push committed after the snapshot, so `entries` is stale.
         entries = connection.execute(_SELECT_STORED_ENTRIES, parameters).scalar_one()
-    return _Reservation(count(previous_version + 1), group_records(entries), session_ids)
+    return _LockedAccount(count(previous_version + 1), group_records(entries), session_ids)
 
 
 def _write_push(

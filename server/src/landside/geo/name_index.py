@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable
 from dataclasses import dataclass
-from itertools import accumulate
+from itertools import accumulate, count
 from typing import Generic, TypeVar
 
 from landside.geo.normalization import HAN_PATTERN, TOKEN_PATTERN, split_tokens
@@ -37,13 +37,21 @@ class NameIndex(Generic[Value]):
         """Return the leftmost-longest, non-overlapping matches in the result of `fold_text`."""
         # Tokens have the odd indexes, and the separators around them the even ones.
         parts = TOKEN_PATTERN.split(folded_text)
-        offsets: list[int] = []
+        tokens = parts[1::2]
+        prefixes = self._is_extensible
+        first_indexes = [
+            index
+            for index, token, next_token in zip(count(1, 2), tokens, [*tokens[1:], ""])
+            if token in prefixes and (token + next_token in prefixes or token in self.values_by_key)
+        ]
+        if not first_indexes:
+            return []
+        offsets = list(accumulate(map(len, parts)))
         matches = []
         last = 0
-        for first in [index for index in range(1, len(parts), 2) if parts[index] in self._is_extensible]:
+        for first in first_indexes:
             if first > last and (longest := self._match_longest(parts, first)):
                 last, values = longest
-                offsets = offsets or list(accumulate(map(len, parts)))
                 matches.append(NameMatch(offsets[first - 1], offsets[last], values))
         return matches
 

@@ -25,9 +25,9 @@ TEMPLATES = st.recursive(st.builds("{}{}".format, ATOMS, QUANTIFIERS), combine_t
 
 
 def is_possible(template, text):
-    prefilter, pattern = Prefilter(), re.compile(template)
-    prefilter.add_pattern(pattern, find_required_clauses(template, lambda _: []))
-    return prefilter.scan_text(text)(pattern)
+    prefilter = Prefilter()
+    prefilter.add_pattern(template, find_required_clauses(template, lambda _: []))
+    return template not in prefilter.find_impossible_sources(text)
 
 
 @given(TEMPLATES, st.text("点分:.37٣j", max_size=8))

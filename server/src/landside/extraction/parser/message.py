@@ -4,12 +4,11 @@ import re
 from bisect import bisect_left
 from collections.abc import Callable, Iterable, Iterator
 from functools import lru_cache
-from itertools import repeat
-from operator import attrgetter
+from itertools import pairwise
 
 from landside.extraction.parser.context import ParseContext
 from landside.extraction.parser.normalization import NormalizedText
-from landside.extraction.parser.tokens import EDGE, NO_TAGS, Gap, Tags, Token, get_range
+from landside.extraction.parser.tokens import EDGE, NO_TAGS, Gap, Tags, Token, get_range, get_start
 from landside.extraction.parser.vocabulary import PREFILTER, compile_pattern, load_tag_index
 from landside.geo.gazetteer import AirportMention
 from landside.geo.name_index import NameMatch
@@ -45,15 +44,14 @@ class Message:
         # Names such as 松山, which stand for an airport only in some contexts.
         self.possible_airports: list[AirportMention] = []
         self._label_tags = [NO_TAGS] * (len(self.text) + 1)
-        # `may_match(pattern)` is false if the text lacks a literal that `pattern` needs.
-        self.may_match = PREFILTER.scan_text(self.text)
+        self._impossible_sources = PREFILTER.find_impossible_sources(self.text)
 
     def find_matches(self, pattern: re.Pattern[str]) -> list[Match]:
-        return list(pattern.finditer(self.unclaimed)) if self.may_match(pattern) else []
+        return [] if pattern.pattern in self._impossible_sources else list(pattern.finditer(self.unclaimed))
 
     def find_matches_in_text(self, pattern: re.Pattern[str]) -> list[Match]:
         """Like `find_matches`, but in claimed ranges too."""
-        return list(pattern.finditer(self.text)) if self.may_match(pattern) else []
+        return [] if pattern.pattern in self._impossible_sources else list(pattern.finditer(self.text))
 
     def find_terms(self, *file_names: str) -> list[NameMatch[str]]:
         """Return the unclaimed terms of the vocabulary files. A space separates Chinese terms."""
@@ -68,7 +66,7 @@ class Message:
 
     def search_before(self, offset: int, pattern: re.Pattern[str]) -> Match | None:
         """Match `pattern`, which must end with `\\Z`, against the text before `offset`, claimed or not."""
-        if not self.may_match(pattern):
+        if pattern.pattern in self._impossible_sources:
             return None
         return pattern.search(self.text, max(0, offset - MAX_CUE_DISTANCE), offset)
 
@@ -80,9 +78,10 @@ class Message:
         offset = 0
         for start, end in sorted(ranges):
             if end > offset:
-                parts += self.unclaimed[offset:start], MASK * (end - max(start, offset))
+                parts.append(self.unclaimed[offset:start].ljust(end - offset, MASK))
                 offset = end
-        self.unclaimed = "".join(parts) + self.unclaimed[offset:]
+        if parts:
+            self.unclaimed = "".join(parts) + self.unclaimed[offset:]
 
     def claim_tokens(self, tokens: Iterable[Token | None]) -> None:
         if claimed_tokens := list(filter(None, tokens)):
@@ -94,8 +93,14 @@ class Message:
     ) -> None:
         """Claim the tokens that `read_match` makes of each pattern's matches, one pattern after the other."""
         for pattern in patterns:
-            if self.may_match(pattern) and (matches := list(pattern.finditer(self.unclaimed))):
-                self.claim_tokens(map(read_match, repeat(self), matches))
+            if pattern.pattern not in self._impossible_sources:
+                tokens = []
+                for match in pattern.finditer(self.unclaimed):
+                    if token := read_match(self, match):
+                        tokens.append(token)
+                if tokens:
+                    self.tokens += tokens
+                    self.mask_ranges(map(get_range, tokens))
 
     def set_label(self, value_range: Range, tags: Tags) -> None:
         start, end = value_range
@@ -111,33 +116,42 @@ class Message:
         return self.normalized.get_display_text(token.start, token.end)
 
     def link_tokens(self, tokens: Iterable[Token]) -> None:
-        """Make `tokens` the message's tokens, and give each its text, label, position and neighbors."""
+        """Make `tokens` the message's tokens, and give each its text, label and neighbors."""
         self.tokens = sorted(tokens, key=get_range)
-        previous, min_sentence_gap = EDGE, Gap.SENTENCE
-        for token in self.tokens:
-            token.text = self.text[token.start : token.end]
-            token.label = self._label_tags[token.start]
-            token.previous, token.next = previous, EDGE
-            if previous is not EDGE:
-                previous.next = token
-                gap = previous.gap_after = token.gap_before = _classify_gap(
-                    self.unclaimed[previous.end : token.start]
-                )
-                token.line_index = previous.line_index + self.text.count("\n", previous.start, token.start)
-                token.sentence_index = previous.sentence_index + (gap >= min_sentence_gap)
-            previous = token
+        self._link_range(0, len(self.tokens))
 
     def replace_tokens(self, replacements: list[Token]) -> None:
         """Put each of `replacements`, which are in order, in place of the tokens that start in its range."""
-        if not replacements:
-            return
-        tokens: list[Token] = []
         index = 0
         for replacement in replacements:
-            first_index = bisect_left(self.tokens, replacement.start, index, key=attrgetter("start"))
-            tokens += *self.tokens[index:first_index], replacement
-            index = bisect_left(self.tokens, replacement.end, first_index, key=attrgetter("start"))
-        self.link_tokens(tokens + self.tokens[index:])
+            index = bisect_left(self.tokens, replacement.start, index, key=get_start)
+            self.tokens[index : bisect_left(self.tokens, replacement.end, index, key=get_start)] = [
+                replacement
+            ]
+            self._link_range(index, index + 2)
+            index += 1
+
+    def number_tokens(self) -> None:
+        """Give each token the indexes of its line and sentence."""
+        min_sentence_gap = Gap.SENTENCE
+        for previous, token in pairwise(self.tokens):
+            token.line_index = previous.line_index + self.text.count("\n", previous.start, token.start)
+            token.sentence_index = previous.sentence_index + (token.gap_before >= min_sentence_gap)
+
+    def _link_range(self, start_index: int, end_index: int) -> None:
+        previous = self.tokens[start_index - 1] if start_index else EDGE
+        for token in self.tokens[start_index:end_index]:
+            token.text = self.text[token.start : token.end]
+            token.label = self._label_tags[token.start]
+            token.previous = previous
+            if previous is not EDGE:
+                previous.next = token
+                previous.gap_after = token.gap_before = _classify_gap(
+                    self.unclaimed[previous.end : token.start]
+                )
+            previous = token
+        if self.tokens:
+            self.tokens[-1].next = EDGE
 
 
 @lru_cache(maxsize=1024)

@@ -52,10 +52,12 @@ def mask_noise(message: Message) -> None:
     message.mask_ranges(_find_chat_log_prefixes(message))
     message.mask_ranges(_find_opening_prefix(message))
     message.mask_ranges(_find_superseded_mail(message))
-    for pattern in filter(message.may_match, MAIL_DATE_PATTERNS):
-        message.mask_ranges(match.span("date") for match in message.find_matches(pattern))
-    for pattern in filter(message.may_match, NOISE_PATTERNS):
-        message.mask_ranges(match.span() for match in message.find_matches(pattern))
+    for pattern in MAIL_DATE_PATTERNS:
+        if matches := message.find_matches(pattern):
+            message.mask_ranges(match.span("date") for match in matches)
+    for pattern in NOISE_PATTERNS:
+        if matches := message.find_matches(pattern):
+            message.mask_ranges(match.span() for match in matches)
     message.mask_ranges(_find_reposts(message))
 
 

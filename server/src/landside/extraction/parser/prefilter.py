@@ -1,9 +1,7 @@
 """Rules out, in one pass over a text, most of the patterns that cannot match it."""
 
-import re
 from collections import defaultdict
-from collections.abc import Callable, Iterable
-from operator import itemgetter
+from collections.abc import Iterable
 
 from ahocorasick_rs import AhoCorasick
 
@@ -14,38 +12,47 @@ COMMON_LITERALS = frozenset(" 0abcdefghiklmnoprstuwy")
 
 
 class Prefilter:
-    """Each distinct clause has one bit, so a set of clauses is an integer."""
+    """Identifies a pattern by its source, since a compiled one hashes its whole program on each lookup."""
 
     def __init__(self) -> None:
-        self._bits_by_clause: dict[Clause, int] = {}
-        # Keyed by source, because a compiled pattern hashes its whole program on each lookup.
-        self._required_bits: dict[str, int] = {}
+        self._ids_by_clause: dict[Clause, int] = {}
+        self._clause_ids_by_source: dict[str, frozenset[int]] = {}
+        self._sources: set[str] = set()
+        # Lists each pattern under just one of its clauses.
+        self._sources_by_clause_id: dict[int, list[str]] = defaultdict(list)
         self._automaton: AhoCorasick | None = None
-        self._bits_by_literal_index: list[int] = []
+        self._clause_ids_by_literal_index: list[list[int]] = []
 
-    def add_pattern(self, pattern: re.Pattern[str], clauses: Iterable[Clause]) -> None:
-        self._required_bits[pattern.pattern] = sum(
-            self._bits_by_clause.setdefault(clause, 1 << len(self._bits_by_clause))
-            for clause in set(clauses)
+    def add_pattern(self, source: str, clauses: Iterable[Clause]) -> None:
+        clause_ids = frozenset(
+            self._ids_by_clause.setdefault(clause, len(self._ids_by_clause))
+            for clause in clauses
             if clause.isdisjoint(COMMON_LITERALS)
         )
-        self._automaton = None
+        if clause_ids:
+            self._clause_ids_by_source[source] = clause_ids
+            self._sources.add(source)
+            self._sources_by_clause_id[max(clause_ids)].append(source)
+            self._automaton = None
 
-    def scan_text(self, text: str) -> Callable[[re.Pattern[str]], bool]:
-        """Return a test for whether an added pattern may match in `text`, or in `text` with ranges masked."""
+    def find_impossible_sources(self, text: str) -> set[str]:
+        """Return sources of added patterns that match neither in `text` nor in `text` with ranges masked."""
         automaton = self._automaton or self._build_automaton()
-        occurrences = automaton.find_matches_as_indexes(fold_digits(text), overlapping=True)
-        found_bits = 0
-        for literal_index in set(map(itemgetter(0), occurrences)):
-            found_bits |= self._bits_by_literal_index[literal_index]
-        missing_bits, required_bits = ~found_bits, self._required_bits
-        return lambda pattern: not required_bits[pattern.pattern] & missing_bits
+        found_ids: set[int] = set()
+        for literal_index, _, _ in automaton.find_matches_as_indexes(fold_digits(text), overlapping=True):
+            found_ids.update(self._clause_ids_by_literal_index[literal_index])
+        return self._sources - {
+            source
+            for clause_id in found_ids
+            for source in self._sources_by_clause_id[clause_id]
+            if self._clause_ids_by_source[source] <= found_ids
+        }
 
     def _build_automaton(self) -> AhoCorasick:
-        bits_by_literal: dict[str, int] = defaultdict(int)
-        for clause, bit in self._bits_by_clause.items():
+        clause_ids_by_literal = defaultdict(list)
+        for clause, clause_id in self._ids_by_clause.items():
             for literal in clause:
-                bits_by_literal[literal] |= bit
-        self._bits_by_literal_index = list(bits_by_literal.values())
-        self._automaton = AhoCorasick(list(bits_by_literal))
+                clause_ids_by_literal[literal].append(clause_id)
+        self._clause_ids_by_literal_index = list(clause_ids_by_literal.values())
+        self._automaton = AhoCorasick(list(clause_ids_by_literal))
         return self._automaton

@@ -67,7 +67,7 @@ class Token:
     role: str | None = None
     # True for a value that a later correction replaces.
     is_superseded: bool = False
-    # `Message.link_tokens` sets the remaining attributes.
+    # `Message.link_tokens` and `Message.number_tokens` set the remaining attributes.
     text: str = ""
     # Tags of the label whose value this token is part of.
     label: Tags = NO_TAGS
@@ -133,6 +133,7 @@ EDGE = Token(Kind.EDGE, 0, 0)
 EDGE.previous = EDGE.next = EDGE
 
 
+get_start = attrgetter("start")
 get_range = attrgetter("start", "end")
 
 

@@ -139,6 +139,5 @@ def compile_pattern(template: str) -> re.Pattern[str]:
     """Compile a pattern for normalized text. `{name}` stands for a fragment or for any term of a list."""
     template = PLACEHOLDER_PATTERN.sub(_expand_fragment, template)
     source = PLACEHOLDER_PATTERN.sub(lambda match: _build_alternation(load_terms(match[1])), template)
-    pattern = re.compile(source, re.MULTILINE)
-    PREFILTER.add_pattern(pattern, find_required_clauses(template, _list_spellings))
-    return pattern
+    PREFILTER.add_pattern(source, find_required_clauses(template, _list_spellings))
+    return re.compile(source, re.MULTILINE)

@@ -77,3 +77,4 @@ def recognize_tokens(message: Message) -> None:
     message.link_tokens(message.tokens)
     for recognize in TOKEN_RECOGNIZERS:
         recognize(message)
+    message.number_tokens()

@@ -38,7 +38,7 @@ def build_dev_config() -> Config:
         mail_from="sign-in@example.com",
         code_request_limit_per_email=HIGH_RATE_LIMIT,
         sign_in_limit_per_ip=HIGH_RATE_LIMIT,
-        sync_limit_per_account=HIGH_RATE_LIMIT,
+        sync_limit_per_session=HIGH_RATE_LIMIT,
     )
 
 

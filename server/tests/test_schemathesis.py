@@ -36,7 +36,7 @@ def config(database_url):
         apple_client_ids="apple",
         code_request_limit_per_email=limit,
         sign_in_limit_per_ip=limit,
-        sync_limit_per_account=limit,
+        sync_limit_per_session=limit,
     )
 
 

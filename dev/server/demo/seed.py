@@ -11,6 +11,7 @@ from demo.catalog import Label, Passenger, Place, Source
 from demo.schedule import FIXED_BOOKINGS, generate_routine_bookings
 from demo.trips import Fields, build_drafts, build_trip_fields, describe_place
 from landside.account.registration import ensure_email_account
+from landside.auth.sessions import authenticate_token, end_session, start_session
 from landside.extensions import db
 from landside.sync.collections import COLLECTIONS
 from landside.sync.push import apply_push
@@ -36,7 +37,9 @@ def seed_demo_accounts(now: datetime) -> None:
         account = ensure_email_account(email)
         db.session.commit()
         if account.sync_version == 0:
-            apply_push(account.id, _build_push(account.id, language, now.astimezone(TIME_ZONE)))
+            principal = authenticate_token(start_session(account.id))
+            apply_push(principal, _build_push(account.id, language, now.astimezone(TIME_ZONE)))
+            end_session(principal.session_id)
 
 
 def _build_push(account_id: UUID, language: str, now: datetime) -> ValidatedPush:

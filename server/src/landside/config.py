@@ -49,7 +49,7 @@ class Config(BaseSettings):
 
     code_request_limit_per_email: RateLimit = "3/minute;10/hour"
     sign_in_limit_per_ip: RateLimit = "30/minute;300/hour"
-    sync_limit_per_account: RateLimit = "1200/minute"
+    sync_limit_per_session: RateLimit = "1200/minute"
 
     transcription_url: ServiceUrl | None = None
     transcription_model: str = "default"

@@ -1,10 +1,12 @@
 import time
 from contextlib import suppress
+from uuid import UUID
 
 import pytest
 from limits import parse
 from limits.strategies import FixedWindowRateLimiter
 
+from landside.auth.sessions import start_session
 from landside.errors import ApiError
 from landside.rate_limits import BATCH_SIZE, RateLimiter
 from tests.support.config import build_config
@@ -17,7 +19,7 @@ def config(database_url):
         database_url,
         code_request_limit_per_email="1/hour",
         sign_in_limit_per_ip="2/hour",
-        sync_limit_per_account="1/hour",
+        sync_limit_per_session="1/hour",
     )
 
 
@@ -64,10 +66,15 @@ def test_clients_behind_one_proxy_have_separate_limits(client):
     assert statuses == {204}
 
 
-def test_sync_is_limited_per_account(sign_in):
-    phone, other_phone = sign_in(), sign_in("other@example.com")
+def test_sync_is_limited_per_session(app, signed_in_client):
+    with app.app_context():
+        other_token = start_session(UUID(signed_in_client.account_id))
+    tokens = (signed_in_client.token, signed_in_client.token, other_token)
 
-    statuses = [client.get("/sync/pull").status_code for client in (phone, phone, other_phone)]
+    statuses = [
+        app.test_client().get("/sync/pull", headers={"Authorization": f"Bearer {token}"}).status_code
+        for token in tokens
+    ]
 
     assert statuses == [200, 429, 200]
 

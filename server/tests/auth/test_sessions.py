@@ -8,6 +8,7 @@ from landside.account.models import Account
 from landside.auth import sessions
 from landside.auth.models import AuthSession
 from landside.extensions import db
+from tests.support.sync import build_change, pull
 
 
 def refresh_with_token(client, token):
@@ -52,6 +53,32 @@ def test_sign_out_ends_every_token_of_the_session(signed_in_client, client):
     assert refresh_with_token(client, refreshed_token).status_code == 401
 
 
+def test_every_protected_operation_refuses_an_ended_session(app, signed_in_client):
+    operations = [
+        (method, path)
+        for path, path_item in app.spec["paths"].items()
+        for method, operation in path_item.items()
+        if operation.get("security")
+    ]
+    signed_in_client.post("/auth/sign-out")
+
+    statuses = {
+        signed_in_client.open(path, method=method, json={}).status_code for method, path in operations
+    }
+
+    assert statuses == {401}
+
+
+def test_push_of_an_ended_session_writes_nothing(sign_in):
+    ended_phone, other_phone = sign_in(), sign_in()
+    ended_phone.post("/auth/sign-out")
+
+    response = ended_phone.post("/sync/push", json={"trips": [build_change()]})
+
+    assert (response.status_code, response.json["code"]) == (401, "unauthorized")
+    assert pull(other_phone)["trips"] == []
+
+
 def test_sign_out_keeps_other_sessions(sign_in):
     first_phone, second_phone = sign_in(), sign_in()
 
@@ -60,10 +87,11 @@ def test_sign_out_keeps_other_sessions(sign_in):
     assert second_phone.post("/auth/refresh").status_code == 200
 
 
-def test_expired_token_is_unauthorized(sign_in, monkeypatch):
+@pytest.mark.parametrize("path", ["/auth/refresh", "/sync/push"])
+def test_expired_token_is_unauthorized(sign_in, monkeypatch, path):
     monkeypatch.setattr(sessions, "SESSION_LIFETIME", timedelta(seconds=-1))
 
-    response = sign_in().post("/auth/refresh")
+    response = sign_in().post(path, json={})
 
     assert (response.status_code, response.json["code"]) == (401, "unauthorized")
 

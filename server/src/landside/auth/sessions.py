@@ -6,7 +6,7 @@ from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy import Connection, bindparam, delete, exists, func, select, update
 
 from landside.account.models import AccountTombstone
 from landside.auth.digest import compute_digest
@@ -19,7 +19,10 @@ TOKEN_ALGORITHM = "HS256"
 TOKEN_CACHE_SIZE = 10_000
 
 # Built once, because they run on every request or push.
-_SELECT_ACCOUNT_ID = select(AuthSession.account_id).where(AuthSession.id == bindparam("session_id"))
+SESSION_EXISTS = exists().where(
+    AuthSession.id == bindparam("session_id"), AuthSession.account_id == bindparam("account_id")
+)
+_SELECT_SESSION_EXISTS = select(SESSION_EXISTS)
 SELECT_SESSION_IDS = select(AuthSession.id).where(
     AuthSession.account_id == bindparam("account_id"), AuthSession.expires_at > func.now()
 )
@@ -60,19 +63,28 @@ def list_session_ids(account_id: UUID) -> list[UUID]:
 
 
 def authenticate_token(token: str) -> Principal:
-    """Return the token's principal, or raise a 401. Holds no database connection afterwards."""
-    principal, expires_at = _decode_token(token, _derive_signing_secret())
+    """Return the principal of a current session, or raise a 401. Holds no database connection afterwards."""
+    principal = verify_token(token)
+    parameters = {"account_id": principal.account_id, "session_id": principal.session_id}
     with connect_with_autocommit() as connection:
-        account_id = connection.scalar(_SELECT_ACCOUNT_ID, {"session_id": principal.session_id})
-        if account_id == principal.account_id and expires_at > datetime.now(UTC):
-            return principal
-        if connection.scalar(select(AccountTombstone.id).where(AccountTombstone.id == principal.account_id)):
-            raise build_account_deleted_error()
-    raise ApiError(401, "unauthorized", "The session has ended.")
+        if not connection.scalar(_SELECT_SESSION_EXISTS, parameters):
+            raise build_ended_session_error(connection, principal)
+    return principal
 
 
-def build_account_deleted_error() -> ApiError:
-    return ApiError(401, "account_deleted", "The account was deleted.")
+def verify_token(token: str) -> Principal:
+    """Check only the signature and the expiry. The caller must check `SESSION_EXISTS`."""
+    principal, expires_at = _decode_token(token, _derive_signing_secret())
+    if expires_at <= datetime.now(UTC):
+        with connect_with_autocommit() as connection:
+            raise build_ended_session_error(connection, principal)
+    return principal
+
+
+def build_ended_session_error(connection: Connection, principal: Principal) -> ApiError:
+    if connection.scalar(select(AccountTombstone.id).where(AccountTombstone.id == principal.account_id)):
+        return ApiError(401, "account_deleted", "The account was deleted.")
+    return ApiError(401, "unauthorized", "The session has ended.")
 
 
 def _derive_signing_secret() -> bytes:

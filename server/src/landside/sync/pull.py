@@ -1,12 +1,11 @@
 """Reads one page of an account's changes. It takes one statement, and so one snapshot."""
 
 from datetime import UTC, datetime
-from uuid import UUID
 
 from sqlalchemy import Integer, Select, Table, bindparam, literal_column, select, union_all
 
 from landside.account.models import Account
-from landside.auth.sessions import build_account_deleted_error
+from landside.auth.sessions import SESSION_EXISTS, Principal, build_ended_session_error
 from landside.extensions import connect_with_autocommit
 from landside.sync.collections import COLLECTIONS
 from landside.sync.cursor import Cursor, check_cursor, format_cursor, parse_cursor
@@ -38,16 +37,20 @@ _SELECT_PAGE = select(
     aggregate_entries(
         union_all(*map(_select_next_entries, ENTRY_TABLES)).order_by("version").limit(_PAGE_LIMIT)
     ),
-).where(Account.id == bindparam("account_id"))
+).where(Account.id == bindparam("account_id"), SESSION_EXISTS)
 
 
-def read_page(account_id: UUID, cursor_text: str) -> PullResponse:
+def read_page(principal: Principal, cursor_text: str) -> PullResponse:
     cursor = parse_cursor(cursor_text) if cursor_text else None
-    parameters = {"account_id": account_id, "since": cursor.version if cursor else 0}
+    parameters = {
+        "account_id": principal.account_id,
+        "session_id": principal.session_id,
+        "since": cursor.version if cursor else 0,
+    }
     with connect_with_autocommit() as connection:
         result = connection.execute(_SELECT_PAGE, parameters).one_or_none()
-    if result is None:
-        raise build_account_deleted_error()
+        if result is None:
+            raise build_ended_session_error(connection, principal)
     epoch, last_version, entries = result
     if cursor:
         check_cursor(cursor, epoch, last_version)

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Connection, Uuid, any_, bindparam, func, insert, select, union_all, update
 
 from landside.account.models import Account
-from landside.auth.sessions import SELECT_SESSION_IDS, build_account_deleted_error
+from landside.auth.sessions import SELECT_SESSION_IDS, SESSION_EXISTS, Principal, build_ended_session_error
 from landside.extensions import db
 from landside.sync.collections import DELETABLE_COLLECTIONS, Collection
 from landside.sync.entries import (
@@ -35,7 +35,7 @@ _IS_ACCOUNT = Account.id == bindparam("account_id")
 # The update locks the account. Versions thus commit in order, and a cursor never passes an uncommitted row.
 _LOCK_ACCOUNT_AND_READ_ENTRIES = (
     update(Account)
-    .where(_IS_ACCOUNT)
+    .where(_IS_ACCOUNT, SESSION_EXISTS)
     .values(sync_version=Account.sync_version + bindparam("version_count"))
     .returning(
         Account.sync_version,
@@ -53,14 +53,14 @@ class _LockedAccount(NamedTuple):
     session_ids: list[UUID]
 
 
-def apply_push(account_id: UUID, push: ValidatedPush) -> list[UUID]:
+def apply_push(principal: Principal, push: ValidatedPush) -> list[UUID]:
     """Commit `push`. Return the ids of the account's sessions if it changed anything, and none otherwise."""
     record_ids = [*push.deleted_ids, *(change.id for changes in push.changes.values() for change in changes)]
     with db.engine.connect() as connection:
         versions, stored_records, session_ids = _lock_account_and_read_records(
-            connection, account_id, record_ids
+            connection, principal, record_ids
         )
-        if not _write_push(connection, account_id, push, stored_records, versions):
+        if not _write_push(connection, principal.account_id, push, stored_records, versions):
             connection.rollback()
             return []
         connection.commit()
@@ -68,13 +68,18 @@ def apply_push(account_id: UUID, push: ValidatedPush) -> list[UUID]:
 
 
 def _lock_account_and_read_records(
-    connection: Connection, account_id: UUID, record_ids: list[UUID]
+    connection: Connection, principal: Principal, record_ids: list[UUID]
 ) -> _LockedAccount:
     """Lock the account, take one version for each of `record_ids`, and read their current records."""
-    parameters = {"account_id": account_id, "record_ids": record_ids, "version_count": len(record_ids)}
+    parameters = {
+        "account_id": principal.account_id,
+        "session_id": principal.session_id,
+        "record_ids": record_ids,
+        "version_count": len(record_ids),
+    }
     result = connection.execute(_LOCK_ACCOUNT_AND_READ_ENTRIES, parameters).one_or_none()
     if result is None:
-        raise build_account_deleted_error()
+        raise build_ended_session_error(connection, principal)
     last_version, snapshot_version, entries, session_ids = result
     previous_version = last_version - len(record_ids)
     # Every write to a live record or a tombstone must raise `sync_version` under this lock.

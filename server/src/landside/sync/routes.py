@@ -7,7 +7,7 @@ from flask import Response
 from sqlalchemy import update
 
 from landside.account.models import Account
-from landside.auth.guard import auth, get_account_id, get_principal
+from landside.auth.guard import auth, get_principal
 from landside.config import get_config
 from landside.extensions import db
 from landside.rate_limits import limit_rate
@@ -19,12 +19,15 @@ from landside.sync.tasks import start_purge
 from landside.sync.validation import validate_push
 
 blueprint = APIBlueprint("sync", __name__, url_prefix="/sync", cli_group="sync")
-limit_per_account = limit_rate(lambda: get_config().sync_limit_per_account, get_account_id)
+# A request is counted before its session is checked, so an ended session must not share another's limit.
+limit_per_session = limit_rate(
+    lambda: get_config().sync_limit_per_session, lambda: get_principal().session_id
+)
 
 
 @blueprint.post("/push")
 @blueprint.auth_required(auth)
-@limit_per_account
+@limit_per_session
 @blueprint.input(PushRequest)
 @blueprint.output(PushResponse)
 @blueprint.doc(operation_id="pushChanges", responses={429: "`rate_limited`", 503: "`service_unavailable`"})
@@ -32,7 +35,7 @@ def push_changes(json_data: PushRequest) -> PushResponse:
     """Apply queued changes"""
     principal = get_principal()
     push = validate_push(json_data, principal.account_id)
-    session_ids = apply_push(principal.account_id, push)
+    session_ids = apply_push(principal, push)
     # The phone that pushed pulls next in any case.
     notify_sessions([id_ for id_ in session_ids if id_ != principal.session_id])
     if push.deleted_ids:
@@ -42,7 +45,7 @@ def push_changes(json_data: PushRequest) -> PushResponse:
 
 @blueprint.get("/pull")
 @blueprint.auth_required(auth)
-@limit_per_account
+@limit_per_session
 @blueprint.input(PullQuery, location="query")
 @blueprint.output(PullResponse)
 @blueprint.doc(
@@ -51,7 +54,7 @@ def push_changes(json_data: PushRequest) -> PushResponse:
 )
 def pull_changes(query_data: PullQuery) -> Response:
     """Read up to 500 records and deleted ids that changed after a cursor"""
-    page = read_page(get_account_id(), query_data.since)
+    page = read_page(get_principal(), query_data.since)
     # APIFlask would convert the page to dictionaries first, which takes twice as long.
     return Response(page.model_dump_json(), mimetype="application/json")
 

@@ -79,6 +79,18 @@ def test_push_of_an_ended_session_writes_nothing(sign_in):
     assert pull(other_phone)["trips"] == []
 
 
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [("GET", "/sync/pull?since=x", ""), ("POST", "/sync/push", '{"trips": 3}'), ("POST", "/sync/push", "{")],
+)
+def test_invalid_sync_request_of_an_ended_session_is_unauthorized(signed_in_client, method, path, body):
+    signed_in_client.post("/auth/sign-out")
+
+    response = signed_in_client.open(path, method=method, data=body, content_type="application/json")
+
+    assert response.status_code == 401
+
+
 def test_sign_out_keeps_other_sessions(sign_in):
     first_phone, second_phone = sign_in(), sign_in()
 

@@ -64,16 +64,21 @@ def list_session_ids(account_id: UUID) -> list[UUID]:
 
 def authenticate_token(token: str) -> Principal:
     """Return the principal of a current session, or raise a 401. Holds no database connection afterwards."""
-    principal = verify_token(token)
+    principal = verify_signature_and_expiry(token)
+    check_session(principal)
+    return principal
+
+
+def check_session(principal: Principal) -> None:
+    """Raise a 401 if the session of `principal` has ended."""
     parameters = {"account_id": principal.account_id, "session_id": principal.session_id}
     with connect_with_autocommit() as connection:
         if not connection.scalar(_SELECT_SESSION_EXISTS, parameters):
             raise build_ended_session_error(connection, principal)
-    return principal
 
 
-def verify_token(token: str) -> Principal:
-    """Check only the signature and the expiry. The caller must check `SESSION_EXISTS`."""
+def verify_signature_and_expiry(token: str) -> Principal:
+    """Return the token's principal, or raise a 401. The caller must still check `SESSION_EXISTS`."""
     principal, expires_at = _decode_token(token, _derive_signing_secret())
     if expires_at <= datetime.now(UTC):
         with connect_with_autocommit() as connection:

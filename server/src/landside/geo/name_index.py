@@ -39,6 +39,7 @@ class NameIndex(Generic[Value]):
         parts = TOKEN_PATTERN.split(folded_text)
         tokens = parts[1::2]
         prefixes = self._is_extensible
+        # A match starts with a name of one token, or with the first two tokens of a longer one.
         first_indexes = [
             index
             for index, token, next_token in zip(count(1, 2), tokens, [*tokens[1:], ""])

@@ -7,7 +7,7 @@ from flask import Response
 from sqlalchemy import update
 
 from landside.account.models import Account
-from landside.auth.guard import auth, get_principal
+from landside.auth.guard import auth, check_session_on_error, get_principal
 from landside.config import get_config
 from landside.extensions import db
 from landside.rate_limits import limit_rate
@@ -28,6 +28,7 @@ limit_per_session = limit_rate(
 @blueprint.post("/push")
 @blueprint.auth_required(auth)
 @limit_per_session
+@check_session_on_error
 @blueprint.input(PushRequest)
 @blueprint.output(PushResponse)
 @blueprint.doc(operation_id="pushChanges", responses={429: "`rate_limited`", 503: "`service_unavailable`"})
@@ -46,6 +47,7 @@ def push_changes(json_data: PushRequest) -> PushResponse:
 @blueprint.get("/pull")
 @blueprint.auth_required(auth)
 @limit_per_session
+@check_session_on_error
 @blueprint.input(PullQuery, location="query")
 @blueprint.output(PullResponse)
 @blueprint.doc(

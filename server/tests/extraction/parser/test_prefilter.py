@@ -27,7 +27,7 @@ TEMPLATES = st.recursive(st.builds("{}{}".format, ATOMS, QUANTIFIERS), combine_t
 def is_possible(template, text):
     prefilter = Prefilter()
     prefilter.add_pattern(template, find_required_clauses(template, lambda _: []))
-    return template not in prefilter.find_impossible_sources(text)
+    return template not in prefilter.find_excluded_patterns(text)
 
 
 @given(TEMPLATES, st.text("点分:.37٣j", max_size=8))

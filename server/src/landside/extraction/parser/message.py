@@ -44,14 +44,15 @@ class Message:
         # Names such as 松山, which stand for an airport only in some contexts.
         self.possible_airports: list[AirportMention] = []
         self._label_tags = [NO_TAGS] * (len(self.text) + 1)
-        self._impossible_sources = PREFILTER.find_impossible_sources(self.text)
+        # The `pattern` attributes of the patterns that cannot match the text.
+        self._excluded_patterns = PREFILTER.find_excluded_patterns(self.text)
 
     def find_matches(self, pattern: re.Pattern[str]) -> list[Match]:
-        return [] if pattern.pattern in self._impossible_sources else list(pattern.finditer(self.unclaimed))
+        return [] if pattern.pattern in self._excluded_patterns else list(pattern.finditer(self.unclaimed))
 
     def find_matches_in_text(self, pattern: re.Pattern[str]) -> list[Match]:
         """Like `find_matches`, but in claimed ranges too."""
-        return [] if pattern.pattern in self._impossible_sources else list(pattern.finditer(self.text))
+        return [] if pattern.pattern in self._excluded_patterns else list(pattern.finditer(self.text))
 
     def find_terms(self, *file_names: str) -> list[NameMatch[str]]:
         """Return the unclaimed terms of the vocabulary files. A space separates Chinese terms."""
@@ -66,7 +67,7 @@ class Message:
 
     def search_before(self, offset: int, pattern: re.Pattern[str]) -> Match | None:
         """Match `pattern`, which must end with `\\Z`, against the text before `offset`, claimed or not."""
-        if pattern.pattern in self._impossible_sources:
+        if pattern.pattern in self._excluded_patterns:
             return None
         return pattern.search(self.text, max(0, offset - MAX_CUE_DISTANCE), offset)
 
@@ -93,7 +94,7 @@ class Message:
     ) -> None:
         """Claim the tokens that `read_match` makes of each pattern's matches, one pattern after the other."""
         for pattern in patterns:
-            if pattern.pattern not in self._impossible_sources:
+            if pattern.pattern not in self._excluded_patterns:
                 tokens = []
                 for match in pattern.finditer(self.unclaimed):
                     if token := read_match(self, match):

@@ -18,7 +18,7 @@ class Prefilter:
         self._ids_by_clause: dict[Clause, int] = {}
         self._clause_ids_by_source: dict[str, frozenset[int]] = {}
         self._sources: set[str] = set()
-        # Lists each pattern under just one of its clauses.
+        # A pattern requires all of its clauses, so it is listed under any one of them.
         self._sources_by_clause_id: dict[int, list[str]] = defaultdict(list)
         self._automaton: AhoCorasick | None = None
         self._clause_ids_by_literal_index: list[list[int]] = []
@@ -35,7 +35,7 @@ class Prefilter:
             self._sources_by_clause_id[max(clause_ids)].append(source)
             self._automaton = None
 
-    def find_impossible_sources(self, text: str) -> set[str]:
+    def find_excluded_patterns(self, text: str) -> set[str]:
         """Return sources of added patterns that match neither in `text` nor in `text` with ranges masked."""
         automaton = self._automaton or self._build_automaton()
         found_ids: set[int] = set()

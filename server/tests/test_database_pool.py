@@ -47,13 +47,22 @@ def test_every_waiting_request_times_out(pool):
     assert {type(future.exception()) for future in futures} == {exc.TimeoutError}
 
 
-def test_idle_connection_that_the_server_closed_is_replaced(pool, database_url):
+@pytest.mark.parametrize("idle_seconds", [0, MAX_IDLE_SECONDS_WITHOUT_PING + 0.1])
+def test_connection_that_the_server_closed_is_replaced(pool, database_url, idle_seconds):
     connection = pool.connect()
     backend_pid = connection.driver_connection.info.backend_pid
     connection.close()
     with psycopg.connect(database_url.replace("+psycopg", "")) as admin_connection:
-        admin_connection.execute("SELECT pg_terminate_backend(%s)", [backend_pid])
-    time.sleep(MAX_IDLE_SECONDS_WITHOUT_PING + 0.1)
+        admin_connection.execute("SELECT pg_terminate_backend(%s, timeout => 5000)", [backend_pid])
+    time.sleep(idle_seconds)
 
     with closing(pool.connect()) as connection:
         assert connection.execute("SELECT 1").fetchone() == (1,)
+
+
+def test_pinged_connection_still_runs_transactions(pool):
+    pool.connect().close()
+    time.sleep(MAX_IDLE_SECONDS_WITHOUT_PING + 0.1)
+
+    with closing(pool.connect()) as connection:
+        assert not connection.driver_connection.autocommit

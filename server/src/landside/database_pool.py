@@ -36,14 +36,25 @@ def _record_checkin_time(_connection: object, entry: ConnectionPoolEntry) -> Non
 
 
 @event.listens_for(FairQueuePool, "checkout")
-def _ping_idle_connection(connection: psycopg.Connection, entry: ConnectionPoolEntry, _proxy: object) -> None:
-    """Replace a connection that PostgreSQL closed, without the cost of `pool_pre_ping` under load."""
+def _check_connection(connection: psycopg.Connection, entry: ConnectionPoolEntry, _proxy: object) -> None:
+    """Replace a dead connection, without the round trip of `pool_pre_ping` under load."""
     now = time.monotonic()
-    if now - entry.info.get("checkin_time", now) <= MAX_IDLE_SECONDS_WITHOUT_PING:
-        return
     try:
-        connection.autocommit = True
-        connection.execute("SELECT 1")
-        connection.autocommit = False
+        _check_socket(connection)
+        if now - entry.info.get("checkin_time", now) > MAX_IDLE_SECONDS_WITHOUT_PING:
+            _ping_server(connection)
     except psycopg.OperationalError as error:
         raise exc.DisconnectionError from error
+
+
+def _check_socket(connection: psycopg.Connection) -> None:
+    """Raise if PostgreSQL closed the socket. Neither read blocks; the first may get only its last message."""
+    connection.pgconn.consume_input()
+    connection.pgconn.consume_input()
+
+
+def _ping_server(connection: psycopg.Connection) -> None:
+    """Raise if the connection was dropped without notice, as by a firewall or a failover."""
+    connection.autocommit = True
+    connection.execute("SELECT 1")
+    connection.autocommit = False

@@ -94,14 +94,8 @@ class Message:
     ) -> None:
         """Claim the tokens that `read_match` makes of each pattern's matches, one pattern after the other."""
         for pattern in patterns:
-            if pattern.pattern not in self._excluded_patterns:
-                tokens = []
-                for match in pattern.finditer(self.unclaimed):
-                    if token := read_match(self, match):
-                        tokens.append(token)
-                if tokens:
-                    self.tokens += tokens
-                    self.mask_ranges(map(get_range, tokens))
+            if matches := self.find_matches(pattern):
+                self.claim_tokens([read_match(self, match) for match in matches])
 
     def set_label(self, value_range: Range, tags: Tags) -> None:
         start, end = value_range
@@ -126,9 +120,8 @@ class Message:
         index = 0
         for replacement in replacements:
             index = bisect_left(self.tokens, replacement.start, index, key=get_start)
-            self.tokens[index : bisect_left(self.tokens, replacement.end, index, key=get_start)] = [
-                replacement
-            ]
+            end_index = bisect_left(self.tokens, replacement.end, index, key=get_start)
+            self.tokens[index:end_index] = [replacement]
             self._link_range(index, index + 2)
             index += 1
 

@@ -25,7 +25,7 @@ function restrictLayerImports(layer, layerIndex) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['build', 'server', 'ios', 'android', '**/.expo', 'src/shared/api/generated'] },
+  { ignores: ['build', '**/dist', 'server', 'ios', 'android', '**/.expo', 'src/shared/api/generated'] },
   expoConfig,
   {
     rules: {
